@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { id, name, syncedRow } from './fields';
+import { clickerId } from './kit';
+
+export const MAX_ROSTER_SIZE = 600;
+export const MAX_ROLL_NUMBER = 999_999;
+
+/** What a teacher fills in. */
+export const rosterEntrySchema = z.object({
+  rosterName: name,
+  rollNumber: z.int().min(1).max(MAX_ROLL_NUMBER).nullable(),
+});
+
+export type RosterEntry = z.infer<typeof rosterEntrySchema>;
+
+/** A pupil's place in one class. Class work belongs to it, since most pupils have no account. */
+export const enrollmentSchema = syncedRow.extend({
+  ...rosterEntrySchema.shape,
+  classId: id,
+  /** The pupil's account, if any. The server alone sets it. */
+  studentId: id.nullable(),
+  /** Overrides the kit's clicker for this roll number. */
+  clickerId: clickerId.nullable(),
+});
+
+export type Enrollment = z.infer<typeof enrollmentSchema>;

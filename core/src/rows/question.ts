@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { id, syncedRow, text } from './fields';
+
+export const MIN_OPTIONS = 2;
+export const MAX_OPTIONS = 4;
+
+const stem = text(1000);
+const options = z.array(text(300)).min(MIN_OPTIONS).max(MAX_OPTIONS);
+const correctIndex = z.int().min(0);
+export const topicId = text(100).nullable();
+
+const keyIsAnOption = z.refine<{ options: string[]; correctIndex: number | null }>(
+  (question) => question.correctIndex === null || question.correctIndex < question.options.length,
+  { path: ['correctIndex'], params: { problem: 'keyIsNoOption' } },
+);
+
+/** What a teacher fills in. */
+export const questionContentSchema = z.object({ stem, options, correctIndex }).check(keyIsAnOption);
+
+export const questionSchema = syncedRow
+  .extend({ ownerId: id, stem, options, correctIndex, topicId })
+  .check(keyIsAnOption);
+
+export type Question = z.infer<typeof questionSchema>;
+
+/** A question as it stood when it was asked. A poll's has no key. */
+export const askedQuestionSchema = z
+  .object({ id, stem, options, correctIndex: correctIndex.nullable(), topicId })
+  .check(keyIsAnOption);
+
+export type AskedQuestion = z.infer<typeof askedQuestionSchema>;

@@ -1,0 +1,52 @@
+import type { z } from 'zod';
+import { type Class, classSchema } from './class';
+import { type Enrollment, enrollmentSchema } from './enrollment';
+import { type Kit, kitSchema } from './kit';
+import { type Question, questionSchema } from './question';
+import { type Quiz, quizSchema } from './quiz';
+import { type School, schoolSchema } from './school';
+import { type Session, sessionSchema } from './session';
+import { type Sheet, sheetSchema } from './sheet';
+import { type User, userSchema } from './user';
+
+/** The tables that sync, parents before children. */
+export const TABLE_NAMES = [
+  'schools',
+  'users',
+  'kits',
+  'classes',
+  'enrollments',
+  'questions',
+  'quizzes',
+  'sessions',
+  'sheets',
+] as const;
+
+export type TableName = (typeof TABLE_NAMES)[number];
+
+export interface Rows {
+  schools: School;
+  users: User;
+  kits: Kit;
+  classes: Class;
+  enrollments: Enrollment;
+  questions: Question;
+  quizzes: Quiz;
+  sessions: Session;
+  sheets: Sheet;
+}
+
+/** A row as the app writes it. Sync adds `updatedAt` once it knows the server's time. */
+export type Unstamped<Row> = Omit<Row, 'updatedAt'>;
+
+export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
+  schools: schoolSchema,
+  users: userSchema,
+  kits: kitSchema,
+  classes: classSchema,
+  enrollments: enrollmentSchema,
+  questions: questionSchema,
+  quizzes: quizSchema,
+  sessions: sessionSchema,
+  sheets: sheetSchema,
+};

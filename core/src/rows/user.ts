@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { id, name, syncedRow, text, timestamp } from './fields';
+
+export const ROLES = ['teacher', 'student', 'principal', 'parent'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** The teacher's two choices about how presses count. */
+export const answerSettingsSchema = z.object({
+  secondResponse: z.boolean(),
+  showIdk: z.boolean(),
+});
+
+export type AnswerSettings = z.infer<typeof answerSettingsSchema>;
+
+export const userSchema = syncedRow.extend({
+  name,
+  /** A BCP 47 tag. */
+  language: text(35),
+  ...answerSettingsSchema.shape,
+  // The server alone sets the rest.
+  role: z.enum(ROLES),
+  schoolId: id.nullable(),
+  pro: z.boolean(),
+  createdAt: timestamp,
+});
+
+export type User = z.infer<typeof userSchema>;

@@ -1,0 +1,53 @@
+import type { Bluetooth } from './bluetooth/bluetooth';
+
+/** Everything the app needs from the phone it runs on. The entry point hands one to `<App>`. */
+export interface Device {
+  bluetooth: Bluetooth;
+  databases: Databases;
+  display: Display;
+  network: Network;
+  secrets: Secrets;
+  toasts: Toasts;
+  /** The phone's clock in epoch milliseconds. It may be wrong. */
+  now: () => number;
+  /** A random UUID. */
+  newId: () => string;
+}
+
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs statements that take no parameters. */
+  execute: (script: string) => Promise<void>;
+  /** Runs one statement, and gives each row it returns as an array of column values. */
+  query: (sql: string, parameters: SqlValue[]) => Promise<unknown[][]>;
+  close: () => Promise<void>;
+}
+
+export interface Databases {
+  open: (fileName: string) => Promise<SqlConnection>;
+}
+
+export interface Display {
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake: () => () => void;
+}
+
+export interface Network {
+  serverUrl: string;
+  fetch: typeof fetch;
+  /** Calls back each time the phone gets a connection. Returns a function that stops it. */
+  onConnected: (listener: () => void) => () => void;
+}
+
+/** Small values that the operating system keeps encrypted. Keys are letters, digits, `.` and `-`. */
+export interface Secrets {
+  get: (key: string) => Promise<string | null>;
+  set: (key: string, value: string) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+}
+
+export interface Toasts {
+  done: (message: string) => void;
+  error: (message: string) => void;
+}

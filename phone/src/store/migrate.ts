@@ -1,0 +1,22 @@
+import type { SqlConnection } from '../device/device';
+import { rows } from './migrations/001-rows';
+import { sync } from './migrations/002-sync';
+
+/** Append only: a file's `user_version` is the number of these that it has had. */
+const MIGRATIONS = [rows, sync];
+
+export async function migrate(connection: SqlConnection): Promise<void> {
+  const result = await connection.query('PRAGMA user_version', []);
+  const version = Number(result[0]?.[0]);
+  if (version > MIGRATIONS.length) {
+    throw new Error('This data was stored by a newer version of the app.');
+  }
+  if (version === MIGRATIONS.length) return;
+
+  await connection.execute(`
+    BEGIN;
+    ${MIGRATIONS.slice(version).join('\n')}
+    PRAGMA user_version = ${MIGRATIONS.length};
+    COMMIT;
+  `);
+}

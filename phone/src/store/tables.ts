@@ -1,0 +1,110 @@
+import type { KitClicker } from '@clicker/core/rows/kit';
+import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { Answer } from '@clicker/core/rows/sheet';
+import type { Rows, TableName } from '@clicker/core/rows/tables';
+import { ROLES } from '@clicker/core/rows/user';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+const syncedColumns = {
+  id: text().primaryKey(),
+  updatedAt: integer().notNull().default(0),
+  deletedAt: integer(),
+};
+
+export const schools = sqliteTable('schools', {
+  ...syncedColumns,
+  name: text().notNull(),
+  board: text().notNull(),
+  country: text().notNull(),
+});
+
+export const users = sqliteTable('users', {
+  ...syncedColumns,
+  name: text().notNull(),
+  language: text().notNull(),
+  secondResponse: integer({ mode: 'boolean' }).notNull(),
+  showIdk: integer({ mode: 'boolean' }).notNull(),
+  role: text({ enum: ROLES }).notNull(),
+  schoolId: text(),
+  pro: integer({ mode: 'boolean' }).notNull(),
+  createdAt: integer().notNull(),
+});
+
+export const kits = sqliteTable('kits', {
+  ...syncedColumns,
+  clickers: text({ mode: 'json' }).$type<KitClicker[]>().notNull(),
+});
+
+export const classes = sqliteTable('classes', {
+  ...syncedColumns,
+  name: text().notNull(),
+  grade: integer().notNull(),
+  subject: text().notNull(),
+  board: text().notNull(),
+  schoolId: text().notNull(),
+  teacherId: text().notNull(),
+  joinCode: text(),
+  archivedAt: integer(),
+});
+
+export const enrollments = sqliteTable('enrollments', {
+  ...syncedColumns,
+  rosterName: text().notNull(),
+  rollNumber: integer(),
+  classId: text().notNull(),
+  studentId: text(),
+  clickerId: text(),
+});
+
+export const questions = sqliteTable('questions', {
+  ...syncedColumns,
+  ownerId: text().notNull(),
+  stem: text().notNull(),
+  options: text({ mode: 'json' }).$type<string[]>().notNull(),
+  correctIndex: integer().notNull(),
+  topicId: text(),
+});
+
+export const quizzes = sqliteTable('quizzes', {
+  ...syncedColumns,
+  ownerId: text().notNull(),
+  title: text().notNull(),
+  questionIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  createdAt: integer().notNull(),
+});
+
+export const sessions = sqliteTable('sessions', {
+  ...syncedColumns,
+  classId: text().notNull(),
+  teacherId: text().notNull(),
+  quizId: text(),
+  title: text().notNull(),
+  questions: text({ mode: 'json' }).$type<AskedQuestion[]>().notNull(),
+  secondResponse: integer({ mode: 'boolean' }).notNull(),
+  showIdk: integer({ mode: 'boolean' }).notNull(),
+  firstSessionId: text(),
+  startedAt: integer().notNull(),
+  endedAt: integer().notNull(),
+});
+
+export const sheets = sqliteTable('sheets', {
+  ...syncedColumns,
+  activityId: text().notNull(),
+  classId: text().notNull(),
+  enrollmentId: text().notNull(),
+  absent: integer({ mode: 'boolean' }).notNull(),
+  submittedAt: integer().notNull(),
+  answers: text({ mode: 'json' }).$type<Answer[]>().notNull(),
+});
+
+export const syncedTables = {
+  schools,
+  users,
+  kits,
+  classes,
+  enrollments,
+  questions,
+  quizzes,
+  sessions,
+  sheets,
+} satisfies { [Table in TableName]: { $inferSelect: Rows[Table] } };

@@ -1,0 +1,30 @@
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+/** Each statement crosses to native code, and may bind at most 32,766 values. */
+const ROWS_PER_STATEMENT = 500;
+
+export function inPages<Row>(rows: readonly Row[]): Row[][] {
+  const pages: Row[][] = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    pages.push(rows.slice(start, start + ROWS_PER_STATEMENT));
+  }
+  return pages;
+}
+
+/** Inserts rows. Where an id exists already, overwrites every column that is not in `keep`. */
+export async function upsert(
+  db: SqliteRemoteDatabase,
+  table: SQLiteTable & { id: SQLiteColumn },
+  rows: readonly { id: string }[],
+  { keep }: { keep: string[] } = { keep: [] },
+): Promise<void> {
+  const set: Record<string, SQL> = {};
+  for (const column of Object.keys(getTableColumns(table))) {
+    if (!keep.includes(column)) set[column] = sql`excluded.${sql.identifier(column)}`;
+  }
+  for (const page of inPages(rows)) {
+    await db.insert(table).values(page).onConflictDoUpdate({ target: table.id, set });
+  }
+}
