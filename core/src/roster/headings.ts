@@ -1,0 +1,63 @@
+/** Where a table keeps what we want, as positions among a line's cells. */
+export interface Columns {
+  /** One column, or the parts of a name in the order they are said. */
+  name: number[];
+  roll: number | undefined;
+}
+
+// These patterns read text as `toWords` leaves it. A heading in another language is still left
+// out when the lines below it are numbered.
+const NAME = 'names?|नाम|नाव|নাম|નામ|ਨਾਮ|ନାମ|ಹೆಸರು|பெயர்|పేరు|പേര്|نام|اسم|الاسم';
+const PUPIL =
+  'students?|pupils?|child|learner|candidate|छात्र\\S*|विद्यार्थ\\S*|ছাত্র\\S*|વિદ્યાર્થી\\S*|ವಿದ್ಯಾರ್ಥಿ\\S*|மாணவர\\S*|విద్యార్థి\\S*|الطالب';
+const FILLER = 'of|the|s|full|का|के';
+
+const FULL_NAME = new RegExp(`^((${FILLER}) )?(${NAME}|${PUPIL})( (${NAME}|${PUPIL}|${FILLER}))*$`);
+const GIVEN_NAME = /^(students? (s )?)?(first|given) ?name$/;
+const MIDDLE_NAME = /^(students? (s )?)?middle ?name$/;
+const FAMILY_NAME = /^(students? (s )?)?(last|family|sur) ?name$/;
+
+const ROLL = /^(class )?(roll ?(no|num|number)?$|r no$|रोल |अनुक्रमांक|हजेरी |রোল( |$)|ರೋಲ್ )/;
+const SERIAL = /^((s|sl|si|sr|serial) ?)?(n|no|number)$|^(#|sl|sr|क्रमांक)$|^(क्र|क्रम|ಕ್ರ|ಕ್ರಮ)( |$)/;
+
+const CAPTION_WORD =
+  /(^| )(class|grade|std|standard|section|school|vidyalaya|students|pupils|boys|girls|names?|roster|attendance|(student|pupil) list|total|कक्षा|विद्यालय|सूची|इयत्ता|ತರಗತಿ|ಶಾಲೆ|வகுப்பு|తరగతి|শ্রেণি|الصف)( |$)/;
+const CLASS_LABEL = /^\d{1,2}(-?[a-z]|(st|nd|rd|th)([ -][a-z])?)$/i;
+
+/** The columns that a header row names, or undefined if these cells are not a header row. */
+export function readHeader(cells: readonly string[]): Columns | undefined {
+  // A pupil's own row may have "Student" in a column of roles, but no heading is a number.
+  if (/^\p{Nd}/u.test(cells[0] ?? '')) return undefined;
+
+  const headings = cells.map(toWords);
+  const find = (pattern: RegExp): number | undefined => {
+    const column = headings.findIndex((heading) => pattern.test(heading));
+    return column === -1 ? undefined : column;
+  };
+
+  const fullName = find(FULL_NAME);
+  const parts =
+    fullName === undefined ? [GIVEN_NAME, MIDDLE_NAME, FAMILY_NAME].map(find) : [fullName];
+  const name = parts.filter((column) => column !== undefined);
+  return name.length > 0 ? { name, roll: find(ROLL) ?? find(SERIAL) } : undefined;
+}
+
+/** Whether this speaks of the list rather than a pupil: "Class 6 B", "Girls" or "Total". */
+export function isCaption(text: string): boolean {
+  return CAPTION_WORD.test(toWords(text));
+}
+
+/** Whether this is "6B" or "6th A", which would otherwise pass for roll number 6. */
+export function isClassLabel(text: string): boolean {
+  return CLASS_LABEL.test(text);
+}
+
+/** "Student's Name (in capitals)" becomes "student s name". */
+function toWords(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/\([^()]*\)/g, '')
+    .replace(/[^\p{L}\p{M}\p{Nd}#]+/gu, ' ')
+    .replace(/ #/g, '')
+    .trim();
+}
