@@ -7,3 +7,11 @@ export interface Advertisement {
   /** Starts with the two bytes of the company identifier. */
   manufacturerData: Uint8Array | null;
 }
+
+export function isAddress(deviceId: string): boolean {
+  return deviceId.includes(':');
+}
+
+export function viewOf(data: Uint8Array): DataView {
+  return new DataView(data.buffer, data.byteOffset, data.byteLength);
+}
