@@ -6,13 +6,13 @@ export type Permission = 'granted' | 'denied' | 'blocked';
 /** `unknown` passes by itself: the radio is starting up, or iOS is asking for permission. */
 export type RadioState = 'unknown' | 'on' | 'off' | 'blocked' | 'unsupported';
 
-export type ScanProblem = 'blocked' | 'off' | 'locationOff' | 'unsupported' | 'failed';
+export type ScanProblem = 'denied' | 'blocked' | 'off' | 'locationOff' | 'unsupported' | 'failed';
 
 export type SettingsPage = 'app' | 'bluetooth' | 'location';
 
 export interface ScanListener {
   onAdvertisement: (advertisement: Advertisement) => void;
-  /** The scan did not start, or has ended. */
+  /** The scan did not start, or has ended. Never called before `scan` returns. */
   onProblem: (problem: ScanProblem) => void;
 }
 
