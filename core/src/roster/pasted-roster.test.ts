@@ -34,6 +34,7 @@ describe('a typed list', () => {
     'Asha (7)',
     'Asha, 7',
     '7. Asha,',
+    '7. *Asha*',
   ])('%j is Asha, roll 7', (text) => {
     expect(readRoster(text)).toEqual(only(pupil(7, 'Asha')));
   });
@@ -180,6 +181,7 @@ describe('problems', () => {
     ['badRollNumber', '1000000. Ravi'],
     ['unclearColumns', '2\t23\tRavi'],
     ['unclearColumns', '2 23 Ravi'],
+    ['unclearColumns', '2\t\tRamesh'],
     ['unclearColumns', 'Rao, Anita'],
   ])('%s is reported for %j', (kind, text) => {
     expect(readRoster(`1. Asha\n\n${text}`)).toEqual({

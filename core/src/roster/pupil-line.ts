@@ -20,7 +20,7 @@ const ROLL_LABEL = /^(roll( ?no| number)?|no)[ .:-]*(?=\p{Nd})/iu;
 const NUMBER_FIRST = /^[^\p{L}\p{Nd}]*(\p{Nd}+)(.*)$/u;
 
 /** Leaves out bullets and dashes around a name, but not its own quotes, brackets or last dot. */
-const NAME_PROPER = /^[^\p{L}\p{Nd}"'“‘(]*(.*[^ ,:=+(<\p{Pd}])?/u;
+const NAME_PROPER = /^[^\p{L}\p{Nd}"'“‘(]*(.*[^ ,:=+*_(<\p{Pd}])?/u;
 
 /** As many digits as a date or a phone number has. */
 const PERSONAL_NUMBER = /^(?:\p{Nd}\P{Nd}*){4}/u;
@@ -29,7 +29,7 @@ export function readPupilLine(line: Line, columns: Columns | undefined): Reading
   if (columns && line.cells.length > 1) return readUnderHeader(line.cells, columns);
 
   const filled = line.cells.filter((cell) => cell !== '');
-  return filled.length > 1 ? readWithoutHeader(filled, line.tabbed) : readTyped(filled.join(''));
+  return filled.length > 1 ? readWithoutHeader(line) : readTyped(filled.join(''));
 }
 
 function readUnderHeader(cells: readonly string[], columns: Columns): Reading {
@@ -40,7 +40,7 @@ function readUnderHeader(cells: readonly string[], columns: Columns): Reading {
 }
 
 /** Registers put the pupil before the parents, so the first name in a row is the one we want. */
-function readWithoutHeader(cells: readonly string[], tabbed: boolean): Reading {
+function readWithoutHeader({ cells, tabbed }: Line): Reading {
   const rolls = cells.map(readRoll).filter((roll) => roll !== null);
   const [first, ...others] = cells.filter(couldBeName).map(readTyped);
   if (!first) return { name: '', roll: rolls[0] ?? null, unclear: false };
@@ -51,8 +51,14 @@ function readWithoutHeader(cells: readonly string[], tabbed: boolean): Reading {
   return {
     name: first.name,
     roll: rolls[0] ?? first.roll,
-    unclear: first.unclear || unclearName || unclearRoll,
+    unclear: first.unclear || unclearName || unclearRoll || hasGapBeforeName(cells),
   };
+}
+
+/** The gap may be where the pupil's name is missing, which leaves a parent's name first. */
+function hasGapBeforeName(cells: readonly string[]): boolean {
+  const firstFilled = cells.findIndex((cell) => cell !== '');
+  return cells.slice(firstFilled, cells.findIndex(couldBeName)).includes('');
 }
 
 /** Reads "Asha", "• Asha", "7) Asha" or "Asha - 7". */
