@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { createPhoneDevice } from './src/device/phone-device';
+
+const serverUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+if (typeof serverUrl !== 'string' || !/^https?:\/\/./.test(serverUrl)) {
+  throw new Error(
+    "Set EXPO_PUBLIC_API_URL to the server's address, such as https://quiz.example.org. See docs/development-build.md.",
+  );
+}
+
+const device = createPhoneDevice(serverUrl);
+
+registerRootComponent(() => createElement(App, { device }));

@@ -1,0 +1,21 @@
+import { randomUUID } from 'expo-crypto';
+import { createBluetooth } from './bluetooth/ble-plx';
+import { databases } from './databases';
+import type { Device } from './device';
+import { display } from './display';
+import { createNetwork } from './network';
+import { secrets } from './secrets';
+import { toasts } from './toasts';
+
+export function createPhoneDevice(serverUrl: string): Device {
+  return {
+    bluetooth: createBluetooth(),
+    databases,
+    display,
+    network: createNetwork(serverUrl),
+    secrets,
+    toasts,
+    now: Date.now,
+    newId: randomUUID,
+  };
+}
