@@ -29,6 +29,13 @@ export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.
 
 export type Tokens = z.infer<typeof tokensSchema>;
 
+/** The request to refresh or to sign out. */
+export const refreshTokenSchema = tokensSchema.pick({ refreshToken: true });
+
+export const refreshedSchema = tokensSchema.pick({ accessToken: true });
+
+export type Refreshed = z.infer<typeof refreshedSchema>;
+
 /** The reply to signing up or in. */
 export const signedInSchema = tokensSchema.extend({ user: userSchema });
 

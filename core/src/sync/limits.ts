@@ -1,0 +1,8 @@
+/** Rows in one push, or in one page of a pull. */
+export const MAX_BATCH_ROWS = 500;
+
+/** The size of a push, both as it is sent and once it is inflated. */
+export const MAX_PUSH_BYTES = 4 * 1024 * 1024;
+
+/** Arrays and objects inside one another, in any request. */
+export const MAX_JSON_DEPTH = 16;
