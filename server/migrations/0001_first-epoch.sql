@@ -1,0 +1,1 @@
+INSERT INTO "sync_epoch" ("epoch") VALUES (gen_random_uuid());

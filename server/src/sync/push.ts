@@ -1,0 +1,89 @@
+import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
+import { MAX_BATCH_ROWS } from '@clicker/core/sync/limits';
+import {
+  countRows,
+  type PerTable,
+  type PushReply,
+  type PushRequest,
+  type PushResult,
+  type SyncedRow,
+} from '@clicker/core/sync/protocol';
+import { loadActor } from '../auth/actor';
+import { HttpError } from '../http/errors';
+import type { Services } from '../services';
+import { decideAll, type Decision, type PushContext } from './decide';
+import { readRowsById } from './read-rows';
+import { rulesByTable } from './rules-by-table';
+import { homeScopeOf, lockScope } from './scopes';
+import type { TableRules } from './table-rules';
+import { writePushedRows } from './write-rows';
+
+const FORBIDDEN: PushResult<never> = { outcome: 'refused', reason: 'forbidden', serverRow: null };
+
+/** Stores what it may of a batch, in one transaction, and answers for each row. */
+export async function push(
+  { db, clock }: Services,
+  userId: string,
+  { writerId, rows }: PushRequest,
+): Promise<PushReply> {
+  if (countRows(rows) > MAX_BATCH_ROWS) {
+    throw new HttpError('tooLarge', `A push may hold at most ${MAX_BATCH_ROWS} rows`);
+  }
+
+  const results: PerTable<PushResult> = {};
+  await db.transaction(async (transaction) => {
+    const actor = await loadActor(transaction, userId);
+    await lockScope(transaction, homeScopeOf(actor));
+
+    const context = { transaction, actor, now: clock() };
+    for (const tableName of TABLE_NAMES) {
+      const values = rows[tableName];
+      if (values) results[tableName] = await pushTable(context, tableName, values, writerId);
+    }
+  });
+  return { results, now: clock() };
+}
+
+async function pushTable<Table extends TableName>(
+  context: PushContext,
+  tableName: Table,
+  values: unknown[],
+  writerId: string,
+): Promise<PushResult<Rows[Table]>[]> {
+  const { transaction, actor } = context;
+  const rules: TableRules<Rows[Table]> = rulesByTable[tableName];
+  const decisions = await decideAll(context, tableName, values);
+
+  const writes = decisions
+    .filter((decision) => decision.kind === 'write')
+    .map(({ row, isAsSent }) => ({ row, writerId: isAsSent ? writerId : null }));
+  const writtenIds = await writePushedRows(transaction, rules.table, homeScopeOf(actor), writes);
+
+  const unsavedIds = decisions
+    .filter((decision) => decision.kind === 'stale' || decision.kind === 'refuse')
+    .flatMap(({ id }) => id ?? []);
+  const serverRows = await readRowsById(transaction, rules, unsavedIds, rules.readFilter(actor));
+
+  return decisions.map((decision) => resultOf(decision, writtenIds, serverRows));
+}
+
+function resultOf<Row extends SyncedRow>(
+  decision: Decision<Row>,
+  writtenIds: Set<string>,
+  serverRows: Map<string, Row>,
+): PushResult<Row> {
+  switch (decision.kind) {
+    case 'write':
+      return writtenIds.has(decision.row.id) ? { outcome: 'saved' } : FORBIDDEN;
+    case 'alreadyStored':
+      return { outcome: 'saved' };
+    case 'stale': {
+      const serverRow = serverRows.get(decision.id);
+      return serverRow ? { outcome: 'stale', serverRow } : FORBIDDEN;
+    }
+    case 'refuse': {
+      const serverRow = decision.id === null ? null : serverRows.get(decision.id);
+      return { outcome: 'refused', reason: decision.reason, serverRow: serverRow ?? null };
+    }
+  }
+}

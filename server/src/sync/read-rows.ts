@@ -1,0 +1,27 @@
+import { and, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from '../database/connect';
+import type { TableRules } from './table-rules';
+
+/** Reads rows as phones know them, without the server's own columns. */
+export async function readRows<Row>(
+  db: Database,
+  rules: TableRules<Row>,
+  filter: SQL | undefined,
+): Promise<Row[]> {
+  const table: PgTable = rules.table;
+  const { scopeId, version, writerId, ...columns } = getTableColumns(table);
+  // drizzle cannot follow a generic table, but `TableRules` only accepts one that holds a `Row`.
+  return (await db.select(columns).from(table).where(filter)) as Row[];
+}
+
+export async function readRowsById<Row extends { id: string }>(
+  db: Database,
+  rules: TableRules<Row>,
+  ids: string[],
+  filter?: SQL,
+): Promise<Map<string, Row>> {
+  if (ids.length === 0) return new Map();
+  const rows = await readRows(db, rules, and(inArray(rules.table.id, [...new Set(ids)]), filter));
+  return new Map(rows.map((row) => [row.id, row]));
+}

@@ -1,0 +1,23 @@
+import type { Rows, TableName } from '@clicker/core/rows/tables';
+import { classRules } from '../tables/classes';
+import { enrollmentRules } from '../tables/enrollments';
+import { kitRules } from '../tables/kits';
+import { questionRules } from '../tables/questions';
+import { quizRules } from '../tables/quizzes';
+import { schoolRules } from '../tables/schools';
+import { sessionRules } from '../tables/sessions';
+import { sheetRules } from '../tables/sheets';
+import { userRules } from '../tables/users';
+import type { TableRules } from './table-rules';
+
+export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
+  schools: schoolRules,
+  users: userRules,
+  kits: kitRules,
+  classes: classRules,
+  enrollments: enrollmentRules,
+  questions: questionRules,
+  quizzes: quizRules,
+  sessions: sessionRules,
+  sheets: sheetRules,
+};

@@ -1,0 +1,96 @@
+import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
+import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
+import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
+import type { Actor } from '../auth/actor';
+import type { Transaction } from '../database/connect';
+import { readRows } from './read-rows';
+import { rulesByTable } from './rules-by-table';
+import type { Scope } from './scopes';
+
+/**
+ * How far past the cursor one page looks. Most of a school's rows are someone else's, and without
+ * a bound every page would search all that remain of them.
+ */
+const MAX_VERSIONS_PER_PAGE = 20_000;
+
+interface Reader {
+  actor: Actor;
+  skippedWriterId: string | undefined;
+}
+
+interface VersionRange {
+  scopeId: string;
+  after: number;
+  upTo: number;
+}
+
+interface ScopePage {
+  rows: PerTable<SyncedRow>;
+  position: number;
+}
+
+/** The first `limit` rows after `position` in one scope, across all tables. */
+export async function readScopePage(
+  snapshot: Transaction,
+  reader: Reader,
+  scope: Scope,
+  position: number,
+  limit: number,
+): Promise<ScopePage> {
+  if (limit === 0 || position === scope.version) return { rows: {}, position };
+
+  const searched: VersionRange = {
+    scopeId: scope.id,
+    after: position,
+    upTo: Math.min(position + MAX_VERSIONS_PER_PAGE, scope.version),
+  };
+  const found = await findVersions(snapshot, reader, searched, limit + 1);
+  const firstOfNextPage = found[limit];
+  const upTo = firstOfNextPage ? firstOfNextPage.version - 1 : searched.upTo;
+
+  const rows: PerTable<SyncedRow> = {};
+  for (const tableName of new Set(found.slice(0, limit).map((row) => row.tableName))) {
+    rows[tableName] = await readRange(snapshot, tableName, reader, { ...searched, upTo });
+  }
+  return { rows, position: upTo };
+}
+
+/** Finds where a page ends without fetching the content of rows that will not be on it. */
+async function findVersions(
+  snapshot: Transaction,
+  reader: Reader,
+  range: VersionRange,
+  limit: number,
+): Promise<{ tableName: TableName; version: number }[]> {
+  const selects = TABLE_NAMES.map(
+    (tableName) => sql`(
+      SELECT ${tableName} AS name, version FROM ${rulesByTable[tableName].table}
+      WHERE ${wanted(tableName, reader, range)} ORDER BY version LIMIT ${limit}
+    )`,
+  );
+  const { rows } = await snapshot.execute<{ name: TableName; version: string }>(
+    sql`${sql.join(selects, sql` UNION ALL `)} ORDER BY version LIMIT ${limit}`,
+  );
+  return rows.map(({ name, version }) => ({ tableName: name, version: Number(version) }));
+}
+
+function readRange<Table extends TableName>(
+  snapshot: Transaction,
+  tableName: Table,
+  reader: Reader,
+  range: VersionRange,
+): Promise<Rows[Table][]> {
+  return readRows<Rows[Table]>(snapshot, rulesByTable[tableName], wanted(tableName, reader, range));
+}
+
+function wanted(tableName: TableName, reader: Reader, range: VersionRange): SQL | undefined {
+  const { table, readFilter } = rulesByTable[tableName];
+  const { actor, skippedWriterId } = reader;
+  return and(
+    eq(table.scopeId, range.scopeId),
+    gt(table.version, range.after),
+    lte(table.version, range.upTo),
+    readFilter(actor),
+    sql`${table.writerId} IS DISTINCT FROM ${skippedWriterId}`.if(skippedWriterId),
+  );
+}

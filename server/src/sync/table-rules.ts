@@ -1,0 +1,42 @@
+import type { RefusalReason } from '@clicker/core/sync/protocol';
+import type { SQL } from 'drizzle-orm';
+import type { Actor } from '../auth/actor';
+import type { Database } from '../database/connect';
+import type { SyncedTable } from './synced-table';
+
+/** A valid row from a push, beside the row that has its id now, whoever that belongs to. */
+export interface Change<Row> {
+  pushed: Row;
+  stored: Row | undefined;
+}
+
+/** The row to store, with the server's own fields put right, or why nothing may be stored. */
+export type Verdict<Row> = Row | RefusalReason;
+
+export type WriteCheck<Row> = (change: Change<Row>) => Verdict<Row>;
+
+/** Who may read and who may write the rows of one table. */
+export interface TableRules<Row> {
+  table: SyncedTable<Row>;
+  readFilter: (actor: Actor) => SQL;
+  /** Looks up what a whole batch needs at once, so that checking a row costs no query. */
+  writeCheck: (
+    actor: Actor,
+    batch: Change<Row>[],
+    db: Database,
+  ) => WriteCheck<Row> | Promise<WriteCheck<Row>>;
+}
+
+/** Whether a change gives a stored row another value in any of these fields. */
+export function alters<Row>({ pushed, stored }: Change<Row>, ...fields: (keyof Row)[]): boolean {
+  if (!stored) return false;
+  return fields.some((field) => pushed[field] !== stored[field]);
+}
+
+/** The check for a row that one teacher owns for good. */
+export function checkOwningTeacher<Row extends { ownerId: string }>(actor: Actor): WriteCheck<Row> {
+  return (change) => {
+    const isOwner = change.pushed.ownerId === actor.id && !alters(change, 'ownerId');
+    return actor.role === 'teacher' && isOwner ? change.pushed : 'forbidden';
+  };
+}

@@ -1,0 +1,78 @@
+import type { Class } from '@clicker/core/rows/class';
+import type { RefusalReason } from '@clicker/core/sync/protocol';
+import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { index, integer, type PgColumn, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Actor } from '../auth/actor';
+import { epochMilliseconds } from '../database/columns';
+import type { Database } from '../database/connect';
+import { drawJoinCodes } from '../schools/join-codes';
+import { readRows, readRowsById } from '../sync/read-rows';
+import { syncedColumns } from '../sync/synced-table';
+import { alters, type Change, type TableRules } from '../sync/table-rules';
+import { schools } from './schools';
+import { users } from './users';
+
+export const classes = pgTable(
+  'classes',
+  {
+    ...syncedColumns,
+    name: text().notNull(),
+    grade: integer().notNull(),
+    subject: text().notNull(),
+    board: text().notNull(),
+    schoolId: uuid()
+      .notNull()
+      .references(() => schools.id),
+    teacherId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Should two schools draw one code at the same moment, one push fails and is sent again. */
+    joinCode: text().unique('classes_join_code_unique'),
+    archivedAt: epochMilliseconds(),
+  },
+  (table) => [index().on(table.scopeId, table.version), index().on(table.teacherId)],
+);
+
+/** Teachers read and write their own classes, in their own school. The server issues the code. */
+export const classRules: TableRules<Class> = {
+  table: classes,
+  readFilter: (actor) => eq(classes.teacherId, actor.id),
+  async writeCheck(actor, batch, db) {
+    const newClasses = batch.filter(({ stored }) => !stored);
+    const freeCodes = await drawJoinCodes(newClasses.length, (codes) => findTakenCodes(db, codes));
+
+    return (change) => {
+      const { pushed, stored } = change;
+      if (actor.role !== 'teacher') return 'forbidden';
+      if (pushed.teacherId !== actor.id || pushed.schoolId !== actor.schoolId) return 'forbidden';
+      if (alters(change, 'teacherId', 'schoolId')) return 'forbidden';
+      return { ...pushed, joinCode: stored ? stored.joinCode : (freeCodes.pop() ?? null) };
+    };
+  },
+};
+
+async function findTakenCodes(db: Database, codes: string[]): Promise<Class['joinCode'][]> {
+  const holders = await readRows(db, classRules, inArray(classes.joinCode, codes));
+  return holders.map((holder) => holder.joinCode);
+}
+
+/** The read filter for rows that belong to a class. */
+export function inClassTaughtBy(actor: Actor, classId: PgColumn): SQL {
+  return sql`${classId} IN (SELECT ${classes.id} FROM ${classes} WHERE ${eq(classes.teacherId, actor.id)})`;
+}
+
+/** Looks up a batch's classes. The result says why the actor may not write in one, or gives null. */
+export async function loadClassRefusals(
+  actor: Actor,
+  batch: Change<{ classId: string }>[],
+  db: Database,
+): Promise<(classId: string) => RefusalReason | null> {
+  const classIds = batch.map(({ pushed }) => pushed.classId);
+  const classesById = await readRowsById(db, classRules, classIds);
+
+  return (classId) => {
+    const found = classesById.get(classId);
+    if (!found) return 'parentMissing';
+    return found.teacherId === actor.id ? null : 'forbidden';
+  };
+}

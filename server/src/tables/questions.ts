@@ -1,0 +1,28 @@
+import type { Question } from '@clicker/core/rows/question';
+import { eq } from 'drizzle-orm';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { syncedColumns } from '../sync/synced-table';
+import { checkOwningTeacher, type TableRules } from '../sync/table-rules';
+import { users } from './users';
+
+export const questions = pgTable(
+  'questions',
+  {
+    ...syncedColumns,
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    stem: text().notNull(),
+    options: jsonb().$type<string[]>().notNull(),
+    correctIndex: integer().notNull(),
+    topicId: text(),
+  },
+  (table) => [index().on(table.scopeId, table.version)],
+);
+
+/** Teachers read and write their own questions. */
+export const questionRules: TableRules<Question> = {
+  table: questions,
+  readFilter: (actor) => eq(questions.ownerId, actor.id),
+  writeCheck: checkOwningTeacher,
+};

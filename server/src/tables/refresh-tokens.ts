@@ -1,0 +1,16 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { epochMilliseconds } from '../database/columns';
+import { accounts } from './accounts';
+
+/** One row for each sign-in. Never synced. */
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    hash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => accounts.userId, { onDelete: 'cascade' }),
+    expiresAt: epochMilliseconds().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,0 +1,52 @@
+import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { Session } from '@clicker/core/rows/session';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { epochMilliseconds } from '../database/columns';
+import { syncedColumns } from '../sync/synced-table';
+import { alters, type Change, type TableRules } from '../sync/table-rules';
+import { classes, inClassTaughtBy, loadClassRefusals } from './classes';
+import { users } from './users';
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    ...syncedColumns,
+    classId: uuid()
+      .notNull()
+      .references(() => classes.id),
+    teacherId: uuid()
+      .notNull()
+      .references(() => users.id),
+    title: text().notNull(),
+    questions: jsonb().$type<AskedQuestion[]>().notNull(),
+    secondResponse: boolean().notNull(),
+    showIdk: boolean().notNull(),
+    startedAt: epochMilliseconds().notNull(),
+    endedAt: epochMilliseconds().notNull(),
+    // These two are not foreign keys, so that results upload even when what they name does not.
+    quizId: uuid(),
+    firstSessionId: uuid(),
+  },
+  (table) => [index().on(table.scopeId, table.version), index().on(table.classId)],
+);
+
+/** A class's teacher reads its sessions, and writes them in their own name. */
+export const sessionRules: TableRules<Session> = {
+  table: sessions,
+  readFilter: (actor) => inClassTaughtBy(actor, sessions.classId),
+  async writeCheck(actor, batch, db) {
+    const refusalIn = await loadClassRefusals(actor, batch, db);
+
+    return (change) => {
+      if (change.pushed.teacherId !== actor.id) return 'forbidden';
+      if (alters(change, 'classId', 'teacherId')) return 'forbidden';
+      return refusalIn(change.pushed.classId) ?? keepWhatWasAsked(change);
+    };
+  },
+};
+
+/** Stored sheets were checked and marked against these fields. */
+function keepWhatWasAsked({ pushed, stored }: Change<Session>): Session {
+  const { questions, secondResponse, showIdk } = stored ?? pushed;
+  return { ...pushed, questions, secondResponse, showIdk };
+}
