@@ -4,7 +4,31 @@ export const sync = `
     tableName TEXT NOT NULL,
     rowId TEXT NOT NULL,
     editedAt INTEGER,
+    answerCount INTEGER NOT NULL DEFAULT 0,
+    afterRestore INTEGER NOT NULL DEFAULT 0,
     refusal TEXT,
+    serverRow TEXT,
     UNIQUE (tableName, rowId) ON CONFLICT REPLACE
   ) STRICT;
+  CREATE INDEX pendingSyncByRefusal ON pendingSync (refusal, tableName);
+
+  CREATE TRIGGER countQueuedAnswers AFTER INSERT ON pendingSync WHEN NEW.tableName = 'sheets'
+  BEGIN
+    UPDATE pendingSync
+    SET answerCount = (SELECT json_array_length(answers) FROM sheets WHERE id = NEW.rowId)
+    WHERE id = NEW.id;
+  END;
+
+  CREATE TABLE syncState (
+    cursor TEXT,
+    epoch TEXT,
+    lastSyncedAt INTEGER
+  ) STRICT;
+  INSERT INTO syncState DEFAULT VALUES;
+
+  CREATE TABLE unseenRows (
+    tableName TEXT NOT NULL,
+    rowId TEXT NOT NULL,
+    PRIMARY KEY (tableName, rowId)
+  ) STRICT, WITHOUT ROWID;
 `;

@@ -1,0 +1,52 @@
+import type { PullReply, PullRequest, PushReply, PushRequest } from '@clicker/core/sync/protocol';
+import type { Secrets } from '../device/device';
+import type { Api } from './api';
+import { ApiError, hasProblem } from './api-error';
+import { loadTokens, saveTokens } from './tokens';
+
+/** The server as one account calls it. `signInNeeded` from here means that refreshing failed too. */
+export interface AuthorizedApi {
+  push: (batch: PushRequest) => Promise<PushReply>;
+  pull: (query: PullRequest) => Promise<PullReply>;
+}
+
+interface Caller {
+  api: Api;
+  secrets: Secrets;
+  userId: string;
+  /** Cancels the call under way, and fails every later one. */
+  signal?: AbortSignal;
+}
+
+export function authorize(caller: Caller): AuthorizedApi {
+  const { api, signal } = caller;
+  return {
+    push: (batch) => withAccessToken(caller, (token) => api.push(token, batch, signal)),
+    pull: (query) => withAccessToken(caller, (token) => api.pull(token, query, signal)),
+  };
+}
+
+/** Lets the server say when a token has expired, since the phone's clock may be wrong. */
+async function withAccessToken<Result>(
+  { api, secrets, userId, signal }: Caller,
+  call: (accessToken: string) => Promise<Result>,
+): Promise<Result> {
+  const tokens = await loadTokens(secrets, userId);
+  if (!tokens) throw new ApiError('signInNeeded');
+
+  try {
+    return await call(tokens.accessToken);
+  } catch (error) {
+    if (!hasProblem(error, 'signInNeeded')) throw error;
+  }
+
+  const { refreshToken } = tokens;
+  const { accessToken } = await api.refresh(refreshToken, signal);
+
+  // The user may have signed out, or in again, while the server was answering.
+  const current = await loadTokens(secrets, userId);
+  if (current?.refreshToken === refreshToken) {
+    await saveTokens(secrets, userId, { accessToken, refreshToken });
+  }
+  return call(accessToken);
+}
