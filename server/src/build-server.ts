@@ -4,7 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { authRoutes } from './auth/routes';
 import { replyToErrors } from './http/errors';
 import { healthRoute } from './http/health';
-import { acceptShallowJson } from './http/json';
+import { acceptBoundedJson } from './http/json';
 import { type LogDestination, loggerOptions } from './http/logging';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
@@ -30,7 +30,7 @@ export function buildServer({ log, ...services }: ServerOptions): FastifyInstanc
 
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
-  acceptShallowJson(server);
+  acceptBoundedJson(server);
   replyToErrors(server);
   server.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'] });
 

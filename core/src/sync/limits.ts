@@ -6,3 +6,6 @@ export const MAX_PUSH_BYTES = 4 * 1024 * 1024;
 
 /** Arrays and objects inside one another, in any request. */
 export const MAX_JSON_DEPTH = 16;
+
+/** Values in any request. A push of the largest size holds about 175,000 when it is all answers. */
+export const MAX_JSON_VALUES = 250_000;

@@ -1,9 +1,11 @@
-import { MAX_JSON_DEPTH } from '@clicker/core/sync/limits';
+import { MAX_JSON_DEPTH, MAX_JSON_VALUES } from '@clicker/core/sync/limits';
 import type { FastifyInstance } from 'fastify';
 import { HttpError } from './errors';
 
-/** Refuses deep nesting before it is parsed, since whatever walks the result would recurse. */
-export function acceptShallowJson(server: FastifyInstance): void {
+const TOO_COMPLEX = `JSON may nest ${MAX_JSON_DEPTH} deep and hold ${MAX_JSON_VALUES} values`;
+
+/** Refuses, before parsing it, JSON that would be costly to validate for all its small size. */
+export function acceptBoundedJson(server: FastifyInstance): void {
   const parseJson = server.getDefaultJsonParser('error', 'error');
 
   server.removeAllContentTypeParsers();
@@ -11,8 +13,8 @@ export function acceptShallowJson(server: FastifyInstance): void {
     'application/json',
     { parseAs: 'string' },
     (request, body, done) => {
-      if (nestsDeeperThan(MAX_JSON_DEPTH, body)) {
-        done(new HttpError('tooLarge', `JSON may nest at most ${MAX_JSON_DEPTH} levels deep`));
+      if (isTooComplex(body)) {
+        done(new HttpError('tooLarge', TOO_COMPLEX));
       } else {
         void parseJson(request, body, done);
       }
@@ -20,16 +22,20 @@ export function acceptShallowJson(server: FastifyInstance): void {
   );
 }
 
-function nestsDeeperThan(maxDepth: number, json: string): boolean {
+function isTooComplex(json: string): boolean {
   let depth = 0;
+  let values = 1;
   let inString = false;
-  for (let index = 0; index < json.length && depth <= maxDepth; index++) {
+  for (let index = 0; index < json.length; index++) {
     const character = json[index];
     if (character === '\\') index++;
     else if (character === '"') inString = !inString;
     else if (inString) continue;
+    else if (character === ',') values++;
     else if (character === '[' || character === '{') depth++;
     else if (character === ']' || character === '}') depth--;
+
+    if (depth > MAX_JSON_DEPTH || values > MAX_JSON_VALUES) return true;
   }
-  return depth > maxDepth;
+  return false;
 }
