@@ -1,5 +1,7 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/api';
+import { ApiError } from '../api/api-error';
 import { authorize } from '../api/authorized';
 import type { Network, Secrets } from '../device/device';
 import type { Store } from '../store/store';
@@ -107,6 +109,8 @@ export class Syncer {
     } catch (error) {
       const phase = signal.aborted ? 'idle' : phaseAfter(error);
       this.status.setState({ phase });
+      // The status says only "failed", and the server's log knows nothing of a fault on the phone.
+      if (!(error instanceof ApiError)) console.warn('Sync failed:', causeOf(error));
       // Waiting does not help when the user has to sign in or update.
       if (phase === 'offline' || phase === 'failed') this.retryLater();
     }
@@ -138,4 +142,9 @@ export class Syncer {
     const delay = backoffDelay(this.failures, Math.random());
     this.retryTimer = setTimeout(() => void this.sync(), delay);
   }
+}
+
+/** drizzle wraps the driver's error in one that quotes the rows, which do not belong in a log. */
+function causeOf(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
 }
