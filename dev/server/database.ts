@@ -63,6 +63,7 @@ async function administer(
   }
 }
 
+/** A socket's error has a system `code`. pg's complaint about a missing password has none. */
 function explain(error: unknown, address: string): string {
   if (error instanceof Error && (error instanceof DatabaseError || !('code' in error))) {
     return `PostgreSQL at ${address} did not let us in (${error.message}): create a role as the README shows, or set DATABASE_URL.`;

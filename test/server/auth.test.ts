@@ -1,0 +1,167 @@
+import { accounts } from '@clicker/server/tables/accounts';
+import { refreshTokens } from '@clicker/server/tables/refresh-tokens';
+import { schools } from '@clicker/server/tables/schools';
+import { afterAll, describe, expect, test } from 'vitest';
+import { aSignUp } from '../support/rows';
+import { startServer } from '../support/server';
+import { apiOf, signUpTeacher } from '../support/server-client';
+import { DAY, MINUTE } from '../support/server-clock';
+
+const server = await startServer();
+const api = apiOf(server);
+afterAll(server.stop);
+
+const SIGN_IN_NEEDED = { problem: 'signInNeeded' };
+
+describe('signing up', () => {
+  test('makes a teacher of a new school', async () => {
+    const teacher = await signUpTeacher(server);
+
+    expect(teacher.user).toMatchObject({ name: 'Meera Nair', role: 'teacher', pro: false });
+    expect(await teacher.rows('schools')).toMatchObject([aSignUp().school]);
+  });
+
+  test("with another school's name does not join that school", async () => {
+    const first = await api.signUp(aSignUp());
+    const second = await api.signUp(aSignUp());
+
+    expect(second.user.schoolId).not.toBe(first.user.schoolId);
+  });
+
+  test('twice at once with one email makes one school', async () => {
+    const form = aSignUp();
+    const schoolsBefore = await server.db.$count(schools);
+
+    const attempts = await Promise.allSettled([api.signUp(form), api.signUp(form)]);
+
+    const failures = attempts.filter(({ status }) => status === 'rejected');
+    expect(failures).toMatchObject([{ reason: { problem: 'emailTaken' } }]);
+    expect(await server.db.$count(schools)).toBe(schoolsBefore + 1);
+  });
+
+  test.each([
+    ['a short password', { password: 'chalk' }],
+    ['no email address', { email: 'meera' }],
+    ['a NUL in the name', { name: 'Meera\0' }],
+    ['an unknown role', { role: 'admin' }],
+  ])('is refused with %s', async (_fault, changes) => {
+    await expect(api.signUp(aSignUp(changes))).rejects.toMatchObject({ problem: 'invalidRequest' });
+  });
+});
+
+describe('signing in', () => {
+  test('ignores the case of the email', async () => {
+    const { user, credentials } = await signUpTeacher(server);
+
+    const signedIn = await api.signIn({ ...credentials, email: credentials.email.toUpperCase() });
+
+    expect(signedIn.user).toEqual(user);
+  });
+
+  test.each([{ password: 'not the password' }, { email: 'nobody@example.org' }])(
+    'does not say which part was wrong: %o',
+    async (mistake) => {
+      const { credentials } = await signUpTeacher(server);
+
+      const response = await fetch(`${server.url}/auth/signin`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ ...credentials, ...mistake }),
+      });
+
+      expect(response.status).toBe(401);
+      expect(await response.json()).toEqual({
+        code: 'wrongCredentials',
+        message: 'Wrong email or password',
+      });
+    },
+  );
+});
+
+describe('an access token', () => {
+  const encode = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
+
+  test('expires after a quarter of an hour', async () => {
+    const teacher = await signUpTeacher(server);
+
+    server.clock.moveBy(15 * MINUTE);
+
+    await expect(teacher.pull()).rejects.toMatchObject(SIGN_IN_NEEDED);
+  });
+
+  test('cannot be rewritten for another user', async () => {
+    const [header, , signature] = (await signUpTeacher(server)).accessToken.split('.');
+    const [, payload] = (await signUpTeacher(server)).accessToken.split('.');
+
+    const pulling = api.pull(`${header}.${payload}.${signature}`, { limit: 1 });
+
+    await expect(pulling).rejects.toMatchObject(SIGN_IN_NEEDED);
+  });
+
+  test('cannot go unsigned', async () => {
+    const [, payload] = (await signUpTeacher(server)).accessToken.split('.');
+
+    const pulling = api.pull(`${encode({ alg: 'none' })}.${payload}.`, { limit: 1 });
+
+    await expect(pulling).rejects.toMatchObject(SIGN_IN_NEEDED);
+  });
+
+  test.each([
+    ['POST', '/sync'],
+    ['GET', '/changes'],
+  ])('is needed for %s %s', async (method, path) => {
+    const response = await fetch(server.url + path, { method });
+
+    expect(response.status).toBe(401);
+  });
+});
+
+describe('a refresh token', () => {
+  test('lives on while it is used', async () => {
+    const { refreshToken } = await signUpTeacher(server);
+    server.clock.moveBy(170 * DAY);
+    await api.refresh(refreshToken);
+
+    server.clock.moveBy(170 * DAY);
+
+    expect(await api.refresh(refreshToken)).toEqual({ accessToken: expect.any(String) });
+  });
+
+  test('expires after 180 days unused', async () => {
+    const { refreshToken } = await signUpTeacher(server);
+
+    server.clock.moveBy(180 * DAY);
+
+    await expect(api.refresh(refreshToken)).rejects.toMatchObject(SIGN_IN_NEEDED);
+  });
+
+  test('is revoked by signing out', async () => {
+    const { refreshToken } = await signUpTeacher(server);
+
+    await api.signOut(refreshToken);
+
+    await expect(api.refresh(refreshToken)).rejects.toMatchObject(SIGN_IN_NEEDED);
+  });
+
+  test('outlives a sign-out on another device', async () => {
+    const { credentials, refreshToken } = await signUpTeacher(server);
+    const otherDevice = await api.signIn(credentials);
+
+    await api.signOut(otherDevice.refreshToken);
+
+    expect(await api.refresh(refreshToken)).toEqual({ accessToken: expect.any(String) });
+  });
+});
+
+test('the database holds secrets only as hashes', async () => {
+  const { credentials, refreshToken } = await signUpTeacher(server);
+
+  const stored = JSON.stringify([
+    await server.db.select().from(accounts),
+    await server.db.select().from(refreshTokens),
+  ]);
+
+  expect(stored).toContain('$argon2id$');
+  expect(stored).not.toContain(credentials.password);
+  expect(stored).not.toContain(refreshToken);
+});
