@@ -15,6 +15,9 @@ const MAX_BODY_BYTES = 16 * 1024;
 /** Frees the socket of a phone that lost its signal halfway through a request. */
 const REQUEST_TIMEOUT_MS = 30_000;
 
+/** On shutdown, how long requests under way get to finish. A phone sends a cut one again. */
+const CLOSING_GRACE_MS = 3000;
+
 export interface ServerOptions extends Services {
   /** Without it, nothing is logged. */
   log?: LogDestination;
@@ -37,6 +40,11 @@ export function buildServer({ log, ...services }: ServerOptions): FastifyInstanc
   // Replies are private, and a cached `/health` would tell a phone the wrong time.
   server.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  server.addHook('preClose', (done) => {
+    setTimeout(() => server.server.closeAllConnections(), CLOSING_GRACE_MS).unref();
     done();
   });
 
