@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import type { IconShape } from './icons';
+import { Text } from './Text';
+import { radius, space, touchHeight } from './theme';
+import { Touchable } from './Touchable';
+import { useColors } from './useColors';
+
+const KINDS = {
+  main: { ground: 'accent', text: 'onAccent', minHeight: touchHeight.mainButton },
+  tonal: { ground: 'tint', text: 'onTint', minHeight: touchHeight.mainButton },
+  plain: { ground: null, text: 'accent', minHeight: touchHeight.least },
+} as const;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof KINDS;
+  icon?: IconShape;
+  /** Shows that the work is under way, and takes no further press. */
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button(props: Props): ReactNode {
+  const { label, onPress, kind = 'main', icon, busy = false, disabled = false } = props;
+  const colors = useColors();
+  const { ground, text, minHeight } = KINDS[kind];
+
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={busy || disabled}
+      style={[styles.button, { minHeight }, ground && { backgroundColor: colors[ground] }]}
+    >
+      {busy && <ActivityIndicator color={colors[text]} />}
+      {!busy && icon && <Icon shape={icon} color={text} size={20} />}
+      <Text variant="strong" color={text} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.small,
+    maxWidth: '100%',
+    paddingHorizontal: space.page,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { Fill } from './layout';
+import { Text } from './Text';
+import { space, touchHeight } from './theme';
+import { Touchable } from './Touchable';
+import { useColors } from './useColors';
+
+interface Words {
+  title: string;
+  detail?: string;
+}
+
+interface ListRowProps extends Words {
+  start?: ReactNode;
+  end?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, detail, start, end, onPress }: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {start}
+      <RowWords title={title} detail={detail} />
+      {end}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Words {
+  on: boolean;
+  onChange: (on: boolean) => void;
+}
+
+/** The whole row is the switch, for a thumb and for a screen reader. */
+export function SwitchRow({ title, detail, on, onChange }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable role="switch" on={on} onPress={() => onChange(!on)} style={styles.row}>
+      <RowWords title={title} detail={detail} />
+      <View aria-hidden style={styles.untouchable}>
+        <Switch
+          value={on}
+          thumbColor={colors.raised}
+          trackColor={{ false: colors.outline, true: colors.accent }}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+function RowWords({ title, detail }: Words): ReactNode {
+  return (
+    <Fill>
+      <Text variant="item">{title}</Text>
+      {detail ? (
+        <Text variant="caption" color="quietText">
+          {detail}
+        </Text>
+      ) : null}
+    </Fill>
+  );
+}
+
+export function ListHeading({ title }: { title: string }): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <Text variant="label" color="accent" role="heading">
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.page,
+    minHeight: touchHeight.row,
+    paddingHorizontal: space.page,
+    paddingVertical: space.small,
+  },
+  heading: { paddingHorizontal: space.page, paddingTop: space.page },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { type ColorName, type TextVariant, textVariants } from './theme';
+import { useColors } from './useColors';
+
+/** Android clips the marks above and below Indic letters in a tighter line. */
+const LINE_HEIGHT = 1.6;
+const DIGITS_LINE_HEIGHT = 1.2;
+
+/** Its fonts are taller still, and clip at any fixed line height. */
+const ARABIC_SCRIPT = /[\u0600-\u06FF]/;
+
+/** Large text settings enlarge text up to this size. Counts start close to it. */
+const LARGEST_FONT_SIZE = 48;
+
+interface Props {
+  children: string | number;
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+  lines?: number;
+  role?: 'heading' | 'alert';
+}
+
+export function Text(props: Props): ReactNode {
+  const { children, variant = 'body', color = 'text', centered, lines, role } = props;
+  const colors = useColors();
+  const font = textVariants[variant];
+  const lineHeight = lineHeightOf(String(children), variant);
+
+  return (
+    <NativeText
+      role={role}
+      numberOfLines={lines}
+      maxFontSizeMultiplier={LARGEST_FONT_SIZE / font.fontSize}
+      style={[styles.text, font, { lineHeight, color: colors[color] }, centered && styles.centered]}
+    >
+      {children}
+    </NativeText>
+  );
+}
+
+function lineHeightOf(text: string, variant: TextVariant): number | undefined {
+  if (ARABIC_SCRIPT.test(text)) return undefined;
+  const ratio = variant === 'count' ? DIGITS_LINE_HEIGHT : LINE_HEIGHT;
+  return Math.round(textVariants[variant].fontSize * ratio);
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,92 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { IconButton } from '../IconButton';
+import { Eye, EyeOff } from '../icons';
+import { radius, space, textVariants, touchHeight } from '../theme';
+import { useColors } from '../useColors';
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+/** The keyboard and the autofill for each kind of text. */
+const KINDS = {
+  text: { autoCapitalize: 'sentences' },
+  /** Case matters in an option such as "x" or "cm". */
+  phrase: { autoCapitalize: 'none' },
+  exact: AS_TYPED,
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  paragraph: { multiline: true },
+  nameList: { multiline: true, autoCapitalize: 'words', autoCorrect: false },
+  number: { inputMode: 'numeric' },
+  email: { ...AS_TYPED, inputMode: 'email', autoComplete: 'email' },
+  password: { ...AS_TYPED, autoComplete: 'current-password', secureTextEntry: true },
+  newPassword: { ...AS_TYPED, autoComplete: 'new-password', secureTextEntry: true },
+} satisfies Record<string, TextInputProps>;
+
+export type InputKind = keyof typeof KINDS;
+
+interface Props {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  kind?: InputKind;
+  placeholder?: string;
+  invalid?: boolean;
+  /** Called by the keyboard's return key. */
+  onSubmit?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+export function Input(props: Props): ReactNode {
+  const { label, value, onChange, kind = 'text', placeholder, invalid, onSubmit, ref } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [secretShown, setSecretShown] = useState(false);
+  const keyboard: TextInputProps = KINDS[kind];
+
+  return (
+    <View style={styles.frame}>
+      <TextInput
+        {...keyboard}
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        secureTextEntry={keyboard.secureTextEntry && !secretShown}
+        placeholder={placeholder}
+        placeholderTextColor={colors.quietText}
+        cursorColor={colors.accent}
+        style={[
+          styles.input,
+          keyboard.multiline && styles.multiline,
+          keyboard.secureTextEntry && styles.secret,
+          { color: colors.text, borderColor: invalid ? colors.wrong : colors.outline },
+        ]}
+      />
+      {keyboard.secureTextEntry && (
+        <View style={styles.eye}>
+          <IconButton
+            icon={secretShown ? EyeOff : Eye}
+            label={secretShown ? t('form.hide') : t('form.show')}
+            onPress={() => setSecretShown(!secretShown)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  input: {
+    minHeight: touchHeight.mainButton,
+    padding: space.medium,
+    borderWidth: 1,
+    borderRadius: radius.field,
+    fontSize: textVariants.body.fontSize,
+  },
+  multiline: { minHeight: 104, maxHeight: 176, verticalAlign: 'top' },
+  secret: { paddingEnd: touchHeight.mainButton },
+  eye: { position: 'absolute', end: space.tiny },
+});

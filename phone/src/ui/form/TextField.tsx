@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Field } from './Field';
+import { Input, type InputKind } from './Input';
+
+interface Props<Values extends FieldValues, Parsed> {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+  label: string;
+  kind?: InputKind;
+  hint?: string;
+  onSubmit?: () => void;
+}
+
+/** A labelled input that is bound to one value of a form. */
+export function TextField<Values extends FieldValues, Parsed>(
+  props: Props<Values, Parsed>,
+): ReactNode {
+  const { control, name, label, kind, hint, onSubmit } = props;
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <Field label={label} hint={hint} error={fieldState.error?.message}>
+          <Input
+            ref={field.ref}
+            label={label}
+            kind={kind}
+            value={field.value}
+            onChange={field.onChange}
+            invalid={fieldState.invalid}
+            onSubmit={onSubmit}
+          />
+        </Field>
+      )}
+    />
+  );
+}

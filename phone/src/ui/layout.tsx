@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from './theme';
+
+type Gap = keyof typeof space;
+
+interface ColumnProps {
+  children: ReactNode;
+  gap?: Gap;
+  /** Adds the page margin on every side. */
+  padded?: boolean;
+}
+
+export function Column({ children, gap = 'page', padded }: ColumnProps): ReactNode {
+  return <View style={[{ gap: space[gap] }, padded && styles.padded]}>{children}</View>;
+}
+
+interface RowProps {
+  children: ReactNode;
+  gap?: Gap;
+  wraps?: boolean;
+}
+
+export function Row({ children, gap = 'small', wraps }: RowProps): ReactNode {
+  return <View style={[styles.row, { gap: space[gap] }, wraps && styles.wraps]}>{children}</View>;
+}
+
+/** Takes the room that its neighbours leave. */
+export function Fill({ children }: { children?: ReactNode }): ReactNode {
+  return <View style={styles.fill}>{children}</View>;
+}
+
+/** Like `Fill`, but never narrower than its content, so that a row that wraps can wrap it. */
+export function Grow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.grow}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  padded: { padding: space.page },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wraps: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, maxWidth: '100%' },
+});
