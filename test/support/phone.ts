@@ -7,12 +7,12 @@ import type { Rows, TableName } from '@clicker/core/rows/tables';
 import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
 import { createApi } from '@clicker/phone/src/api/api';
 import { saveTokens } from '@clicker/phone/src/api/tokens';
-import type { Secrets } from '@clicker/phone/src/device/device';
 import { Store } from '@clicker/phone/src/store/store';
 import { syncedTables } from '@clicker/phone/src/store/tables';
 import { Syncer } from '@clicker/phone/src/sync/syncer';
 import { onTestFinished, vi } from 'vitest';
 import { nodeDatabases } from '../../dev/node/databases';
+import { secretsInMemory } from '../../dev/node/secrets';
 import { TestNetwork } from './phone-network';
 import type { TestServer } from './server';
 import { signUpTeacher } from './server-client';
@@ -91,13 +91,4 @@ export async function teacherWithTwoDevices(server: TestServer) {
 
 export async function syncInTurn(...phones: { sync: () => Promise<void> }[]) {
   for (const phone of phones) await phone.sync();
-}
-
-function secretsInMemory(): Secrets {
-  const values = new Map<string, string>();
-  return {
-    get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => void values.set(key, value),
-    remove: async (key) => void values.delete(key),
-  };
 }

@@ -1,4 +1,4 @@
-import { discardRefusal, listRefusals, retryRefusals } from '@clicker/phone/src/sync/refusals';
+import { discardRefusal, readRefusals, retryRefusals } from '@clicker/phone/src/sync/refusals';
 import { afterAll, expect, test } from 'vitest';
 import { syncInTurn, teacherWithTwoDevices } from '../support/phone';
 import { aClass, aLesson, anEnrollment, aQuiz } from '../support/rows';
@@ -8,7 +8,7 @@ const server = await startServer();
 afterAll(server.stop);
 
 async function discardFirstRefusal(phone) {
-  const [refusal] = await listRefusals(phone.store);
+  const [refusal] = await phone.store.read(readRefusals);
   await discardRefusal(phone.store, refusal.entryId);
 }
 
@@ -25,7 +25,7 @@ test.each([
 
   expect(await tablet.rows('quizzes')).toHaveLength(2);
   expect(phone.status()).toMatchObject({ phase: 'idle', waitingRows: 0, refusedRows: 1 });
-  expect(await listRefusals(phone.store)).toMatchObject([
+  expect(await phone.store.read(readRefusals)).toMatchObject([
     { table: 'quizzes', rowId: bad.id, reason, row: { id: bad.id } },
   ]);
 });
@@ -58,7 +58,7 @@ test('a retry uploads a child whose parent has since arrived from elsewhere', as
   const schoolClass = aClass(user);
   await phone.save({ enrollments: [anEnrollment(schoolClass)] });
   await phone.sync();
-  expect(await listRefusals(phone.store)).toMatchObject([{ reason: 'parentMissing' }]);
+  expect(await phone.store.read(readRefusals)).toMatchObject([{ reason: 'parentMissing' }]);
   await teacher.pushOne('classes', schoolClass);
 
   await retryRefusals(phone.store);

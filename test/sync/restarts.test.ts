@@ -1,4 +1,4 @@
-import { discardRefusal, listRefusals } from '@clicker/phone/src/sync/refusals';
+import { discardRefusal, readRefusals } from '@clicker/phone/src/sync/refusals';
 import { startNewEpoch } from '@clicker/server/sync/epoch';
 import { writeRows } from '@clicker/server/sync/write-rows';
 import { accounts } from '@clicker/server/tables/accounts';
@@ -88,7 +88,7 @@ describe('a class changes hands', () => {
     await handOver();
     await phone.sync();
 
-    const [refusal] = await listRefusals(phone.store);
+    const [refusal] = await phone.store.read(readRefusals);
     await discardRefusal(phone.store, refusal.entryId);
 
     expect(await phone.rows('classes')).toEqual([]);

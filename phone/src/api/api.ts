@@ -21,9 +21,8 @@ import {
 } from '@clicker/core/sync/protocol';
 import { gzipSync, strToU8 } from 'fflate';
 import { z } from 'zod';
-import type { Network } from '../device/device';
 import { ApiError } from './api-error';
-import { request } from './request';
+import { request, type Server } from './request';
 
 /** The server's routes. Each call makes one attempt, and rejects with an `ApiError`. */
 export interface Api {
@@ -36,7 +35,7 @@ export interface Api {
   pull: (accessToken: string, query: PullRequest, signal?: AbortSignal) => Promise<PullReply>;
 }
 
-export function createApi(network: Network): Api {
+export function createApi(network: Server): Api {
   return {
     health: (signal) => request(network, 'health', healthSchema, { signal }),
 

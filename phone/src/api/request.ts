@@ -9,6 +9,8 @@ const TIMEOUT_MS = 10_000;
 const CONTENT_TOO_LARGE = 413;
 const NETWORK_LOGIN_REQUIRED = 511;
 
+export type Server = Pick<Network, 'serverUrl' | 'fetch'>;
+
 interface Reply {
   ok: boolean;
   status: number;
@@ -17,7 +19,7 @@ interface Reply {
 
 /** Makes one attempt, and gives the reply once it has passed `replySchema`. */
 export async function request<Result>(
-  network: Network,
+  network: Server,
   path: string,
   replySchema: z.ZodType<Result>,
   options: Options,
@@ -37,7 +39,7 @@ export async function request<Result>(
   return parsed.data;
 }
 
-async function exchange(network: Network, path: string, options: Options): Promise<Reply> {
+async function exchange(network: Server, path: string, options: Options): Promise<Reply> {
   try {
     const response = await ky(path, {
       ...options,

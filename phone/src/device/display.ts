@@ -1,12 +1,13 @@
+import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import type { Display } from './device';
-import { sharedHold } from './shared-hold';
 
 export const display: Display = {
-  keepAwake: sharedHold({ take: activateKeepAwakeAsync, release: deactivateKeepAwake }),
-  holdLandscape: sharedHold({
-    take: () => lockAsync(OrientationLock.LANDSCAPE),
-    release: unlockAsync,
-  }),
+  keepAwake() {
+    // The screen stays on until every tag is released, so two screens can overlap.
+    const tag = randomUUID();
+    // Android refuses while it is closing the app, when it no longer matters.
+    activateKeepAwakeAsync(tag).catch(console.warn);
+    return () => void deactivateKeepAwake(tag).catch(console.warn);
+  },
 };

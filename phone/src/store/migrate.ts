@@ -1,9 +1,10 @@
 import type { SqlConnection } from '../device/device';
 import { rows } from './migrations/001-rows';
 import { sync } from './migrations/002-sync';
+import { live } from './migrations/003-live';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
-const MIGRATIONS = [rows, sync];
+const MIGRATIONS = [rows, sync, live];
 
 export async function migrate(connection: SqlConnection): Promise<void> {
   const result = await connection.query('PRAGMA user_version', []);

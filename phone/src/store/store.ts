@@ -1,13 +1,15 @@
 import type { Rows, TableName, Unstamped } from '@clicker/core/rows/tables';
 import { Mutex } from 'async-mutex';
-import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import type { Device, SqlConnection, SqlValue } from '../device/device';
 import { migrate } from './migrate';
 import { pendingSync } from './sync-tables';
 import { syncedTables } from './tables';
 import { inPages, upsert } from './upsert';
 
-export type Database = SqliteRemoteDatabase;
+/** The connection, or a transaction on it. */
+export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
 type StoreDevice = Pick<Device, 'databases' | 'now' | 'newId'>;
 

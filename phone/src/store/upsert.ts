@@ -1,6 +1,6 @@
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { Database } from './store';
 
 /** Each statement crosses to native code, and may bind at most 32,766 values. */
 const ROWS_PER_STATEMENT = 500;
@@ -15,7 +15,7 @@ export function inPages<Row>(rows: readonly Row[]): Row[][] {
 
 /** Inserts rows. Where an id exists already, overwrites every column that is not in `keep`. */
 export async function upsert(
-  db: SqliteRemoteDatabase,
+  db: Database,
   table: SQLiteTable & { id: SQLiteColumn },
   rows: readonly { id: string }[],
   { keep }: { keep: string[] } = { keep: [] },

@@ -1,7 +1,7 @@
 import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
 import type { RefusalReason } from '@clicker/core/sync/protocol';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import type { Store } from '../store/store';
+import type { Database, Store } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
 import { syncedTables } from '../store/tables';
 import { upsert } from '../store/upsert';
@@ -21,26 +21,24 @@ export type Refusal = {
 const isRefused = isNotNull(pendingSync.refusal);
 
 /** Parents come before their children. */
-export function listRefusals(store: Store): Promise<Refusal[]> {
-  return store.read(async (db) => {
-    const refusals: Refusal[] = [];
-    for (const table of TABLE_NAMES) {
-      const entries = await db
-        .select({
-          entryId: pendingSync.id,
-          rowId: pendingSync.rowId,
-          reason: pendingSync.refusal,
-          row: syncedTables[table],
-        })
-        .from(pendingSync)
-        .innerJoin(syncedTables[table], isEntryOf(table))
-        .where(isRefused)
-        .orderBy(pendingSync.id);
-      // The types cannot tell that the query ties each row to `table` and leaves no null reason.
-      for (const entry of entries) refusals.push({ ...entry, table } as Refusal);
-    }
-    return refusals;
-  });
+export async function readRefusals(db: Database): Promise<Refusal[]> {
+  const refusals: Refusal[] = [];
+  for (const table of TABLE_NAMES) {
+    const entries = await db
+      .select({
+        entryId: pendingSync.id,
+        rowId: pendingSync.rowId,
+        reason: pendingSync.refusal,
+        row: syncedTables[table],
+      })
+      .from(pendingSync)
+      .innerJoin(syncedTables[table], isEntryOf(table))
+      .where(isRefused)
+      .orderBy(pendingSync.id);
+    // The types cannot tell that the query ties each row to `table` and leaves no null reason.
+    for (const entry of entries) refusals.push({ ...entry, table } as Refusal);
+  }
+  return refusals;
 }
 
 /** Puts every refused row back in the queue. Like any edit, this starts a sync. */

@@ -17,7 +17,7 @@ export interface SyncStatus {
 }
 
 export const INITIAL_STATUS: SyncStatus = {
-  phase: 'idle',
+  phase: 'syncing',
   waitingRows: 0,
   waitingAnswers: 0,
   refusedRows: 0,

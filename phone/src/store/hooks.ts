@@ -1,0 +1,47 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, use, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../device/useDevice';
+import type { Database, Store } from './store';
+
+export const StoreContext = createContext<Store | null>(null);
+
+export function useAccountStore(): Store {
+  const store = use(StoreContext);
+  if (!store) throw new Error('Only a signed-in screen has a store.');
+  return store;
+}
+
+/** Runs one of a feature's reads, and again whenever an edit or a sync changes the store. */
+export function useRead<Arguments extends unknown[], Result>(
+  read: (db: Database, ...args: Arguments) => Promise<Result>,
+  ...args: Arguments
+): UseQueryResult<Result> {
+  const store = useAccountStore();
+  // The key is the caller's own, so a screen never opens on what another one read earlier.
+  const caller = useId();
+  return useQuery({
+    queryKey: [caller, ...args],
+    queryFn: () => store.read((db) => read(db, ...args)),
+  });
+}
+
+/** Runs one of a feature's writes. If it fails, the user is told and the screen stays as it is. */
+export function useWrite<Result, Input = void>(
+  write: (store: Store, input: Input) => Promise<Result>,
+  onSaved?: (result: Result) => void,
+): UseMutationResult<Result, Error, Input> {
+  const { t } = useTranslation();
+  const { toasts } = useDevice();
+  const store = useAccountStore();
+  return useMutation({
+    mutationFn: (input) => write(store, input),
+    onSuccess: (result) => onSaved?.(result),
+    onError: () => toasts.error(t('errors.cannotSave')),
+  });
+}
