@@ -27,9 +27,8 @@ async function openScreen(bluetooth = radio) {
   const scanner = new Scanner({
     bluetooth,
     now: Date.now,
-    onEvent: ({ press }) => buttons.push(press.button),
   });
-  await scanner.start();
+  await scanner.start(({ press }) => buttons.push(press.button));
   return { scanner, buttons };
 }
 
@@ -159,7 +158,7 @@ describe('several screens', () => {
 
 describe('whatever the teacher does', () => {
   const ACTIONS = {
-    start: (scanner) => scanner.start(),
+    start: (scanner) => scanner.start(vi.fn()),
     stop: (scanner) => scanner.stop(),
     next: (scanner) => scanner.betweenQuestions(),
     return: (scanner) => scanner.returnedToForeground(),
@@ -203,7 +202,7 @@ describe('whatever the teacher does', () => {
       fc.asyncProperty(stories, async (story) => {
         const { bluetooth, scanners } = await play(story);
 
-        await scanners[0].start();
+        await scanners[0].start(vi.fn());
         bluetooth.setCondition('on');
         await vi.advanceTimersByTimeAsync(32_000);
 

@@ -10,6 +10,7 @@ import { Scanner } from './scanner';
 
 let radio, clicker, scanner, buttons;
 
+const start = () => scanner.start(({ press }) => buttons.push(press.button));
 const state = () => scanner.status.getState().state;
 
 beforeEach(() => {
@@ -20,7 +21,6 @@ beforeEach(() => {
   scanner = new Scanner({
     bluetooth: radio,
     now: Date.now,
-    onEvent: ({ press }) => buttons.push(press.button),
   });
 });
 
@@ -35,7 +35,7 @@ describe('presses', () => {
   };
 
   test.each(['own', 'bthome'])('a repeated press in the %s format counts once', async (format) => {
-    await scanner.start();
+    await start();
 
     new SimulatedClicker(radio, { clickerId: '000001', format }).press('IDK');
     await vi.advanceTimersByTimeAsync(10_000);
@@ -45,18 +45,18 @@ describe('presses', () => {
 
   test('repeats are still known after a stop', async () => {
     const advertisement = ownAdvertisement({ clickerId: '3F08D2', seq: 5, button: 'B' });
-    await scanner.start();
+    await start();
     radio.broadcast(advertisement);
 
     scanner.stop();
-    await scanner.start();
+    await start();
     radio.broadcast(advertisement);
 
     expect(buttons).toEqual(['B']);
   });
 
   test('a press that waits for an address is reported though nothing more is heard', async () => {
-    await scanner.start();
+    await start();
 
     radio.broadcast(pressHeardByIphone);
     await vi.advanceTimersByTimeAsync(1000);
@@ -65,7 +65,7 @@ describe('presses', () => {
   });
 
   test('a waiting press is not reported after a stop', async () => {
-    await scanner.start();
+    await start();
     radio.broadcast(pressHeardByIphone);
 
     scanner.stop();
@@ -75,7 +75,7 @@ describe('presses', () => {
   });
 
   test('an encrypted device shows in the status', async () => {
-    await scanner.start();
+    await start();
 
     radio.broadcast({
       deviceId: '11:22:33:44:55:66',
@@ -88,7 +88,7 @@ describe('presses', () => {
 
   test('presses do not wake those who watch the status', async () => {
     const watcher = vi.fn();
-    await scanner.start();
+    await start();
     scanner.status.subscribe(watcher);
 
     clicker.press('A');
@@ -107,7 +107,7 @@ describe('permission', () => {
   });
 
   test('a screen that closes during the prompt starts no scan', async () => {
-    const starting = scanner.start();
+    const starting = start();
     scanner.stop();
     await starting;
 
@@ -116,7 +116,7 @@ describe('permission', () => {
 
   test('a return to the foreground does not prompt again', async () => {
     radio.setCondition('denied');
-    await scanner.start();
+    await start();
     const prompt = vi.spyOn(radio, 'requestPermission');
 
     await scanner.returnedToForeground();
@@ -126,7 +126,7 @@ describe('permission', () => {
 
   test('permission given in the settings is noticed on return', async () => {
     radio.setCondition('blocked');
-    await scanner.start();
+    await start();
 
     radio.setCondition('on');
     await scanner.returnedToForeground();
@@ -136,7 +136,7 @@ describe('permission', () => {
 
   test.each(['denied', 'blocked'])('the fix for %s asks again', async (condition) => {
     radio.setCondition(condition);
-    await scanner.start();
+    await start();
 
     radio.setCondition('on');
     await scanner.fix();
@@ -147,7 +147,7 @@ describe('permission', () => {
   test('a prompt that fails shows as a failure', async () => {
     vi.spyOn(radio, 'requestPermission').mockRejectedValue(new Error('No activity'));
 
-    await scanner.start();
+    await start();
 
     expect(state()).toBe('failed');
   });
@@ -159,7 +159,7 @@ describe('problems', () => {
     async (condition) => {
       radio.setCondition(condition);
 
-      await scanner.start();
+      await start();
 
       expect(state()).toBe(condition);
     },
@@ -171,7 +171,7 @@ describe('problems', () => {
     ['locationOff', 'location'],
   ])('the fix for %s opens the %s settings', async (condition, page) => {
     radio.setCondition(condition);
-    await scanner.start();
+    await start();
 
     await scanner.fix();
 
@@ -181,7 +181,7 @@ describe('problems', () => {
   test('the banner stays when the settings cannot be opened', async () => {
     vi.spyOn(radio, 'openSettings').mockRejectedValue(new Error('No such page'));
     radio.setCondition('off');
-    await scanner.start();
+    await start();
 
     await scanner.fix();
 
@@ -189,7 +189,7 @@ describe('problems', () => {
   });
 
   test('a press counts as soon as Bluetooth is back on', async () => {
-    await scanner.start();
+    await start();
     radio.setCondition('off');
 
     radio.setCondition('on');
@@ -200,7 +200,7 @@ describe('problems', () => {
 
   test('the fix for a failed scan retries at once', async () => {
     radio.setCondition('failed');
-    await scanner.start();
+    await start();
     radio.setCondition('on');
 
     await scanner.fix();
@@ -211,7 +211,7 @@ describe('problems', () => {
 
   test.each(['failed', 'locationOff'])('the scan recovers from %s by itself', async (condition) => {
     radio.setCondition(condition);
-    await scanner.start();
+    await start();
 
     radio.setCondition('on');
     await vi.advanceTimersByTimeAsync(11_000);
@@ -222,7 +222,7 @@ describe('problems', () => {
   test('retries that fail do not make the banner blink', async () => {
     const watcher = vi.fn();
     radio.setCondition('locationOff');
-    await scanner.start();
+    await start();
     scanner.status.subscribe(watcher);
 
     await vi.advanceTimersByTimeAsync(60_000);

@@ -21,7 +21,6 @@ export interface ScanStatus {
 export interface ScannerOptions {
   bluetooth: Bluetooth;
   now: () => number;
-  onEvent: (event: ClickerEvent) => void;
 }
 
 /**
@@ -40,7 +39,8 @@ export class Scanner {
     onAdvertisement: (advertisement) => this.receive(advertisement),
     onState: (state) => this.status.setState({ state }),
   };
-  private started = false;
+  /** Null while the scanner is stopped. */
+  private onEvent: ((event: ClickerEvent) => void) | null = null;
   private releaseIsDue = false;
 
   constructor(private readonly options: ScannerOptions) {
@@ -48,13 +48,13 @@ export class Scanner {
   }
 
   /** Asks for permission if it is needed. */
-  async start(): Promise<void> {
-    this.started = true;
+  async start(onEvent: (event: ClickerEvent) => void): Promise<void> {
+    this.onEvent = onEvent;
     await this.askAndListen();
   }
 
   stop(): void {
-    this.started = false;
+    this.onEvent = null;
     this.scan.leave(this.member);
   }
 
@@ -91,6 +91,10 @@ export class Scanner {
       case 'unsupported':
         return;
     }
+  }
+
+  private get started(): boolean {
+    return this.onEvent !== null;
   }
 
   private async askAndListen(): Promise<void> {
@@ -138,9 +142,7 @@ export class Scanner {
 
   private deliver(events: ClickerEvent[]): void {
     if (this.receiver.isWaiting) this.releaseSoon();
-    for (const event of events) {
-      if (this.started) this.options.onEvent(event);
-    }
+    for (const event of events) this.onEvent?.(event);
   }
 
   private releaseSoon(): void {

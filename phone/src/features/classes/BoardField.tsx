@@ -1,0 +1,85 @@
+import { type Board, BOARDS } from '@clicker/content/boards';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconBadge } from '../../ui/Badge';
+import { Input } from '../../ui/form/Input';
+import { PickerField } from '../../ui/form/PickerField';
+import { Plus } from '../../ui/icons';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
+import { Picker } from '../../ui/Picker';
+
+interface Props {
+  value: string;
+  onChange: (board: string) => void;
+  error: string | undefined;
+}
+
+/** One of the listed boards, by its code, or any other by the name typed for it. */
+export function BoardField({ value, onChange, error }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(false);
+
+  function pick(board: string): void {
+    setPicking(false);
+    onChange(board);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={t('board.label')}
+        value={value}
+        error={error}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <Picker title={t('board.label')} onClose={() => setPicking(false)}>
+          <BoardSearch onPick={pick} />
+        </Picker>
+      )}
+    </>
+  );
+}
+
+function BoardSearch({ onPick }: { onPick: (board: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const typed = search.trim();
+  const isListed = BOARDS.some((board) => board.code === typed.toUpperCase());
+
+  return (
+    <>
+      <Column padded>
+        <Input
+          kind="name"
+          label={t('board.search')}
+          placeholder={t('board.search')}
+          value={search}
+          onChange={setSearch}
+        />
+      </Column>
+      <List
+        items={BOARDS.filter((board) => matches(board, typed))}
+        keyOf={(board) => board.code}
+        renderItem={(board) => (
+          <ListRow title={board.code} detail={board.name} onPress={() => onPick(board.code)} />
+        )}
+        footer={
+          typed === '' || isListed ? undefined : (
+            <ListRow
+              start={<IconBadge icon={Plus} />}
+              title={t('board.useTyped', { typed })}
+              onPress={() => onPick(typed)}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+function matches({ code, name, region }: Board, typed: string): boolean {
+  return [code, name, region].join(' ').toLowerCase().includes(typed.toLowerCase());
+}
