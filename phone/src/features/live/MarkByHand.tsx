@@ -1,0 +1,65 @@
+import { buttonOf } from '@clicker/core/live/choice';
+import { markByHand, presentPupils } from '@clicker/core/live/state';
+import type { Enrollment } from '@clicker/core/rows/enrollment';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { ChoiceMark } from '../../ui/ChoiceMark';
+import { Column, Fill, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { choiceText } from '../results/choice-text';
+import { ChoicePalette } from './ChoicePalette';
+import { PupilGrid, type TileLook } from './PupilGrid';
+import { UnsavedBanner } from './Troubles';
+import { useLive } from './useLive';
+
+/** For a show of hands: pick an option, tap those who chose it, and give the commonest to the rest. */
+export function MarkByHand(): ReactNode {
+  const { t } = useTranslation();
+  const { session, state } = useLive();
+  const [choice, setChoice] = useState(0);
+  const { question, answers } = state;
+  const pupils = presentPupils(state);
+  const unmarkedIds = pupils.map((pupil) => pupil.id).filter((id) => !answers.has(id));
+  const letter = buttonOf(choice);
+
+  function mark(enrollmentIds: string[], newChoice: number | null): void {
+    session.apply((current, now) => markByHand(current, enrollmentIds, newChoice, now));
+  }
+
+  function lookOf(pupil: Enrollment): TileLook {
+    const answer = answers.get(pupil.id);
+    if (!answer) return { fill: 'plain', mark: null, state: t('results.unanswered') };
+    const button = buttonOf(answer.choice);
+    return { fill: 'lit', mark: <ChoiceMark button={button} size={26} />, state: button };
+  }
+
+  return (
+    <>
+      <PupilGrid
+        pupils={pupils}
+        lookOf={lookOf}
+        onPress={({ id }) => mark([id], answers.get(id)?.choice === choice ? null : choice)}
+      >
+        <UnsavedBanner />
+        <Column padded gap="none">
+          <Text variant="strong">{question.stem}</Text>
+          <Row>
+            <Fill>
+              <Text variant="caption" color="quietText">
+                {t('byHand.hint', { letter, text: choiceText(question, choice, t) })}
+              </Text>
+            </Fill>
+            <Button
+              kind="plain"
+              label={t('byHand.theRest', { letter })}
+              disabled={unmarkedIds.length === 0}
+              onPress={() => mark(unmarkedIds, choice)}
+            />
+          </Row>
+        </Column>
+      </PupilGrid>
+      <ChoicePalette value={choice} onChange={setChoice} />
+    </>
+  );
+}

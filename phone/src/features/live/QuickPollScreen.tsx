@@ -1,0 +1,74 @@
+import { buttonOf } from '@clicker/core/live/choice';
+import { sessionSchema } from '@clicker/core/rows/session';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { ScreenProps } from '../../navigation/routes';
+import { useWrite } from '../../store/hooks';
+import { ChoiceMark } from '../../ui/ChoiceMark';
+import { TextField } from '../../ui/form/TextField';
+import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
+import { useSchemaForm } from '../../ui/form/useSchemaForm';
+import { Column, Row } from '../../ui/layout';
+import { ListHeading, ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { BackBar } from '../../ui/TopBar';
+import { startPoll } from './start-session';
+import { useGoLive } from './useGoLive';
+
+export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode {
+  const { classId } = route.params;
+  const { t } = useTranslation();
+  const goLive = useGoLive(classId);
+  const stem = z
+    .string()
+    .transform((typed) => typed.trim() || t('poll.title'))
+    .pipe(sessionSchema.shape.title);
+  const form = useSchemaForm(z.object({ stem }), { stem: '' });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const start = useWrite(startPoll, () => {
+    allowLeaving();
+    goLive();
+  });
+
+  const lettered = [0, 1, 2, 3].map((option) => t('quiz.option', { letter: buttonOf(option) }));
+  const kinds = [
+    { title: t('poll.fourOptions'), options: lettered },
+    { title: t('poll.threeOptions'), options: lettered.slice(0, 3) },
+    { title: t('poll.yesOrNo'), options: [t('poll.yes'), t('poll.no')] },
+    { title: t('poll.trueOrFalse'), options: [t('poll.true'), t('poll.false')] },
+  ];
+
+  function startWith(options: string[]): void {
+    if (start.isPending) return;
+    void form.handleSubmit((poll) => start.mutate({ ...poll, classId, options }))();
+  }
+
+  return (
+    <Screen top={<BackBar title={t('poll.title')} />}>
+      <Column padded>
+        <TextField
+          control={form.control}
+          name="stem"
+          label={t('poll.question')}
+          hint={t('poll.questionHint')}
+        />
+      </Column>
+      <ListHeading title={t('poll.pickToStart')} />
+      {kinds.map(({ title, options }) => (
+        <ListRow
+          key={title}
+          title={title}
+          end={
+            <Row gap="tiny">
+              {options.map((option, index) => (
+                <ChoiceMark key={option} button={buttonOf(index)} size={32} />
+              ))}
+            </Row>
+          }
+          onPress={() => startWith(options)}
+        />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { isLowBattery } from '@clicker/core/clickers/battery';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead, useWrite } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { Chips } from '../../ui/Chips';
+import { Field } from '../../ui/form/Field';
+import { Play } from '../../ui/icons';
+import { Column } from '../../ui/layout';
+import { LoadingScreen } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { BackBar } from '../../ui/TopBar';
+import { BluetoothBanner } from '../clickers/BluetoothBanner';
+import type { PairedPupil } from '../clickers/pairings';
+import { type HeardClicker, useHeardClickers } from '../clickers/useHeardClickers';
+import { AttendanceGrid } from './AttendanceGrid';
+import { LowBatteryBanner } from './LowBatteryBanner';
+import { type QuizSetup, readQuizSetup, startQuiz } from './start-session';
+import { useGoLive } from './useGoLive';
+
+const COUNTDOWNS = [null, 15, 30, 60, 120];
+
+export function ReadyScreen({ route }: ScreenProps<'Ready'>): ReactNode {
+  const { classId, quizId } = route.params;
+  const [openedAt] = useState(useDevice().now);
+  const setup = useRead(readQuizSetup, classId, quizId, openedAt);
+  if (!setup.data) return <LoadingScreen query={setup} />;
+  return <Ready classId={classId} setup={setup.data} />;
+}
+
+/** Scans already, so that permissions and flat batteries come up before a countdown is running. */
+function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): ReactNode {
+  const { quiz, roster } = setup;
+  const { t } = useTranslation();
+  const { scanner, heard } = useHeardClickers();
+  const [countdownSeconds, setCountdownSeconds] = useState(setup.countdownSeconds);
+  const [absentIds, setAbsentIds] = useState(setup.absentIds);
+  const start = useWrite(startQuiz, useGoLive(classId));
+
+  function clickerOf({ held }: PairedPupil): HeardClicker | undefined {
+    return held ? heard.get(held.clickerId) : undefined;
+  }
+
+  const pressedIds = roster
+    .filter((pupil) => clickerOf(pupil)?.lastPressAt)
+    .map((pupil) => pupil.id);
+  const silentIds = roster.map((pupil) => pupil.id).filter((id) => !pressedIds.includes(id));
+  const present = roster.filter((pupil) => !absentIds.includes(pupil.id)).length;
+
+  return (
+    <Screen
+      top={
+        <BackBar
+          title={quiz.title}
+          detail={t('quiz.questionCount', { count: quiz.questions.length })}
+        />
+      }
+      scrolls={false}
+      footer={
+        <>
+          {pressedIds.length > 0 && silentIds.length > 0 && (
+            <Button
+              kind="plain"
+              label={t('ready.markSilentAbsent', { count: silentIds.length })}
+              onPress={() => setAbsentIds(silentIds)}
+            />
+          )}
+          <Button
+            icon={Play}
+            label={t('ready.start')}
+            busy={start.isPending}
+            disabled={present === 0 || quiz.questions.length === 0}
+            onPress={() => start.mutate({ classId, quizId: quiz.id, countdownSeconds, absentIds })}
+          />
+        </>
+      }
+    >
+      <AttendanceGrid
+        roster={roster}
+        absentIds={absentIds}
+        heardIds={pressedIds}
+        onPresent={(pupil) => setAbsentIds(absentIds.filter((id) => id !== pupil.id))}
+        onAbsent={(pupil) => setAbsentIds([...absentIds, pupil.id])}
+      >
+        <BluetoothBanner scanner={scanner} />
+        <LowBatteryBanner
+          pupils={roster.filter((pupil) => isLowBattery(clickerOf(pupil)?.battery ?? null))}
+        />
+        <Column padded>
+          <Field label={t('ready.countdown')}>
+            <Chips
+              label={t('ready.countdown')}
+              options={COUNTDOWNS.map((value) => ({
+                value,
+                label: value === null ? t('ready.noCountdown') : String(value),
+              }))}
+              value={countdownSeconds}
+              onChange={setCountdownSeconds}
+            />
+          </Field>
+          <Column gap="none">
+            <Text variant="strong">
+              {t('results.attendance', { present, absent: roster.length - present })}
+            </Text>
+            <Text variant="caption" color="quietText">
+              {t('ready.attendanceHint')}
+            </Text>
+          </Column>
+        </Column>
+      </AttendanceGrid>
+    </Screen>
+  );
+}

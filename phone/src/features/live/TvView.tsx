@@ -1,0 +1,76 @@
+import { choicesOf } from '@clicker/core/results/marking';
+import { countChoices } from '@clicker/core/results/tally';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../ui/IconButton';
+import { X } from '../../ui/icons';
+import { Grow, Row } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { ChoiceBars } from '../results/ChoiceBars';
+import { AnsweredCount } from './AnsweredCount';
+import { AnsweredGrid } from './AnsweredGrid';
+import { Countdown } from './Countdown';
+import { progressText } from './progress-text';
+import { StepButton } from './StepButton';
+import { Strays } from './Strays';
+import { Troubles } from './Troubles';
+import { useLive } from './useLive';
+
+/** The live session as the class sees it on a mirrored screen: no bars and no key until Reveal. */
+export function TvView({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { question, answers, round, plan } = useLive().state;
+  // A tablet, or a split screen, can refuse to turn.
+  const { width, height } = useWindowDimensions();
+  const landscape = width > height;
+
+  return (
+    <Screen wide scrolls={false}>
+      <StatusBar hidden />
+      <View style={[styles.fill, landscape && styles.sideBySide]}>
+        <View style={styles.fill}>
+          <Row wraps>
+            <IconButton icon={X} label={t('live.leaveTv')} onPress={onClose} />
+            <Grow>
+              <Text color="quietText">{progressText(plan, t)}</Text>
+            </Grow>
+            <Countdown />
+          </Row>
+          <ScrollView key={question.id} contentContainerStyle={styles.question}>
+            <Troubles />
+            <Text variant="question">{question.stem}</Text>
+            <ChoiceBars
+              question={question}
+              choices={choicesOf(question, plan.session)}
+              counts={round.revealed ? countChoices(answers.values()) : null}
+              keyShown={round.revealed}
+              size={landscape ? 'tv' : 'summary'}
+            />
+          </ScrollView>
+          <Strays />
+        </View>
+        <View style={[styles.panel, landscape ? styles.beside : styles.below]}>
+          <ScrollView contentContainerStyle={styles.answered}>
+            <AnsweredCount />
+            <AnsweredGrid />
+          </ScrollView>
+          <StepButton />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  question: { gap: space.tiny, paddingHorizontal: space.page },
+  panel: { gap: space.tiny, padding: space.small },
+  answered: { gap: space.small },
+  beside: { width: '41%' },
+  below: { maxHeight: '40%' },
+});

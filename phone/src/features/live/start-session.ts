@@ -1,0 +1,166 @@
+import type { Pairing } from '@clicker/core/clickers/pairing';
+import { openNextQuestion } from '@clicker/core/live/plan';
+import type { Classroom } from '@clicker/core/live/state';
+import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { Session } from '@clicker/core/rows/session';
+import dayjs from 'dayjs';
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import { firstRow } from '../../store/first-row';
+import { lastCountdowns, livePlans, unfinishedQuizzes } from '../../store/live-tables';
+import type { Database, Edit, Store } from '../../store/store';
+import { sessions, sheets } from '../../store/tables';
+import { upsert } from '../../store/upsert';
+import { readKit } from '../clickers/kit';
+import { type PairedPupil, readPairedPupils } from '../clickers/pairings';
+import { readQuiz, type WholeQuiz } from '../library/quizzes';
+import { readPupils } from '../roster/roster';
+import { readUser } from '../settings/user';
+import { saveInterruptedSession } from './end-session';
+
+const DEFAULT_COUNTDOWN_SECONDS = 30;
+
+export interface QuizChoices {
+  countdownSeconds: number | null;
+  absentIds: string[];
+}
+
+export interface QuizSetup extends QuizChoices {
+  quiz: WholeQuiz;
+  roster: PairedPupil[];
+}
+
+/** What the teacher sees before Start, with the choices filled in from the class's last session. */
+export async function readQuizSetup(
+  db: Database,
+  classId: string,
+  quizId: string,
+  now: number,
+): Promise<QuizSetup> {
+  return {
+    quiz: await readQuiz(db, quizId),
+    roster: await readPairedPupils(db, classId),
+    countdownSeconds: await readLastCountdown(db, classId),
+    absentIds: await readAbsentToday(db, classId, now),
+  };
+}
+
+export function startQuiz(
+  store: Store,
+  start: QuizChoices & { classId: string; quizId: string },
+): Promise<void> {
+  return store.edit(async (edit) => {
+    const quiz = await readQuiz(edit.db, start.quizId);
+    const questions = quiz.questions.map(({ id, stem, options, correctIndex, topicId }) => ({
+      id,
+      stem,
+      options,
+      correctIndex,
+      topicId,
+    }));
+    const countdown = { id: start.classId, seconds: start.countdownSeconds };
+    await upsert(edit.db, lastCountdowns, [countdown]);
+    await goLive(store, edit, {
+      ...start,
+      title: quiz.title,
+      questions,
+      firstSessionId: null,
+      spares: [],
+    });
+  });
+}
+
+export function startPoll(
+  store: Store,
+  { classId, stem, options }: { classId: string; stem: string; options: string[] },
+): Promise<void> {
+  return store.edit(async (edit) => {
+    await goLive(store, edit, {
+      classId,
+      quizId: null,
+      title: stem,
+      questions: [{ id: store.newId(), stem, options, correctIndex: null, topicId: null }],
+      firstSessionId: null,
+      countdownSeconds: null,
+      absentIds: await readAbsentToday(edit.db, classId, store.now()),
+      spares: [],
+    });
+  });
+}
+
+/** Asks the questions that an interrupted session did not reach. */
+export function continueQuiz(store: Store, unfinishedId: string): Promise<void> {
+  return store.edit(async (edit) => {
+    const { db } = edit;
+    const rest = firstRow(
+      await db.delete(unfinishedQuizzes).where(eq(unfinishedQuizzes.id, unfinishedId)).returning(),
+    );
+    await goLive(store, edit, {
+      ...rest,
+      countdownSeconds: await readLastCountdown(db, rest.classId),
+      absentIds: await readAbsentToday(db, rest.classId, store.now()),
+      spares: dayjs(rest.interruptedAt).isSame(store.now(), 'day') ? rest.spares : [],
+    });
+  });
+}
+
+export async function readClassroom(db: Database): Promise<Classroom> {
+  const { plan } = firstRow(await db.select().from(livePlans));
+  const pupils = await readPupils(db, plan.session.classId);
+  const onPlan = new Set(plan.enrollmentIds);
+  return { plan, kit: await readKit(db), roster: pupils.filter((pupil) => onPlan.has(pupil.id)) };
+}
+
+interface Start
+  extends QuizChoices, Pick<Session, 'classId' | 'quizId' | 'title' | 'firstSessionId'> {
+  questions: AskedQuestion[];
+  spares: Pairing[];
+}
+
+async function goLive(store: Store, edit: Edit, start: Start): Promise<void> {
+  await saveInterruptedSession(edit);
+
+  const { classId, quizId, title, firstSessionId } = start;
+  const { secondResponse, showIdk } = await readUser(edit.db, store.userId);
+  const roster = await readPupils(edit.db, classId);
+  const plan = openNextQuestion({
+    session: {
+      id: store.newId(),
+      teacherId: store.userId,
+      classId,
+      quizId,
+      title,
+      firstSessionId,
+      secondResponse,
+      showIdk,
+      questions: [],
+      startedAt: store.now(),
+    },
+    upcoming: start.questions,
+    countdownSeconds: start.countdownSeconds,
+    enrollmentIds: roster.map((pupil) => pupil.id),
+    absentIds: start.absentIds,
+    spares: start.spares,
+  });
+  await edit.db.insert(livePlans).values({ plan });
+}
+
+async function readLastCountdown(db: Database, classId: string): Promise<number | null> {
+  const [last] = await db.select().from(lastCountdowns).where(eq(lastCountdowns.id, classId));
+  return last ? last.seconds : DEFAULT_COUNTDOWN_SECONDS;
+}
+
+async function readAbsentToday(db: Database, classId: string, now: number): Promise<string[]> {
+  const [latest] = await db
+    .select({ id: sessions.id, startedAt: sessions.startedAt })
+    .from(sessions)
+    .where(and(eq(sessions.classId, classId), isNull(sessions.deletedAt)))
+    .orderBy(desc(sessions.startedAt))
+    .limit(1);
+  if (!latest || !dayjs(latest.startedAt).isSame(now, 'day')) return [];
+
+  const absent = await db
+    .select({ enrollmentId: sheets.enrollmentId })
+    .from(sheets)
+    .where(and(eq(sheets.activityId, latest.id), eq(sheets.absent, true)));
+  return absent.map((sheet) => sheet.enrollmentId);
+}

@@ -1,0 +1,33 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useDevice } from '../../device/useDevice';
+import type { Scanner } from '../clickers/scanner';
+import type { LiveSession, ShownState } from './live-session';
+
+const TICK_MS = 250;
+
+interface Live {
+  session: LiveSession;
+  scanner: Scanner;
+  /** Ends the session and opens its summary. */
+  finish: () => void;
+}
+
+export const LiveContext = createContext<Live | null>(null);
+
+export function useLive(): Live & { state: ShownState } {
+  const live = use(LiveContext);
+  if (!live) throw new Error('useLive works only inside the live screen.');
+  return { ...live, state: useStore(live.session.shown) };
+}
+
+/** The time, often enough for a countdown. */
+export function useTickingTime(): number {
+  const { now } = useDevice();
+  const [time, setTime] = useState(now);
+  useEffect(() => {
+    const timer = setInterval(() => setTime(now()), TICK_MS);
+    return () => clearInterval(timer);
+  }, [now]);
+  return time;
+}

@@ -1,0 +1,101 @@
+import { type SessionResults, sessionResults } from '@clicker/core/results/session-results';
+import { inRollOrder } from '@clicker/core/roster/order';
+import type { Enrollment } from '@clicker/core/rows/enrollment';
+import type { Session } from '@clicker/core/rows/session';
+import type { Sheet } from '@clicker/core/rows/sheet';
+import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm';
+import { firstRow } from '../../store/first-row';
+import { unfinishedQuizzes } from '../../store/live-tables';
+import type { Database, Store } from '../../store/store';
+import { pendingSync } from '../../store/sync-tables';
+import { enrollments, sessions, sheets } from '../../store/tables';
+
+export type ListedSession = Pick<Session, 'id' | 'quizId' | 'title' | 'startedAt'>;
+
+/** Newest first. A session that continued another is listed as part of it. */
+export function readSessions(db: Database, classId: string): Promise<ListedSession[]> {
+  const { id, quizId, title, startedAt } = sessions;
+  return db
+    .select({ id, quizId, title, startedAt })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.classId, classId),
+        isNull(sessions.firstSessionId),
+        isNull(sessions.deletedAt),
+      ),
+    )
+    .orderBy(desc(startedAt));
+}
+
+export interface Outcome extends SessionResults {
+  session: Session;
+  /** False while the session or any of its sheets waits in the upload queue. */
+  synced: boolean;
+}
+
+export async function readOutcome(db: Database, sessionId: string): Promise<Outcome> {
+  const rows = await readSessionRows(db, sessionId);
+  const rowIds = [...rows.parts, ...rows.sheets].map((row) => row.id);
+  const waiting = await db
+    .select({ id: pendingSync.id })
+    .from(pendingSync)
+    .where(
+      and(
+        inArray(pendingSync.tableName, ['sessions', 'sheets']),
+        inArray(pendingSync.rowId, rowIds),
+      ),
+    )
+    .limit(1);
+  return {
+    ...sessionResults(rows.parts, rows.sheets),
+    session: firstRow(rows.parts),
+    synced: waiting.length === 0,
+  };
+}
+
+export interface Summary extends Outcome {
+  /** Those who were in the class at the time, including any who have left it since. */
+  roster: Enrollment[];
+}
+
+export async function readSummary(db: Database, sessionId: string): Promise<Summary> {
+  const outcome = await readOutcome(db, sessionId);
+  const everyone = await db
+    .select()
+    .from(enrollments)
+    .where(eq(enrollments.classId, outcome.session.classId));
+  return { ...outcome, roster: inRollOrder(everyone.filter(({ id }) => outcome.pupils.has(id))) };
+}
+
+export function deleteSession(store: Store, sessionId: string): Promise<void> {
+  return store.edit(async ({ db, save }) => {
+    const rows = await readSessionRows(db, sessionId);
+    const deletedAt = store.now();
+    await save(
+      'sessions',
+      rows.parts.map((part) => ({ ...part, deletedAt })),
+    );
+    await save(
+      'sheets',
+      rows.sheets.map((sheet) => ({ ...sheet, deletedAt })),
+    );
+    await db.delete(unfinishedQuizzes).where(eq(unfinishedQuizzes.firstSessionId, sessionId));
+  });
+}
+
+async function readSessionRows(
+  db: Database,
+  sessionId: string,
+): Promise<{ parts: Session[]; sheets: Sheet[] }> {
+  const parts = await db
+    .select()
+    .from(sessions)
+    .where(or(eq(sessions.id, sessionId), eq(sessions.firstSessionId, sessionId)))
+    .orderBy(sessions.startedAt);
+  const partIds = parts.map((part) => part.id);
+  return {
+    parts,
+    sheets: await db.select().from(sheets).where(inArray(sheets.activityId, partIds)),
+  };
+}
