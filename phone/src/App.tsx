@@ -1,0 +1,84 @@
+import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { Device } from './device/device';
+import { DeviceContext } from './device/useDevice';
+import { Accounts } from './features/accounts/accounts';
+import { AccountProvider, AccountsContext, useAccounts } from './features/accounts/useAccounts';
+import { i18n } from './i18n/i18n';
+import { ThemedNavigation } from './navigation/navigators';
+import { SignedOutNavigator } from './navigation/SignedOutNavigator';
+import { TeacherNavigator } from './navigation/TeacherNavigator';
+import { ConfirmProvider } from './ui/Confirm';
+import { Loading } from './ui/Loading';
+import { Screen } from './ui/Screen';
+
+/** Screens read SQLite, not the network: there is nothing to wait for, retry or keep in a cache. */
+const LOCAL = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+
+export function App({ device }: { device: Device }): ReactNode {
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: { queries: LOCAL, mutations: LOCAL } }),
+  );
+  const [accounts] = useState(() => new Accounts(device, () => void queries.invalidateQueries()));
+
+  useEffect(() => {
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void accounts.sync();
+    });
+    return () => {
+      appState.remove();
+      void accounts.close();
+    };
+  }, [accounts]);
+
+  return (
+    <DeviceContext value={device}>
+      <AccountsContext value={accounts}>
+        <QueryClientProvider client={queries}>
+          <I18nextProvider i18n={i18n}>
+            <SafeAreaProvider>
+              <StatusBar />
+              <ConfirmProvider>
+                <Root />
+              </ConfirmProvider>
+            </SafeAreaProvider>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </AccountsContext>
+    </DeviceContext>
+  );
+}
+
+function Root(): ReactNode {
+  const accounts = useAccounts();
+  const restored = useQuery({
+    queryKey: ['restored'],
+    queryFn: () => accounts.restore().then(() => true),
+    staleTime: 'static',
+  });
+  const { current } = useStore(accounts.state);
+
+  if (!restored.data) {
+    return (
+      <Screen>
+        <Loading query={restored} />
+      </Screen>
+    );
+  }
+  return (
+    <ThemedNavigation key={current?.store.userId}>
+      {current ? (
+        <AccountProvider account={current}>
+          <TeacherNavigator />
+        </AccountProvider>
+      ) : (
+        <SignedOutNavigator />
+      )}
+    </ThemedNavigation>
+  );
+}

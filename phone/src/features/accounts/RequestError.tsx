@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../api/api-error';
+import { FieldError } from '../../ui/form/Field';
+
+/** Why a step that needs the server failed. Anything but the server's answer is the phone's storage. */
+export function RequestError({ error }: { error: Error | null }): ReactNode {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return (
+    <FieldError
+      message={error instanceof ApiError ? t(`server.${error.problem}`) : t('errors.cannotSave')}
+    />
+  );
+}

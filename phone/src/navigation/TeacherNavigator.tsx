@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInAgainScreen } from '../features/accounts/SignInAgainScreen';
+import { ClassesScreen } from '../features/classes/ClassesScreen';
+import { ClassScreen } from '../features/classes/ClassScreen';
+import { EditClassScreen } from '../features/classes/EditClassScreen';
+import { NewClassScreen } from '../features/classes/NewClassScreen';
+import { KitScreen } from '../features/clickers/KitScreen';
+import { NumberKitScreen } from '../features/clickers/NumberKitScreen';
+import { ScanClickersScreen } from '../features/clickers/ScanClickersScreen';
+import { LibraryScreen } from '../features/library/LibraryScreen';
+import { EditQuizScreen, NewQuizScreen } from '../features/library/QuizScreens';
+import { ChooseQuizScreen } from '../features/live/ChooseQuizScreen';
+import { LiveScreen } from '../features/live/LiveScreen';
+import { QuickPollScreen } from '../features/live/QuickPollScreen';
+import { ReadyScreen } from '../features/live/ReadyScreen';
+import { SummaryScreen } from '../features/results/SummaryScreen';
+import { AddPupilsScreen } from '../features/roster/AddPupilsScreen';
+import { PupilScreen } from '../features/roster/PupilScreen';
+import { MoreScreen } from '../features/settings/MoreScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SyncScreen } from '../features/sync/SyncScreen';
+import { Ellipsis, Library, Users } from '../ui/icons';
+import { NO_HEADER, Stack, Tab, TabNavigator, tabOptions } from './navigators';
+
+export function TeacherNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="Tabs" component={TeacherTabs} />
+      <Stack.Screen name="NewClass" component={NewClassScreen} />
+      <Stack.Screen name="Class" component={ClassScreen} />
+      <Stack.Screen name="EditClass" component={EditClassScreen} />
+      <Stack.Screen name="AddPupils" component={AddPupilsScreen} />
+      <Stack.Screen name="Pupil" component={PupilScreen} />
+      <Stack.Screen name="ScanClickers" component={ScanClickersScreen} />
+      <Stack.Screen name="Kit" component={KitScreen} />
+      <Stack.Screen name="NumberKit" component={NumberKitScreen} />
+      <Stack.Screen name="NewQuiz" component={NewQuizScreen} />
+      <Stack.Screen name="EditQuiz" component={EditQuizScreen} />
+      <Stack.Screen name="ChooseQuiz" component={ChooseQuizScreen} />
+      <Stack.Screen name="Ready" component={ReadyScreen} />
+      <Stack.Screen name="QuickPoll" component={QuickPollScreen} />
+      <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Summary" component={SummaryScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function TeacherTabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabNavigator>
+      <Tab.Screen
+        name="Classes"
+        component={ClassesScreen}
+        options={tabOptions(t('classes.title'), Users)}
+      />
+      <Tab.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={tabOptions(t('library.title'), Library)}
+      />
+      <Tab.Screen
+        name="More"
+        component={MoreScreen}
+        options={tabOptions(t('more.title'), Ellipsis)}
+      />
+    </TabNavigator>
+  );
+}

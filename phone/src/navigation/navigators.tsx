@@ -1,0 +1,88 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../ui/Icon';
+import type { IconShape } from '../ui/icons';
+import { radius, space } from '../ui/theme';
+import { useColors } from '../ui/useColors';
+import type { Routes } from './routes';
+
+const TAB_BAR_HEIGHT = 68;
+
+export const Stack = createNativeStackNavigator<Routes>();
+export const Tab = createBottomTabNavigator<Routes>();
+
+/** Each screen draws its own `TopBar`. */
+export const NO_HEADER = { headerShown: false };
+
+export function ThemedNavigation({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const theme = {
+    ...DefaultTheme,
+    dark: useColorScheme() === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.ground,
+      card: colors.band,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.accent,
+    },
+  };
+  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+}
+
+/** Holds `Tab.Screen`s. */
+export function TabNavigator({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const options: BottomTabNavigationOptions = {
+    ...NO_HEADER,
+    tabBarActiveTintColor: colors.text,
+    tabBarInactiveTintColor: colors.quietText,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarAllowFontScaling: false,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: space.tiny },
+  };
+  return (
+    <Tab.Navigator
+      screenOptions={options}
+      // Measured again inside the tab, where the tab bar already covers the home bar.
+      screenLayout={(screen) => <SafeAreaProvider>{screen.children}</SafeAreaProvider>}
+    >
+      {children}
+    </Tab.Navigator>
+  );
+}
+
+export function tabOptions(title: string, icon: IconShape): BottomTabNavigationOptions {
+  return { title, tabBarIcon: ({ focused }) => <TabIcon icon={icon} focused={focused} /> };
+}
+
+function TabIcon({ icon, focused }: { icon: IconShape; focused: boolean }): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.pill, focused && { backgroundColor: colors.tint }]}>
+      <Icon shape={icon} color={focused ? 'onTint' : 'quietText'} size={22} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: 13, lineHeight: 22, fontWeight: '600' },
+  pill: {
+    width: 60,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+});
