@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { DevApp } from './simulator/DevApp';
+
+registerRootComponent(DevApp);

@@ -1,0 +1,36 @@
+import { randomBytes } from 'node:crypto';
+import { buildServer } from '@clicker/server/build-server';
+import { connect } from '@clicker/server/database/connect';
+import cors from '@fastify/cors';
+import { seedDemoSchool } from '../demo/seed';
+
+/** The browser preview calls the API from another port, which a phone never does. */
+const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+interface Options {
+  databaseUrl: string;
+  host: string;
+  port: number;
+}
+
+export interface DevApi {
+  url: string;
+  stop: () => Promise<void>;
+}
+
+/** The real server, with the demo school in it. */
+export async function startDevApi({ databaseUrl, host, port }: Options): Promise<DevApi> {
+  const { db, close } = await connect(databaseUrl);
+  // A new secret at each start only makes signed-in apps refresh their tokens.
+  const server = buildServer({
+    db,
+    clock: Date.now,
+    jwtSecret: randomBytes(32).toString('base64'),
+  });
+  server.register(cors, { origin: PREVIEW_ORIGIN });
+  server.addHook('onClose', close);
+
+  const url = await server.listen({ host, port });
+  await seedDemoSchool(url);
+  return { url, stop: () => server.close() };
+}

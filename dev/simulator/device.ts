@@ -1,0 +1,37 @@
+import { databases } from '@clicker/phone/src/device/databases';
+import type { Device } from '@clicker/phone/src/device/device';
+import { display } from '@clicker/phone/src/device/display';
+import { secrets } from '@clicker/phone/src/device/secrets';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { networkBehind } from '../stand-ins/airplane-mode';
+import { browserSecrets } from '../stand-ins/browser-secrets';
+import { SimulatedRadio } from '../stand-ins/simulated-radio';
+
+const inBrowser = Platform.OS === 'web';
+
+export const radio = new SimulatedRadio();
+export const airplaneMode = createStore<boolean>(() => false);
+export const toast = createStore<{ message: string | null }>(() => ({ message: null }));
+
+// Reloading the page stands for killing the app, which leaves airplane mode as it was.
+if (inBrowser) {
+  airplaneMode.setState(sessionStorage.getItem('airplane-mode') === 'true');
+  airplaneMode.subscribe((on) => sessionStorage.setItem('airplane-mode', String(on)));
+}
+
+function showToast(message: string): void {
+  toast.setState({ message });
+}
+
+export const device: Device = {
+  bluetooth: radio,
+  databases,
+  display,
+  network: networkBehind(airplaneMode, String(process.env.EXPO_PUBLIC_API_URL)),
+  secrets: inBrowser ? browserSecrets : secrets,
+  toasts: { done: showToast, error: showToast },
+  now: Date.now,
+  newId: randomUUID,
+};
