@@ -1,0 +1,36 @@
+/** Packages that ship JSX, Flow or ES modules, which Jest runs only once Babel has seen them. */
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  'lucide-react-native',
+  'ky',
+  'uuid',
+];
+
+function project(platform) {
+  const babel = {
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/screens/set-up.ts'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  };
+}
+
+// Leaves Node's fetch in place of Expo's native one, so that the app reaches the real server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  projects: [project('android'), project('ios')],
+  globalSetup: '<rootDir>/test/support/screens/start-server.cjs',
+  globalTeardown: '<rootDir>/test/support/screens/stop-server.cjs',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,133 @@
+import { aTeacher, aTeacherWithAClass } from '../support/screens/teacher';
+import { screen, tap, text, type } from '../support/screens/user';
+
+async function fillInClass() {
+  await tap('New class');
+  await type('Class name', '7 B');
+  await tap('7', 'radio');
+  await type('Subject', 'Science');
+}
+
+async function pasteIntoNewClass(names) {
+  await fillInClass();
+  await tap('Create class');
+  await tap('Add pupils');
+  await type('Names', names);
+}
+
+test('a new teacher is told to create a class', async () => {
+  await aTeacher();
+
+  expect(await text('No classes yet – create one')).toBeOnTheScreen();
+});
+
+test('a class can have a board that is not listed', async () => {
+  await aTeacher();
+
+  await fillInClass();
+  await tap('Board: CBSE');
+  await type('Search, or type another board', 'Kenya CBC');
+  await tap('Use "Kenya CBC"');
+  await tap('Create class');
+
+  expect(await text('Grade 7 · Science · Kenya CBC')).toBeOnTheScreen();
+});
+
+test('an empty form names what is missing', async () => {
+  await aTeacher();
+
+  await tap('New class');
+  await tap('Create class');
+
+  expect(await text('Choose one')).toBeOnTheScreen();
+  expect(screen.getAllByText('Fill this in')).toHaveLength(2);
+});
+
+test('Android back asks before it drops what was typed', async () => {
+  const { phone } = await aTeacher();
+  await fillInClass();
+
+  phone.pressAndroidBack();
+
+  expect(await text('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('a class made offline gets its code at the next sync', async () => {
+  const { phone } = await aTeacher();
+  phone.network.disconnect();
+  await fillInClass();
+  await tap('Create class');
+  await text('Appears after the next sync');
+
+  phone.network.connect();
+
+  expect(await text(/^[A-Z0-9]{6}$/)).toBeOnTheScreen();
+});
+
+test('an archived class is listed apart', async () => {
+  await aTeacherWithAClass();
+
+  await tap('6 A');
+  await tap('Edit class');
+  await tap('Archive class');
+
+  expect(await text('Archived')).toBeOnTheScreen();
+});
+
+test('two namesakes pasted twice stay two pupils', async () => {
+  const namesakes = '1. Pooja Kumari\n2. Pooja Kumari';
+  await aTeacher();
+  await pasteIntoNewClass(namesakes);
+  await tap('Add 2 pupils');
+  await text('2 pupils');
+
+  await tap('Add pupils');
+  await type('Names', namesakes);
+
+  expect(await text(/2 are already in this class/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
+});
+
+test('a pasted list that repeats a roll number names the line', async () => {
+  await aTeacher();
+
+  await pasteIntoNewClass('1. Asha\n2. Bala\n2. Chitra');
+
+  expect(await text('Line 3: "2. Chitra" repeats a roll number.')).toBeOnTheScreen();
+});
+
+test('a roster can be copied from another class', async () => {
+  await aTeacherWithAClass();
+  await pasteIntoNewClass('');
+
+  await tap('Copy a class', 'tab');
+  await tap('Copy pupils from: Choose');
+  await tap('6 A');
+  await tap('Add 3 pupils');
+
+  expect(await text('3 pupils')).toBeOnTheScreen();
+});
+
+test("a pupil cannot be given a classmate's roll number, in any script", async () => {
+  await aTeacherWithAClass();
+  await tap('6 A');
+  await tap('Pupils', 'tab');
+
+  await tap('Pupil 1');
+  await type('Roll number', '२');
+  await tap('Save');
+
+  expect(await text('Another pupil has this roll number')).toBeOnTheScreen();
+});
+
+test('a pupil can be removed', async () => {
+  await aTeacherWithAClass();
+  await tap('6 A');
+  await tap('Pupils', 'tab');
+
+  await tap('Pupil 1');
+  await tap('Remove from class');
+  await tap('Remove');
+
+  expect(await text('2 pupils')).toBeOnTheScreen();
+});

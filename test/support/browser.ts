@@ -1,0 +1,72 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { chromium } from 'playwright-core';
+import { vi } from 'vitest';
+import { startDevApi } from '../../dev/server/api';
+import { runExpo } from '../../dev/server/expo';
+import { createTestDatabase } from './database';
+
+const FIRST_BUNDLE_MS = 300_000;
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  probe.close();
+  return port;
+}
+
+function chromiumPath() {
+  return (
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
+  );
+}
+
+/** What `npm run dev` starts, on free ports and a fresh database, with a browser to open it in. */
+export async function startDevApp() {
+  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  const database = await createTestDatabase();
+  const api = await startDevApi({ databaseUrl: database.url, host: '127.0.0.1', port: 0 });
+  const port = await freePort();
+  const expo = runExpo(['start', '--port', String(port), '--host', 'localhost'], api.url, 'ignore');
+  const appUrl = `http://localhost:${port}`;
+  await vi.waitFor(() => fetch(`${appUrl}/status`), { timeout: FIRST_BUNDLE_MS, interval: 500 });
+
+  return {
+    /** Each has its own storage, as a separate phone would. */
+    async openDevice() {
+      const context = await browser.newContext({ viewport: { width: 390, height: 844 } });
+      const page = await context.newPage();
+      await page.goto(appUrl, { timeout: FIRST_BUNDLE_MS });
+      return deviceOn(page);
+    },
+
+    async stop() {
+      await browser.close();
+      expo.kill();
+      await api.stop();
+      await database.drop();
+    },
+  };
+}
+
+function deviceOn(page) {
+  // Screens lower in the stack stay in the page, hidden.
+  const inSight = (locator) => locator.filter({ visible: true }).first();
+  const tap = (name, role = 'button') => inSight(page.getByRole(role, { name })).click();
+  const type = (label, text) => inSight(page.getByLabel(label)).fill(text);
+
+  return {
+    tap,
+    type,
+    text: (shown) => inSight(page.getByText(shown)).innerText(),
+    spoken: (label) => inSight(page.getByLabel(label)).waitFor(),
+    killAndReopen: () => page.reload(),
+    async signIn({ email, password }) {
+      await type('Email', email);
+      await type('Password', password);
+      await tap('Sign in');
+    },
+  };
+}

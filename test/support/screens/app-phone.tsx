@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { App } from '@clicker/phone/src/App';
+import { Store } from '@clicker/phone/src/store/store';
+import { syncedTables } from '@clicker/phone/src/store/tables';
+import { cleanupAsync, renderAsync } from '@testing-library/react-native';
+import { AppState, BackHandler } from 'react-native';
+import { nodeDatabases } from '../../../dev/node/databases';
+import { secretsInMemory } from '../../../dev/node/secrets';
+import { SimulatedClicker } from '../../../dev/stand-ins/simulated-clicker';
+import { SimulatedRadio } from '../../../dev/stand-ins/simulated-radio';
+import { TestNetwork } from '../phone-network';
+
+const phones: AppPhone[] = [];
+
+afterEach(async () => {
+  await cleanupAsync();
+  for (const phone of phones.splice(0)) phone.throwAway();
+});
+
+/** Collects what the app subscribes with, so that a test can play the operating system. */
+function listenersOf(module) {
+  const listeners = new Set();
+  jest.spyOn(module, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return listeners;
+}
+
+const appStateListeners = listenersOf(AppState);
+const backListeners = listenersOf(BackHandler);
+
+/** A phone with the app freshly installed: real SQLite, real HTTP and a simulated radio. */
+export class AppPhone {
+  radio = new SimulatedRadio();
+  network = new TestNetwork(process.env.TEST_SERVER_URL);
+  toasts: string[] = [];
+  keptAwake = 0;
+
+  private folder = mkdtempSync(join(tmpdir(), 'clicker-app-'));
+  private connections = [];
+  private clickers = new Map<string, SimulatedClicker>();
+  private skippedMs = 0;
+
+  private device = {
+    bluetooth: this.radio,
+    network: this.network,
+    secrets: secretsInMemory(),
+    databases: {
+      open: async (fileName) => {
+        const connection = await nodeDatabases(this.folder).open(fileName);
+        this.connections.push(connection);
+        return connection;
+      },
+    },
+    display: {
+      keepAwake: () => {
+        this.keptAwake += 1;
+        return () => (this.keptAwake -= 1);
+      },
+    },
+    toasts: {
+      done: (message) => this.toasts.push(message),
+      error: (message) => this.toasts.push(message),
+    },
+    now: () => Date.now() + this.skippedMs,
+    newId: randomUUID,
+  };
+
+  constructor() {
+    phones.push(this);
+  }
+
+  /** Only one app is on the screen at a time, so this kills any other with no chance to save. */
+  async launch() {
+    await cleanupAsync();
+    this.connections = [];
+    await renderAsync(<App device={this.device} />);
+  }
+
+  clicker(clickerId: string, options = {}) {
+    if (!this.clickers.has(clickerId)) {
+      this.clickers.set(clickerId, new SimulatedClicker(this.radio, { clickerId, ...options }));
+    }
+    return this.clickers.get(clickerId);
+  }
+
+  skipSeconds(seconds: number) {
+    this.skippedMs += seconds * 1000;
+  }
+
+  moveApp(state: 'background' | 'active') {
+    for (const listener of [...appStateListeners]) listener(state);
+  }
+
+  pressAndroidBack() {
+    [...backListeners].reverse().some((listener) => listener());
+  }
+
+  /** SQLite refuses every write while the disk is full. */
+  async setDiskFull(full: boolean) {
+    for (const connection of this.connections)
+      await connection.execute(`PRAGMA query_only = ${full}`);
+  }
+
+  async storedRows(user: { id: string }, table: keyof typeof syncedTables) {
+    const store = await Store.open(
+      { ...this.device, databases: nodeDatabases(this.folder) },
+      user.id,
+    );
+    const rows = await store.read((db) => db.select().from(syncedTables[table]));
+    await store.close();
+    return rows;
+  }
+
+  async storedAnswers(user: { id: string }) {
+    return (await this.storedRows(user, 'sheets')).flatMap((sheet) => sheet.answers);
+  }
+
+  throwAway() {
+    for (const clicker of this.clickers.values()) clicker.switchOff();
+    rmSync(this.folder, { recursive: true, force: true, maxRetries: 3 });
+  }
+}

@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// SQLite, HTTP and the radio answer in their own time, as on a phone, so no act() can wrap them.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
