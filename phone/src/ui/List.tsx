@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { space } from './theme';
 
 export interface PullToRefresh {
   refreshing: boolean;
@@ -37,5 +38,5 @@ export function List<Item>(props: Props<Item>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingTop: space.tiny },
 });

@@ -12,6 +12,7 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Picker } from '../../ui/Picker';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
+import { pupilName } from '../roster/pupil-name';
 import { PupilSearch } from '../roster/PupilSearch';
 import { Battery } from './Battery';
 import { BluetoothBanner } from './BluetoothBanner';
@@ -54,7 +55,7 @@ export function ScanClickersScreen({ route, navigation }: ScreenProps<'ScanClick
             <ListRow
               start={number === null ? <IconBadge icon={Radio} /> : <NumberBadge number={number} />}
               title={clickerId}
-              detail={holder?.rosterName ?? t('scan.unpaired')}
+              detail={holder ? pupilName(holder, t) : t('scan.unpaired')}
               end={<Battery percent={battery} />}
               onPress={() => setPairingId(clickerId)}
             />
