@@ -1,3 +1,4 @@
+import { ownAdvertisement } from '../../dev/stand-ins/simulated-clicker';
 import { aTeacherWithAClass, clickerId, listening } from '../support/screens/teacher';
 import { openTab, tap, text } from '../support/screens/user';
 
@@ -17,6 +18,19 @@ describe('Scan clickers', () => {
     phone.clicker('ABCDEF').press('A');
 
     expect(await text('Unpaired')).toBeOnTheScreen();
+  });
+
+  test('leaves a clicker that is still repeating out of the numbering that follows', async () => {
+    const phone = await scan();
+    await tap('Number the kit');
+    await listening(phone, 'Press any button on clicker 4');
+
+    phone.radio.broadcast(
+      ownAdvertisement({ clickerId: 'AAAAAA', seq: 1, button: 'A', ageMs: 20_000 }),
+    );
+    phone.clicker('BBBBBB').press('A');
+
+    expect(await text('BBBBBB is now clicker 4.')).toBeOnTheScreen();
   });
 
   test('maps a clicker to a pupil by hand', async () => {

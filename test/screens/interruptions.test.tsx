@@ -2,6 +2,7 @@ import {
   aTeacherWithAClass,
   clickerId,
   endSession,
+  getReady,
   listening,
   nextQuestion,
   startQuiz,
@@ -32,6 +33,19 @@ describe('after the app is killed', () => {
     await phone.launch();
 
     expect(await text(/2 questions are left/)).toBeOnTheScreen();
+  });
+
+  test('absentees stay absent for the remaining questions', async () => {
+    const { phone } = await aTeacherWithAClass();
+    await getReady();
+    await tap('Pupil 2, roll 2: Present');
+    await tap('Start');
+    await text('Sum 1');
+
+    await phone.launch();
+    await tap('Ask the rest');
+
+    expect(await spoken('0 of 2 answered')).toBeOnTheScreen();
   });
 
   test('marks for the remaining questions pool with the earlier ones', async () => {

@@ -15,6 +15,13 @@ const MAX_STRAYS = 100;
 
 export type GivenAnswer = Pick<Answer, 'choice' | 'attempt' | 'answeredAt'>;
 
+/** A clicker that was pressed while no present pupil held it. */
+export interface Stray {
+  clickerId: string;
+  /** What it would have answered. */
+  answer: GivenAnswer | undefined;
+}
+
 export interface Classroom {
   plan: LivePlan;
   kit: KitClicker[];
@@ -26,10 +33,14 @@ export interface LiveState extends Classroom {
   holders: ReadonlyMap<string, string>;
   question: AskedQuestion;
   round: Round;
-  /** To the current question, by enrollment id. */
+  /** The clickers' answers to the current question, by enrollment id. */
+  pressed: ReadonlyMap<string, GivenAnswer>;
+  /** The answers that the teacher marked by hand. */
+  marked: ReadonlyMap<string, GivenAnswer>;
+  /** What counts: the marked answer where there is one, and otherwise the pressed one. */
   answers: ReadonlyMap<string, GivenAnswer>;
-  /** Presses during this question from clickers that no present pupil holds, newest first. */
-  strays: readonly ClickerEvent[];
+  /** During this question, last pressed first. */
+  strays: readonly Stray[];
   answeredEarlierIds: ReadonlySet<string>;
   lowBatteryClickerIds: ReadonlySet<string>;
 }
@@ -61,10 +72,17 @@ export function moveOnTo(state: LiveState, question: AskedQuestion, now: number)
 function askLatestQuestion(
   plan: LivePlan,
   now: number,
-): Pick<LiveState, 'question' | 'round' | 'answers' | 'strays'> {
+): Pick<LiveState, 'question' | 'round' | 'pressed' | 'marked' | 'answers' | 'strays'> {
   const question = plan.session.questions.at(-1);
   if (!question) throw new Error('A live session has at least one open question.');
-  return { question, round: openRound(plan.countdownSeconds, now), answers: new Map(), strays: [] };
+  return {
+    question,
+    round: openRound(plan.countdownSeconds, now),
+    pressed: new Map(),
+    marked: new Map(),
+    answers: new Map(),
+    strays: [],
+  };
 }
 
 export function hear(state: LiveState, event: ClickerEvent): LiveState {
@@ -82,27 +100,56 @@ function noteBattery(state: LiveState, { clickerId, battery }: ClickerEvent): Li
 }
 
 function countPress(state: LiveState, event: ClickerEvent): LiveState {
-  const { clickerId, press, heardAt } = event;
+  const { clickerId, press } = event;
   if (!press) return state;
 
-  const enrollmentId = state.holders.get(clickerId);
-  if (!enrollmentId || state.plan.absentIds.includes(enrollmentId)) {
-    const others = state.strays.filter((stray) => stray.clickerId !== clickerId);
-    return { ...state, strays: [event, ...others].slice(0, MAX_STRAYS) };
+  const enrollmentId = presentHolderOf(state, clickerId);
+  if (!enrollmentId) {
+    const earlier = state.strays.find((stray) => stray.clickerId === clickerId);
+    const others = state.strays.filter((stray) => stray !== earlier);
+    const stray = { clickerId, answer: answerOf(state, event, earlier?.answer) ?? earlier?.answer };
+    return { ...state, strays: [stray, ...others].slice(0, MAX_STRAYS) };
   }
 
-  if (!wasPressedInTime(state.round, press.ageMs, heardAt)) return state;
-  const choice = choiceOf(press, state.question, state.plan.session);
-  const attempt = nextAttempt(state.answers.get(enrollmentId), state.plan.session);
-  if (choice === null || attempt === null) return state;
-
-  const answer = { choice, attempt, answeredAt: heardAt - (press.ageMs ?? 0) };
-  return { ...state, answers: new Map(state.answers).set(enrollmentId, answer) };
+  const answer = answerOf(state, event, state.pressed.get(enrollmentId));
+  if (!answer) return state;
+  return withAnswers({ ...state, pressed: new Map(state.pressed).set(enrollmentId, answer) });
 }
 
-/** A press that counted for nobody counts once its clicker has a holder who is present. */
+function presentHolderOf({ holders, plan }: LiveState, clickerId: string): string | null {
+  const enrollmentId = holders.get(clickerId);
+  return enrollmentId && !plan.absentIds.includes(enrollmentId) ? enrollmentId : null;
+}
+
+/** The answer that a press gives in place of `earlier`. Null when the press does not count. */
+function answerOf(
+  { round, question, plan }: LiveState,
+  { press, heardAt }: ClickerEvent,
+  earlier: GivenAnswer | undefined,
+): GivenAnswer | null {
+  if (!press || !wasPressedInTime(round, press.ageMs, heardAt)) return null;
+  const choice = choiceOf(press, question, plan.session);
+  const attempt = nextAttempt(earlier, plan.session);
+  if (choice === null || attempt === null) return null;
+  return { choice, attempt, answeredAt: heardAt - (press.ageMs ?? 0) };
+}
+
+function withAnswers(state: LiveState): LiveState {
+  return { ...state, answers: new Map([...state.pressed, ...state.marked]) };
+}
+
+/** A stray's answer counts once the clicker has a holder who is present and has an attempt left. */
 function recountStrays(state: LiveState): LiveState {
-  return state.strays.reduceRight(countPress, { ...state, strays: [] });
+  const pressed = new Map(state.pressed);
+  for (const { clickerId, answer } of state.strays) {
+    const enrollmentId = presentHolderOf(state, clickerId);
+    if (!enrollmentId || !answer) continue;
+    const attempt = nextAttempt(pressed.get(enrollmentId), state.plan.session);
+    if (attempt === 1) pressed.set(enrollmentId, answer);
+    if (attempt === 2) pressed.set(enrollmentId, { ...answer, attempt });
+  }
+  const strays = state.strays.filter(({ clickerId }) => !presentHolderOf(state, clickerId));
+  return withAnswers({ ...state, pressed, strays });
 }
 
 /** Hands a pupil a spare for the rest of the session. Their earlier answers stay theirs. */
@@ -132,17 +179,21 @@ export function presentPupils({ roster, plan }: Classroom): Enrollment[] {
   return roster.filter((pupil) => !absentIds.has(pupil.id));
 }
 
-/** The teacher's word replaces any press, at any time. A null choice clears the answer. */
+/** The teacher's word stands over any press, earlier or later, and even after Reveal. */
 export function markByHand(
   state: LiveState,
   enrollmentIds: readonly string[],
-  choice: number | null,
+  choice: number,
   now: number,
 ): LiveState {
-  const answers = new Map(state.answers);
-  for (const id of enrollmentIds) {
-    if (choice === null) answers.delete(id);
-    else answers.set(id, { choice, attempt: answers.get(id)?.attempt ?? 1, answeredAt: now });
-  }
-  return { ...state, answers };
+  const marked = new Map(state.marked);
+  for (const id of enrollmentIds) marked.set(id, { choice, attempt: 1, answeredAt: now });
+  return withAnswers({ ...state, marked });
+}
+
+/** Takes a mark back, which uncovers whatever the pupil pressed. */
+export function unmark(state: LiveState, enrollmentId: string): LiveState {
+  const marked = new Map(state.marked);
+  marked.delete(enrollmentId);
+  return withAnswers({ ...state, marked });
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { SignInScreen } from '../features/accounts/SignInScreen';
 import { SignUpScreen } from '../features/accounts/SignUpScreen';
-import { NO_HEADER, Stack } from './navigators';
+import { Stack, STACK_OPTIONS } from './navigators';
 
 export function SignedOutNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
     </Stack.Navigator>

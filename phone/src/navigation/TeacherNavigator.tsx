@@ -21,11 +21,11 @@ import { MoreScreen } from '../features/settings/MoreScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SyncScreen } from '../features/sync/SyncScreen';
 import { Ellipsis, Library, Users } from '../ui/icons';
-import { NO_HEADER, Stack, Tab, TabNavigator, tabOptions } from './navigators';
+import { Stack, STACK_OPTIONS, Tab, TabNavigator, tabOptions } from './navigators';
 
 export function TeacherNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TeacherTabs} />
       <Stack.Screen name="NewClass" component={NewClassScreen} />
       <Stack.Screen name="Class" component={ClassScreen} />

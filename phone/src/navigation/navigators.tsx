@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import type { IconShape } from '../ui/icons';
 import { radius, space } from '../ui/theme';
 import { useColors } from '../ui/useColors';
+import { USUAL_ORIENTATION } from './orientation';
 import type { Routes } from './routes';
 
 const TAB_BAR_HEIGHT = 68;
@@ -19,7 +20,7 @@ export const Stack = createNativeStackNavigator<Routes>();
 export const Tab = createBottomTabNavigator<Routes>();
 
 /** Each screen draws its own `TopBar`. */
-export const NO_HEADER = { headerShown: false };
+export const STACK_OPTIONS = { headerShown: false, orientation: USUAL_ORIENTATION } as const;
 
 export function ThemedNavigation({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
@@ -43,7 +44,7 @@ export function TabNavigator({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const options: BottomTabNavigationOptions = {
-    ...NO_HEADER,
+    headerShown: false,
     tabBarActiveTintColor: colors.text,
     tabBarInactiveTintColor: colors.quietText,
     tabBarLabelPosition: 'below-icon',

@@ -30,7 +30,7 @@ export type Routes = {
   ChooseQuiz: { classId: string };
   Ready: { classId: string; quizId: string };
   QuickPoll: { classId: string };
-  Live: undefined;
+  Live: { onTv: boolean };
   Summary: { sessionId: string };
 
   Settings: undefined;

@@ -16,7 +16,7 @@ export const liveAnswers = sqliteTable('liveAnswers', {
   id: text().primaryKey(),
   enrollmentId: text().notNull(),
   questionId: text().notNull(),
-  /** Null once the teacher has cleared the answer. */
+  /** Null once the teacher has taken a mark back. */
   choice: integer(),
   attempt: integer().$type<Answer['attempt']>().notNull(),
   answeredAt: integer().notNull(),
@@ -32,6 +32,7 @@ export const unfinishedQuizzes = sqliteTable('unfinishedQuizzes', {
   /** Null when the session was killed before any answer, so that nothing was saved. */
   firstSessionId: text(),
   interruptedAt: integer().notNull(),
+  absentIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   spares: text({ mode: 'json' }).$type<Pairing[]>().notNull(),
   questions: text({ mode: 'json' }).$type<AskedQuestion[]>().notNull(),
 });

@@ -1,7 +1,9 @@
 import { nextFreeNumber } from '@clicker/core/clickers/kit';
+import { openRound, wasPressedInTime } from '@clicker/core/live/round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
@@ -24,8 +26,13 @@ export function NumberKitScreen({ navigation }: ScreenProps<'NumberKit'>): React
   const [firstNumber, setFirstNumber] = useState(1);
   const numbering = useWrite(numberClicker);
   const undo = useWrite(removeFromKit, numbering.reset);
-  const scanner = useScanner(({ clickerId, press }) => {
-    if (press) numbering.mutate({ clickerId, firstNumber });
+  const { now } = useDevice();
+  // A clicker that was tried on the screen before may still be repeating that press.
+  const [listening] = useState(() => openRound(null, now()));
+  const scanner = useScanner(({ clickerId, press, heardAt }) => {
+    if (press && wasPressedInTime(listening, press.ageMs, heardAt)) {
+      numbering.mutate({ clickerId, firstNumber });
+    }
   });
   if (!kit.data) return <LoadingScreen query={kit} />;
 

@@ -1,5 +1,5 @@
 import { numberInKit } from '@clicker/core/clickers/kit';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
@@ -31,6 +31,24 @@ export function ScanClickersScreen({ route, navigation }: ScreenProps<'ScanClick
   if (!kit.data) return <LoadingScreen query={kit} />;
   if (!pupils.data) return <LoadingScreen query={pupils} />;
 
+  // The list keeps its order, so that a press cannot move a row from under the teacher's thumb.
+  const inRange = [...heard.values()];
+  const [lastPressed] = inRange.filter((clicker) => clicker.lastPressAt).sort(lastPressedFirst);
+
+  const rowOf = ({ clickerId, battery }: HeardClicker): ReactElement => {
+    const number = numberInKit(kit.data, clickerId);
+    const holder = pupils.data.find((pupil) => pupil.held?.clickerId === clickerId);
+    return (
+      <ListRow
+        start={number === null ? <IconBadge icon={Radio} /> : <NumberBadge number={number} />}
+        title={clickerId}
+        detail={holder ? pupilName(holder, t) : t('scan.unpaired')}
+        end={<Battery percent={battery} />}
+        onPress={() => setPairingId(clickerId)}
+      />
+    );
+  };
+
   return (
     <Screen top={<BackBar title={t('scan.title')} />} scrolls={false}>
       <List
@@ -43,24 +61,18 @@ export function ScanClickersScreen({ route, navigation }: ScreenProps<'ScanClick
               detail={t('kit.why')}
               onPress={() => navigation.navigate('NumberKit')}
             />
-            {heard.size > 0 && <ListHeading title={t('scan.nearby')} />}
+            {lastPressed && inRange.length > 1 && (
+              <>
+                <ListHeading title={t('scan.lastPressed')} />
+                {rowOf(lastPressed)}
+              </>
+            )}
+            {inRange.length > 0 && <ListHeading title={t('scan.nearby')} />}
           </>
         }
-        items={[...heard.values()].sort(lastPressedFirst)}
+        items={inRange}
         keyOf={(clicker) => clicker.clickerId}
-        renderItem={({ clickerId, battery }) => {
-          const number = numberInKit(kit.data, clickerId);
-          const holder = pupils.data.find((pupil) => pupil.held?.clickerId === clickerId);
-          return (
-            <ListRow
-              start={number === null ? <IconBadge icon={Radio} /> : <NumberBadge number={number} />}
-              title={clickerId}
-              detail={holder ? pupilName(holder, t) : t('scan.unpaired')}
-              end={<Battery percent={battery} />}
-              onPress={() => setPairingId(clickerId)}
-            />
-          );
-        }}
+        renderItem={rowOf}
         empty={<EmptyState title={t('scan.empty')} detail={t('scan.emptyDetail')} />}
       />
       {pairingId !== null && (

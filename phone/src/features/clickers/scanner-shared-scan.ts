@@ -19,6 +19,9 @@ type Timer = ReturnType<typeof setTimeout>;
 
 /** A radio's one scan, kept alive for as long as it has a member. */
 export class SharedScan {
+  /** How the user answered the last permission prompt, unless they allowed it. */
+  refusal: 'denied' | 'blocked' | null = null;
+
   private readonly members = new Set<ScanMember>();
   private readonly starts: ScanStarts;
   private state: ScanState = 'starting';

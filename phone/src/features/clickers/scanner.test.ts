@@ -230,3 +230,13 @@ describe('problems', () => {
     expect(watcher).not.toHaveBeenCalled();
   });
 });
+
+test('after a refusal, the next screen does not ask again', async () => {
+  radio.setCondition('denied');
+  await start();
+  const prompt = vi.spyOn(radio, 'requestPermission');
+
+  await new Scanner({ bluetooth: radio, now: Date.now }).start(vi.fn());
+
+  expect(prompt).not.toHaveBeenCalled();
+});

@@ -47,10 +47,12 @@ export class Scanner {
     this.scan = sharedScanOf(options.bluetooth, options.now);
   }
 
-  /** Asks for permission if it is needed. */
+  /** Asks for permission, but only once a launch: on Android a second refusal is for good. */
   async start(onEvent: (event: ClickerEvent) => void): Promise<void> {
     this.onEvent = onEvent;
-    await this.askAndListen();
+    if (this.scan.refusal === null) return this.askAndListen();
+    this.giveUp(this.scan.refusal);
+    return this.listenIfAllowed();
   }
 
   stop(): void {
@@ -66,12 +68,8 @@ export class Scanner {
   /** Never prompts: closing Android's prompt is itself a return to the foreground. */
   async returnedToForeground(): Promise<void> {
     if (!this.started) return;
-    try {
-      this.scan.restart();
-      if (await this.options.bluetooth.hasPermission()) this.listen();
-    } catch {
-      this.giveUp('failed');
-    }
+    this.scan.restart();
+    await this.listenIfAllowed();
   }
 
   /** Does what the banner's button offers in the current state. */
@@ -97,9 +95,18 @@ export class Scanner {
     return this.onEvent !== null;
   }
 
+  private async listenIfAllowed(): Promise<void> {
+    try {
+      if (await this.options.bluetooth.hasPermission()) this.listen();
+    } catch {
+      this.giveUp('failed');
+    }
+  }
+
   private async askAndListen(): Promise<void> {
     try {
       const permission = await this.options.bluetooth.requestPermission();
+      this.scan.refusal = permission === 'granted' ? null : permission;
       if (permission === 'granted') this.listen();
       else this.giveUp(permission);
     } catch {

@@ -24,8 +24,9 @@ interface Props {
 export function ChoicePalette({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { question, answers, plan, round } = useLive().state;
-  const counts = countChoices(answers.values());
+  const { state, choicesShown } = useLive();
+  const { question, answers, marked, plan, round } = state;
+  const counts = countChoices((choicesShown ? answers : marked).values());
 
   return (
     <View

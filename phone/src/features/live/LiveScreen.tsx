@@ -4,7 +4,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useAppNavigation } from '../../navigation/routes';
+import { USUAL_ORIENTATION } from '../../navigation/orientation';
+import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useAccountStore, useRead, useWrite } from '../../store/hooks';
 import { useConfirm } from '../../ui/Confirm';
 import { LoadingScreen } from '../../ui/Loading';
@@ -15,13 +16,19 @@ import { TeacherView } from './TeacherView';
 import { TvView } from './TvView';
 import { LiveContext } from './useLive';
 
-export function LiveScreen(): ReactNode {
+export function LiveScreen({ route }: ScreenProps<'Live'>): ReactNode {
   const classroom = useRead(readClassroom);
   if (!classroom.data) return <LoadingScreen query={classroom} />;
-  return <Running classroom={classroom.data} />;
+  return <Running classroom={classroom.data} startsOnTv={route.params.onTv} />;
 }
 
-function Running({ classroom }: { classroom: Classroom }): ReactNode {
+function Running({
+  classroom,
+  startsOnTv,
+}: {
+  classroom: Classroom;
+  startsOnTv: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -29,8 +36,14 @@ function Running({ classroom }: { classroom: Classroom }): ReactNode {
   const [session] = useState(() => new LiveSession(store, classroom));
   const scanner = useScanner((event) => session.hear(event));
   const ending = useWrite(() => session.end());
-  const [onTv, setOnTv] = useState(false);
+  const [onTv, setOnTv] = useState(startsOnTv);
+  const [mirrored, setMirrored] = useState(startsOnTv);
   const sessionId = classroom.plan.session.firstSessionId ?? classroom.plan.session.id;
+
+  function showOnTv(): void {
+    setOnTv(true);
+    setMirrored(true);
+  }
 
   function confirmEnd(): void {
     confirm({
@@ -48,7 +61,7 @@ function Running({ classroom }: { classroom: Classroom }): ReactNode {
   }, [ending.isSuccess, navigation, sessionId]);
 
   useEffect(() => {
-    navigation.setOptions({ orientation: onTv ? 'landscape' : 'default' });
+    navigation.setOptions({ orientation: onTv ? 'landscape' : USUAL_ORIENTATION });
   }, [navigation, onTv]);
 
   useEffect(() => {
@@ -60,11 +73,19 @@ function Running({ classroom }: { classroom: Classroom }): ReactNode {
   }, [session]);
 
   return (
-    <LiveContext value={{ session, scanner, finish: ending.mutate }}>
+    <LiveContext
+      value={{
+        session,
+        scanner,
+        mirrored,
+        stopMirroring: () => setMirrored(false),
+        finish: ending.mutate,
+      }}
+    >
       {onTv ? (
         <TvView onClose={() => setOnTv(false)} />
       ) : (
-        <TeacherView onShowOnTv={() => setOnTv(true)} onEnd={confirmEnd} />
+        <TeacherView onShowOnTv={showOnTv} onEnd={confirmEnd} />
       )}
     </LiveContext>
   );

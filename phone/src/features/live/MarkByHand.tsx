@@ -1,5 +1,5 @@
 import { buttonOf } from '@clicker/core/live/choice';
-import { markByHand, presentPupils } from '@clicker/core/live/state';
+import { markByHand, presentPupils, unmark } from '@clicker/core/live/state';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,31 +16,35 @@ import { useLive } from './useLive';
 /** For a show of hands: pick an option, tap those who chose it, and give the commonest to the rest. */
 export function MarkByHand(): ReactNode {
   const { t } = useTranslation();
-  const { session, state } = useLive();
+  const { session, state, choicesShown } = useLive();
   const [choice, setChoice] = useState(0);
-  const { question, answers } = state;
+  const { question, answers, marked } = state;
   const pupils = presentPupils(state);
-  const unmarkedIds = pupils.map((pupil) => pupil.id).filter((id) => !answers.has(id));
+  const silentIds = pupils.map((pupil) => pupil.id).filter((id) => !answers.has(id));
   const letter = buttonOf(choice);
 
-  function mark(enrollmentIds: string[], newChoice: number | null): void {
-    session.apply((current, now) => markByHand(current, enrollmentIds, newChoice, now));
+  function mark(enrollmentIds: string[]): void {
+    session.apply((current, now) => markByHand(current, enrollmentIds, choice, now));
+  }
+
+  function toggleMark({ id }: Enrollment): void {
+    if (marked.get(id)?.choice === choice) session.apply((current) => unmark(current, id));
+    else mark([id]);
   }
 
   function lookOf(pupil: Enrollment): TileLook {
     const answer = answers.get(pupil.id);
     if (!answer) return { fill: 'plain', mark: null, state: t('results.unanswered') };
+    if (!choicesShown && !marked.has(pupil.id)) {
+      return { fill: 'lit', mark: null, state: t('live.hasAnswered') };
+    }
     const button = buttonOf(answer.choice);
     return { fill: 'lit', mark: <ChoiceMark button={button} size={26} />, state: button };
   }
 
   return (
     <>
-      <PupilGrid
-        pupils={pupils}
-        lookOf={lookOf}
-        onPress={({ id }) => mark([id], answers.get(id)?.choice === choice ? null : choice)}
-      >
+      <PupilGrid pupils={pupils} lookOf={lookOf} onPress={toggleMark}>
         <UnsavedBanner />
         <Column padded gap="none">
           <Text variant="strong">{question.stem}</Text>
@@ -53,8 +57,8 @@ export function MarkByHand(): ReactNode {
             <Button
               kind="plain"
               label={t('byHand.theRest', { letter })}
-              disabled={unmarkedIds.length === 0}
-              onPress={() => mark(unmarkedIds, choice)}
+              disabled={silentIds.length === 0}
+              onPress={() => mark(silentIds)}
             />
           </Row>
         </Column>

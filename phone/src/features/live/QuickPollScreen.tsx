@@ -1,5 +1,5 @@
 import { buttonOf } from '@clicker/core/live/choice';
-import { sessionSchema } from '@clicker/core/rows/session';
+import { askedQuestionSchema } from '@clicker/core/rows/question';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -23,7 +23,7 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
   const stem = z
     .string()
     .transform((typed) => typed.trim() || t('poll.title'))
-    .pipe(sessionSchema.shape.title);
+    .pipe(askedQuestionSchema.shape.stem);
   const form = useSchemaForm(z.object({ stem }), { stem: '' });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const start = useWrite(startPoll, () => {

@@ -9,6 +9,7 @@ import { Chips } from '../../ui/Chips';
 import { Field } from '../../ui/form/Field';
 import { Play } from '../../ui/icons';
 import { Column } from '../../ui/layout';
+import { SwitchRow } from '../../ui/ListRow';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -37,8 +38,9 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
   const { t } = useTranslation();
   const { scanner, heard } = useHeardClickers();
   const [countdownSeconds, setCountdownSeconds] = useState(setup.countdownSeconds);
-  const [absentIds, setAbsentIds] = useState(setup.absentIds);
-  const start = useWrite(startQuiz, useGoLive(classId));
+  const [markedAbsentIds, setAbsentIds] = useState<string[] | null>(null);
+  const [onTv, setOnTv] = useState(false);
+  const start = useWrite(startQuiz, useGoLive(classId, onTv));
 
   function clickerOf({ held }: PairedPupil): HeardClicker | undefined {
     return held ? heard.get(held.clickerId) : undefined;
@@ -48,6 +50,8 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
     .filter((pupil) => clickerOf(pupil)?.lastPressAt)
     .map((pupil) => pupil.id);
   const silentIds = roster.map((pupil) => pupil.id).filter((id) => !pressedIds.includes(id));
+  // Until the teacher marks anyone, it is those absent earlier today who have not pressed since.
+  const absentIds = markedAbsentIds ?? silentIds.filter((id) => setup.absentIds.includes(id));
   const present = roster.filter((pupil) => !absentIds.includes(pupil.id)).length;
 
   return (
@@ -88,6 +92,12 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
         <BluetoothBanner scanner={scanner} />
         <LowBatteryBanner
           pupils={roster.filter((pupil) => isLowBattery(clickerOf(pupil)?.battery ?? null))}
+        />
+        <SwitchRow
+          title={t('live.showOnTv')}
+          detail={t('ready.onTvDetail')}
+          on={onTv}
+          onChange={setOnTv}
         />
         <Column padded>
           <Field label={t('ready.countdown')}>

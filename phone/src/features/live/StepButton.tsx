@@ -1,35 +1,40 @@
-import { isGettingReady, reveal } from '@clicker/core/live/round';
+import { reveal } from '@clicker/core/live/round';
 import { moveOn, moveOnTo } from '@clicker/core/live/state';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { Button } from '../../ui/Button';
 import { Grow, Row } from '../../ui/layout';
 import { useLive } from './useLive';
 
+const DOUBLE_TAP_MS = 500;
+
 /** The live screen's main button: Reveal, then Next, and Finish after the last question. */
 export function StepButton(): ReactNode {
   const { t } = useTranslation();
-  const { newId, now } = useDevice();
+  const { newId } = useDevice();
   const { session, scanner, state, finish } = useLive();
-  const { plan, round } = state;
+  const { plan, round, question } = state;
+  // Each step appears under the thumb that took the last one, and none can be taken back.
+  const disabled = useIsNew(`${question.id} ${String(round.revealed)}`);
 
   function revealAnswer(): void {
-    // The second tap of a double tap on Next lands here, and would give the new key away.
-    if (isGettingReady(round, now()) && state.answers.size === 0) return;
     session.applyToRound(reveal);
     scanner.betweenQuestions();
   }
 
   function pollAgain(): void {
-    const question = { ...state.question, id: newId(), stem: t('poll.title') };
-    session.apply((current, time) => moveOnTo(current, question, time));
+    const another = { ...question, id: newId(), stem: t('poll.title') };
+    session.apply((current, now) => moveOnTo(current, another, now));
   }
 
-  if (!round.revealed) return <Button label={t('live.reveal')} onPress={revealAnswer} />;
+  if (!round.revealed)
+    return <Button label={t('live.reveal')} disabled={disabled} onPress={revealAnswer} />;
   if (plan.upcoming.length > 0) {
-    return <Button label={t('live.next')} onPress={() => session.apply(moveOn)} />;
+    return (
+      <Button label={t('live.next')} disabled={disabled} onPress={() => session.apply(moveOn)} />
+    );
   }
 
   const canPollAgain =
@@ -38,12 +43,22 @@ export function StepButton(): ReactNode {
     <Row wraps>
       {canPollAgain && (
         <Grow>
-          <Button kind="tonal" label={t('poll.again')} onPress={pollAgain} />
+          <Button kind="tonal" label={t('poll.again')} disabled={disabled} onPress={pollAgain} />
         </Grow>
       )}
       <Grow>
-        <Button label={t('live.finish')} onPress={finish} />
+        <Button label={t('live.finish')} disabled={disabled} onPress={finish} />
       </Grow>
     </Row>
   );
+}
+
+/** True for as long as a double tap takes, each time `step` changes. */
+function useIsNew(step: string): boolean {
+  const [settledStep, setSettledStep] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledStep(step), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [step]);
+  return step !== settledStep;
 }

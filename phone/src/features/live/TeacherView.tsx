@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { Tv } from '../../ui/icons';
+import { Eye, Tv } from '../../ui/icons';
 import { Column, Fill, Grow, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
@@ -70,7 +70,7 @@ export function TeacherView({ onShowOnTv, onEnd }: Props): ReactNode {
 
 function Answers(): ReactNode {
   const { t } = useTranslation();
-  const { state } = useLive();
+  const { state, choicesShown, stopMirroring } = useLive();
   const { question, answers, holders, lowBatteryClickerIds } = state;
   const lowBatteryIds = new Set(
     [...lowBatteryClickerIds].map((clickerId) => holders.get(clickerId)),
@@ -90,10 +90,13 @@ function Answers(): ReactNode {
         <ChoiceBars
           question={question}
           choices={choicesOf(question, state.plan.session)}
-          counts={countChoices(answers.values())}
+          counts={choicesShown ? countChoices(answers.values()) : null}
           keyShown={state.round.revealed}
           size="live"
         />
+        {!choicesShown && (
+          <Button kind="plain" icon={Eye} label={t('live.showBars')} onPress={stopMirroring} />
+        )}
         <Row>
           <Fill>
             <Text variant="strong" role="heading">

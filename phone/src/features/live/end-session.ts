@@ -36,6 +36,7 @@ export async function saveInterruptedSession(edit: Edit): Promise<void> {
     title,
     firstSessionId: plan.session.firstSessionId ?? (askedAnything ? id : null),
     interruptedAt,
+    absentIds: plan.absentIds,
     spares: plan.spares,
     questions: plan.upcoming,
   });

@@ -18,6 +18,7 @@ import { readUser } from '../settings/user';
 import { saveInterruptedSession } from './end-session';
 
 const DEFAULT_COUNTDOWN_SECONDS = 30;
+const POLL_TITLE_LENGTH = 48;
 
 export interface QuizChoices {
   countdownSeconds: number | null;
@@ -77,7 +78,7 @@ export function startPoll(
     await goLive(store, edit, {
       classId,
       quizId: null,
-      title: stem,
+      title: titleOf(stem),
       questions: [{ id: store.newId(), stem, options, correctIndex: null, topicId: null }],
       firstSessionId: null,
       countdownSeconds: null,
@@ -87,6 +88,14 @@ export function startPoll(
   });
 }
 
+/** Cut between whole characters, since half of an emoji cannot be stored. */
+function titleOf(stem: string): string {
+  const characters = Array.from(stem);
+  return characters.length > POLL_TITLE_LENGTH
+    ? `${characters.slice(0, POLL_TITLE_LENGTH).join('')}…`
+    : stem;
+}
+
 /** Asks the questions that an interrupted session did not reach. */
 export function continueQuiz(store: Store, unfinishedId: string): Promise<void> {
   return store.edit(async (edit) => {
@@ -94,11 +103,12 @@ export function continueQuiz(store: Store, unfinishedId: string): Promise<void> 
     const rest = firstRow(
       await db.delete(unfinishedQuizzes).where(eq(unfinishedQuizzes.id, unfinishedId)).returning(),
     );
+    const isSameDay = dayjs(rest.interruptedAt).isSame(store.now(), 'day');
     await goLive(store, edit, {
       ...rest,
       countdownSeconds: await readLastCountdown(db, rest.classId),
-      absentIds: await readAbsentToday(db, rest.classId, store.now()),
-      spares: dayjs(rest.interruptedAt).isSame(store.now(), 'day') ? rest.spares : [],
+      absentIds: isSameDay ? rest.absentIds : await readAbsentToday(db, rest.classId, store.now()),
+      spares: isSameDay ? rest.spares : [],
     });
   });
 }

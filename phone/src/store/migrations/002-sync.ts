@@ -15,7 +15,9 @@ export const sync = `
   CREATE TRIGGER countQueuedAnswers AFTER INSERT ON pendingSync WHEN NEW.tableName = 'sheets'
   BEGIN
     UPDATE pendingSync
-    SET answerCount = (SELECT json_array_length(answers) FROM sheets WHERE id = NEW.rowId)
+    SET answerCount = (
+      SELECT iif(deletedAt IS NULL, json_array_length(answers), 0) FROM sheets WHERE id = NEW.rowId
+    )
     WHERE id = NEW.id;
   END;
 

@@ -20,6 +20,7 @@ export const live = `
     title TEXT NOT NULL,
     firstSessionId TEXT,
     interruptedAt INTEGER NOT NULL,
+    absentIds TEXT NOT NULL,
     spares TEXT NOT NULL,
     questions TEXT NOT NULL
   ) STRICT;
