@@ -87,6 +87,7 @@ function demoRoster(classId: string, classIndex: number): Unstamped<Enrollment>[
     rosterName,
     rollNumber: index + 1,
     studentId: null,
+    mergedIntoId: null,
     clickerId: null,
   }));
 }

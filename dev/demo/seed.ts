@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { authEndpoints } from '@clicker/core/api/auth';
 import { createApi } from '@clicker/phone/src/api/api';
 import { hasProblem } from '@clicker/phone/src/api/api-error';
 import { demoRows } from './rows';
@@ -16,7 +17,7 @@ export async function seedDemoSchool(serverUrl: string): Promise<void> {
 
 async function createDemoSchool(serverUrl: string): Promise<void> {
   const api = createApi({ serverUrl, fetch });
-  const { user, accessToken } = await api.signUp({
+  const { user, accessToken } = await api.call(authEndpoints.signUp, {
     ...DEMO_TEACHER,
     name: 'Demo Teacher',
     role: 'teacher',

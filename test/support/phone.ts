@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { SignIn } from '@clicker/core/accounts/credentials';
+import { authEndpoints } from '@clicker/core/api/auth';
 import type { Rows, TableName } from '@clicker/core/rows/tables';
 import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
 import { createApi } from '@clicker/phone/src/api/api';
@@ -32,7 +33,7 @@ export async function openPhone(server: TestServer, credentials: SignIn) {
   const onRowsChanged = vi.fn();
 
   async function signIn() {
-    const { user, ...tokens } = await api.signIn(credentials);
+    const { user, ...tokens } = await api.call(authEndpoints.signIn, credentials);
     await saveTokens(secrets, user.id, tokens);
     return user;
   }

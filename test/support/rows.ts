@@ -54,6 +54,7 @@ export function anEnrollment(schoolClass: Class, changes: Partial<Enrollment> = 
     rollNumber: 1,
     classId: schoolClass.id,
     studentId: null,
+    mergedIntoId: null,
     clickerId: null,
     ...changes,
   };

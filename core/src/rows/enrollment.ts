@@ -19,6 +19,8 @@ export const enrollmentSchema = syncedRow.extend({
   classId: id,
   /** The pupil's account, if any. The server alone sets it. */
   studentId: id.nullable(),
+  /** The entry that this one is counted as, since a merge. The server alone sets it. */
+  mergedIntoId: id.nullable(),
   /** Overrides the kit's clicker for this roll number. */
   clickerId: clickerId.nullable(),
 });

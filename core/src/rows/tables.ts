@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { type Class, classSchema } from './class';
 import { type Enrollment, enrollmentSchema } from './enrollment';
 import { type Kit, kitSchema } from './kit';
+import { type ParentLink, parentLinkSchema } from './parent-link';
 import { type Question, questionSchema } from './question';
 import { type Quiz, quizSchema } from './quiz';
 import { type School, schoolSchema } from './school';
@@ -13,6 +14,7 @@ import { type User, userSchema } from './user';
 export const TABLE_NAMES = [
   'schools',
   'users',
+  'parentLinks',
   'kits',
   'classes',
   'enrollments',
@@ -27,6 +29,7 @@ export type TableName = (typeof TABLE_NAMES)[number];
 export interface Rows {
   schools: School;
   users: User;
+  parentLinks: ParentLink;
   kits: Kit;
   classes: Class;
   enrollments: Enrollment;
@@ -42,6 +45,7 @@ export type Unstamped<Row> = Omit<Row, 'updatedAt'>;
 export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   schools: schoolSchema,
   users: userSchema,
+  parentLinks: parentLinkSchema,
   kits: kitSchema,
   classes: classSchema,
   enrollments: enrollmentSchema,

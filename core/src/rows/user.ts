@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { id, name, syncedRow, text, timestamp } from './fields';
+import { grade, id, name, syncedRow, text, timestamp } from './fields';
 
 export const ROLES = ['teacher', 'student', 'principal', 'parent'] as const;
+export const STAFF_ROLES = ['teacher', 'principal'] as const;
 export type Role = (typeof ROLES)[number];
 
 /** The teacher's two choices about how presses count. */
@@ -16,6 +17,9 @@ export const userSchema = syncedRow.extend({
   name,
   /** A BCP 47 tag. */
   language: text(35),
+  /** A student's own. Null for anyone else. */
+  grade: grade.nullable(),
+  board: name.nullable(),
   ...answerSettingsSchema.shape,
   // The server alone sets the rest.
   role: z.enum(ROLES),

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@clicker/core/sync/errors';
+import type { ErrorCode } from '@clicker/core/api/errors';
 
 /** `offline` also covers a network that answers in the server's place, such as a Wi-Fi login. */
 export type ApiProblem = 'offline' | 'timeout' | ErrorCode;

@@ -1,3 +1,5 @@
+import { authEndpoints } from '@clicker/core/api/auth';
+import type { SignedInEndpoint } from '@clicker/core/api/endpoint';
 import type { PullReply, PullRequest, PushReply, PushRequest } from '@clicker/core/sync/protocol';
 import type { Secrets } from '../device/device';
 import type { Api } from './api';
@@ -6,6 +8,10 @@ import { loadTokens, saveTokens } from './tokens';
 
 /** The server as one account calls it. `signInNeeded` from here means that refreshing failed too. */
 export interface AuthorizedApi {
+  call: <Body, Reply>(
+    endpoint: SignedInEndpoint<Body, Reply>,
+    body: NoInfer<Body>,
+  ) => Promise<Reply>;
   push: (batch: PushRequest) => Promise<PushReply>;
   pull: (query: PullRequest) => Promise<PullReply>;
 }
@@ -21,6 +27,8 @@ interface Caller {
 export function authorize(caller: Caller): AuthorizedApi {
   const { api, signal } = caller;
   return {
+    call: (endpoint, body) =>
+      withAccessToken(caller, (token) => api.callSignedIn(token, endpoint, body)),
     push: (batch) => withAccessToken(caller, (token) => api.push(token, batch, signal)),
     pull: (query) => withAccessToken(caller, (token) => api.pull(token, query, signal)),
   };
@@ -41,7 +49,7 @@ async function withAccessToken<Result>(
   }
 
   const { refreshToken } = tokens;
-  const { accessToken } = await api.refresh(refreshToken, signal);
+  const { accessToken } = await api.call(authEndpoints.refresh, { refreshToken }, signal);
 
   // The user may have signed out, or in again, while the server was answering.
   const current = await loadTokens(secrets, userId);

@@ -1,4 +1,4 @@
-import { errorReplySchema } from '@clicker/core/sync/errors';
+import { errorReplySchema } from '@clicker/core/api/errors';
 import ky, { type Options } from 'ky';
 import type { z } from 'zod';
 import type { Network } from '../device/device';
@@ -20,7 +20,7 @@ interface Reply {
 /** Makes one attempt, and gives the reply once it has passed `replySchema`. */
 export async function request<Result>(
   network: Server,
-  path: string,
+  path: `/${string}`,
   replySchema: z.ZodType<Result>,
   options: Options,
 ): Promise<Result> {
@@ -39,9 +39,9 @@ export async function request<Result>(
   return parsed.data;
 }
 
-async function exchange(network: Server, path: string, options: Options): Promise<Reply> {
+async function exchange(network: Server, path: `/${string}`, options: Options): Promise<Reply> {
   try {
-    const response = await ky(path, {
+    const response = await ky(path.slice(1), {
       ...options,
       prefixUrl: network.serverUrl,
       fetch: network.fetch,

@@ -22,12 +22,20 @@ export const users = sqliteTable('users', {
   ...syncedColumns,
   name: text().notNull(),
   language: text().notNull(),
+  grade: integer(),
+  board: text(),
   secondResponse: integer({ mode: 'boolean' }).notNull(),
   showIdk: integer({ mode: 'boolean' }).notNull(),
   role: text({ enum: ROLES }).notNull(),
   schoolId: text(),
   pro: integer({ mode: 'boolean' }).notNull(),
   createdAt: integer().notNull(),
+});
+
+export const parentLinks = sqliteTable('parentLinks', {
+  ...syncedColumns,
+  parentId: text().notNull(),
+  studentId: text().notNull(),
 });
 
 export const kits = sqliteTable('kits', {
@@ -53,6 +61,7 @@ export const enrollments = sqliteTable('enrollments', {
   rollNumber: integer(),
   classId: text().notNull(),
   studentId: text(),
+  mergedIntoId: text(),
   clickerId: text(),
 });
 
@@ -100,6 +109,7 @@ export const sheets = sqliteTable('sheets', {
 export const syncedTables = {
   schools,
   users,
+  parentLinks,
   kits,
   classes,
   enrollments,

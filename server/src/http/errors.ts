@@ -1,14 +1,23 @@
-import type { ErrorCode, ErrorReply } from '@clicker/core/sync/errors';
+import type { ErrorCode, ErrorReply } from '@clicker/core/api/errors';
 import type { FastifyError, FastifyInstance } from 'fastify';
 
 const ERRORS: Record<ErrorCode, { status: number; message: string }> = {
   invalidRequest: { status: 400, message: 'The request is not valid' },
   wrongCredentials: { status: 401, message: 'Wrong email or password' },
+  wrongPassword: { status: 403, message: 'Wrong password' },
+  wrongCode: { status: 403, message: 'The code is wrong, used or expired' },
+  forbidden: { status: 403, message: 'This account may not do that' },
   signInNeeded: { status: 401, message: 'Sign in again' },
   notFound: { status: 404, message: 'There is nothing at this address' },
   emailTaken: { status: 409, message: 'An account with this email already exists' },
+  usernameTaken: { status: 409, message: 'This username is taken' },
+  cannotMerge: { status: 409, message: 'These entries cannot be merged' },
+  classFull: { status: 409, message: 'The class is full' },
+  tooManyLinks: { status: 409, message: 'No more parents or children can be linked' },
+  accountGone: { status: 410, message: 'The server has no such account' },
   tooLarge: { status: 413, message: 'The request is too large' },
   updateNeeded: { status: 426, message: 'Update the app' },
+  tooManyAttempts: { status: 429, message: 'Too many attempts. Try again later' },
   serverError: { status: 500, message: 'Something went wrong on the server' },
 };
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { authEndpoints } from '@clicker/core/api/auth';
 import { createApi } from '@clicker/phone/src/api/api';
 import { TestNetwork } from '../phone-network';
 import { aClass, aKit, anEnrollment, aQuestion, aQuiz, aSignUp } from '../rows';
@@ -43,7 +44,7 @@ export async function aTeacherWithAClass({ pupils = 3, questions = 2 } = {}) {
 export async function aTeacher(rowsOf = () => ({})) {
   const api = createApi(new TestNetwork(process.env.TEST_SERVER_URL));
   const credentials = aSignUp();
-  const { user, accessToken } = await api.signUp(credentials);
+  const { user, accessToken } = await api.call(authEndpoints.signUp, credentials);
   await api.push(accessToken, { writerId: randomUUID(), rows: rowsOf(user) });
   return { user, credentials, phone: await aPhoneSignedIn(credentials) };
 }

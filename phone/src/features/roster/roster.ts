@@ -34,6 +34,7 @@ export function addPupils(
         rosterName,
         rollNumber,
         studentId: null,
+        mergedIntoId: null,
         clickerId: null,
         deletedAt: null,
       })),

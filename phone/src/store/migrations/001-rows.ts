@@ -13,12 +13,20 @@ export const rows = `
     ${SYNCED},
     name TEXT NOT NULL,
     language TEXT NOT NULL,
+    grade INTEGER,
+    board TEXT,
     secondResponse INTEGER NOT NULL,
     showIdk INTEGER NOT NULL,
     role TEXT NOT NULL,
     schoolId TEXT,
     pro INTEGER NOT NULL,
     createdAt INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE parentLinks (
+    ${SYNCED},
+    parentId TEXT NOT NULL,
+    studentId TEXT NOT NULL
   ) STRICT;
 
   CREATE TABLE kits (
@@ -44,6 +52,7 @@ export const rows = `
     rollNumber INTEGER,
     classId TEXT NOT NULL,
     studentId TEXT,
+    mergedIntoId TEXT,
     clickerId TEXT
   ) STRICT;
   CREATE INDEX enrollmentsByClass ON enrollments (classId);
@@ -91,4 +100,5 @@ export const rows = `
     answers TEXT NOT NULL
   ) STRICT;
   CREATE INDEX sheetsByActivity ON sheets (activityId);
+  CREATE INDEX sheetsByEnrollment ON sheets (enrollmentId);
 `;

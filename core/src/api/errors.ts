@@ -5,11 +5,21 @@ export const errorReplySchema = z.object({
   code: z.enum([
     'invalidRequest',
     'wrongCredentials',
+    'wrongPassword',
+    /** Unknown, used or expired. A guesser is not told which. */
+    'wrongCode',
     'signInNeeded',
+    'forbidden',
     'notFound',
+    'accountGone',
     'emailTaken',
+    'usernameTaken',
+    'cannotMerge',
+    'classFull',
+    'tooManyLinks',
     'tooLarge',
     'updateNeeded',
+    'tooManyAttempts',
     'serverError',
   ]),
   /** In English. The app shows its own translation of the code. */
