@@ -6,7 +6,9 @@ import { accounts } from './accounts';
 export const refreshTokens = pgTable(
   'refresh_tokens',
   {
-    hash: text().primaryKey(),
+    /** Access tokens name it, so that they end with the row. */
+    signInId: uuid().primaryKey(),
+    hash: text().notNull().unique(),
     userId: uuid()
       .notNull()
       .references(() => accounts.userId, { onDelete: 'cascade' }),

@@ -1,0 +1,86 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../database/connect';
+import { digestOf } from '../database/digest';
+import { HttpError } from '../http/errors';
+import { attempts } from '../tables/attempts';
+import { networkOf } from './network';
+
+export interface Attempt<Kind extends string> {
+  kind: Kind;
+  address?: string;
+  /** The account that the attempt is by or about: a user's id, an email or a username. */
+  subject?: string;
+}
+
+/** How many attempts one window allows. A limit applies when the attempt names what it counts by. */
+export interface Limits {
+  perSubjectAtAddress?: number;
+  perSubject?: number;
+  perAddress?: number;
+  inAll?: number;
+}
+
+export type Counter = typeof attempts.$inferSelect;
+
+/** Adds an attempt to all its counters, or refuses it and adds it to none. */
+export async function countAttempt(
+  db: Database,
+  now: number,
+  attempt: Attempt<string>,
+  limits: Limits,
+  windowMs: number,
+): Promise<Counter[]> {
+  const limitByKey = limitsOn(attempt, limits);
+  // Locking rows in one order keeps parallel attempts from deadlocking.
+  const keys = [...limitByKey.keys()].sort();
+  const isCurrent = sql`${attempts.expiresAt} > ${now}`;
+
+  return db.transaction(async (transaction) => {
+    const counters = await transaction
+      .insert(attempts)
+      .values(keys.map((key) => ({ key, count: 1, expiresAt: now + windowMs })))
+      .onConflictDoUpdate({
+        target: attempts.key,
+        set: {
+          count: sql`CASE WHEN ${isCurrent} THEN ${attempts.count} + 1 ELSE 1 END`,
+          expiresAt: sql`CASE WHEN ${isCurrent} THEN ${attempts.expiresAt} ELSE excluded.expires_at END`,
+        },
+      })
+      .returning();
+    if (counters.some(({ key, count }) => count > (limitByKey.get(key) ?? 0))) {
+      throw new HttpError('tooManyAttempts');
+    }
+    return counters;
+  });
+}
+
+/** Takes an attempt off the counters that are still in the window in which it was counted. */
+export async function uncountAttempt(db: Database, counters: Counter[]): Promise<void> {
+  // One at a time, since a single UPDATE locks its rows in no set order.
+  for (const { key, expiresAt } of counters) {
+    await db
+      .update(attempts)
+      .set({ count: sql`${attempts.count} - 1` })
+      .where(and(eq(attempts.key, key), eq(attempts.expiresAt, expiresAt)));
+  }
+}
+
+function limitsOn(
+  { kind, address, subject }: Attempt<string>,
+  limits: Limits,
+): Map<string, number> {
+  const network = address === undefined ? undefined : networkOf(address);
+  const candidates = [
+    { limit: limits.perSubjectAtAddress, by: { subject, network } },
+    { limit: limits.perSubject, by: { subject } },
+    { limit: limits.perAddress, by: { network } },
+    { limit: limits.inAll, by: {} },
+  ];
+
+  const limitByKey = new Map<string, number>();
+  for (const { limit, by } of candidates) {
+    if (limit === undefined || Object.values(by).includes(undefined)) continue;
+    limitByKey.set(digestOf(JSON.stringify({ kind, ...by })), limit);
+  }
+  return limitByKey;
+}
