@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const cursorSchema = z.object({
   epoch: z.string(),
-  accessVersion: z.int(),
+  access: z.string(),
   protocolVersion: z.int(),
   /** True from the start of a pull of everything until its last page. */
   isFullPull: z.boolean(),
@@ -14,7 +14,7 @@ const cursorSchema = z.object({
 export type Cursor = z.infer<typeof cursorSchema>;
 
 /** What positions depend on. When any of it changes, rows behind them may be missing. */
-export type CursorBasis = Pick<Cursor, 'epoch' | 'accessVersion' | 'protocolVersion'>;
+export type CursorBasis = Pick<Cursor, 'epoch' | 'access' | 'protocolVersion'>;
 
 export function startingCursor(basis: CursorBasis): Cursor {
   return { ...basis, isFullPull: true, positions: {} };
@@ -29,7 +29,7 @@ export function resumeCursor(encoded: string, basis: CursorBasis): Cursor | null
   const cursor = decodeCursor(encoded);
   const stillHolds =
     cursor?.epoch === basis.epoch &&
-    cursor.accessVersion === basis.accessVersion &&
+    cursor.access === basis.access &&
     cursor.protocolVersion === basis.protocolVersion;
   return stillHolds ? cursor : null;
 }

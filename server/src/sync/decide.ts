@@ -3,11 +3,11 @@ import { id } from '@clicker/core/rows/fields';
 import { type Rows, rowSchemas, type TableName } from '@clicker/core/rows/tables';
 import type { RefusalReason, SyncedRow } from '@clicker/core/sync/protocol';
 import { z } from 'zod';
-import type { Actor } from '../auth/actor';
 import type { Transaction } from '../database/connect';
 import { readRowsById } from './read-rows';
+import type { Reader } from './reader';
 import { rulesByTable } from './rules-by-table';
-import type { Change, WriteCheck } from './table-rules';
+import { type Change, isNewest, type WriteCheck } from './table-rules';
 
 /** Room for the clocks of several server processes to differ. */
 const MAX_STAMP_LEAD_MS = 60_000;
@@ -16,9 +16,8 @@ const sentRowSchema = z.looseObject({ id });
 
 type SentRow = z.infer<typeof sentRowSchema>;
 
-export interface PushContext {
+export interface PushContext extends Reader {
   transaction: Transaction;
-  actor: Actor;
   now: number;
 }
 
@@ -80,9 +79,8 @@ function decide<Row extends SyncedRow>(
   const verdict = check(change);
   if (typeof verdict === 'string') return { kind: 'refuse', id: sent.id, reason: verdict };
 
-  const { stored } = change;
-  if (stored && verdict.updatedAt <= stored.updatedAt) {
-    return isDeepStrictEqual(sent, stored)
+  if (!isNewest(change)) {
+    return isDeepStrictEqual(sent, change.stored)
       ? { kind: 'alreadyStored' }
       : { kind: 'stale', id: sent.id };
   }

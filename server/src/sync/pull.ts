@@ -7,12 +7,12 @@ import {
   type SyncedRow,
 } from '@clicker/core/sync/protocol';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
-import { loadActor } from '../auth/actor';
 import type { Services } from '../services';
 import { encodeCursor, resumeCursor, startingCursor } from './cursor';
 import { readEpoch } from './epoch';
+import { accessDigestOf, loadReader, scopeIdsReadBy } from './reader';
 import { readScopePage } from './scope-page';
-import { scopesReadBy } from './scopes';
+import { readScopes } from './scopes';
 
 /** Access, counters and rows must all be of one moment, or the cursor could pass over a row. */
 const ONE_SNAPSHOT: PgTransactionConfig = {
@@ -28,21 +28,21 @@ export function pull(
   { since, limit, writerId }: PullRequest,
 ): Promise<PullReply> {
   return db.transaction(async (snapshot) => {
-    const actor = await loadActor(snapshot, userId);
+    const reader = await loadReader(snapshot, userId);
     const epoch = await readEpoch(snapshot);
-    const basis = { epoch, accessVersion: actor.accessVersion, protocolVersion };
+    const basis = { epoch, access: accessDigestOf(reader), protocolVersion };
     const resumed = since ? resumeCursor(since, basis) : null;
     const cursor = resumed ?? startingCursor(basis);
 
     // The phone removes whatever a full pull leaves out, so that has to include its own writes.
-    const reader = { actor, skippedWriterId: cursor.isFullPull ? undefined : writerId };
+    const puller = { ...reader, skippedWriterId: cursor.isFullPull ? undefined : writerId };
 
     const rows: PerTable<SyncedRow> = {};
     const positions: Record<string, number> = {};
     let hasMore = false;
-    for (const scope of await scopesReadBy(snapshot, actor)) {
+    for (const scope of await readScopes(snapshot, scopeIdsReadBy(reader))) {
       const position = cursor.positions[scope.id] ?? 0;
-      const page = await readScopePage(snapshot, reader, scope, position, limit - countRows(rows));
+      const page = await readScopePage(snapshot, puller, scope, position, limit - countRows(rows));
       append(rows, page.rows);
       positions[scope.id] = page.position;
       hasMore ||= page.position < scope.version;

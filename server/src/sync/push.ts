@@ -8,13 +8,14 @@ import {
   type PushResult,
   type SyncedRow,
 } from '@clicker/core/sync/protocol';
-import { loadActor } from '../auth/actor';
+import { inArray } from 'drizzle-orm';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { decideAll, type Decision, type PushContext } from './decide';
-import { readRowsById } from './read-rows';
+import { lockAccounts, lockScopes } from './locks';
+import { loadReader, readVisibleRows } from './reader';
 import { rulesByTable } from './rules-by-table';
-import { homeScopeOf, lockScope } from './scopes';
+import { homeScopeOf } from './scopes';
 import type { TableRules } from './table-rules';
 import { writePushedRows } from './write-rows';
 
@@ -32,10 +33,11 @@ export async function push(
 
   const results: PerTable<PushResult> = {};
   await db.transaction(async (transaction) => {
-    const actor = await loadActor(transaction, userId);
-    await lockScope(transaction, homeScopeOf(actor));
+    await lockAccounts(transaction, [userId]);
+    const reader = await loadReader(transaction, userId);
+    await lockScopes(transaction, [homeScopeOf(reader.actor)]);
 
-    const context = { transaction, actor, now: clock() };
+    const context = { ...reader, transaction, now: clock() };
     for (const tableName of TABLE_NAMES) {
       const values = rows[tableName];
       if (values) results[tableName] = await pushTable(context, tableName, values, writerId);
@@ -59,12 +61,24 @@ async function pushTable<Table extends TableName>(
     .map(({ row, isAsSent }) => ({ row, writerId: isAsSent ? writerId : null }));
   const writtenIds = await writePushedRows(transaction, rules.table, homeScopeOf(actor), writes);
 
-  const unsavedIds = decisions
+  const serverRows = await readUnsavedRows(context, rules, decisions);
+  return decisions.map((decision) => resultOf(decision, writtenIds, serverRows));
+}
+
+/** The server's copies of the rows that it did not take, as far as the sender may read them. */
+async function readUnsavedRows<Row extends SyncedRow>(
+  context: PushContext,
+  rules: TableRules<Row>,
+  decisions: Decision<Row>[],
+): Promise<Map<string, Row>> {
+  const ids = decisions
     .filter((decision) => decision.kind === 'stale' || decision.kind === 'refuse')
     .flatMap(({ id }) => id ?? []);
-  const serverRows = await readRowsById(transaction, rules, unsavedIds, rules.readFilter(actor));
+  if (ids.length === 0) return new Map();
 
-  return decisions.map((decision) => resultOf(decision, writtenIds, serverRows));
+  const isUnsaved = inArray(rules.table.id, ids);
+  const rows = await readVisibleRows(context.transaction, rules, context, isUnsaved);
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 function resultOf<Row extends SyncedRow>(

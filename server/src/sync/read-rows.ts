@@ -1,4 +1,4 @@
-import { and, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/connect';
 import type { TableRules } from './table-rules';
@@ -15,13 +15,21 @@ export async function readRows<Row>(
   return (await db.select(columns).from(table).where(filter)) as Row[];
 }
 
+export async function readRow<Row>(
+  db: Database,
+  rules: TableRules<Row>,
+  id: string,
+): Promise<Row | undefined> {
+  const [row] = await readRows(db, rules, eq(rules.table.id, id));
+  return row;
+}
+
 export async function readRowsById<Row extends { id: string }>(
   db: Database,
   rules: TableRules<Row>,
   ids: string[],
-  filter?: SQL,
 ): Promise<Map<string, Row>> {
   if (ids.length === 0) return new Map();
-  const rows = await readRows(db, rules, and(inArray(rules.table.id, [...new Set(ids)]), filter));
+  const rows = await readRows(db, rules, inArray(rules.table.id, [...new Set(ids)]));
   return new Map(rows.map((row) => [row.id, row]));
 }

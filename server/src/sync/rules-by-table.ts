@@ -2,6 +2,7 @@ import type { Rows, TableName } from '@clicker/core/rows/tables';
 import { classRules } from '../tables/classes';
 import { enrollmentRules } from '../tables/enrollments';
 import { kitRules } from '../tables/kits';
+import { parentLinkRules } from '../tables/parent-links';
 import { questionRules } from '../tables/questions';
 import { quizRules } from '../tables/quizzes';
 import { schoolRules } from '../tables/schools';
@@ -13,6 +14,7 @@ import type { TableRules } from './table-rules';
 export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
   schools: schoolRules,
   users: userRules,
+  parentLinks: parentLinkRules,
   kits: kitRules,
   classes: classRules,
   enrollments: enrollmentRules,

@@ -1,9 +1,8 @@
 import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
 import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
-import type { Actor } from '../auth/actor';
 import type { Transaction } from '../database/connect';
-import { readRows } from './read-rows';
+import { type Reader, readFilter, readVisibleRows } from './reader';
 import { rulesByTable } from './rules-by-table';
 import type { Scope } from './scopes';
 
@@ -13,8 +12,7 @@ import type { Scope } from './scopes';
  */
 const MAX_VERSIONS_PER_PAGE = 20_000;
 
-interface Reader {
-  actor: Actor;
+interface Puller extends Reader {
   skippedWriterId: string | undefined;
 }
 
@@ -32,7 +30,7 @@ interface ScopePage {
 /** The first `limit` rows after `position` in one scope, across all tables. */
 export async function readScopePage(
   snapshot: Transaction,
-  reader: Reader,
+  puller: Puller,
   scope: Scope,
   position: number,
   limit: number,
@@ -44,13 +42,13 @@ export async function readScopePage(
     after: position,
     upTo: Math.min(position + MAX_VERSIONS_PER_PAGE, scope.version),
   };
-  const found = await findVersions(snapshot, reader, searched, limit + 1);
+  const found = await findVersions(snapshot, puller, searched, limit + 1);
   const firstOfNextPage = found[limit];
   const upTo = firstOfNextPage ? firstOfNextPage.version - 1 : searched.upTo;
 
   const rows: PerTable<SyncedRow> = {};
   for (const tableName of new Set(found.slice(0, limit).map((row) => row.tableName))) {
-    rows[tableName] = await readRange(snapshot, tableName, reader, { ...searched, upTo });
+    rows[tableName] = await readRange(snapshot, tableName, puller, { ...searched, upTo });
   }
   return { rows, position: upTo };
 }
@@ -58,16 +56,18 @@ export async function readScopePage(
 /** Finds where a page ends without fetching the content of rows that will not be on it. */
 async function findVersions(
   snapshot: Transaction,
-  reader: Reader,
+  puller: Puller,
   range: VersionRange,
   limit: number,
 ): Promise<{ tableName: TableName; version: number }[]> {
-  const selects = TABLE_NAMES.map(
-    (tableName) => sql`(
-      SELECT ${tableName} AS name, version FROM ${rulesByTable[tableName].table}
-      WHERE ${wanted(tableName, reader, range)} ORDER BY version LIMIT ${limit}
-    )`,
-  );
+  const selects = TABLE_NAMES.map((tableName) => {
+    const { table, readBy } = rulesByTable[tableName];
+    return sql`(
+      SELECT ${tableName} AS name, version FROM ${table}
+      WHERE ${and(wanted(tableName, puller, range), readFilter(readBy, puller))}
+      ORDER BY version LIMIT ${limit}
+    )`;
+  });
   const { rows } = await snapshot.execute<{ name: TableName; version: string }>(
     sql`${sql.join(selects, sql` UNION ALL `)} ORDER BY version LIMIT ${limit}`,
   );
@@ -77,20 +77,20 @@ async function findVersions(
 function readRange<Table extends TableName>(
   snapshot: Transaction,
   tableName: Table,
-  reader: Reader,
+  puller: Puller,
   range: VersionRange,
 ): Promise<Rows[Table][]> {
-  return readRows<Rows[Table]>(snapshot, rulesByTable[tableName], wanted(tableName, reader, range));
+  const filter = wanted(tableName, puller, range);
+  return readVisibleRows<Rows[Table]>(snapshot, rulesByTable[tableName], puller, filter);
 }
 
-function wanted(tableName: TableName, reader: Reader, range: VersionRange): SQL | undefined {
-  const { table, readFilter } = rulesByTable[tableName];
-  const { actor, skippedWriterId } = reader;
+function wanted(tableName: TableName, puller: Puller, range: VersionRange): SQL | undefined {
+  const { table } = rulesByTable[tableName];
+  const { skippedWriterId } = puller;
   return and(
     eq(table.scopeId, range.scopeId),
     gt(table.version, range.after),
     lte(table.version, range.upTo),
-    readFilter(actor),
     sql`${table.writerId} IS DISTINCT FROM ${skippedWriterId}`.if(skippedWriterId),
   );
 }

@@ -1,7 +1,6 @@
 import assert from 'node:assert';
 import type { User } from '@clicker/core/rows/user';
-import { eq, sql } from 'drizzle-orm';
-import type { Actor } from '../auth/actor';
+import { inArray, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connect';
 import { scopes } from '../tables/scopes';
 
@@ -12,16 +11,8 @@ export function homeScopeOf(user: Pick<User, 'id' | 'schoolId'>): string {
   return user.schoolId ?? user.id;
 }
 
-export function scopesReadBy(db: Database, actor: Actor): Promise<Scope[]> {
-  return db
-    .select()
-    .from(scopes)
-    .where(eq(scopes.id, homeScopeOf(actor)));
-}
-
-/** Makes the scope's other writers wait, so what the transaction reads stays true until it ends. */
-export async function lockScope(transaction: Transaction, scopeId: string): Promise<void> {
-  await transaction.select().from(scopes).where(eq(scopes.id, scopeId)).for('update');
+export function readScopes(db: Database, ids: string[]): Promise<Scope[]> {
+  return db.select().from(scopes).where(inArray(scopes.id, ids)).orderBy(scopes.id);
 }
 
 /**

@@ -1,7 +1,8 @@
-import type { RefusalReason } from '@clicker/core/sync/protocol';
+import type { RefusalReason, SyncedRow } from '@clicker/core/sync/protocol';
 import type { SQL } from 'drizzle-orm';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/connect';
+import type { Reach } from '../families/reach';
 import type { SyncedTable } from './synced-table';
 
 /** A valid row from a push, beside the row that has its id now, whoever that belongs to. */
@@ -18,7 +19,14 @@ export type WriteCheck<Row> = (change: Change<Row>) => Verdict<Row>;
 /** Who may read and who may write the rows of one table. */
 export interface TableRules<Row> {
   table: SyncedTable<Row>;
-  readFilter: (actor: Actor) => SQL;
+  /** Whoever is left out reads no row. `family` stands for students and parents. */
+  readBy: {
+    teacher?: (teacher: Actor) => SQL;
+    principal?: (principal: Actor) => SQL;
+    family?: (reach: Reach) => SQL;
+  };
+  /** What students and parents are sent in place of fields that only staff may see. */
+  hiddenFromFamily?: Partial<Row>;
   /** Looks up what a whole batch needs at once, so that checking a row costs no query. */
   writeCheck: (
     actor: Actor,
@@ -31,6 +39,11 @@ export interface TableRules<Row> {
 export function alters<Row>({ pushed, stored }: Change<Row>, ...fields: (keyof Row)[]): boolean {
   if (!stored) return false;
   return fields.some((field) => pushed[field] !== stored[field]);
+}
+
+/** The last write wins. Of two with one stamp, the first to arrive stands. */
+export function isNewest({ pushed, stored }: Change<SyncedRow>): boolean {
+  return !stored || pushed.updatedAt > stored.updatedAt;
 }
 
 /** The check for a row that one teacher owns for good. */

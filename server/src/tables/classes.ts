@@ -7,6 +7,7 @@ import { epochMilliseconds } from '../database/columns';
 import type { Database } from '../database/connect';
 import { drawJoinCodes } from '../schools/join-codes';
 import { readRows, readRowsById } from '../sync/read-rows';
+import { homeScopeOf } from '../sync/scopes';
 import { syncedColumns } from '../sync/synced-table';
 import { alters, type Change, type TableRules } from '../sync/table-rules';
 import { schools } from './schools';
@@ -33,10 +34,19 @@ export const classes = pgTable(
   (table) => [index().on(table.scopeId, table.version), index().on(table.teacherId)],
 );
 
-/** Teachers read and write their own classes, in their own school. The server issues the code. */
+/**
+ * Teachers read and write their own classes, in their own school. The server issues the code.
+ * The principal reads them all. Pupils and their parents read a class without its code, or
+ * changing it would shut nobody out.
+ */
 export const classRules: TableRules<Class> = {
   table: classes,
-  readFilter: (actor) => eq(classes.teacherId, actor.id),
+  readBy: {
+    teacher: ({ id }) => eq(classes.teacherId, id),
+    principal: (principal) => eq(classes.scopeId, homeScopeOf(principal)),
+    family: ({ classIds }) => inArray(classes.id, classIds),
+  },
+  hiddenFromFamily: { joinCode: null },
   async writeCheck(actor, batch, db) {
     const newClasses = batch.filter(({ stored }) => !stored);
     const freeCodes = await drawJoinCodes(newClasses.length, (codes) => findTakenCodes(db, codes));
@@ -51,7 +61,7 @@ export const classRules: TableRules<Class> = {
   },
 };
 
-async function findTakenCodes(db: Database, codes: string[]): Promise<Class['joinCode'][]> {
+export async function findTakenCodes(db: Database, codes: string[]): Promise<Class['joinCode'][]> {
   const holders = await readRows(db, classRules, inArray(classes.joinCode, codes));
   return holders.map((holder) => holder.joinCode);
 }
@@ -67,6 +77,8 @@ export async function loadClassRefusals(
   batch: Change<{ classId: string }>[],
   db: Database,
 ): Promise<(classId: string) => RefusalReason | null> {
+  if (actor.role !== 'teacher') return () => 'forbidden';
+
   const classIds = batch.map(({ pushed }) => pushed.classId);
   const classesById = await readRowsById(db, classRules, classIds);
 

@@ -1,7 +1,10 @@
-import type { Enrollment } from '@clicker/core/rows/enrollment';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { type Enrollment, MAX_ROSTER_SIZE } from '@clicker/core/rows/enrollment';
+import { and, count, eq, inArray, isNull } from 'drizzle-orm';
+import { type AnyPgColumn, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Database } from '../database/connect';
+import { homeScopeOf } from '../sync/scopes';
 import { syncedColumns } from '../sync/synced-table';
-import { alters, type TableRules } from '../sync/table-rules';
+import { alters, isNewest, type TableRules } from '../sync/table-rules';
 import { classes, inClassTaughtBy, loadClassRefusals } from './classes';
 import { users } from './users';
 
@@ -15,22 +18,64 @@ export const enrollments = pgTable(
       .notNull()
       .references(() => classes.id),
     studentId: uuid().references(() => users.id),
+    mergedIntoId: uuid().references((): AnyPgColumn => enrollments.id),
     clickerId: text(),
   },
-  (table) => [index().on(table.scopeId, table.version), index().on(table.classId)],
+  (table) => [
+    index().on(table.scopeId, table.version),
+    index().on(table.classId),
+    index().on(table.studentId),
+  ],
 );
 
-/** A class's teacher reads and writes its roster. Only the server ties an entry to an account. */
+/**
+ * A class's teacher reads and writes its roster, and the principal reads it. Pupils and their
+ * parents read the pupil's own entries. Only the server ties an entry to an account, or merges it.
+ */
 export const enrollmentRules: TableRules<Enrollment> = {
   table: enrollments,
-  readFilter: (actor) => inClassTaughtBy(actor, enrollments.classId),
+  readBy: {
+    teacher: (teacher) => inClassTaughtBy(teacher, enrollments.classId),
+    principal: (principal) => eq(enrollments.scopeId, homeScopeOf(principal)),
+    family: ({ enrollmentIds }) => inArray(enrollments.id, enrollmentIds),
+  },
   async writeCheck(actor, batch, db) {
+    const classIds = batch.map(({ pushed }) => pushed.classId);
     const refusalIn = await loadClassRefusals(actor, batch, db);
+    const sizes = await countPupils(db, classIds);
 
     return (change) => {
       const { pushed, stored } = change;
-      if (alters(change, 'classId')) return 'forbidden';
-      return refusalIn(pushed.classId) ?? { ...pushed, studentId: stored?.studentId ?? null };
+      const refusal = alters(change, 'classId') ? 'forbidden' : refusalIn(pushed.classId);
+      if (refusal) return refusal;
+
+      const { studentId = null, mergedIntoId = null } = stored ?? {};
+      const entry = { ...pushed, studentId, mergedIntoId };
+      if (!isNewest(change)) return entry;
+
+      const size = (sizes.get(entry.classId) ?? 0) + placesTakenBy(entry) - placesTakenBy(stored);
+      if (size > MAX_ROSTER_SIZE) return 'invalid';
+      sizes.set(entry.classId, size);
+      return entry;
     };
   },
 };
+
+/** Whether an entry stands for a pupil of its class: it is neither removed nor merged away. */
+export function isOnRoster({ deletedAt, mergedIntoId }: Enrollment): boolean {
+  return deletedAt === null && mergedIntoId === null;
+}
+
+function placesTakenBy(entry: Enrollment | undefined): number {
+  return entry && isOnRoster(entry) ? 1 : 0;
+}
+
+async function countPupils(db: Database, classIds: string[]): Promise<Map<string, number>> {
+  const { classId, deletedAt, mergedIntoId } = enrollments;
+  const rosters = await db
+    .select({ classId, size: count() })
+    .from(enrollments)
+    .where(and(inArray(classId, [...new Set(classIds)]), isNull(deletedAt), isNull(mergedIntoId)))
+    .groupBy(classId);
+  return new Map(rosters.map((roster) => [roster.classId, roster.size]));
+}

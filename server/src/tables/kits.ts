@@ -16,7 +16,7 @@ export const kits = pgTable(
 /** Teachers read and write the kit that has their own id. */
 export const kitRules: TableRules<Kit> = {
   table: kits,
-  readFilter: (actor) => eq(kits.id, actor.id),
+  readBy: { teacher: ({ id }) => eq(kits.id, id) },
   writeCheck(actor) {
     return ({ pushed }) =>
       actor.role === 'teacher' && pushed.id === actor.id ? pushed : 'forbidden';

@@ -23,6 +23,6 @@ export const questions = pgTable(
 /** Teachers read and write their own questions. */
 export const questionRules: TableRules<Question> = {
   table: questions,
-  readFilter: (actor) => eq(questions.ownerId, actor.id),
+  readBy: { teacher: ({ id }) => eq(questions.ownerId, id) },
   writeCheck: checkOwningTeacher,
 };

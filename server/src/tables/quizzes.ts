@@ -24,6 +24,6 @@ export const quizzes = pgTable(
 /** Teachers read and write their own quizzes. */
 export const quizRules: TableRules<Quiz> = {
   table: quizzes,
-  readFilter: (actor) => eq(quizzes.ownerId, actor.id),
+  readBy: { teacher: ({ id }) => eq(quizzes.ownerId, id) },
   writeCheck: checkOwningTeacher,
 };

@@ -1,6 +1,7 @@
 import type { School } from '@clicker/core/rows/school';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { homeScopeOf } from '../sync/scopes';
 import { syncedColumns } from '../sync/synced-table';
 import type { TableRules } from '../sync/table-rules';
 
@@ -15,9 +16,13 @@ export const schools = pgTable(
   (table) => [index().on(table.scopeId, table.version)],
 );
 
-/** A school's members read it. Only the server writes it. */
+/** A school's staff, its students and their parents read it. Only the server writes it. */
 export const schoolRules: TableRules<School> = {
   table: schools,
-  readFilter: (actor) => (actor.schoolId ? eq(schools.id, actor.schoolId) : sql`false`),
+  readBy: {
+    teacher: (teacher) => eq(schools.id, homeScopeOf(teacher)),
+    principal: (principal) => eq(schools.id, homeScopeOf(principal)),
+    family: ({ schoolIds }) => inArray(schools.id, schoolIds),
+  },
   writeCheck: () => () => 'forbidden',
 };

@@ -1,5 +1,6 @@
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import type { Session } from '@clicker/core/rows/session';
+import { inArray, sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
 import { syncedColumns } from '../sync/synced-table';
@@ -30,10 +31,17 @@ export const sessions = pgTable(
   (table) => [index().on(table.scopeId, table.version), index().on(table.classId)],
 );
 
-/** A class's teacher reads its sessions, and writes them in their own name. */
+/**
+ * A class's teacher reads its sessions, and writes them in their own name. Its pupils and their
+ * parents read them, and after a removal keep those that the pupil has a sheet in.
+ */
 export const sessionRules: TableRules<Session> = {
   table: sessions,
-  readFilter: (actor) => inClassTaughtBy(actor, sessions.classId),
+  readBy: {
+    teacher: (teacher) => inClassTaughtBy(teacher, sessions.classId),
+    family: ({ classIds, keptSessionIds }) =>
+      sql`(${inArray(sessions.classId, classIds)} OR ${sessions.id} = ANY(${sql.param(keptSessionIds)}))`,
+  },
   async writeCheck(actor, batch, db) {
     const refusalIn = await loadClassRefusals(actor, batch, db);
 

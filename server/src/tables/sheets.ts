@@ -2,6 +2,7 @@ import { choicesOf, markAnswers } from '@clicker/core/results/marking';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import type { Session } from '@clicker/core/rows/session';
 import { type Answer, classSheetId, type Sheet } from '@clicker/core/rows/sheet';
+import { inArray } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
 import { readRowsById } from '../sync/read-rows';
@@ -26,13 +27,19 @@ export const sheets = pgTable(
     answers: jsonb().$type<Answer[]>().notNull(),
     submittedAt: epochMilliseconds().notNull(),
   },
-  (table) => [index().on(table.scopeId, table.version)],
+  (table) => [index().on(table.scopeId, table.version), index().on(table.enrollmentId)],
 );
 
-/** A class's teacher reads and writes its sheets. The server marks them again. */
+/**
+ * A class's teacher reads and writes its sheets, and the server marks them again. Pupils and their
+ * parents read the pupil's own.
+ */
 export const sheetRules: TableRules<Sheet> = {
   table: sheets,
-  readFilter: (actor) => inClassTaughtBy(actor, sheets.classId),
+  readBy: {
+    teacher: (teacher) => inClassTaughtBy(teacher, sheets.classId),
+    family: ({ enrollmentIds }) => inArray(sheets.enrollmentId, enrollmentIds),
+  },
   async writeCheck(actor, batch, db) {
     const sessionIds = batch.map(({ pushed }) => pushed.activityId);
     const enrollmentIds = batch.map(({ pushed }) => pushed.enrollmentId);
