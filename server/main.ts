@@ -1,18 +1,16 @@
 import { buildServer } from './src/build-server';
-import { configSchema } from './src/config';
+import { configSchema, readEnvironment } from './src/config';
 import { connect } from './src/database/connect';
+import { smtpMailer } from './src/mail/smtp-mailer';
 
-const { data: config, error } = configSchema.safeParse(process.env);
-if (error) {
-  for (const issue of error.issues) console.error(issue.message);
-  process.exit(1);
-}
-
+const config = readEnvironment(configSchema);
 const { db, close } = await connect(config.DATABASE_URL);
 const server = buildServer({
   db,
+  mailer: smtpMailer(config.SMTP_URL, config.MAIL_FROM),
   clock: Date.now,
   jwtSecret: config.JWT_SECRET,
+  trustedProxies: config.TRUSTED_PROXIES,
   log: process.stdout,
 });
 server.addHook('onClose', close);

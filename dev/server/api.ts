@@ -3,6 +3,7 @@ import { buildServer } from '@clicker/server/build-server';
 import { connect } from '@clicker/server/database/connect';
 import cors from '@fastify/cors';
 import { seedDemoSchool } from '../demo/seed';
+import { printingMailer } from './printing-mailer';
 
 /** The browser preview calls the API from another port, which a phone never does. */
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -24,6 +25,7 @@ export async function startDevApi({ databaseUrl, host, port }: Options): Promise
   // A new secret at each start only makes signed-in apps refresh their tokens.
   const server = buildServer({
     db,
+    mailer: printingMailer,
     clock: Date.now,
     jwtSecret: randomBytes(32).toString('base64'),
   });

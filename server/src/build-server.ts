@@ -1,11 +1,18 @@
 import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes, exportRoute } from './account/routes';
 import { authRoutes } from './auth/routes';
+import type { Connection } from './database/connect';
+import { familyRoutes } from './families/routes';
 import { replyToErrors } from './http/errors';
 import { healthRoute } from './http/health';
 import { acceptBoundedJson } from './http/json';
 import { type LogDestination, loggerOptions } from './http/logging';
+import { serveOpenApi } from './http/openapi';
+import { validateWithZod } from './http/validation';
+import { runJobs } from './jobs/run-jobs';
+import { schoolRoutes } from './schools/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
@@ -19,19 +26,24 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const CLOSING_GRACE_MS = 3000;
 
 export interface ServerOptions extends Services {
+  db: Connection['db'];
+  /** The addresses or ranges whose X-Forwarded-For is believed. Without it, nobody's is. */
+  trustedProxies?: string[];
   /** Without it, nothing is logged. */
   log?: LogDestination;
 }
 
 /** The server is not yet ready or listening, so the caller can still add plugins and hooks. */
-export function buildServer({ log, ...services }: ServerOptions): FastifyInstance {
+export function buildServer(options: ServerOptions): FastifyInstance {
+  const { log, trustedProxies = [], ...services } = options;
   const server = Fastify({
     logger: log ? loggerOptions(log) : false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: trustedProxies,
   });
 
-  server.setValidatorCompiler(validatorCompiler);
+  server.setValidatorCompiler(validateWithZod);
   server.setSerializerCompiler(serializerCompiler);
   acceptBoundedJson(server);
   replyToErrors(server);
@@ -48,9 +60,15 @@ export function buildServer({ log, ...services }: ServerOptions): FastifyInstanc
     done();
   });
 
+  serveOpenApi(server);
   server.register(healthRoute, services);
   server.register(authRoutes, services);
+  server.register(accountRoutes, services);
+  server.register(exportRoute, services);
+  server.register(schoolRoutes, services);
+  server.register(familyRoutes, services);
   server.register(syncRoutes, services);
+  server.register(runJobs, { services, pool: services.db.$client });
 
   return server;
 }

@@ -1,8 +1,10 @@
 import type { Database } from './database/connect';
+import type { Mailer } from './mail/mailer';
 
-/** What the routes need from outside. An entry point hands these to `buildServer`. */
+/** What routes and jobs need from outside. An entry point hands these to `buildServer`. */
 export interface Services {
   db: Database;
+  mailer: Mailer;
   /** The time in epoch milliseconds. */
   clock: () => number;
   /** Signs access tokens. Every process that serves one database needs the same. */

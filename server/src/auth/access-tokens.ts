@@ -1,29 +1,35 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { MINUTE } from '../durations';
 import type { Services } from '../services';
+import type { OpenSignIn } from './refresh-tokens';
 
-/** An access token cannot be revoked, so it is short-lived. */
-const LIFE_MS = 15 * 60 * 1000;
+/** It travels with every request, so it is the likelier token to leak. */
+const LIFE_MS = 15 * MINUTE;
 const ALGORITHM = 'HS256';
 
-export function issueAccessToken({ clock, jwtSecret }: Services, userId: string): Promise<string> {
-  return new SignJWT()
+export function issueAccessToken(
+  { clock, jwtSecret }: Services,
+  { userId, signInId }: OpenSignIn,
+): Promise<string> {
+  return new SignJWT({ sid: signInId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(userId)
     .setExpirationTime(new Date(clock() + LIFE_MS))
     .sign(Buffer.from(jwtSecret));
 }
 
-/** The id of the token's user, or null when the token is expired or not ours. */
+/** The sign-in that the token was issued to, or null when the token is expired or not ours. */
 export async function verifyAccessToken(
   { clock, jwtSecret }: Services,
   token: string,
-): Promise<string | null> {
+): Promise<OpenSignIn | null> {
   try {
-    const { payload } = await jwtVerify(token, Buffer.from(jwtSecret), {
-      algorithms: [ALGORITHM],
-      currentDate: new Date(clock()),
-    });
-    return payload.sub ?? null;
+    const { payload } = await jwtVerify<Record<'sub' | 'sid', string>>(
+      token,
+      Buffer.from(jwtSecret),
+      { algorithms: [ALGORITHM], requiredClaims: ['sub', 'sid'], currentDate: new Date(clock()) },
+    );
+    return { userId: payload.sub, signInId: payload.sid };
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

@@ -1,61 +1,34 @@
-import {
-  refreshedSchema,
-  refreshTokenSchema,
-  type SignedIn,
-  signedInSchema,
-  signInSchema,
-  signUpSchema,
-} from '@clicker/core/accounts/credentials';
-import type { User } from '@clicker/core/rows/user';
+import { authEndpoints } from '@clicker/core/api/auth';
 import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { HttpError } from '../http/errors';
+import { serve } from '../http/serve';
 import type { Services } from '../services';
 import { issueAccessToken } from './access-tokens';
-import { issueRefreshToken, renewRefreshToken, revokeRefreshToken } from './refresh-tokens';
+import { resetPassword, sendResetCode } from './password-reset';
+import { renewRefreshToken, revokeRefreshToken } from './refresh-tokens';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
+import { signUpWithSlip } from './sign-up-with-slip';
 
 export function authRoutes(server: FastifyInstance, services: Services): void {
-  const routes = server.withTypeProvider<ZodTypeProvider>();
+  serve(server, authEndpoints.signUp, (call) => signUp(services, call));
+  serve(server, authEndpoints.signUpWithSlip, (call) => signUpWithSlip(services, call));
+  serve(server, authEndpoints.signIn, (call) => signIn(services, call));
+  serve(server, authEndpoints.resetPassword, (call) => resetPassword(services, call));
 
-  routes.post(
-    '/auth/signup',
-    { schema: { body: signUpSchema, response: { 200: signedInSchema } } },
-    async ({ body }) => withTokens(services, await signUp(services, body)),
-  );
+  serve(server, authEndpoints.forgotPassword, async (call) => {
+    await sendResetCode(services, call);
+    return {};
+  });
 
-  routes.post(
-    '/auth/signin',
-    { schema: { body: signInSchema, response: { 200: signedInSchema } } },
-    async ({ body }) => withTokens(services, await signIn(services, body)),
-  );
+  serve(server, authEndpoints.refresh, async ({ body }) => {
+    const renewed = await renewRefreshToken(services, body.refreshToken);
+    if (!renewed) throw new HttpError('signInNeeded');
+    return { accessToken: await issueAccessToken(services, renewed) };
+  });
 
-  routes.post(
-    '/auth/refresh',
-    { schema: { body: refreshTokenSchema, response: { 200: refreshedSchema } } },
-    async ({ body }) => {
-      const userId = await renewRefreshToken(services, body.refreshToken);
-      if (!userId) throw new HttpError('signInNeeded');
-      return { accessToken: await issueAccessToken(services, userId) };
-    },
-  );
-
-  routes.post(
-    '/auth/signout',
-    { schema: { body: refreshTokenSchema, response: { 200: z.object({}) } } },
-    async ({ body }) => {
-      await revokeRefreshToken(services, body.refreshToken);
-      return {};
-    },
-  );
-}
-
-async function withTokens(services: Services, user: User): Promise<SignedIn> {
-  return {
-    user,
-    accessToken: await issueAccessToken(services, user.id),
-    refreshToken: await issueRefreshToken(services, user.id),
-  };
+  serve(server, authEndpoints.signOut, async ({ body }) => {
+    await revokeRefreshToken(services, body.refreshToken);
+    return {};
+  });
 }

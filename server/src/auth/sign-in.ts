@@ -1,24 +1,49 @@
-import type { SignIn } from '@clicker/core/accounts/credentials';
-import type { User } from '@clicker/core/rows/user';
+import type { SignedIn, SignIn } from '@clicker/core/accounts/credentials';
 import { hash, verify } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../database/connect';
 import { HttpError } from '../http/errors';
+import type { Call } from '../http/serve';
+import { limitGuessing } from '../limits/guessing';
 import type { Services } from '../services';
 import { accounts } from '../tables/accounts';
-import { users } from '../tables/users';
+import { findAccount, type FoundAccount } from './find-account';
+import { withTokens } from './tokens';
 
-export async function signIn({ db }: Services, { email, password }: SignIn): Promise<User> {
-  const [account] = await db
-    .select({ passwordHash: accounts.passwordHash, user: users })
-    .from(accounts)
-    .innerJoin(users, eq(users.id, accounts.userId))
-    .where(eq(accounts.email, email));
+export async function signIn(
+  services: Services,
+  { body, address }: Call<SignIn>,
+): Promise<SignedIn> {
+  const login = 'email' in body ? body.email : body.username;
+  const { user, passwordHash } = await limitGuessing(
+    services,
+    { kind: 'password', address, subject: login },
+    () => checkCredentials(services.db, login, body.password),
+  );
 
+  return services.db.transaction(async (transaction) => {
+    // Verifying is slow. A sign-in must not outlive a change of password made meanwhile.
+    const [unchanged] = await transaction
+      .select({ userId: accounts.userId })
+      .from(accounts)
+      .where(and(eq(accounts.userId, user.id), eq(accounts.passwordHash, passwordHash)))
+      .for('share');
+    if (!unchanged) throw new HttpError('wrongCredentials');
+    return withTokens({ ...services, db: transaction }, user);
+  });
+}
+
+async function checkCredentials(
+  db: Database,
+  login: string,
+  password: string,
+): Promise<FoundAccount> {
+  const account = await findAccount(db, login);
   if (!account) {
     // Hashing costs what verifying does, so the delay does not tell which of the two was wrong.
     await hash(password);
     throw new HttpError('wrongCredentials');
   }
   if (!(await verify(account.passwordHash, password))) throw new HttpError('wrongCredentials');
-  return account.user;
+  return account;
 }

@@ -2,9 +2,13 @@ import { fileURLToPath } from 'node:url';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Logger, runMigrations } from 'graphile-worker';
 import { Client, Pool } from 'pg';
 
 const MIGRATIONS_FOLDER = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** The job queue's migrations report each step. One that fails also throws. */
+const SILENT = new Logger(() => () => undefined);
 
 /** The pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -12,7 +16,7 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 export interface Connection {
-  db: Database;
+  db: Database & { $client: Pool };
   close: () => Promise<void>;
 }
 
@@ -33,6 +37,7 @@ async function migrateInTurn(connectionString: string): Promise<void> {
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+    await runMigrations({ connectionString, logger: SILENT });
   } finally {
     // The lock ends with the connection.
     await client.end();

@@ -7,7 +7,8 @@ import { readEpoch } from '../sync/epoch';
 export function healthRoute(server: FastifyInstance, { db, clock }: Services): void {
   const routes = server.withTypeProvider<ZodTypeProvider>();
 
-  routes.get('/health', { schema: { response: { 200: healthSchema } } }, async () => ({
+  const schema = { summary: "Read the server's time and epoch", response: { 200: healthSchema } };
+  routes.get('/health', { schema }, async () => ({
     epoch: await readEpoch(db),
     now: clock(),
   }));

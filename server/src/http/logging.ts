@@ -20,7 +20,7 @@ export function loggerOptions(stream: LogDestination): FastifyServerOptions['log
   };
 }
 
-function describeError(error: Error): LoggedError {
+export function describeError(error: Error): LoggedError {
   const { name, message, stack = '' } = error;
   if (!(error instanceof DrizzleQueryError)) return { type: name, message, stack };
 

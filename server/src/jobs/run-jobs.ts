@@ -1,0 +1,55 @@
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import { Logger, run, type Task } from 'graphile-worker';
+import type { Pool } from 'pg';
+import { describeError } from '../http/logging';
+import { mailCode } from '../mail/code-mail';
+import type { Services } from '../services';
+import { prune } from './prune';
+import type { TaskName } from './queue';
+
+const CONCURRENT_JOBS = 4;
+
+const CRONTAB = '0 * * * * prune';
+
+/** By default, one worker that loses the database as its job ends stops all of them for good. */
+const replaceLostWorkers: GraphileConfig.Plugin = {
+  name: 'replaceLostWorkers',
+  worker: {
+    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
+  },
+};
+
+/** Works the queue for as long as the server is up. Every process takes its share. */
+export async function runJobs(
+  server: FastifyInstance,
+  { services, pool }: { services: Services; pool: Pool },
+): Promise<void> {
+  const taskList: Record<TaskName, Task> = {
+    mailCode: withSafeErrors((payload) => mailCode(services, payload)),
+    prune: withSafeErrors(() => prune(services)),
+  };
+
+  const runner = await run({
+    pgPool: pool,
+    taskList,
+    crontab: CRONTAB,
+    concurrency: CONCURRENT_JOBS,
+    logger: loggerInto(server.log),
+    noHandleSignals: true,
+    preset: { plugins: [replaceLostWorkers] },
+  });
+  server.addHook('onClose', () => runner.stop());
+}
+
+/** The worker logs and stores a job's error, and a failed query's error lists its parameters. */
+function withSafeErrors(task: (payload: unknown) => Promise<void>): Task {
+  return (payload) =>
+    task(payload).catch((error: unknown) => {
+      throw error instanceof Error ? Object.assign(new Error(), describeError(error)) : error;
+    });
+}
+
+function loggerInto(log: FastifyBaseLogger): Logger {
+  const levels = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' } as const;
+  return new Logger(() => (level, message) => log[levels[level]](message));
+}
