@@ -81,12 +81,17 @@ export async function openPhone(server: TestServer, credentials: SignIn) {
   return phone;
 }
 
+export async function syncedPhoneOf(server: TestServer, { credentials }: { credentials: SignIn }) {
+  const phone = await openPhone(server, credentials);
+  await phone.sync();
+  return phone;
+}
+
 /** A new teacher with a phone and a tablet, each of which has synced once. */
 export async function teacherWithTwoDevices(server: TestServer) {
   const teacher = await signUpTeacher(server);
-  const phone = await openPhone(server, teacher.credentials);
-  const tablet = await openPhone(server, teacher.credentials);
-  await syncInTurn(phone, tablet);
+  const phone = await syncedPhoneOf(server, teacher);
+  const tablet = await syncedPhoneOf(server, teacher);
   return { teacher, user: teacher.user, phone, tablet };
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SignUp } from '@clicker/core/accounts/credentials';
+import type { Person, SignUp } from '@clicker/core/accounts/credentials';
 import { markAnswers } from '@clicker/core/results/marking';
 import type { Class } from '@clicker/core/rows/class';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
@@ -17,11 +17,13 @@ function newRow() {
   return { id: randomUUID(), updatedAt: LESSON_TIME, deletedAt: null };
 }
 
+export function aPerson(name: string): Person {
+  return { email: `${randomUUID()}@example.org`, password: 'chalk and duster', name };
+}
+
 export function aSignUp(changes: Partial<SignUp> = {}): SignUp {
   return {
-    email: `${randomUUID()}@example.org`,
-    password: 'chalk and duster',
-    name: 'Meera Nair',
+    ...aPerson('Meera Nair'),
     role: 'teacher',
     school: { name: 'Government High School', board: 'CBSE', country: 'India' },
     ...changes,

@@ -1,25 +1,34 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { SignedIn, SignIn, SignUp } from '@clicker/core/accounts/credentials';
+import { authEndpoints } from '@clicker/core/api/auth';
+import type { SignedInEndpoint } from '@clicker/core/api/endpoint';
+import { schoolEndpoints } from '@clicker/core/api/school';
 import type { Rows, TableName } from '@clicker/core/rows/tables';
 import { MAX_BATCH_ROWS } from '@clicker/core/sync/limits';
 import type { PullRequest, PushRequest } from '@clicker/core/sync/protocol';
 import { createApi } from '@clicker/phone/src/api/api';
-import { takeVersions } from '@clicker/server/sync/scopes';
-import { users } from '@clicker/server/tables/users';
-import { eq } from 'drizzle-orm';
-import { aSignUp } from './rows';
+import { aPerson, aSignUp } from './rows';
 import type { TestServer } from './server';
 
-export type Teacher = Awaited<ReturnType<typeof signUpTeacher>>;
+type Server = Pick<TestServer, 'url'>;
 
-export function apiOf(server: Pick<TestServer, 'url'>) {
-  return createApi({ serverUrl: server.url, fetch, onConnected: () => () => {} });
+/** Someone who calls the server's routes with no phone in between. */
+export type Client = ReturnType<typeof clientOf>;
+
+export function apiOf(server: Server) {
+  return createApi({ serverUrl: server.url, fetch });
 }
 
-/** A teacher with a new school, who calls the server's routes with no phone in between. */
-export async function signUpTeacher(server: Pick<TestServer, 'url'>) {
+function clientOf<Credentials extends SignIn>(
+  server: Server,
+  credentials: Credentials,
+  { user, accessToken, refreshToken }: SignedIn,
+) {
   const api = apiOf(server);
-  const form = aSignUp();
-  const { user, accessToken, refreshToken } = await api.signUp(form);
+
+  function call<Body, Reply>(endpoint: SignedInEndpoint<Body, Reply>, body: Body) {
+    return api.callSignedIn(accessToken, endpoint, body);
+  }
 
   async function push(rows: PushRequest['rows'], writerId: string = randomUUID()) {
     const { results } = await api.push(accessToken, { writerId, rows });
@@ -41,20 +50,45 @@ export async function signUpTeacher(server: Pick<TestServer, 'url'>) {
     return (page.rows[table] ?? []) as Rows[Table][];
   }
 
-  const credentials = { email: form.email, password: form.password };
-  return { user, credentials, accessToken, refreshToken, push, pushOne, pull, rows };
+  async function row<Table extends TableName>(table: Table, id: string) {
+    return (await rows(table)).find((found) => found.id === id);
+  }
+
+  return { user, credentials, accessToken, refreshToken, call, push, pushOne, pull, rows, row };
 }
 
-/** A second teacher in the same school. No route joins a school, so this moves the row itself. */
-export async function signUpColleague(server: TestServer, teacher: Teacher): Promise<Teacher> {
-  const colleague = await signUpTeacher(server);
-  const schoolId = teacher.user.schoolId!;
-  await server.db.transaction(async (transaction) => {
-    const version = await takeVersions(transaction, schoolId, 1);
-    await transaction
-      .update(users)
-      .set({ schoolId, scopeId: schoolId, version })
-      .where(eq(users.id, colleague.user.id));
-  });
-  return { ...colleague, user: { ...colleague.user, schoolId } };
+export async function signUp(server: Server, form: SignUp) {
+  const signedIn = await apiOf(server).call(authEndpoints.signUp, form);
+  return clientOf(server, { email: form.email, password: form.password }, signedIn);
+}
+
+/** With a new school. */
+export function signUpTeacher(server: Server) {
+  return signUp(server, aSignUp());
+}
+
+/** A teacher of the host's school. */
+export async function signUpColleague(server: Server, host: Client) {
+  const { code } = await host.call(schoolEndpoints.invite, { role: 'teacher' });
+  return signUp(server, { ...aPerson('Imran Khan'), role: 'teacher', invitationCode: code });
+}
+
+export function signUpStudent(server: Server, classCode?: string) {
+  const details = { grade: 6, board: 'CBSE', classCode };
+  return signUp(server, { ...aPerson('Asha Rao'), role: 'student', ...details });
+}
+
+export async function signUpWithSlip(server: Server, slipCode: string) {
+  const credentials = { username: randomBytes(8).toString('hex'), password: 'mango season' };
+  const form = { ...credentials, slipCode };
+  return clientOf(
+    server,
+    credentials,
+    await apiOf(server).call(authEndpoints.signUpWithSlip, form),
+  );
+}
+
+export async function signUpParent(server: Server, child: Client) {
+  const { code } = await child.call(schoolEndpoints.issueLinkCode, {});
+  return signUp(server, { ...aPerson('Sunita Rao'), role: 'parent', linkCode: code });
 }
