@@ -38,6 +38,18 @@ test('pages hold each row once', async () => {
   expect(idsIn(pages).sort()).toEqual(idsIn([await teacher.pull()]).sort());
 });
 
+test('a page lists rows in the order that they were written', async () => {
+  const teacher = await signUpTeacher(server);
+  const quizzes = several(20, () => aQuiz(teacher.user));
+  await teacher.push({ quizzes });
+  // Once it knows the table to be small, PostgreSQL stops reading it in the order of its index.
+  await server.db.execute('ANALYZE quizzes');
+
+  const page = await teacher.pull();
+
+  expect(page.rows.quizzes).toEqual(quizzes);
+});
+
 test("a row is found beyond a long run of other people's writes", async () => {
   const teacher = await signUpTeacher(server);
   const { cursor } = await teacher.pull();
