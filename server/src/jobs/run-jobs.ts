@@ -1,9 +1,10 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
-import { Logger, run, type Task } from 'graphile-worker';
+import { Logger, type Task } from 'graphile-worker';
 import type { Pool } from 'pg';
 import { describeError } from '../http/logging';
 import { mailCode } from '../mail/code-mail';
 import type { Services } from '../services';
+import { keepRunning } from './keep-running';
 import { prune } from './prune';
 import type { TaskName } from './queue';
 
@@ -11,34 +12,30 @@ const CONCURRENT_JOBS = 4;
 
 const CRONTAB = '0 * * * * prune';
 
-/** By default, one worker that loses the database as its job ends stops all of them for good. */
-const replaceLostWorkers: GraphileConfig.Plugin = {
-  name: 'replaceLostWorkers',
-  worker: {
-    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
-  },
-};
-
 /** Works the queue for as long as the server is up. Every process takes its share. */
-export async function runJobs(
+export function runJobs(
   server: FastifyInstance,
   { services, pool }: { services: Services; pool: Pool },
-): Promise<void> {
+): void {
   const taskList: Record<TaskName, Task> = {
     mailCode: withSafeErrors((payload) => mailCode(services, payload)),
     prune: withSafeErrors(() => prune(services)),
   };
 
-  const runner = await run({
+  const options = {
     pgPool: pool,
     taskList,
     crontab: CRONTAB,
     concurrency: CONCURRENT_JOBS,
     logger: loggerInto(server.log),
-    noHandleSignals: true,
-    preset: { plugins: [replaceLostWorkers] },
+  };
+
+  const closing = new AbortController();
+  const running = keepRunning(options, closing.signal);
+  server.addHook('onClose', async () => {
+    closing.abort();
+    await running;
   });
-  server.addHook('onClose', () => runner.stop());
 }
 
 /** The worker logs and stores a job's error, and a failed query's error lists its parameters. */
