@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes, exportRoute } from './account/routes';
@@ -6,6 +5,7 @@ import { authRoutes } from './auth/routes';
 import type { Connection } from './database/connect';
 import { familyRoutes } from './families/routes';
 import { replyToErrors } from './http/errors';
+import { speakGzip } from './http/gzip';
 import { healthRoute } from './http/health';
 import { acceptBoundedJson } from './http/json';
 import { type LogDestination, loggerOptions } from './http/logging';
@@ -47,7 +47,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   server.setSerializerCompiler(serializerCompiler);
   acceptBoundedJson(server);
   replyToErrors(server);
-  server.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'] });
+  speakGzip(server);
 
   // Replies are private, and a cached `/health` would tell a phone the wrong time.
   server.addHook('onRequest', (_request, reply, done) => {
