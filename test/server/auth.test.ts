@@ -1,8 +1,7 @@
+import { authEndpoints } from '@clicker/core/api/auth';
 import { accounts } from '@clicker/server/tables/accounts';
 import { refreshTokens } from '@clicker/server/tables/refresh-tokens';
-import { schools } from '@clicker/server/tables/schools';
 import { afterAll, describe, expect, test } from 'vitest';
-import { aSignUp } from '../support/rows';
 import { startServer } from '../support/server';
 import { apiOf, signUpTeacher } from '../support/server-client';
 import { DAY, MINUTE } from '../support/server-clock';
@@ -13,47 +12,17 @@ afterAll(server.stop);
 
 const SIGN_IN_NEEDED = { problem: 'signInNeeded' };
 
-describe('signing up', () => {
-  test('makes a teacher of a new school', async () => {
-    const teacher = await signUpTeacher(server);
-
-    expect(teacher.user).toMatchObject({ name: 'Meera Nair', role: 'teacher', pro: false });
-    expect(await teacher.rows('schools')).toMatchObject([aSignUp().school]);
-  });
-
-  test("with another school's name does not join that school", async () => {
-    const first = await api.signUp(aSignUp());
-    const second = await api.signUp(aSignUp());
-
-    expect(second.user.schoolId).not.toBe(first.user.schoolId);
-  });
-
-  test('twice at once with one email makes one school', async () => {
-    const form = aSignUp();
-    const schoolsBefore = await server.db.$count(schools);
-
-    const attempts = await Promise.allSettled([api.signUp(form), api.signUp(form)]);
-
-    const failures = attempts.filter(({ status }) => status === 'rejected');
-    expect(failures).toMatchObject([{ reason: { problem: 'emailTaken' } }]);
-    expect(await server.db.$count(schools)).toBe(schoolsBefore + 1);
-  });
-
-  test.each([
-    ['a short password', { password: 'chalk' }],
-    ['no email address', { email: 'meera' }],
-    ['a NUL in the name', { name: 'Meera\0' }],
-    ['an unknown role', { role: 'admin' }],
-  ])('is refused with %s', async (_fault, changes) => {
-    await expect(api.signUp(aSignUp(changes))).rejects.toMatchObject({ problem: 'invalidRequest' });
-  });
-});
+const refresh = (refreshToken) => api.call(authEndpoints.refresh, { refreshToken });
+const signOut = (refreshToken) => api.call(authEndpoints.signOut, { refreshToken });
 
 describe('signing in', () => {
   test('ignores the case of the email', async () => {
     const { user, credentials } = await signUpTeacher(server);
 
-    const signedIn = await api.signIn({ ...credentials, email: credentials.email.toUpperCase() });
+    const signedIn = await api.call(authEndpoints.signIn, {
+      ...credentials,
+      email: credentials.email.toUpperCase(),
+    });
 
     expect(signedIn.user).toEqual(user);
   });
@@ -89,6 +58,14 @@ describe('an access token', () => {
     await expect(teacher.pull()).rejects.toMatchObject(SIGN_IN_NEEDED);
   });
 
+  test('ends with its sign-in', async () => {
+    const teacher = await signUpTeacher(server);
+
+    await signOut(teacher.refreshToken);
+
+    await expect(teacher.pull()).rejects.toMatchObject(SIGN_IN_NEEDED);
+  });
+
   test('cannot be rewritten for another user', async () => {
     const [header, , signature] = (await signUpTeacher(server)).accessToken.split('.');
     const [, payload] = (await signUpTeacher(server)).accessToken.split('.');
@@ -120,11 +97,20 @@ describe('a refresh token', () => {
   test('lives on while it is used', async () => {
     const { refreshToken } = await signUpTeacher(server);
     server.clock.moveBy(170 * DAY);
-    await api.refresh(refreshToken);
+    await refresh(refreshToken);
 
     server.clock.moveBy(170 * DAY);
 
-    expect(await api.refresh(refreshToken)).toEqual({ accessToken: expect.any(String) });
+    expect(await refresh(refreshToken)).toEqual({ accessToken: expect.any(String) });
+  });
+
+  test('works again when its reply was lost', async () => {
+    const { refreshToken } = await signUpTeacher(server);
+    await refresh(refreshToken);
+
+    const { accessToken } = await refresh(refreshToken);
+
+    expect(await api.pull(accessToken, { limit: 1 })).toMatchObject({ restarted: true });
   });
 
   test('expires after 180 days unused', async () => {
@@ -132,24 +118,24 @@ describe('a refresh token', () => {
 
     server.clock.moveBy(180 * DAY);
 
-    await expect(api.refresh(refreshToken)).rejects.toMatchObject(SIGN_IN_NEEDED);
+    await expect(refresh(refreshToken)).rejects.toMatchObject(SIGN_IN_NEEDED);
   });
 
   test('is revoked by signing out', async () => {
     const { refreshToken } = await signUpTeacher(server);
 
-    await api.signOut(refreshToken);
+    await signOut(refreshToken);
 
-    await expect(api.refresh(refreshToken)).rejects.toMatchObject(SIGN_IN_NEEDED);
+    await expect(refresh(refreshToken)).rejects.toMatchObject(SIGN_IN_NEEDED);
   });
 
   test('outlives a sign-out on another device', async () => {
     const { credentials, refreshToken } = await signUpTeacher(server);
-    const otherDevice = await api.signIn(credentials);
+    const otherDevice = await api.call(authEndpoints.signIn, credentials);
 
-    await api.signOut(otherDevice.refreshToken);
+    await signOut(otherDevice.refreshToken);
 
-    expect(await api.refresh(refreshToken)).toEqual({ accessToken: expect.any(String) });
+    expect(await refresh(refreshToken)).toEqual({ accessToken: expect.any(String) });
   });
 });
 

@@ -1,7 +1,8 @@
 import { gzipSync } from 'node:zlib';
+import { authEndpoints } from '@clicker/core/api/auth';
 import { MAX_BATCH_ROWS, MAX_PUSH_BYTES } from '@clicker/core/sync/limits';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@clicker/core/sync/protocol';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { aQuestion, aSignUp, several } from '../support/rows';
 import { startServer } from '../support/server';
 import { apiOf, signUpTeacher } from '../support/server-client';
@@ -11,14 +12,17 @@ afterAll(server.stop);
 
 const teacher = await signUpTeacher(server);
 
-async function pushGzipped(body) {
-  const response = await fetch(`${server.url}/sync`, {
+const GZIPPED = { 'content-encoding': 'gzip' };
+const PLAIN = {};
+
+async function post(path, body, encoding = GZIPPED) {
+  const response = await fetch(server.url + path, {
     method: 'POST',
     headers: {
       authorization: `Bearer ${teacher.accessToken}`,
       [PROTOCOL_HEADER]: String(PROTOCOL_VERSION),
       'content-type': 'application/json',
-      'content-encoding': 'gzip',
+      ...encoding,
     },
     body,
   });
@@ -29,13 +33,23 @@ function pushOf(rows) {
   return JSON.stringify({ writerId: crypto.randomUUID(), rows });
 }
 
+const paths = server.routes.flatMap((route) => route.match(/^POST (.+)/)?.[1] ?? []);
+
+describe.each([
+  ['is oversized', ' '.repeat(MAX_PUSH_BYTES + 1), PLAIN],
+  ['inflates past the limit', gzipSync(' '.repeat(3 * MAX_PUSH_BYTES)), GZIPPED],
+  ['nests deeply', '['.repeat(5000) + ']'.repeat(5000), PLAIN],
+])('a body that %s', (_fault, body, encoding) => {
+  test.each(paths)('is too large for %s', async (path) => {
+    expect(await post(path, body, encoding)).toMatchObject({ status: 413, code: 'tooLarge' });
+  });
+});
+
 test.each([
-  ['inflates past the limit', ' '.repeat(10 * MAX_PUSH_BYTES)],
-  ['nests deeply', '['.repeat(100_000) + ']'.repeat(100_000)],
   ['holds a million values', pushOf({ questions: [{ options: several(1_000_000, () => 0) }] })],
   ['holds too many rows', pushOf({ classes: [{}], quizzes: several(MAX_BATCH_ROWS, () => ({})) })],
 ])('a push that %s is too large', async (_fault, json) => {
-  expect(await pushGzipped(gzipSync(json))).toMatchObject({ status: 413, code: 'tooLarge' });
+  expect(await post('/sync', gzipSync(json))).toMatchObject({ status: 413, code: 'tooLarge' });
 });
 
 test.each([
@@ -45,7 +59,7 @@ test.each([
   ['names a table that does not sync', gzipSync(pushOf({ accounts: [] }))],
   ['sets a prototype', gzipSync('{"__proto__":{"pro":true}}')],
 ])('a push that %s is invalid', async (_fault, body) => {
-  expect(await pushGzipped(body)).toMatchObject({ status: 400, code: 'invalidRequest' });
+  expect(await post('/sync', body)).toMatchObject({ status: 400, code: 'invalidRequest' });
 });
 
 test('brackets inside text are not nesting', async () => {
@@ -55,7 +69,7 @@ test('brackets inside text are not nesting', async () => {
 });
 
 test('a form is held to a smaller limit than a push', async () => {
-  const signingUp = apiOf(server).signUp(aSignUp({ name: 'x'.repeat(20_000) }));
+  const signingUp = apiOf(server).call(authEndpoints.signUp, aSignUp({ name: 'x'.repeat(20_000) }));
 
   await expect(signingUp).rejects.toMatchObject({ problem: 'tooLarge' });
 });

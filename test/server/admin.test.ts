@@ -1,0 +1,99 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { afterAll, expect, test } from 'vitest';
+import { aSignUp } from '../support/rows';
+import { startServer } from '../support/server';
+import { callerOf } from '../support/server-caller';
+import { signUpTeacher } from '../support/server-client';
+import { schoolWithCodes } from '../support/server-codes';
+
+const server = await startServer();
+const { signUp } = callerOf(server);
+afterAll(server.stop);
+
+async function admin(...words) {
+  const env = { ...process.env, DATABASE_URL: server.databaseUrl };
+  const command = ['run', '--silent', 'admin', '--', ...words];
+  return (await promisify(execFile)('npm', command, { env })).stdout;
+}
+
+test('granted Pro reaches a phone that has already synced', async () => {
+  const teacher = await signUpTeacher(server);
+  const { cursor } = await teacher.pull();
+
+  await admin('grant-pro', teacher.credentials.email.toUpperCase());
+
+  const { rows } = await teacher.pull({ since: cursor });
+  expect(rows.users).toEqual([{ ...teacher.user, pro: true }]);
+});
+
+test('Pro can be ended', async () => {
+  const teacher = await signUpTeacher(server);
+  await admin('grant-pro', teacher.credentials.email);
+
+  await admin('end-pro', teacher.credentials.email);
+
+  expect(await teacher.rows('users')).toMatchObject([{ pro: false }]);
+});
+
+test('a school is found by part of its name', async () => {
+  const { user, email } = await signUp({ school: { ...aSignUp().school, name: 'Hill View' } });
+
+  expect(await admin('find-school', 'hill')).toBe(`${user.schoolId}  "Hill View"  ${email}\n`);
+});
+
+test("a school is found by a teacher's email", async () => {
+  const { user, email } = await signUp();
+
+  expect(await admin('find-school', email)).toContain(user.schoolId);
+});
+
+test('an invited principal signs up into the school', async () => {
+  const { schoolId } = (await signUp()).user;
+
+  const [, invitationCode] = (await admin('invite-principal', schoolId)).match(/: (\w+ \w+)$/m);
+
+  const { user } = await signUp({ invitationCode });
+  expect(user).toMatchObject({ role: 'principal', schoolId });
+});
+
+test("the step after a restore restarts a signed-in phone's sync", async () => {
+  const teacher = await signUpTeacher(server);
+  const before = await teacher.pull();
+
+  await admin('after-restore');
+
+  const after = await teacher.pull({ since: before.cursor });
+  expect(after.epoch).not.toBe(before.epoch);
+  expect(after.restarted).toBe(true);
+});
+
+test('the step after a restore ends the codes that the backup held', async () => {
+  const { invitationCode } = (await schoolWithCodes(server)).codes;
+
+  await admin('after-restore');
+
+  await expect(signUp({ invitationCode })).rejects.toMatchObject({ code: 'wrongCode' });
+});
+
+test('everyone can be signed out', async () => {
+  const teacher = await signUpTeacher(server);
+
+  await admin('sign-out-everyone');
+
+  await expect(teacher.pull()).rejects.toMatchObject({ problem: 'signInNeeded' });
+});
+
+test.each([
+  [[], /^Usage: /],
+  [['grant-pro'], /^Usage: /],
+  [['after-restore', '--dry-run'], /^Usage: /],
+  [['grant-pro', 'nobody@example.org'], /^No account has the email/],
+  [['find-school', 'Atlantis'], /^No school's name/],
+  [['invite-principal', 'Hill View'], /^No school has the id/],
+])('%j fails with advice', async (words, advice) => {
+  await expect(admin(...words)).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(advice),
+  });
+});
