@@ -1,0 +1,135 @@
+import { TABLE_NAMES } from '@clicker/core/rows/tables';
+import { readRow } from '@clicker/server/sync/read-rows';
+import { rulesByTable } from '@clicker/server/sync/rules-by-table';
+import { sql } from 'drizzle-orm';
+import { toCamelCase } from 'drizzle-orm/casing';
+import { afterAll, describe, expect, test } from 'vitest';
+import { aLesson, edited } from '../support/rows';
+import { outcomeOf } from '../support/school';
+import { startServer } from '../support/server';
+import { signUpParent } from '../support/server-client';
+import { gatherCast, MEMBERS, SIGNED_IN, whoOf } from './cast';
+
+// Without a token there is no way to any table: routes.test.ts shows that for push and pull.
+
+const server = await startServer();
+afterAll(server.stop);
+
+const cast = await gatherCast(server);
+const { people, lesson, schoolClass, entry, classmatesEntry, link, session, sheets } = cast;
+const otherParent = await signUpParent(server, people.student);
+const [otherLink] = await otherParent.rows('parentLinks');
+
+// prettier-ignore
+const MATRIX = [
+  // table        row                     which                   read by                                                     written by
+  ['schools',     'the school',           schoolClass.schoolId,   MEMBERS,                                                    []],
+  ['users',       'the teacher',          idOf('teacher'),        ['teacher', 'principal'],                                   ['teacher']],
+  ['users',       'the principal',        idOf('principal'),      ['principal'],                                              ['principal']],
+  ['users',       'the student',          idOf('student'),        ['student', 'parent'],                                      ['student']],
+  ['users',       'the parent',           idOf('parent'),         ['student', 'parent'],                                      ['parent']],
+  ['users',       'the other parent',     otherParent.user.id,    ['student'],                                                []],
+  ['parentLinks', "the parent's",         link.id,                ['student', 'parent'],                                      []],
+  ['parentLinks', "the other parent's",   otherLink.id,           ['student'],                                                []],
+  ['kits',        "the teacher's",        lesson.kits[0].id,      ['teacher'],                                                ['teacher']],
+  ['questions',   "the teacher's",        lesson.questions[0].id, ['teacher'],                                                ['teacher']],
+  ['quizzes',     "the teacher's",        lesson.quizzes[0].id,   ['teacher'],                                                ['teacher']],
+  ['classes',     'the class',            schoolClass.id,         ['teacher', 'principal', 'student', 'classmate', 'parent'], ['teacher']],
+  ['enrollments', "the student's",        entry.id,               ['teacher', 'principal', 'student', 'parent'],              ['teacher']],
+  ['enrollments', "the classmate's",      classmatesEntry.id,     ['teacher', 'principal', 'classmate'],                      ['teacher']],
+  ['enrollments', 'one with no account',  cast.names[1].id,       ['teacher', 'principal'],                                   ['teacher']],
+  ['sessions',    "the class's",          session.id,             ['teacher', 'student', 'classmate', 'parent'],              ['teacher']],
+  ['sheets',      "the student's",        sheets[0].id,           ['teacher', 'student', 'parent'],                           ['teacher']],
+  ['sheets',      "the classmate's",      sheets[1].id,           ['teacher', 'classmate'],                                   ['teacher']],
+  ['sheets',      'one with no account',  lesson.sheets[1].id,    ['teacher'],                                                ['teacher']],
+];
+
+/** Sync neither reads nor writes these, for anyone. */
+const SERVER_ONLY = ['accounts', 'attempts', 'codes', 'refreshTokens', 'scopes', 'syncEpoch'];
+
+function idOf(who) {
+  return people[who].user.id;
+}
+
+test('the matrix has every table of the database', async () => {
+  const { rows } = await server.db.execute(sql`
+    SELECT relname FROM pg_stat_user_tables WHERE schemaname NOT IN ('drizzle', 'graphile_worker')
+  `);
+
+  const listed = [...MATRIX.map(([table]) => table), ...SERVER_ONLY];
+  expect(new Set(listed)).toEqual(new Set(rows.map(({ relname }) => toCamelCase(relname))));
+});
+
+test('the matrix has a row of every table that syncs', () => {
+  expect(new Set(MATRIX.map(([table]) => table))).toEqual(new Set(TABLE_NAMES));
+});
+
+describe.each(MATRIX)('%s: %s', (table, _row, id, readers, writers) => {
+  const readStored = () => readRow(server.db, rulesByTable[table], id);
+
+  test('is pulled by its readers', async () => {
+    const pulls = async (who) => (await people[who].row(table, id)) !== undefined;
+
+    expect(await whoOf(SIGNED_IN, pulls)).toEqual(readers);
+  });
+
+  test('comes back from a losing push only to its readers', async () => {
+    async function isSentBack(who) {
+      const { serverRow } = await people[who].pushOne(table, { id, updatedAt: 0 });
+      return serverRow !== null;
+    }
+
+    expect(await whoOf(SIGNED_IN, isSentBack)).toEqual(readers);
+  });
+
+  test('is changed only by its writers', async () => {
+    async function changes(who) {
+      const before = await readStored();
+      await people[who].pushOne(table, edited(before, {}));
+      return (await readStored()).updatedAt !== before.updatedAt;
+    }
+
+    expect(await whoOf(SIGNED_IN, changes)).toEqual(writers);
+  });
+});
+
+test.each(SERVER_ONLY)('%s takes no push', async (table) => {
+  async function isHeard(who) {
+    return (await outcomeOf(people[who].pushOne(table, { id: idOf(who) }))) !== 'invalidRequest';
+  }
+
+  expect(await whoOf(SIGNED_IN, isHeard)).toEqual([]);
+});
+
+test.each([
+  ['a pull', (person) => person.pull()],
+  ['a losing push', (person) => person.pushOne('classes', { id: schoolClass.id, updatedAt: 0 })],
+  ['an invalid push', (person) => person.pushOne('classes', { id: schoolClass.id, name: '' })],
+])("%s shows the class's code only to its teacher and principal", async (_path, ask) => {
+  const seesCode = async (who) => JSON.stringify(await ask(people[who])).includes(`"${cast.code}"`);
+
+  expect(await whoOf(SIGNED_IN, seesCode)).toEqual(['teacher', 'principal']);
+});
+
+describe('new rows in their own name', () => {
+  test.each(Object.keys(lesson))('only teachers add %s', async (table) => {
+    async function adds(who) {
+      const own = aLesson({ ...people[who].user, schoolId: schoolClass.schoolId });
+      const kits = [{ ...own.kits[0], updatedAt: server.clock.now() }];
+      const results = await people[who].push({ ...own, kits });
+      return results[table][0].outcome === 'saved';
+    }
+
+    expect(await whoOf(MEMBERS, adds)).toEqual(['teacher', 'colleague']);
+  });
+
+  test.each(['schools', 'users', 'parentLinks'])('nobody adds %s', async (table) => {
+    const [model] = await people.parent.rows(table);
+    async function adds(who) {
+      const { outcome } = await people[who].pushOne(table, { ...model, id: crypto.randomUUID() });
+      return outcome === 'saved';
+    }
+
+    expect(await whoOf(SIGNED_IN, adds)).toEqual([]);
+  });
+});
