@@ -20,7 +20,7 @@ export class TestNetwork implements Network {
   readonly fetch: typeof fetch = async (input, init) => {
     const request = new Request(input, init);
     this.requests.push(request);
-    if (!this.isOnline) throw new TypeError('Network request failed');
+    if (!this.isOnline) fail();
 
     const send = () => fetch(request.clone());
     const interfere = this.interferences.get(new URL(request.url).pathname)?.shift();
@@ -60,7 +60,20 @@ export class TestNetwork implements Network {
     });
   }
 
-  loseNextReply(path: string) {
-    this.beforeNextReply(path, () => Promise.reject(new TypeError('Network request failed')));
+  loseNextRequest(path: string) {
+    this.onNext(path, fail);
   }
+
+  loseNextReply(path: string) {
+    this.beforeNextReply(path, fail);
+  }
+
+  /** Calls off the interference that no request has met. */
+  mend() {
+    this.interferences.clear();
+  }
+}
+
+function fail(): never {
+  throw new TypeError('Network request failed');
 }

@@ -2,7 +2,7 @@ import { discardRefusal, readRefusals } from '@clicker/phone/src/sync/refusals';
 import { writeRows } from '@clicker/server/sync/write-rows';
 import { accounts } from '@clicker/server/tables/accounts';
 import { classes } from '@clicker/server/tables/classes';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 import { openPhone, syncInTurn, teacherWithTwoDevices } from '../support/phone';
 import { aLesson, anEnrollment, aQuiz, several } from '../support/rows';
