@@ -44,6 +44,11 @@ export default defineConfig(
     },
   },
   {
+    // `npm ci` leaves this folder's packages out, so its types may be missing.
+    files: ['bench/rxdb/**/*.ts'],
+    extends: [typescript.configs.disableTypeChecked],
+  },
+  {
     files: ['{phone,dev}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },
