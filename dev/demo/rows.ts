@@ -17,7 +17,7 @@ const CLASSES = [
 ];
 
 export type DemoRows = {
-  [Table in Exclude<TableName, 'schools' | 'users'>]: Unstamped<Rows[Table]>[];
+  [Table in Exclude<TableName, 'schools' | 'users' | 'parentLinks'>]: Unstamped<Rows[Table]>[];
 };
 
 /** What the demo teacher has made: a kit, quizzes, three classes, and two of yesterday's lessons. */

@@ -1,38 +1,96 @@
 import { randomUUID } from 'node:crypto';
 import { authEndpoints } from '@clicker/core/api/auth';
-import { createApi } from '@clicker/phone/src/api/api';
+import { schoolEndpoints } from '@clicker/core/api/school';
+import { type Api, createApi } from '@clicker/phone/src/api/api';
 import { hasProblem } from '@clicker/phone/src/api/api-error';
-import { demoRows } from './rows';
+import { firstRow } from '@clicker/phone/src/store/first-row';
+import { issueCodes } from '@clicker/server/codes/codes';
+import type { Database } from '@clicker/server/database/connect';
+import { type DemoRows, demoRows } from './rows';
 
-export const DEMO_TEACHER = { email: 'teacher@demo.example', password: 'demo-password' };
+export const DEMO_PASSWORD = 'demo-password';
+
+export const DEMO_LOGINS = {
+  teacher: 'teacher@demo.example',
+  principal: 'principal@demo.example',
+  student: 'student',
+  parent: 'parent@demo.example',
+};
 
 /** Makes the demo school through the server's own routes, unless it is there already. */
-export async function seedDemoSchool(serverUrl: string): Promise<void> {
+export async function seedDemoSchool(serverUrl: string, db: Database): Promise<void> {
   try {
-    await createDemoSchool(serverUrl);
+    await createDemoSchool(createApi({ serverUrl, fetch }), db);
   } catch (error) {
     if (!hasProblem(error, 'emailTaken')) throw error;
   }
 }
 
-async function createDemoSchool(serverUrl: string): Promise<void> {
-  const api = createApi({ serverUrl, fetch });
+async function createDemoSchool(api: Api, db: Database): Promise<void> {
   const { user, accessToken } = await api.call(authEndpoints.signUp, {
-    ...DEMO_TEACHER,
+    email: DEMO_LOGINS.teacher,
+    password: DEMO_PASSWORD,
     name: 'Demo Teacher',
     role: 'teacher',
     school: { name: 'Demo Government School', board: 'CBSE', country: 'India' },
   });
   if (!user.schoolId) throw new Error('The demo teacher was given no school.');
 
-  const tables = Object.entries(demoRows(user.id, user.schoolId));
+  const rows = demoRows(user.id, user.schoolId);
+  await upload(api, accessToken, rows);
+  await addPrincipal(api, db, user.schoolId);
+  await addFamily(api, accessToken, firstRow(rows.enrollments));
+}
+
+async function upload(api: Api, accessToken: string, unstamped: DemoRows): Promise<void> {
   const updatedAt = Date.now();
   const rows = Object.fromEntries(
-    tables.map(([table, list]) => [table, list.map((row) => ({ ...row, updatedAt }))]),
+    Object.entries(unstamped).map(([table, list]) => [
+      table,
+      list.map((row) => ({ ...row, updatedAt })),
+    ]),
   );
   const { results } = await api.push(accessToken, { writerId: randomUUID(), rows });
   const unsaved = Object.values(results)
     .flat()
     .find((result) => result.outcome !== 'saved');
   if (unsaved) throw new Error(`The server did not take a demo row: ${JSON.stringify(unsaved)}`);
+}
+
+/** Only an operator can invite a school's first principal, so this one step has no route. */
+async function addPrincipal(api: Api, db: Database, schoolId: string): Promise<void> {
+  const { code } = firstRow(
+    await issueCodes(db, Date.now(), 'invitation', [schoolId], { role: 'principal' }),
+  );
+  await api.call(authEndpoints.signUp, {
+    email: DEMO_LOGINS.principal,
+    password: DEMO_PASSWORD,
+    name: 'Demo Principal',
+    role: 'principal',
+    invitationCode: code,
+  });
+}
+
+async function addFamily(
+  api: Api,
+  teacherToken: string,
+  { id: enrollmentId, classId }: { id: string; classId: string },
+): Promise<void> {
+  const { slips } = await api.callSignedIn(teacherToken, schoolEndpoints.issueSlips, {
+    classId,
+    enrollmentId,
+  });
+  const student = await api.call(authEndpoints.signUpWithSlip, {
+    slipCode: firstRow(slips).code,
+    username: DEMO_LOGINS.student,
+    password: DEMO_PASSWORD,
+  });
+  const { code } = await api.callSignedIn(student.accessToken, schoolEndpoints.issueLinkCode, {});
+  await api.call(authEndpoints.signUp, {
+    email: DEMO_LOGINS.parent,
+    password: DEMO_PASSWORD,
+    name: 'Demo Parent',
+    role: 'parent',
+    linkCode: code,
+  });
 }

@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Databases, SqlConnection } from '@clicker/phone/src/device/device';
 import Sqlite from 'libsql';
@@ -6,6 +7,7 @@ import Sqlite from 'libsql';
 export function nodeDatabases(folder: string): Databases {
   return {
     open: (fileName) => later(() => connect(new Sqlite(join(folder, fileName)))),
+    remove: (fileName) => rm(join(folder, fileName)),
   };
 }
 

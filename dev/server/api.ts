@@ -33,6 +33,6 @@ export async function startDevApi({ databaseUrl, host, port }: Options): Promise
   server.addHook('onClose', close);
 
   const url = await server.listen({ host, port });
-  await seedDemoSchool(url);
+  await seedDemoSchool(url, db);
   return { url, stop: () => server.close() };
 }

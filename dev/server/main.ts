@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { DEMO_TEACHER } from '../demo/seed';
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/seed';
 import { startDevApi } from './api';
 import { createDatabaseIfMissing, developmentDatabaseUrl, NoDatabaseError } from './database';
 import { runExpo } from './expo';
@@ -27,7 +27,9 @@ const api = await startDevApi({ databaseUrl, host: lan ? '0.0.0.0' : address, po
 console.log(`
   The app         http://localhost:${APP_PORT}
   Second device   the same address in a private window
-  Teacher         ${DEMO_TEACHER.email}  ${DEMO_TEACHER.password}
+  Sign in as      ${Object.values(DEMO_LOGINS).join(', ')}
+  Password        ${DEMO_PASSWORD}
+  Mail            is printed here
   API             ${apiUrl}/health
   On a phone      ${lan ? `open exp://${address}:${APP_PORT} in Expo Go` : 'npm run dev -- --lan, then open it in Expo Go'}
 `);

@@ -2,11 +2,14 @@ import { databases } from '@clicker/phone/src/device/databases';
 import type { Device } from '@clicker/phone/src/device/device';
 import { display } from '@clicker/phone/src/device/display';
 import { secrets } from '@clicker/phone/src/device/secrets';
+import { sharing } from '@clicker/phone/src/device/sharing';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { networkBehind } from '../stand-ins/airplane-mode';
+import { browserDatabases } from '../stand-ins/browser-databases';
 import { browserSecrets } from '../stand-ins/browser-secrets';
+import { browserSharing } from '../stand-ins/browser-sharing';
 import { SimulatedRadio } from '../stand-ins/simulated-radio';
 
 const inBrowser = Platform.OS === 'web';
@@ -27,10 +30,11 @@ function showToast(message: string): void {
 
 export const device: Device = {
   bluetooth: radio,
-  databases,
+  databases: inBrowser ? browserDatabases : databases,
   display,
   network: networkBehind(airplaneMode, String(process.env.EXPO_PUBLIC_API_URL)),
   secrets: inBrowser ? browserSecrets : secrets,
+  sharing: inBrowser ? browserSharing(showToast) : sharing,
   toasts: { done: showToast, error: showToast },
   now: Date.now,
   newId: randomUUID,

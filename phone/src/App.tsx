@@ -11,8 +11,8 @@ import { Accounts } from './features/accounts/accounts';
 import { AccountProvider, AccountsContext, useAccounts } from './features/accounts/useAccounts';
 import { i18n } from './i18n/i18n';
 import { ThemedNavigation } from './navigation/navigators';
+import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
-import { TeacherNavigator } from './navigation/TeacherNavigator';
 import { ConfirmProvider } from './ui/Confirm';
 import { Loading } from './ui/Loading';
 import { Screen } from './ui/Screen';
@@ -71,10 +71,10 @@ function Root(): ReactNode {
     );
   }
   return (
-    <ThemedNavigation key={current?.store.userId}>
+    <ThemedNavigation key={current?.id}>
       {current ? (
         <AccountProvider account={current}>
-          <TeacherNavigator />
+          <SignedInNavigator />
         </AccountProvider>
       ) : (
         <SignedOutNavigator />

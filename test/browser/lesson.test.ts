@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { DEMO_TEACHER } from '../../dev/demo/seed';
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/seed';
 import { startDevApp } from '../support/browser';
 
 const SLOW_MS = 480_000;
@@ -14,7 +14,7 @@ afterAll(() => app?.stop());
 
 test('a lesson taught offline reaches a second device', { timeout: SLOW_MS }, async () => {
   const phone = await app.openDevice();
-  await phone.signIn(DEMO_TEACHER);
+  await phone.signIn(DEMO_LOGINS.teacher, DEMO_PASSWORD);
   await phone.text('Up to date');
 
   await phone.tap('Airplane mode', 'switch');
@@ -40,7 +40,7 @@ test('a lesson taught offline reaches a second device', { timeout: SLOW_MS }, as
   await phone.text('Up to date');
 
   const tablet = await app.openDevice();
-  await tablet.signIn(DEMO_TEACHER);
+  await tablet.signIn(DEMO_LOGINS.teacher, DEMO_PASSWORD);
   await tablet.tap('7 A');
   await tablet.text('110 of 110 answered · Synced');
 

@@ -57,11 +57,11 @@ test('a class made offline gets its code at the next sync', async () => {
   phone.network.disconnect();
   await fillInClass();
   await tap('Create class');
-  await text('Appears after the next sync');
+  await text('The code appears after the next sync');
 
   phone.network.connect();
 
-  expect(await text(/^[A-Z0-9]{6}$/)).toBeOnTheScreen();
+  expect(await text(/^[A-Z0-9]{3} [A-Z0-9]{3}$/)).toBeOnTheScreen();
 });
 
 test('an archived class is listed apart', async () => {

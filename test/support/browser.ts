@@ -63,8 +63,8 @@ function deviceOn(page) {
     text: (shown) => inSight(page.getByText(shown)).innerText(),
     spoken: (label) => inSight(page.getByLabel(label)).waitFor(),
     killAndReopen: () => page.reload(),
-    async signIn({ email, password }) {
-      await type('Email', email);
+    async signIn(login, password) {
+      await type('Email or username', login);
       await type('Password', password);
       await tap('Sign in');
     },

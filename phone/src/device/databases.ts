@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { Databases, SqlValue } from './device';
 
 export const databases: Databases = {
@@ -10,6 +10,7 @@ export const databases: Databases = {
       close: () => database.closeAsync(),
     };
   },
+  remove: (fileName) => deleteDatabaseAsync(fileName),
 };
 
 /**

@@ -7,6 +7,7 @@ export interface Device {
   display: Display;
   network: Network;
   secrets: Secrets;
+  sharing: Sharing;
   toasts: Toasts;
   /** The phone's clock in epoch milliseconds. It may be wrong. */
   now: () => number;
@@ -26,6 +27,8 @@ export interface SqlConnection {
 
 export interface Databases {
   open: (fileName: string) => Promise<SqlConnection>;
+  /** The file must be closed. */
+  remove: (fileName: string) => Promise<void>;
 }
 
 export interface Display {
@@ -45,6 +48,17 @@ export interface Secrets {
   get: (key: string) => Promise<string | null>;
   set: (key: string, value: string) => Promise<void>;
   remove: (key: string) => Promise<void>;
+}
+
+/** The system's share sheet, from which the user can also save or print. */
+export interface Sharing {
+  shareText: (message: string) => Promise<void>;
+  sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** `write` builds the file piece by piece. */
+  shareFile: (
+    fileName: string,
+    write: (append: (text: string) => void) => Promise<void>,
+  ) => Promise<void>;
 }
 
 export interface Toasts {

@@ -5,6 +5,7 @@ import type { Device } from './device';
 import { display } from './display';
 import { createNetwork } from './network';
 import { secrets } from './secrets';
+import { sharing } from './sharing';
 import { toasts } from './toasts';
 
 export function createPhoneDevice(serverUrl: string): Device {
@@ -14,6 +15,7 @@ export function createPhoneDevice(serverUrl: string): Device {
     display,
     network: createNetwork(serverUrl),
     secrets,
+    sharing,
     toasts,
     now: Date.now,
     newId: randomUUID,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SignInAgainScreen } from '../features/accounts/SignInAgainScreen';
 import { ClassesScreen } from '../features/classes/ClassesScreen';
 import { ClassScreen } from '../features/classes/ClassScreen';
 import { EditClassScreen } from '../features/classes/EditClassScreen';
@@ -14,13 +13,17 @@ import { ChooseQuizScreen } from '../features/live/ChooseQuizScreen';
 import { LiveScreen } from '../features/live/LiveScreen';
 import { QuickPollScreen } from '../features/live/QuickPollScreen';
 import { ReadyScreen } from '../features/live/ReadyScreen';
+import { ClassAccessScreen } from '../features/pupil-accounts/ClassAccessScreen';
+import { MergeScreen } from '../features/pupil-accounts/MergeScreen';
+import { ResetPupilPasswordScreen } from '../features/pupil-accounts/ResetPupilPasswordScreen';
 import { SummaryScreen } from '../features/results/SummaryScreen';
 import { AddPupilsScreen } from '../features/roster/AddPupilsScreen';
 import { PupilScreen } from '../features/roster/PupilScreen';
+import { InviteScreen } from '../features/school/InviteScreen';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
-import { SyncScreen } from '../features/sync/SyncScreen';
 import { Ellipsis, Library, Users } from '../ui/icons';
+import { commonScreens } from './common-screens';
 import { Stack, STACK_OPTIONS, Tab, TabNavigator, tabOptions } from './navigators';
 
 export function TeacherNavigator(): ReactNode {
@@ -32,6 +35,9 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="EditClass" component={EditClassScreen} />
       <Stack.Screen name="AddPupils" component={AddPupilsScreen} />
       <Stack.Screen name="Pupil" component={PupilScreen} />
+      <Stack.Screen name="ClassAccess" component={ClassAccessScreen} />
+      <Stack.Screen name="Merge" component={MergeScreen} />
+      <Stack.Screen name="ResetPupilPassword" component={ResetPupilPasswordScreen} />
       <Stack.Screen name="ScanClickers" component={ScanClickersScreen} />
       <Stack.Screen name="Kit" component={KitScreen} />
       <Stack.Screen name="NumberKit" component={NumberKitScreen} />
@@ -43,8 +49,8 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Summary" component={SummaryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Sync" component={SyncScreen} />
-      <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
+      {commonScreens}
     </Stack.Navigator>
   );
 }

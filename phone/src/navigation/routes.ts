@@ -6,12 +6,21 @@ import type {
 
 /** Every screen and its parameters. Each navigator registers those that its user may open. */
 export type Routes = {
+  ChooseAccount: undefined;
+  EnterPin: { userId: string };
   SignIn: undefined;
   SignUp: undefined;
+  UseSlip: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: { email: string };
 
   Tabs: undefined;
   Classes: undefined;
   Library: undefined;
+  Home: undefined;
+  Children: undefined;
+  School: undefined;
+  Staff: undefined;
   More: undefined;
 
   NewClass: undefined;
@@ -19,6 +28,9 @@ export type Routes = {
   EditClass: { classId: string };
   AddPupils: { classId: string };
   Pupil: { enrollmentId: string };
+  ClassAccess: { classId: string };
+  Merge: { enrollmentId: string };
+  ResetPupilPassword: { enrollmentId: string };
 
   ScanClickers: { classId: string };
   Kit: undefined;
@@ -33,6 +45,19 @@ export type Routes = {
   Live: { onTv: boolean };
   Summary: { sessionId: string };
 
+  Invite: undefined;
+  JoinClass: undefined;
+  Parents: undefined;
+  AddChild: undefined;
+  Child: { studentId: string };
+
+  Account: undefined;
+  Profile: undefined;
+  VerifyEmail: { email: string };
+  ChangePassword: undefined;
+  SetPin: { thenSwitch: boolean };
+  Export: undefined;
+  DeleteAccount: undefined;
   Settings: undefined;
   Sync: undefined;
   SignInAgain: undefined;

@@ -8,6 +8,7 @@ import { createContext, use, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../device/useDevice';
 import type { Database, Store } from './store';
+import { useWhileMounted } from './useWhileMounted';
 
 export const StoreContext = createContext<Store | null>(null);
 
@@ -41,7 +42,7 @@ export function useWrite<Result, Input = void>(
   const store = useAccountStore();
   return useMutation({
     mutationFn: (input) => write(store, input),
-    onSuccess: (result) => onSaved?.(result),
+    onSuccess: useWhileMounted(onSaved),
     onError: () => toasts.error(t('errors.cannotSave')),
   });
 }

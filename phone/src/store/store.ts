@@ -33,7 +33,7 @@ export class Store {
   private readonly mutex = new Mutex();
 
   static async open(device: StoreDevice, userId: string): Promise<Store> {
-    const connection = await device.databases.open(`account-${userId}.db`);
+    const connection = await device.databases.open(fileNameOf(userId));
     try {
       await connection.execute('PRAGMA journal_mode = WAL');
       await migrate(connection);
@@ -42,6 +42,10 @@ export class Store {
       throw error;
     }
     return new Store(device, userId, connection);
+  }
+
+  static remove(device: StoreDevice, userId: string): Promise<void> {
+    return device.databases.remove(fileNameOf(userId));
   }
 
   private constructor(device: StoreDevice, userId: string, connection: SqlConnection) {
@@ -83,6 +87,10 @@ export class Store {
   close(): Promise<void> {
     return this.mutex.runExclusive(() => this.connection.close());
   }
+}
+
+function fileNameOf(userId: string): string {
+  return `account-${userId}.db`;
 }
 
 async function saveRows(

@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import type { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/api';
 import { ApiError } from '../api/api-error';
@@ -17,6 +18,8 @@ export interface SyncerOptions {
   api: Api;
   secrets: Secrets;
   network: Pick<Network, 'onConnected'>;
+  /** Shared by the accounts on one phone, so that they do not compete for a slow link. */
+  turns?: Mutex;
   /** Called after rows arrive or leave, and after the server answers for queued ones. */
   onRowsChanged: () => void;
 }
@@ -102,7 +105,8 @@ export class Syncer {
     try {
       this.status.setState({ phase: 'syncing' });
       await this.recount();
-      await this.exchangeRows(signal);
+      const release = await this.options.turns?.acquire();
+      await this.exchangeRows(signal).finally(release);
       await this.recount();
       this.failures = 0;
       if (!this.isRunWanted) this.status.setState({ phase: 'idle' });

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { IconBadge } from './Badge';
+import type { IconShape } from './icons';
 import { Fill } from './layout';
 import { Text } from './Text';
 import { space, touchHeight } from './theme';
@@ -30,6 +32,17 @@ export function ListRow({ title, detail, start, end, onPress }: ListRowProps): R
     <Touchable onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
+  );
+}
+
+interface IconRowProps extends Words {
+  icon: IconShape;
+  onPress?: () => void;
+}
+
+export function IconRow({ icon, title, detail, onPress }: IconRowProps): ReactNode {
+  return (
+    <ListRow start={<IconBadge icon={icon} />} title={title} detail={detail} onPress={onPress} />
   );
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { App } from '@clicker/phone/src/App';
@@ -12,6 +12,8 @@ import { secretsInMemory } from '../../../dev/node/secrets';
 import { SimulatedClicker } from '../../../dev/stand-ins/simulated-clicker';
 import { SimulatedRadio } from '../../../dev/stand-ins/simulated-radio';
 import { TestNetwork } from '../phone-network';
+
+export const server = { url: process.env.TEST_SERVER_URL };
 
 const phones: AppPhone[] = [];
 
@@ -36,8 +38,10 @@ const backListeners = listenersOf(BackHandler);
 /** A phone with the app freshly installed: real SQLite, real HTTP and a simulated radio. */
 export class AppPhone {
   radio = new SimulatedRadio();
-  network = new TestNetwork(process.env.TEST_SERVER_URL);
+  network = new TestNetwork(server.url);
   toasts: string[] = [];
+  /** The content of whatever was put on the share sheet. */
+  shared: string[] = [];
   keptAwake = 0;
 
   private folder = mkdtempSync(join(tmpdir(), 'clicker-app-'));
@@ -50,6 +54,7 @@ export class AppPhone {
     network: this.network,
     secrets: secretsInMemory(),
     databases: {
+      ...nodeDatabases(this.folder),
       open: async (fileName) => {
         const connection = await nodeDatabases(this.folder).open(fileName);
         this.connections.push(connection);
@@ -60,6 +65,15 @@ export class AppPhone {
       keepAwake: () => {
         this.keptAwake += 1;
         return () => (this.keptAwake -= 1);
+      },
+    },
+    sharing: {
+      shareText: async (message) => this.shared.push(message),
+      sharePdf: async (_fileName, html) => this.shared.push(html),
+      shareFile: async (_fileName, write) => {
+        const parts = [];
+        await write((text) => parts.push(text));
+        this.shared.push(parts.join(''));
       },
     },
     toasts: {
@@ -104,6 +118,17 @@ export class AppPhone {
   async setDiskFull(full: boolean) {
     for (const connection of this.connections)
       await connection.execute(`PRAGMA query_only = ${full}`);
+  }
+
+  files() {
+    return readdirSync(this.folder).filter((name) => name.endsWith('.db'));
+  }
+
+  /** As on an iPhone, where the files go and the keychain stays. */
+  async reinstall() {
+    await cleanupAsync();
+    for (const name of readdirSync(this.folder)) rmSync(join(this.folder, name), { force: true });
+    await this.launch();
   }
 
   async storedRows(user: { id: string }, table: keyof typeof syncedTables) {

@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { authEndpoints } from '@clicker/core/api/auth';
-import { createApi } from '@clicker/phone/src/api/api';
-import { TestNetwork } from '../phone-network';
-import { aClass, aKit, anEnrollment, aQuestion, aQuiz, aSignUp } from '../rows';
-import { AppPhone } from './app-phone';
+import { aClass, aKit, anEnrollment, aQuestion, aQuiz } from '../rows';
+import { signUpTeacher } from '../server-client';
+import { AppPhone, server } from './app-phone';
 import { openTab, signIn, tap, text, screen, waitFor } from './user';
 
 export function upTo(count: number) {
@@ -42,11 +39,9 @@ export async function aTeacherWithAClass({ pupils = 3, questions = 2 } = {}) {
 }
 
 export async function aTeacher(rowsOf = () => ({})) {
-  const api = createApi(new TestNetwork(process.env.TEST_SERVER_URL));
-  const credentials = aSignUp();
-  const { user, accessToken } = await api.call(authEndpoints.signUp, credentials);
-  await api.push(accessToken, { writerId: randomUUID(), rows: rowsOf(user) });
-  return { user, credentials, phone: await aPhoneSignedIn(credentials) };
+  const teacher = await signUpTeacher(server);
+  await teacher.push(rowsOf(teacher.user));
+  return { ...teacher, phone: await aPhoneSignedIn(teacher.credentials) };
 }
 
 export async function aPhoneSignedIn(credentials) {

@@ -28,8 +28,8 @@ export function spoken(label: Name) {
   return screen.findByLabelText(label);
 }
 
-export async function signIn({ email, password }) {
-  await type('Email', email);
+export async function signIn({ email, username, password }) {
+  await type('Email or username', email ?? username);
   await type('Password', password);
   await tap('Sign in');
 }

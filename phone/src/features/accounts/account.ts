@@ -1,6 +1,12 @@
+import type { Role, User } from '@clicker/core/rows/user';
+import type { Mutex } from 'async-mutex';
+import { eq } from 'drizzle-orm';
 import type { Api } from '../../api/api';
+import { authorize, type AuthorizedApi } from '../../api/authorized';
+import { forgetTokens } from '../../api/tokens';
 import type { Device } from '../../device/device';
 import { Store } from '../../store/store';
+import { users } from '../../store/tables';
 import { Syncer } from '../../sync/syncer';
 import { saveInterruptedSession } from '../live/end-session';
 
@@ -8,25 +14,49 @@ export type AccountDevice = Pick<Device, 'databases' | 'network' | 'secrets' | '
 
 /** One signed-in person's data on this phone, and what keeps it in step with the server. */
 export interface Account {
+  id: string;
+  role: Role;
   store: Store;
   syncer: Syncer;
+  server: AuthorizedApi;
 }
 
-interface Opening {
+/** What all the accounts on a phone have in common. */
+export interface Surroundings {
   device: AccountDevice;
   api: Api;
-  userId: string;
+  turns: Mutex;
   onRowsChanged: () => void;
 }
 
-export async function openAccount({
-  device,
-  api,
-  userId,
-  onRowsChanged,
-}: Opening): Promise<Account> {
+/** Puts the user in their file if it is new, so that the app works before its first sync. */
+export async function openAccount(surroundings: Surroundings, user: User): Promise<Account> {
+  const store = await Store.open(surroundings.device, user.id);
+  await store.write((db) => db.insert(users).values(user).onConflictDoNothing());
+  return accountOn(store, user.role, surroundings);
+}
+
+/** Null after a reinstall on an iPhone, whose keychain remembers accounts while their files go. */
+export async function reopenAccount(
+  surroundings: Surroundings,
+  userId: string,
+): Promise<Account | null> {
+  const store = await Store.open(surroundings.device, userId);
+  const [user] = await store.read((db) => db.select().from(users).where(eq(users.id, userId)));
+  if (user) return accountOn(store, user.role, surroundings);
+
+  await store.close();
+  await forgetTokens(surroundings.device.secrets, userId);
+  return null;
+}
+
+async function accountOn(
+  store: Store,
+  role: Role,
+  { device, api, turns, onRowsChanged }: Surroundings,
+): Promise<Account> {
   const { secrets, network } = device;
-  const store = await Store.open(device, userId);
+  const { userId } = store;
   try {
     await store.edit(saveInterruptedSession);
   } catch {
@@ -34,7 +64,14 @@ export async function openAccount({
     // session at the next launch or before the next one starts.
   }
   store.onEdit(onRowsChanged);
-  return { store, syncer: new Syncer({ store, api, secrets, network, onRowsChanged }) };
+
+  return {
+    id: userId,
+    role,
+    store,
+    syncer: new Syncer({ store, api, secrets, network, turns, onRowsChanged }),
+    server: authorize({ api, secrets, userId }),
+  };
 }
 
 export async function closeAccount({ store, syncer }: Account): Promise<void> {

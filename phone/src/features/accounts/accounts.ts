@@ -1,77 +1,143 @@
-import type { SignedIn, SignIn, SignUp } from '@clicker/core/accounts/credentials';
+import type { SignedIn } from '@clicker/core/accounts/credentials';
+import { needsPin } from '@clicker/core/accounts/pin';
+import { authEndpoints } from '@clicker/core/api/auth';
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { type Api, createApi } from '../../api/api';
 import { forgetTokens, loadTokens, saveTokens } from '../../api/tokens';
-import { users } from '../../store/tables';
-import { type Account, type AccountDevice, closeAccount, openAccount } from './account';
+import { Store } from '../../store/store';
+import {
+  type Account,
+  type AccountDevice,
+  closeAccount,
+  openAccount,
+  reopenAccount,
+  type Surroundings,
+} from './account';
+import { checkPin, forgetPin, hasPin, type PinCheck, savePin } from './pins';
+import { recallAccounts, rememberAccounts } from './remembered';
 
-const CURRENT_USER_KEY = 'current-user';
+interface AccountsState {
+  all: Account[];
+  /** Null while the phone asks who is using it. */
+  current: Account | null;
+  idsWithPin: string[];
+}
 
-/** Who is signed in on this phone. Only signing up and signing in need the server. */
+/** Everyone who is signed in on this phone. All of them sync, whoever is using it. */
 export class Accounts {
-  readonly state = createStore<{ current: Account | null }>(() => ({ current: null }));
+  readonly state = createStore<AccountsState>(() => ({ all: [], current: null, idsWithPin: [] }));
+  readonly api: Api;
 
   private readonly device: AccountDevice;
-  private readonly api: Api;
-  private readonly onRowsChanged: () => void;
+  private readonly surroundings: Surroundings;
 
   constructor(device: AccountDevice, onRowsChanged: () => void) {
     this.device = device;
     this.api = createApi(device.network);
-    this.onRowsChanged = onRowsChanged;
+    this.surroundings = { device, api: this.api, turns: new Mutex(), onRowsChanged };
   }
 
-  /** Opens the account that was in use when the app last ran. */
+  /** Opens the accounts that were signed in when the app last ran. */
   async restore(): Promise<void> {
-    const userId = await this.device.secrets.get(CURRENT_USER_KEY);
-    if (userId) this.use(await this.open(userId));
+    const { ids, currentId } = await recallAccounts(this.device.secrets);
+    const all: Account[] = [];
+    for (const id of ids) {
+      const account = await reopenAccount(this.surroundings, id);
+      if (account) all.push(account);
+    }
+    const last = all.find(({ id }) => id === currentId) ?? null;
+    this.state.setState({ all });
+    await this.findPins();
+
+    // On a shared phone, whoever opens the app may not be who closed it.
+    const isLocked = last !== null && all.length > 1 && needsPin(last.role);
+    this.state.setState({ current: isLocked ? null : last });
+    for (const { syncer } of all) syncer.start();
   }
 
-  async signUp(form: SignUp): Promise<void> {
-    await this.enter(await this.api.signUp(form));
+  /** Takes the server's reply to any way of signing up or in. */
+  async enter({ user, ...tokens }: SignedIn): Promise<void> {
+    const { all, current } = this.state.getState();
+    const known = all.find(({ id }) => id === user.id);
+    await saveTokens(this.device.secrets, user.id, tokens);
+    // The password is the way back in for someone who has forgotten their PIN.
+    if (current?.id !== user.id) await forgetPin(this.device.secrets, user.id);
+    await this.findPins();
+
+    const account = known ?? (await openAccount(this.surroundings, user));
+    await this.become(account, known ? all : [...all, account]);
+    if (known) void account.syncer.sync();
+    else account.syncer.start();
   }
 
-  async signIn(form: SignIn): Promise<void> {
-    await this.enter(await this.api.signIn(form));
+  /** A student's account needs no PIN. */
+  async switchTo(account: Account, pin = ''): Promise<PinCheck> {
+    const { secrets, now } = this.device;
+    if (needsPin(account.role)) {
+      const check = await checkPin(secrets, account.id, pin, now());
+      if (check.outcome !== 'right') return check;
+    }
+    // Shown before it is remembered, so that a full disk locks nobody out.
+    this.state.setState({ current: account });
+    await this.become(account);
+    return { outcome: 'right' };
+  }
+
+  /** Leaves the current account signed in, and asks who is using the phone. */
+  lock(): Promise<void> {
+    return this.become(null);
+  }
+
+  async setPin(account: Account, pin: string): Promise<void> {
+    await savePin(this.device.secrets, account.id, pin);
+    await this.findPins();
   }
 
   /** The account's file stays, so unsent work uploads at its next sign-in. */
-  async signOut(userId: string): Promise<void> {
+  async signOut(account: Account): Promise<void> {
     const { secrets } = this.device;
-    const tokens = await loadTokens(secrets, userId);
-    await secrets.remove(CURRENT_USER_KEY);
-    await this.close();
-    await forgetTokens(secrets, userId);
+    const tokens = await loadTokens(secrets, account.id);
+    await this.become(
+      null,
+      this.state.getState().all.filter((other) => other !== account),
+    );
+    await closeAccount(account);
+    await forgetTokens(secrets, account.id);
+    await forgetPin(secrets, account.id);
+    if (!tokens) return;
     // Offline, the server is not told. Nobody holds the token any more, and it expires unused.
-    if (tokens) await this.api.signOut(tokens.refreshToken).catch(() => undefined);
+    const { refreshToken } = tokens;
+    this.api.call(authEndpoints.signOut, { refreshToken }).catch(() => undefined);
+  }
+
+  /** Signs out, and removes the account's file with whatever it holds. */
+  async erase(account: Account): Promise<void> {
+    await this.signOut(account);
+    await Store.remove(this.device, account.id);
   }
 
   async sync(): Promise<void> {
-    await this.state.getState().current?.syncer.sync();
+    await Promise.all(this.state.getState().all.map(({ syncer }) => syncer.sync()));
   }
 
   async close(): Promise<void> {
-    const { current } = this.state.getState();
-    this.state.setState({ current: null });
-    if (current) await closeAccount(current);
+    const { all } = this.state.getState();
+    this.state.setState({ all: [], current: null });
+    await Promise.all(all.map(closeAccount));
   }
 
-  private async enter({ user, ...tokens }: SignedIn): Promise<void> {
-    await this.close();
-    await saveTokens(this.device.secrets, user.id, tokens);
-    const account = await this.open(user.id);
-    await account.store.write((db) => db.insert(users).values(user).onConflictDoNothing());
-    await this.device.secrets.set(CURRENT_USER_KEY, user.id);
-    this.use(account);
+  private async become(current: Account | null, all = this.state.getState().all): Promise<void> {
+    const ids = all.map(({ id }) => id);
+    await rememberAccounts(this.device.secrets, { ids, currentId: current?.id ?? null });
+    this.state.setState({ all, current });
   }
 
-  private open(userId: string): Promise<Account> {
-    const { device, api, onRowsChanged } = this;
-    return openAccount({ device, api, userId, onRowsChanged });
-  }
-
-  private use(account: Account): void {
-    this.state.setState({ current: account });
-    account.syncer.start();
+  private async findPins(): Promise<void> {
+    const idsWithPin: string[] = [];
+    for (const { id } of this.state.getState().all) {
+      if (await hasPin(this.device.secrets, id)) idsWithPin.push(id);
+    }
+    this.state.setState({ idsWithPin });
   }
 }

@@ -1,11 +1,13 @@
+import { needsPin } from '@clicker/core/accounts/pin';
 import { createContext, type ReactNode, use } from 'react';
+import { useStore } from 'zustand';
 import { StoreContext } from '../../store/hooks';
-import { SyncerContext } from '../sync/useSync';
 import { useSyncToasts } from '../sync/useSyncToasts';
 import type { Account } from './account';
 import type { Accounts } from './accounts';
 
 export const AccountsContext = createContext<Accounts | null>(null);
+const AccountContext = createContext<Account | null>(null);
 
 export function useAccounts(): Accounts {
   const accounts = use(AccountsContext);
@@ -13,17 +15,29 @@ export function useAccounts(): Accounts {
   return accounts;
 }
 
+/** The account whose screens these are. */
+export function useAccount(): Account {
+  const account = use(AccountContext);
+  if (!account) throw new Error('Only a signed-in screen has an account.');
+  return account;
+}
+
+/** Whether the account has yet to get the PIN that it needs on a shared phone. */
+export function useLacksPin({ id, role }: Account): boolean {
+  const { idsWithPin } = useStore(useAccounts().state);
+  return needsPin(role) && !idsWithPin.includes(id);
+}
+
 interface Props {
   account: Account;
   children: ReactNode;
 }
 
-/** Gives the screens inside it one account's store and sync. */
 export function AccountProvider({ account, children }: Props): ReactNode {
   useSyncToasts(account.syncer);
   return (
-    <StoreContext value={account.store}>
-      <SyncerContext value={account.syncer}>{children}</SyncerContext>
-    </StoreContext>
+    <AccountContext value={account}>
+      <StoreContext value={account.store}>{children}</StoreContext>
+    </AccountContext>
   );
 }

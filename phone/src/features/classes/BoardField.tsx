@@ -1,37 +1,36 @@
 import { type Board, BOARDS } from '@clicker/content/boards';
 import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../ui/Badge';
 import { Input } from '../../ui/form/Input';
 import { PickerField } from '../../ui/form/PickerField';
+import type { Bound } from '../../ui/form/TextField';
 import { Plus } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Picker } from '../../ui/Picker';
 
-interface Props {
-  value: string;
-  onChange: (board: string) => void;
-  error: string | undefined;
-}
-
 /** One of the listed boards, by its code, or any other by the name typed for it. */
-export function BoardField({ value, onChange, error }: Props): ReactNode {
+export function BoardField<Values extends FieldValues, Parsed>(
+  bound: Bound<Values, Parsed>,
+): ReactNode {
   const { t } = useTranslation();
+  const { field, fieldState } = useController(bound);
   const [picking, setPicking] = useState(false);
 
   function pick(board: string): void {
     setPicking(false);
-    onChange(board);
+    field.onChange(board);
   }
 
   return (
     <>
       <PickerField
         label={t('board.label')}
-        value={value}
-        error={error}
+        value={field.value}
+        error={fieldState.error?.message}
         onPress={() => setPicking(true)}
       />
       {picking && (

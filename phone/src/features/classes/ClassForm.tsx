@@ -1,16 +1,12 @@
 import { type ClassDetails, classDetailsSchema } from '@clicker/core/rows/class';
-import { GRADES } from '@clicker/core/rows/fields';
 import type { ReactNode } from 'react';
-import { type Control, Controller, type UseFormReturn } from 'react-hook-form';
+import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '../../ui/Chips';
-import { Field } from '../../ui/form/Field';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Column } from '../../ui/layout';
 import { BoardField } from './BoardField';
-
-const GRADE_OPTIONS = GRADES.map((grade) => ({ value: grade, label: String(grade) }));
+import { GradeField } from './GradeField';
 
 export function useClassForm(details: Partial<ClassDetails>): UseFormReturn<ClassDetails, unknown> {
   const { name = '', grade, subject = '', board = '' } = details;
@@ -28,32 +24,9 @@ export function ClassFields({ control }: { control: Control<ClassDetails, unknow
         label={t('classes.name')}
         hint={t('classes.nameHint')}
       />
-      <Controller
-        control={control}
-        name="grade"
-        render={({ field, fieldState }) => (
-          <Field label={t('classes.grade')} error={fieldState.error?.message}>
-            <Chips
-              label={t('classes.grade')}
-              options={GRADE_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <GradeField control={control} name="grade" />
       <TextField control={control} name="subject" label={t('classes.subject')} />
-      <Controller
-        control={control}
-        name="board"
-        render={({ field, fieldState }) => (
-          <BoardField
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <BoardField control={control} name="board" />
     </Column>
   );
 }

@@ -14,13 +14,13 @@ interface Props {
 export function ClassRow({ listed, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { subject, pupilCount, lastSessionAt } = listed;
-  const last =
+  const note =
     lastSessionAt === null ? t('results.empty') : t('classes.lastSession', { at: lastSessionAt });
   return (
     <ListRow
       start={<NumberBadge number={listed.grade} />}
       title={listed.name}
-      detail={t('classes.rowDetail', { subject, count: pupilCount, last })}
+      detail={t('classes.rowDetail', { subject, count: pupilCount, note })}
       end={<Icon shape={ChevronRight} />}
       onPress={onPress}
     />

@@ -10,7 +10,7 @@ import { ListHeading } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { UnfinishedQuizzes } from '../live/UnfinishedQuizzes';
-import { TabTop } from '../sync/SyncLine';
+import { TabTop } from '../accounts/TabTop';
 import { usePullToSync } from '../sync/useSync';
 import { readClasses } from './classes';
 import { ClassRow } from './ClassRow';

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
-import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Archive } from '../../ui/icons';
-import { ListRow } from '../../ui/ListRow';
+import { IconRow } from '../../ui/ListRow';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
@@ -41,8 +40,8 @@ function EditClass({ taught }: { taught: Class }): ReactNode {
     >
       <ClassFields control={form.control} />
       {taught.archivedAt === null && (
-        <ListRow
-          start={<IconBadge icon={Archive} />}
+        <IconRow
+          icon={Archive}
           title={t('classes.archive')}
           detail={t('classes.archiveDetail')}
           onPress={() => archive.mutate(taught.id)}

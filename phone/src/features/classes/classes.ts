@@ -3,6 +3,7 @@ import { and, count, eq, getTableColumns, isNull, max, sql } from 'drizzle-orm';
 import { firstRow } from '../../store/first-row';
 import type { Database, Store } from '../../store/store';
 import { classes, enrollments, sessions } from '../../store/tables';
+import { isOnRoster } from '../roster/roster';
 import { readUser } from '../settings/user';
 
 export interface ListedClass extends Class {
@@ -22,7 +23,7 @@ export function readClasses(db: Database): Promise<ListedClass[]> {
       lastSessionAt: sql<number | null>`${lastSession}`,
     })
     .from(classes)
-    .leftJoin(enrollments, and(eq(enrollments.classId, classes.id), isNull(enrollments.deletedAt)))
+    .leftJoin(enrollments, and(eq(enrollments.classId, classes.id), isOnRoster))
     .where(isNull(classes.deletedAt))
     .groupBy(classes.id)
     .orderBy(classes.grade, classes.name);

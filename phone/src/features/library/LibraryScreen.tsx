@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
-import { TabTop } from '../sync/SyncLine';
+import { TabTop } from '../accounts/TabTop';
 import { NewQuizButton, QuizList } from './QuizList';
 
 export function LibraryScreen(): ReactNode {

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRead } from '../../store/hooks';
-import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListChecks, Plus } from '../../ui/icons';
 import { List } from '../../ui/List';
-import { ListRow } from '../../ui/ListRow';
+import { IconRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { usePullToSync } from '../sync/useSync';
 import { readQuizzes } from './quizzes';
@@ -24,8 +23,8 @@ export function QuizList({ onPick }: { onPick: (quiz: Quiz) => void }): ReactNod
       items={quizzes.data}
       keyOf={(quiz) => quiz.id}
       renderItem={(quiz) => (
-        <ListRow
-          start={<IconBadge icon={ListChecks} />}
+        <IconRow
+          icon={ListChecks}
           title={quiz.title}
           detail={t('quiz.questionCount', { count: quiz.questionIds.length })}
           onPress={() => onPick(quiz)}

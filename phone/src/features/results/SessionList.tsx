@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { usePullToSync } from '../sync/useSync';
 import { Accuracy } from './Accuracy';
-import { type ListedSession, readOutcome, readSessions } from './sessions';
+import { type ListedSession, readSummary, readSessions } from './sessions';
 
 interface Props {
   classId: string;
@@ -39,7 +39,7 @@ export function SessionList({ classId, header }: Props): ReactNode {
 function SessionRow({ session }: { session: ListedSession }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const outcome = useRead(readOutcome, session.id).data;
+  const summary = useRead(readSummary, session.id).data;
   const isPoll = session.quizId === null;
   const when = t('common.dateTime', { at: session.startedAt });
 
@@ -48,15 +48,15 @@ function SessionRow({ session }: { session: ListedSession }): ReactNode {
       start={<IconBadge icon={isPoll ? ChartColumn : ListChecks} />}
       title={session.title}
       detail={
-        outcome
+        summary
           ? t('results.rowDetail', {
-              ...outcome.tally,
+              ...summary.tally,
               when,
-              state: outcome.synced ? t('results.synced') : t('results.notUploaded'),
+              state: summary.synced ? t('results.synced') : t('results.notUploaded'),
             })
           : `${when}\n`
       }
-      end={outcome && !isPoll && <Accuracy tally={outcome.tally} />}
+      end={summary && !isPoll && <Accuracy tally={summary.tally} />}
       onPress={() => navigation.navigate('Summary', { sessionId: session.id })}
     />
   );

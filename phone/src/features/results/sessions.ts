@@ -1,3 +1,4 @@
+import { countedSheets } from '@clicker/core/results/merged-sheets';
 import { type SessionResults, sessionResults } from '@clicker/core/results/session-results';
 import { inRollOrder } from '@clicker/core/roster/order';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
@@ -28,13 +29,15 @@ export function readSessions(db: Database, classId: string): Promise<ListedSessi
     .orderBy(desc(startedAt));
 }
 
-export interface Outcome extends SessionResults {
+export interface Summary extends SessionResults {
   session: Session;
+  /** Those who were in the class at the time, including any who have left it since. */
+  roster: Enrollment[];
   /** False while the session or any of its sheets waits in the upload queue. */
   synced: boolean;
 }
 
-export async function readOutcome(db: Database, sessionId: string): Promise<Outcome> {
+export async function readSummary(db: Database, sessionId: string): Promise<Summary> {
   const rows = await readSessionRows(db, sessionId);
   const rowIds = [...rows.parts, ...rows.sheets].map((row) => row.id);
   const waiting = await db
@@ -47,25 +50,18 @@ export async function readOutcome(db: Database, sessionId: string): Promise<Outc
       ),
     )
     .limit(1);
-  return {
-    ...sessionResults(rows.parts, rows.sheets),
-    session: firstRow(rows.parts),
-    synced: waiting.length === 0,
-  };
-}
-
-export interface Summary extends Outcome {
-  /** Those who were in the class at the time, including any who have left it since. */
-  roster: Enrollment[];
-}
-
-export async function readSummary(db: Database, sessionId: string): Promise<Summary> {
-  const outcome = await readOutcome(db, sessionId);
+  const session = firstRow(rows.parts);
   const everyone = await db
     .select()
     .from(enrollments)
-    .where(eq(enrollments.classId, outcome.session.classId));
-  return { ...outcome, roster: inRollOrder(everyone.filter(({ id }) => outcome.pupils.has(id))) };
+    .where(eq(enrollments.classId, session.classId));
+  const results = sessionResults(rows.parts, countedSheets(rows.sheets, everyone));
+  return {
+    ...results,
+    session,
+    roster: inRollOrder(everyone.filter(({ id }) => results.pupils.has(id))),
+    synced: waiting.length === 0,
+  };
 }
 
 export function deleteSession(store: Store, sessionId: string): Promise<void> {

@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { IconBadge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
 import { TextField } from '../../ui/form/TextField';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { Radio, UserX } from '../../ui/icons';
+import { Info, Radio, UserX } from '../../ui/icons';
 import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
+import { IconRow, ListRow } from '../../ui/ListRow';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { clickerName } from '../clickers/clicker-name';
 import { type PupilInClass, readPupilInClass } from '../clickers/pairings';
+import { PupilAccount } from '../pupil-accounts/PupilAccount';
 import { pupilFormSchema } from './pupil-form';
 import { editPupil, removePupil } from './roster';
 
@@ -61,6 +63,15 @@ function EditPupil({ pupil, classmates }: PupilInClass): ReactNode {
         <Button label={t('common.save')} busy={edit.isPending} onPress={() => void submit()} />
       }
     >
+      {pupil.studentId !== null && pupil.rollNumber === null && (
+        <Banner icon={Info} message={t('merge.joinedMessage')}>
+          <Button
+            kind="plain"
+            label={t('merge.confirm')}
+            onPress={() => navigation.navigate('Merge', { enrollmentId: pupil.id })}
+          />
+        </Banner>
+      )}
       <Column padded>
         <TextField control={form.control} name="rosterName" kind="name" label={t('pupil.name')} />
         <TextField
@@ -84,11 +95,8 @@ function EditPupil({ pupil, classmates }: PupilInClass): ReactNode {
           )
         }
       />
-      <ListRow
-        start={<IconBadge icon={UserX} />}
-        title={t('pupil.remove')}
-        onPress={confirmRemoval}
-      />
+      <IconRow icon={UserX} title={t('pupil.remove')} onPress={confirmRemoval} />
+      <PupilAccount pupil={pupil} />
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
+import { spacedCode } from '@clicker/core/accounts/codes';
 import type { Class } from '@clicker/core/rows/class';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { IconBadge, NumberBadge } from '../../ui/Badge';
+import { NumberBadge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
 import { BluetoothSearching, KeyRound, UserPlus } from '../../ui/icons';
 import { List } from '../../ui/List';
-import { ListHeading, ListRow } from '../../ui/ListRow';
+import { IconRow, ListHeading, ListRow } from '../../ui/ListRow';
 import { clickerName } from '../clickers/clicker-name';
 import type { PairedPupil } from '../clickers/pairings';
 import { usePullToSync } from '../sync/useSync';
@@ -27,10 +29,11 @@ export function RosterList({ taught, pupils }: Props): ReactNode {
       keyOf={(pupil) => pupil.id}
       header={
         <>
-          <ListRow
-            start={<IconBadge icon={KeyRound} />}
-            title={t('classes.code')}
-            detail={taught.joinCode ?? t('classes.codeAfterSync')}
+          <IconRow
+            icon={KeyRound}
+            title={t('access.title')}
+            detail={taught.joinCode ? spacedCode(taught.joinCode) : t('classes.codeAfterSync')}
+            onPress={() => navigation.navigate('ClassAccess', { classId: taught.id })}
           />
           {pupils.length > 0 && <RosterActions taught={taught} pupils={pupils} />}
         </>
@@ -39,7 +42,7 @@ export function RosterList({ taught, pupils }: Props): ReactNode {
         <ListRow
           start={<NumberBadge number={pupil.rollNumber} />}
           title={pupil.rosterName}
-          detail={clickerName(pupil.held, t)}
+          detail={detailOf(pupil, t)}
           onPress={() => navigation.navigate('Pupil', { enrollmentId: pupil.id })}
         />
       )}
@@ -47,6 +50,14 @@ export function RosterList({ taught, pupils }: Props): ReactNode {
       pullToRefresh={pullToSync}
     />
   );
+}
+
+function detailOf(pupil: PairedPupil, t: TFunction): string {
+  const clicker = clickerName(pupil.held, t);
+  if (pupil.studentId === null) return clicker;
+  return pupil.rollNumber === null
+    ? t('roster.joinedByCode')
+    : `${clicker} · ${t('pupilAccount.has')}`;
 }
 
 function RosterActions({ taught, pupils }: Props): ReactNode {
@@ -57,14 +68,14 @@ function RosterActions({ taught, pupils }: Props): ReactNode {
 
   return (
     <>
-      <ListRow
-        start={<IconBadge icon={BluetoothSearching} />}
+      <IconRow
+        icon={BluetoothSearching}
         title={t('scan.title')}
         detail={t('scan.withoutClicker', { count: unpaired.length })}
         onPress={() => navigation.navigate('ScanClickers', { classId })}
       />
-      <ListRow
-        start={<IconBadge icon={UserPlus} />}
+      <IconRow
+        icon={UserPlus}
         title={t('roster.add')}
         onPress={() => navigation.navigate('AddPupils', { classId })}
       />

@@ -6,17 +6,24 @@ import { firstRow } from '../../store/first-row';
 import type { Database, Store } from '../../store/store';
 import { enrollments } from '../../store/tables';
 
+/** Neither removed, nor merged into another entry. */
+export const isOnRoster = and(isNull(enrollments.deletedAt), isNull(enrollments.mergedIntoId));
+
 export async function readPupils(db: Database, classId: string): Promise<Enrollment[]> {
   return inRollOrder(
     await db
       .select()
       .from(enrollments)
-      .where(and(eq(enrollments.classId, classId), isNull(enrollments.deletedAt))),
+      .where(and(eq(enrollments.classId, classId), isOnRoster)),
   );
 }
 
 export async function readPupil(db: Database, enrollmentId: string): Promise<Enrollment> {
   return firstRow(await db.select().from(enrollments).where(eq(enrollments.id, enrollmentId)));
+}
+
+export function readMergedInto(db: Database, enrollmentId: string): Promise<Enrollment[]> {
+  return db.select().from(enrollments).where(eq(enrollments.mergedIntoId, enrollmentId));
 }
 
 /** Adds those of `entries` who are not on the roster yet. */

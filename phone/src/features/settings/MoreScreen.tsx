@@ -2,15 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
-import { IconBadge } from '../../ui/Badge';
 import { useConfirm } from '../../ui/Confirm';
-import { LogOut, Radio, Settings } from '../../ui/icons';
+import {
+  ArrowLeftRight,
+  CircleUser,
+  HeartHandshake,
+  LogOut,
+  Radio,
+  Settings,
+  UserPlus,
+} from '../../ui/icons';
 import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
+import { IconRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useAccounts } from '../accounts/useAccounts';
-import { TabTop } from '../sync/SyncLine';
+import { useAccount, useAccounts, useLacksPin } from '../accounts/useAccounts';
+import { TabTop } from '../accounts/TabTop';
 import { useProfile } from './useProfile';
 
 export function MoreScreen(): ReactNode {
@@ -18,41 +25,75 @@ export function MoreScreen(): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const accounts = useAccounts();
-  const profile = useProfile().data;
-  const signOut = useWrite((store) => accounts.signOut(store.userId));
+  const account = useAccount();
+  const lacksPin = useLacksPin(account);
+  const lock = useWrite(() => accounts.lock());
+  const signOut = useWrite(() => accounts.signOut(account));
 
   function confirmSignOut(): void {
     confirm({
       title: t('account.signOutTitle'),
       message: t('account.signOutMessage'),
-      confirmLabel: t('account.signOut'),
+      confirmLabel: t('account.signOutConfirm'),
       onConfirm: signOut.mutate,
     });
   }
 
   return (
     <Screen top={<TabTop title={t('more.title')} />}>
-      {profile && (
-        <Column padded gap="none">
-          <Text variant="heading">{profile.user.name}</Text>
-          {profile.school && <Text color="quietText">{profile.school.name}</Text>}
-        </Column>
+      <WhoAmI />
+      {account.role === 'teacher' && (
+        <>
+          <IconRow
+            icon={Settings}
+            title={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <IconRow icon={Radio} title={t('kit.title')} onPress={() => navigation.navigate('Kit')} />
+          <IconRow
+            icon={UserPlus}
+            title={t('invite.title')}
+            onPress={() => navigation.navigate('Invite')}
+          />
+        </>
       )}
-      <ListRow
-        start={<IconBadge icon={Settings} />}
-        title={t('settings.title')}
-        onPress={() => navigation.navigate('Settings')}
+      {account.role === 'student' && (
+        <IconRow
+          icon={HeartHandshake}
+          title={t('family.parents')}
+          onPress={() => navigation.navigate('Parents')}
+        />
+      )}
+      <IconRow
+        icon={CircleUser}
+        title={t('account.title')}
+        onPress={() => navigation.navigate('Account')}
       />
-      <ListRow
-        start={<IconBadge icon={Radio} />}
-        title={t('kit.title')}
-        onPress={() => navigation.navigate('Kit')}
+      <IconRow
+        icon={ArrowLeftRight}
+        title={t('switching.title')}
+        onPress={() =>
+          lacksPin ? navigation.navigate('SetPin', { thenSwitch: true }) : lock.mutate()
+        }
       />
-      <ListRow
-        start={<IconBadge icon={LogOut} />}
-        title={t('account.signOut')}
-        onPress={confirmSignOut}
-      />
+      <IconRow icon={LogOut} title={t('account.signOut')} onPress={confirmSignOut} />
     </Screen>
+  );
+}
+
+function WhoAmI(): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile().data;
+  if (!profile) return null;
+
+  const { user, school } = profile;
+  const about = [t(`roles.${user.role}`), school?.name, user.pro && t('account.pro')];
+  return (
+    <Column padded gap="none">
+      <Text variant="heading">{user.name}</Text>
+      <Text variant="caption" color="quietText">
+        {about.filter(Boolean).join(' · ')}
+      </Text>
+    </Column>
   );
 }

@@ -6,12 +6,12 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { useProfile } from './useProfile';
-import { changeSettings } from './user';
+import { editUser } from './user';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
-  const change = useWrite(changeSettings);
+  const change = useWrite(editUser);
   if (!profile.data) return <LoadingScreen query={profile} />;
 
   const { user } = profile.data;

@@ -1,5 +1,5 @@
 import type { School } from '@clicker/core/rows/school';
-import type { AnswerSettings, User } from '@clicker/core/rows/user';
+import type { User } from '@clicker/core/rows/user';
 import { eq } from 'drizzle-orm';
 import { firstRow } from '../../store/first-row';
 import type { Database, Store } from '../../store/store';
@@ -25,9 +25,9 @@ export async function readProfile(db: Database, userId: string): Promise<Profile
   );
 }
 
-export function changeSettings(store: Store, settings: Partial<AnswerSettings>): Promise<void> {
+export function editUser(store: Store, changes: Partial<User>): Promise<void> {
   return store.edit(async ({ db, save }) => {
     const user = await readUser(db, store.userId);
-    await save('users', [{ ...user, ...settings }]);
+    await save('users', [{ ...user, ...changes }]);
   });
 }

@@ -50,6 +50,8 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
     case 'quizzes':
     case 'sessions':
       return row.title;
+    case 'parentLinks':
+      return t('common.dateTime', { at: row.updatedAt });
     case 'sheets':
       return t('common.dateTime', { at: row.submittedAt });
   }

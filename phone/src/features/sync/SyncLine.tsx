@@ -7,21 +7,10 @@ import { ChevronRight } from '../../ui/icons';
 import { Fill } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { TopBar } from '../../ui/TopBar';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { describeStatus } from './describe-status';
 import { useSyncStatus } from './useSync';
-
-/** The top of a tab: its title, and how sync is going. */
-export function TabTop({ title }: { title: string }): ReactNode {
-  return (
-    <>
-      <TopBar title={title} />
-      <SyncLine />
-    </>
-  );
-}
 
 export function SyncLine(): ReactNode {
   const { t } = useTranslation();

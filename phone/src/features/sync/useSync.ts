@@ -1,28 +1,20 @@
-import { createContext, use, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useDevice } from '../../device/useDevice';
 import type { SyncStatus } from '../../sync/status';
-import type { Syncer } from '../../sync/syncer';
 import type { PullToRefresh } from '../../ui/List';
-
-export const SyncerContext = createContext<Syncer | null>(null);
-
-export function useSyncer(): Syncer {
-  const syncer = use(SyncerContext);
-  if (!syncer) throw new Error('Only a signed-in screen can sync.');
-  return syncer;
-}
+import { useAccount } from '../accounts/useAccounts';
 
 export function useSyncStatus(): SyncStatus {
-  return useStore(useSyncer().status);
+  return useStore(useAccount().syncer.status);
 }
 
 /** A sync that the user asked for, so that it says when it could not finish. */
 export function usePullToSync(): PullToRefresh {
   const { t } = useTranslation();
   const { toasts } = useDevice();
-  const syncer = useSyncer();
+  const { syncer } = useAccount();
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {

@@ -18,6 +18,9 @@ const KINDS = {
   paragraph: { multiline: true },
   nameList: { multiline: true, autoCapitalize: 'words', autoCorrect: false },
   number: { inputMode: 'numeric' },
+  code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
+  digitCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  pin: { inputMode: 'numeric', autoComplete: 'off', secureTextEntry: true },
   email: { ...AS_TYPED, inputMode: 'email', autoComplete: 'email' },
   password: { ...AS_TYPED, autoComplete: 'current-password', secureTextEntry: true },
   newPassword: { ...AS_TYPED, autoComplete: 'new-password', secureTextEntry: true },
@@ -32,13 +35,24 @@ interface Props {
   kind?: InputKind;
   placeholder?: string;
   invalid?: boolean;
+  autoFocus?: boolean;
   /** Called by the keyboard's return key. */
   onSubmit?: () => void;
   ref?: Ref<TextInput>;
 }
 
 export function Input(props: Props): ReactNode {
-  const { label, value, onChange, kind = 'text', placeholder, invalid, onSubmit, ref } = props;
+  const {
+    label,
+    value,
+    onChange,
+    kind = 'text',
+    placeholder,
+    invalid,
+    autoFocus,
+    onSubmit,
+    ref,
+  } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const [secretShown, setSecretShown] = useState(false);
@@ -50,6 +64,7 @@ export function Input(props: Props): ReactNode {
         {...keyboard}
         ref={ref}
         aria-label={label}
+        autoFocus={autoFocus}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}

@@ -3,12 +3,17 @@ import { type Control, Controller, type FieldPath, type FieldValues } from 'reac
 import { Field } from './Field';
 import { Input, type InputKind } from './Input';
 
-interface Props<Values extends FieldValues, Parsed> {
+/** One value of a form. */
+export interface Bound<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
+}
+
+interface Props<Values extends FieldValues, Parsed> extends Bound<Values, Parsed> {
   label: string;
   kind?: InputKind;
   hint?: string;
+  autoFocus?: boolean;
   onSubmit?: () => void;
 }
 
@@ -16,7 +21,7 @@ interface Props<Values extends FieldValues, Parsed> {
 export function TextField<Values extends FieldValues, Parsed>(
   props: Props<Values, Parsed>,
 ): ReactNode {
-  const { control, name, label, kind, hint, onSubmit } = props;
+  const { control, name, label, kind, hint, autoFocus, onSubmit } = props;
   return (
     <Controller
       control={control}
@@ -27,6 +32,7 @@ export function TextField<Values extends FieldValues, Parsed>(
             ref={field.ref}
             label={label}
             kind={kind}
+            autoFocus={autoFocus}
             value={field.value}
             onChange={field.onChange}
             invalid={fieldState.invalid}

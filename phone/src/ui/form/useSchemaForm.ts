@@ -29,6 +29,8 @@ function describe(issue: z.core.$ZodRawIssue, t: TFunction): string {
     }
     case 'invalid_type':
       return issue.input === undefined ? t('form.chooseOne') : t('form.notWholeNumber');
+    case 'invalid_value':
+      return t('form.chooseOne');
     case 'invalid_format':
       return issue.format === 'email' ? t('form.notEmail') : t('form.invalid');
     case 'custom':

@@ -1,0 +1,30 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { Sharing } from './device';
+
+/** In points. iOS takes its margins from here, and Android from the page's own CSS. */
+const A4 = { width: 595, height: 842, margins: { top: 28, right: 28, bottom: 28, left: 28 } };
+
+// Files go in the cache, where the system clears them: the other app may read one long after the
+// share sheet has closed. Both systems tell a file's type from its name.
+export const sharing: Sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  async sharePdf(fileName, html) {
+    const printed = new File((await printToFileAsync({ html, ...A4 })).uri);
+    const named = new File(Paths.cache, fileName);
+    await printed.move(named, { overwrite: true });
+    await shareAsync(named.uri);
+  },
+
+  async shareFile(fileName, write) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    await write((text) => file.write(text, { append: true }));
+    await shareAsync(file.uri);
+  },
+};

@@ -1,0 +1,67 @@
+import { pin } from '@clicker/core/accounts/pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { ScreenProps } from '../../navigation/routes';
+import { useWrite } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/form/TextField';
+import { useSchemaForm } from '../../ui/form/useSchemaForm';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { BackBar, TopBar } from '../../ui/TopBar';
+import { useAccount, useAccounts } from './useAccounts';
+
+const newPinSchema = z
+  .object({ pin, again: z.string() })
+  .refine((typed) => typed.pin === typed.again, {
+    path: ['again'],
+    params: { problem: 'pinsDiffer' },
+  });
+
+export function SetPinScreen({ route, navigation }: ScreenProps<'SetPin'>): ReactNode {
+  const { t } = useTranslation();
+  const accounts = useAccounts();
+  const lock = useWrite(() => accounts.lock());
+  return (
+    <PinForm
+      top={<BackBar title={t('pin.set')} />}
+      onSet={() => (route.params.thenSwitch ? lock.mutate() : navigation.goBack())}
+    />
+  );
+}
+
+/** Comes before everything else when an adult signs in on a phone that others use. */
+export function RequiredPinScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <PinForm top={<TopBar title={t('pin.set')} />} />;
+}
+
+function PinForm({ top, onSet }: { top: ReactNode; onSet?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const accounts = useAccounts();
+  const account = useAccount();
+  const form = useSchemaForm(newPinSchema, { pin: '', again: '' });
+  const save = useWrite((_store, typed: string) => accounts.setPin(account, typed), onSet);
+  const submit = form.handleSubmit((typed) => save.mutate(typed.pin));
+
+  return (
+    <Screen
+      top={top}
+      footer={<Button label={t('pin.save')} busy={save.isPending} onPress={() => void submit()} />}
+    >
+      <Column padded>
+        <Text color="quietText">{t('pin.why')}</Text>
+        <TextField
+          control={form.control}
+          name="pin"
+          kind="pin"
+          label={t('pin.new')}
+          hint={t('pin.hint')}
+        />
+        <TextField control={form.control} name="again" kind="pin" label={t('pin.again')} />
+      </Column>
+    </Screen>
+  );
+}

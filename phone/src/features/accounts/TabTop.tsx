@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useWrite } from '../../store/hooks';
+import { IconButton } from '../../ui/IconButton';
+import { ArrowLeftRight } from '../../ui/icons';
+import { TopBar } from '../../ui/TopBar';
+import { SyncLine } from '../sync/SyncLine';
+import { useAccounts } from './useAccounts';
+
+/** The top of a tab: its title, the quick switch on a shared phone, and how sync is going. */
+export function TabTop({ title }: { title: string }): ReactNode {
+  const { t } = useTranslation();
+  const accounts = useAccounts();
+  const isShared = useStore(accounts.state).all.length > 1;
+  const lock = useWrite(() => accounts.lock());
+
+  return (
+    <>
+      <TopBar title={title}>
+        {isShared && (
+          <IconButton icon={ArrowLeftRight} label={t('switching.quick')} onPress={lock.mutate} />
+        )}
+      </TopBar>
+      <SyncLine />
+    </>
+  );
+}

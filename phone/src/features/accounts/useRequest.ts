@@ -1,0 +1,44 @@
+import type { SignedIn } from '@clicker/core/accounts/credentials';
+import type { Endpoint, SignedInEndpoint } from '@clicker/core/api/endpoint';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useWhileMounted } from '../../store/useWhileMounted';
+import { useAccount, useAccounts } from './useAccounts';
+
+/**
+ * Calls the server as the current account. It syncs first, so that the server knows the rows that
+ * the request names, and again afterwards, so that the screens show what the request changed.
+ */
+export function useRequest<Body, Reply>(
+  endpoint: SignedInEndpoint<Body, Reply>,
+  onDone?: () => void,
+): UseMutationResult<Reply, Error, Body> {
+  const { server, syncer } = useAccount();
+  return useMutation({
+    async mutationFn(body) {
+      await syncer.sync();
+      const reply = await server.call(endpoint, body);
+      await syncer.sync();
+      return reply;
+    },
+    onSuccess: useWhileMounted(onDone),
+  });
+}
+
+/**
+ * Calls an endpoint that signs somebody in, and opens their account. That replaces every screen,
+ * unless the account is open already: then `onRenewed` is called.
+ */
+export function useEnter<Body>(
+  endpoint: Endpoint<Body, SignedIn>,
+  onRenewed?: () => void,
+): UseMutationResult<void, Error, Body> {
+  const accounts = useAccounts();
+  const renewed = useWhileMounted(onRenewed);
+  return useMutation({
+    async mutationFn(body) {
+      const before = accounts.state.getState().current;
+      await accounts.enter(await accounts.api.call(endpoint, body));
+      if (accounts.state.getState().current === before) renewed();
+    },
+  });
+}

@@ -1,0 +1,70 @@
+import { type AccountDetails, exportEndpoint } from '@clicker/core/api/account';
+import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
+import { gt } from 'drizzle-orm';
+import type { Api } from '../../api/api';
+import { hasProblem } from '../../api/api-error';
+import type { Sharing } from '../../device/device';
+import type { Store } from '../../store/store';
+import { syncedTables } from '../../store/tables';
+import type { Account } from '../accounts/account';
+
+/** Years of sheets would not fit in a phone's memory as one string. */
+const ROWS_PER_PAGE = 500;
+
+interface Exporter {
+  api: Api;
+  sharing: Sharing;
+  account: Account;
+}
+
+/** Shares one JSON file: the account's details, and every row that it holds, uploaded or not. */
+export async function exportAccount(
+  { api, sharing, account }: Exporter,
+  password: string,
+): Promise<void> {
+  const details = await detailsBehind(password, api, account.id);
+  await account.syncer.sync();
+
+  await sharing.shareFile('classroom-clicker-quiz.json', async (append) => {
+    append(`{"account":${JSON.stringify(details)}`);
+    for (const tableName of TABLE_NAMES) {
+      append(`,\n"${tableName}":[`);
+      await appendRows(account.store, tableName, append);
+      append('\n]');
+    }
+    append('}\n');
+  });
+}
+
+/** Null when a restore has lost the account. No password is left to check, and the work is only here. */
+async function detailsBehind(
+  password: string,
+  api: Api,
+  userId: string,
+): Promise<AccountDetails | null> {
+  try {
+    return await api.call(exportEndpoint, { userId, password });
+  } catch (error) {
+    if (hasProblem(error, 'accountGone')) return null;
+    throw error;
+  }
+}
+
+async function appendRows(
+  store: Store,
+  tableName: TableName,
+  append: (text: string) => void,
+): Promise<void> {
+  const table = syncedTables[tableName];
+  let lastId = '';
+  for (;;) {
+    const rows = await store.read((db) =>
+      db.select().from(table).where(gt(table.id, lastId)).orderBy(table.id).limit(ROWS_PER_PAGE),
+    );
+    const last = rows.at(-1);
+    if (!last) return;
+    if (lastId !== '') append(',');
+    append(rows.map((row) => `\n${JSON.stringify(row)}`).join(','));
+    lastId = last.id;
+  }
+}

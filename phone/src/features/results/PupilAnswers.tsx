@@ -1,0 +1,76 @@
+import { buttonOf } from '@clicker/core/live/choice';
+import type { SessionResults } from '@clicker/core/results/session-results';
+import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { Answer } from '@clicker/core/rows/sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../ui/Icon';
+import { CircleCheck, CircleX } from '../../ui/icons';
+import { Column, Row } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { Picker } from '../../ui/Picker';
+import { Text } from '../../ui/Text';
+import { choiceText } from './choice-text';
+
+interface Props {
+  title: string;
+  results: SessionResults;
+  enrollmentId: string;
+  onClose: () => void;
+}
+
+/** What one pupil answered to each question of a session. */
+export function PupilAnswers({ title, results, enrollmentId, onClose }: Props): ReactNode {
+  const answers = results.pupils.get(enrollmentId)?.answers ?? [];
+  return (
+    <Picker title={title} onClose={onClose}>
+      <List
+        items={results.questions}
+        keyOf={({ question }) => question.id}
+        renderItem={({ question }, index) => (
+          <AnswerRow
+            number={index + 1}
+            question={question}
+            answer={answers.find((answer) => answer.questionId === question.id)}
+          />
+        )}
+      />
+    </Picker>
+  );
+}
+
+interface AnswerProps {
+  number: number;
+  question: AskedQuestion;
+  answer: Answer | undefined;
+}
+
+function AnswerRow({ number, question, answer }: AnswerProps): ReactNode {
+  const { t } = useTranslation();
+  const { stem, correctIndex } = question;
+  const named = (choice: number): string =>
+    t('results.choice', { letter: buttonOf(choice), text: choiceText(question, choice, t) });
+  const color = answer?.correct ? 'right' : 'wrong';
+
+  return (
+    <Column padded gap="tiny">
+      <Text variant="strong">{t('results.numberedStem', { number, stem })}</Text>
+      <Row wraps gap="medium">
+        <Text>{answer ? named(answer.choice) : t('results.unanswered')}</Text>
+        {answer && answer.correct !== null && (
+          <Row gap="tiny">
+            <Icon shape={answer.correct ? CircleCheck : CircleX} color={color} size={20} />
+            <Text variant="label" color={color}>
+              {answer.correct ? t('results.correct') : t('results.notCorrect')}
+            </Text>
+          </Row>
+        )}
+      </Row>
+      {correctIndex !== null && !answer?.correct && (
+        <Text variant="caption" color="quietText">
+          {t('results.keyWas', { choice: named(correctIndex) })}
+        </Text>
+      )}
+    </Column>
+  );
+}

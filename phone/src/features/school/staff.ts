@@ -1,0 +1,21 @@
+import { STAFF_ROLES, type User } from '@clicker/core/rows/user';
+import { and, inArray, isNull } from 'drizzle-orm';
+import type { Database } from '../../store/store';
+import { users } from '../../store/tables';
+import { type ListedClass, readClasses } from '../classes/classes';
+
+export interface SchoolOverview {
+  staff: User[];
+  /** Not the archived ones. */
+  classes: ListedClass[];
+}
+
+export async function readSchool(db: Database): Promise<SchoolOverview> {
+  const staff = await db
+    .select()
+    .from(users)
+    .where(and(inArray(users.role, STAFF_ROLES), isNull(users.deletedAt)))
+    .orderBy(users.role, users.name);
+  const classes = await readClasses(db);
+  return { staff, classes: classes.filter((each) => each.archivedAt === null) };
+}

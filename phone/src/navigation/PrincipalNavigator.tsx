@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InviteScreen } from '../features/school/InviteScreen';
+import { SchoolScreen } from '../features/school/SchoolScreen';
+import { StaffScreen } from '../features/school/StaffScreen';
+import { MoreScreen } from '../features/settings/MoreScreen';
+import { Ellipsis, School, Users } from '../ui/icons';
+import { commonScreens } from './common-screens';
+import { Stack, STACK_OPTIONS, Tab, TabNavigator, tabOptions } from './navigators';
+
+export function PrincipalNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={PrincipalTabs} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
+      {commonScreens}
+    </Stack.Navigator>
+  );
+}
+
+function PrincipalTabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabNavigator>
+      <Tab.Screen
+        name="School"
+        component={SchoolScreen}
+        options={tabOptions(t('school.title'), School)}
+      />
+      <Tab.Screen
+        name="Staff"
+        component={StaffScreen}
+        options={tabOptions(t('staff.title'), Users)}
+      />
+      <Tab.Screen
+        name="More"
+        component={MoreScreen}
+        options={tabOptions(t('more.title'), Ellipsis)}
+      />
+    </TabNavigator>
+  );
+}

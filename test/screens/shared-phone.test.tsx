@@ -1,0 +1,182 @@
+import { server } from '../support/screens/app-phone';
+import {
+  aPhoneSignedIn,
+  aTeacher,
+  aTeacherWithAClass,
+  clickerId,
+  endSession,
+  startQuiz,
+  upTo,
+} from '../support/screens/teacher';
+import { openTab, screen, signIn, tap, text, type, waitFor } from '../support/screens/user';
+import { signUpStudent, signUpTeacher } from '../support/server-client';
+
+async function addAccount({ credentials }) {
+  await tap('Add an account');
+  await signIn(credentials);
+}
+
+async function handOver() {
+  await openTab('More');
+  await tap('Switch or add account');
+}
+
+async function setPin(pin) {
+  await type('New PIN', pin);
+  await type('The same PIN again', pin);
+  await tap('Save PIN');
+}
+
+async function rename(name) {
+  await openTab('More');
+  await tap('Account');
+  await tap('Edit profile');
+  await type('Your name', name);
+  await tap('Save');
+  await text('Your data');
+  await tap('Back');
+}
+
+async function nameOnServer(client) {
+  return (await client.pull()).rows.users[0].name;
+}
+
+test("two siblings' offline work uploads under each one's own name", async () => {
+  const [elder, younger] = [await signUpStudent(server), await signUpStudent(server)];
+  const phone = await aPhoneSignedIn(elder.credentials);
+  await handOver();
+  await addAccount(younger);
+  await text('Up to date');
+
+  phone.network.disconnect();
+  await rename('Younger');
+  await tap('Switch account');
+  await text('Younger');
+  await tap(elder.user.name);
+  await rename('Elder');
+  phone.network.connect();
+
+  await waitFor(async () =>
+    expect([await nameOnServer(elder), await nameOnServer(younger)]).toEqual(['Elder', 'Younger']),
+  );
+});
+
+describe("a teacher's account, on a phone that a pupil also uses", () => {
+  async function pupilHasThePhone() {
+    const teacher = await aTeacherWithAClass();
+    await handOver();
+    await setPin('2468');
+    await addAccount(await signUpStudent(server));
+    await text('Up to date');
+    teacher.phone.network.disconnect();
+    await tap('Switch account');
+    await tap(teacher.user.name);
+    return teacher;
+  }
+
+  async function tryPin(pin) {
+    await type('PIN', pin);
+    await tap('Unlock');
+  }
+
+  test('opens with its PIN, offline', async () => {
+    await pupilHasThePhone();
+
+    await tryPin('2468');
+
+    expect(await text('6 A')).toBeOnTheScreen();
+  });
+
+  test('stays shut to a wrong PIN', async () => {
+    await pupilHasThePhone();
+
+    await tryPin('1111');
+
+    expect(await text('Wrong PIN')).toBeOnTheScreen();
+  });
+
+  test('makes a guesser wait, even across a restart', async () => {
+    const { phone, user } = await pupilHasThePhone();
+    for (const guess of upTo(5)) {
+      await tryPin(`000${guess}`);
+      await waitFor(() => expect(screen.getByLabelText('PIN')).toHaveDisplayValue(''));
+    }
+
+    await phone.launch();
+    await tap(user.name);
+    await tryPin('2468');
+
+    expect(await text(/Wait a minute/)).toBeOnTheScreen();
+  });
+
+  test('is locked again at the next launch', async () => {
+    const { phone } = await pupilHasThePhone();
+    await tryPin('2468');
+    await text('6 A');
+
+    await phone.launch();
+
+    expect(await text('Who is using the phone?')).toBeOnTheScreen();
+  });
+
+  test('opens with the password when the PIN is forgotten', async () => {
+    const { credentials, phone } = await pupilHasThePhone();
+    phone.network.connect();
+
+    await tap('Use my password instead');
+    await signIn(credentials);
+    await setPin('1357');
+
+    expect(await text('6 A')).toBeOnTheScreen();
+  });
+
+  test('uploads its lesson while it is locked', async () => {
+    const teacher = await pupilHasThePhone();
+    await tryPin('2468');
+    await startQuiz(teacher.phone);
+    await endSession();
+    await teacher.phone.launch();
+    await text('Who is using the phone?');
+
+    teacher.phone.network.connect();
+
+    await waitFor(async () => expect((await teacher.pull()).rows.sheets).toHaveLength(3));
+  });
+});
+
+test("an adult who signs in on a pupil's phone must first set a PIN", async () => {
+  await aPhoneSignedIn((await signUpStudent(server)).credentials);
+  await handOver();
+
+  await addAccount(await signUpTeacher(server));
+
+  expect(await text('Set a PIN')).toBeOnTheScreen();
+});
+
+test('work that was unsent at sign-out uploads at the next sign-in', async () => {
+  const teacher = await aTeacherWithAClass();
+  const { phone } = teacher;
+  phone.network.disconnect();
+  await startQuiz(phone);
+  phone.clicker(clickerId(1)).press('B');
+  await endSession();
+  await phone.launch();
+  await openTab('More');
+  await tap('Sign out');
+  await tap('Sign out now');
+  await text('Forgot password');
+
+  phone.network.connect();
+  await signIn(teacher.credentials);
+  await text('Up to date');
+
+  expect((await teacher.pull()).rows.sheets.flatMap((sheet) => sheet.answers)).toHaveLength(1);
+});
+
+test('a reinstalled app starts signed out', async () => {
+  const { phone } = await aTeacher();
+
+  await phone.reinstall();
+
+  expect(await text('Forgot password')).toBeOnTheScreen();
+});
