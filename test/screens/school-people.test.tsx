@@ -167,7 +167,7 @@ describe('a parent', () => {
     const phone = await aPhoneSignedIn(parent.credentials);
 
     await tap('Unlink Asha Rao');
-    await tap('Unlink');
+    await tap('End the link');
     await text('No children linked');
 
     expect(await phone.storedRows(parent.user, 'sheets')).toEqual([]);

@@ -15,6 +15,8 @@ const KINDS = {
 
 interface Props {
   label: string;
+  /** For a screen reader, where the label makes sense only beside its row. */
+  spokenLabel?: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;
   icon?: IconShape;
@@ -24,12 +26,21 @@ interface Props {
 }
 
 export function Button(props: Props): ReactNode {
-  const { label, onPress, kind = 'main', icon, busy = false, disabled = false } = props;
+  const {
+    label,
+    spokenLabel,
+    onPress,
+    kind = 'main',
+    icon,
+    busy = false,
+    disabled = false,
+  } = props;
   const colors = useColors();
   const { ground, text, minHeight } = KINDS[kind];
 
   return (
     <Touchable
+      label={spokenLabel}
       onPress={onPress}
       disabled={busy || disabled}
       style={[styles.button, { minHeight }, ground && { backgroundColor: colors[ground] }]}

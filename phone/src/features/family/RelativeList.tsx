@@ -2,9 +2,8 @@ import { schoolEndpoints } from '@clicker/core/api/school';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../../store/hooks';
+import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
-import { IconButton } from '../../ui/IconButton';
-import { Unlink } from '../../ui/icons';
 import { Column, Fill, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Loading } from '../../ui/Loading';
@@ -33,7 +32,7 @@ export function RelativeList({ renderRelative, empty }: Props): ReactNode {
     confirm({
       title: t('family.unlinkTitle', { name }),
       message: role === 'parent' ? t('family.unlinkChild') : t('family.unlinkParent'),
-      confirmLabel: t('family.unlinkConfirm'),
+      confirmLabel: t('family.endLink'),
       onConfirm: () => unlink.mutate({ linkId }),
     });
   }
@@ -45,9 +44,10 @@ export function RelativeList({ renderRelative, empty }: Props): ReactNode {
       renderItem={(relative) => (
         <Row gap="none">
           <Fill>{renderRelative(relative)}</Fill>
-          <IconButton
-            icon={Unlink}
-            label={t('family.unlink', { name: relative.name })}
+          <Button
+            kind="plain"
+            label={t('family.unlinkConfirm')}
+            spokenLabel={t('family.unlink', { name: relative.name })}
             onPress={() => confirmUnlinking(relative)}
           />
         </Row>

@@ -19,7 +19,7 @@ import { clickerName } from '../clickers/clicker-name';
 import { type PupilInClass, readPupilInClass } from '../clickers/pairings';
 import { PupilAccount } from '../pupil-accounts/PupilAccount';
 import { pupilFormSchema } from './pupil-form';
-import { editPupil, removePupil } from './roster';
+import { editPupil, isNewcomer, removePupil } from './roster';
 
 export function PupilScreen({ route }: ScreenProps<'Pupil'>): ReactNode {
   const found = useRead(readPupilInClass, route.params.enrollmentId);
@@ -63,7 +63,7 @@ function EditPupil({ pupil, classmates }: PupilInClass): ReactNode {
         <Button label={t('common.save')} busy={edit.isPending} onPress={() => void submit()} />
       }
     >
-      {pupil.studentId !== null && pupil.rollNumber === null && (
+      {isNewcomer(pupil) && (
         <Banner icon={Info} message={t('merge.joinedMessage')}>
           <Button
             kind="plain"

@@ -12,6 +12,7 @@ import { IconRow, ListHeading, ListRow } from '../../ui/ListRow';
 import { clickerName } from '../clickers/clicker-name';
 import type { PairedPupil } from '../clickers/pairings';
 import { usePullToSync } from '../sync/useSync';
+import { isNewcomer } from './roster';
 
 interface Props {
   taught: Class;
@@ -25,7 +26,7 @@ export function RosterList({ taught, pupils }: Props): ReactNode {
 
   return (
     <List
-      items={pupils}
+      items={[...pupils.filter(isNewcomer), ...pupils.filter((pupil) => !isNewcomer(pupil))]}
       keyOf={(pupil) => pupil.id}
       header={
         <>
@@ -55,9 +56,7 @@ export function RosterList({ taught, pupils }: Props): ReactNode {
 function detailOf(pupil: PairedPupil, t: TFunction): string {
   const clicker = clickerName(pupil.held, t);
   if (pupil.studentId === null) return clicker;
-  return pupil.rollNumber === null
-    ? t('roster.joinedByCode')
-    : `${clicker} · ${t('pupilAccount.has')}`;
+  return isNewcomer(pupil) ? t('roster.joinedByCode') : `${clicker} · ${t('pupilAccount.has')}`;
 }
 
 function RosterActions({ taught, pupils }: Props): ReactNode {

@@ -9,6 +9,11 @@ import { enrollments } from '../../store/tables';
 /** Neither removed, nor merged into another entry. */
 export const isOnRoster = and(isNull(enrollments.deletedAt), isNull(enrollments.mergedIntoId));
 
+/** Joined by the class code, and not yet numbered or merged by the teacher. */
+export function isNewcomer({ studentId, rollNumber }: Enrollment): boolean {
+  return studentId !== null && rollNumber === null;
+}
+
 export async function readPupils(db: Database, classId: string): Promise<Enrollment[]> {
   return inRollOrder(
     await db
