@@ -21,5 +21,9 @@ export function browserSharing(notify: (message: string) => void): Sharing {
       link.download = fileName;
       link.click();
     },
+
+    eraseFiles() {
+      // The browser's downloads are the only copies.
+    },
   };
 }

@@ -67,6 +67,7 @@ test('the code on a printed slip makes an account for the pupil named above it',
 
   await tap('Class code and slips');
   await tap('Make 2 slips to print');
+  await tap('Make slips');
   await waitFor(() => expect(phone.shared).toHaveLength(1));
 
   const [, code] = phone.shared[0].match(/Bala.*?<code>(.*?)<\/code>/s);
@@ -127,6 +128,8 @@ test('a slip ties an existing account to its roster name', async () => {
   await tap('Join a class');
   await type('Code', ashasSlip);
   await tap('Join');
+  await text('Are you Asha Rao?');
+  await tap('Yes, join');
 
   expect(await text('100%')).toBeOnTheScreen();
 });

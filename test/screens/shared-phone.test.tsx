@@ -119,6 +119,19 @@ describe("a teacher's account, on a phone that a pupil also uses", () => {
     expect(await text('Who is using the phone?')).toBeOnTheScreen();
   });
 
+  test('is locked again after time in the background', async () => {
+    const { phone } = await pupilHasThePhone();
+    await tryPin('2468');
+    await text('6 A');
+
+    phone.moveApp('background');
+    phone.skipSeconds(120);
+    phone.moveApp('active');
+    await text('Enter your PIN');
+
+    expect(screen.queryByText('6 A')).toBeNull();
+  });
+
   test('opens with the password when the PIN is forgotten', async () => {
     const { credentials, phone } = await pupilHasThePhone();
     phone.network.connect();

@@ -7,6 +7,9 @@ const FIRST_WAIT_MS = 60_000;
 /** Short enough that a pupil who guesses on purpose cannot cost the teacher a lesson. */
 const LONGEST_WAIT_MS = 15 * 60_000;
 
+/** Long enough to send a code by message and come back. */
+const SHORT_ABSENCE_MS = 60_000;
+
 export const pin = z
   .string()
   .refine((typed) => /^\p{Nd}{4,8}$/u.test(typed), { params: { problem: 'pin' } });
@@ -14,6 +17,11 @@ export const pin = z
 /** An adult's account shows other people's results, so a child on the same phone is kept out. */
 export function needsPin(role: Role): boolean {
   return role !== 'student';
+}
+
+/** Whether the phone may have changed hands since the app was last in sight. */
+export function isLongAbsence(leftAt: number, now: number): boolean {
+  return Math.abs(now - leftAt) > SHORT_ABSENCE_MS;
 }
 
 export interface WrongTries {

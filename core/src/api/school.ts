@@ -22,6 +22,17 @@ export const schoolEndpoints = {
     body: z.object({ role: z.enum(STAFF_ROLES) }),
     reply: issuedCodeSchema,
   },
+  lookUpCode: {
+    path: '/classes/look-up',
+    summary: 'See where a class code or a slip leads, without using it',
+    roles: ['student'],
+    body: z.object({ code: typedCode('class', 'slip') }),
+    reply: z.object({
+      schoolName: z.string(),
+      className: z.string(),
+      rosterName: z.string().nullable(),
+    }),
+  },
   joinClass: {
     path: '/classes/join',
     summary: "Join a class by its code, or take one's place on its roster by a slip's code",

@@ -59,6 +59,8 @@ export interface Sharing {
     fileName: string,
     write: (append: (text: string) => void) => Promise<void>,
   ) => Promise<void>;
+  /** Removes the app's own copies of whatever was shared. */
+  eraseFiles: () => void;
 }
 
 export interface Toasts {

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -7,8 +7,14 @@ import type { Sharing } from './device';
 /** In points. iOS takes its margins from here, and Android from the page's own CSS. */
 const A4 = { width: 595, height: 842, margins: { top: 28, right: 28, bottom: 28, left: 28 } };
 
-// Files go in the cache, where the system clears them: the other app may read one long after the
-// share sheet has closed. Both systems tell a file's type from its name.
+/** A file stays here after the share sheet closes, because the other app may read it much later. */
+function sharedFolder(): Directory {
+  const folder = new Directory(Paths.cache, 'shared');
+  folder.create({ idempotent: true });
+  return folder;
+}
+
+// Both systems tell a file's type from its name.
 export const sharing: Sharing = {
   async shareText(message) {
     await Share.share({ message });
@@ -16,15 +22,17 @@ export const sharing: Sharing = {
 
   async sharePdf(fileName, html) {
     const printed = new File((await printToFileAsync({ html, ...A4 })).uri);
-    const named = new File(Paths.cache, fileName);
+    const named = new File(sharedFolder(), fileName);
     await printed.move(named, { overwrite: true });
     await shareAsync(named.uri);
   },
 
   async shareFile(fileName, write) {
-    const file = new File(Paths.cache, fileName);
+    const file = new File(sharedFolder(), fileName);
     file.create({ overwrite: true });
     await write((text) => file.write(text, { append: true }));
     await shareAsync(file.uri);
   },
+
+  eraseFiles: () => sharedFolder().delete(),
 };

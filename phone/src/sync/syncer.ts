@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { Mutex } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/api';
 import { ApiError } from '../api/api-error';
@@ -11,6 +11,7 @@ import { BatchSize } from './batch-size';
 import { download } from './download';
 import { adoptEpoch } from './epoch';
 import { INITIAL_STATUS, phaseAfter, readProgress, type SyncStatus } from './status';
+import { inTurn } from './turns';
 import { upload } from './upload';
 
 export interface SyncerOptions {
@@ -29,6 +30,7 @@ export class Syncer {
   readonly status: StoreApi<SyncStatus> = createStore(() => INITIAL_STATUS);
 
   private readonly options: SyncerOptions;
+  private readonly turns: Mutex;
 
   /** Not stored, so that two phones restored from one backup never share it. */
   private readonly writerId: string;
@@ -45,6 +47,7 @@ export class Syncer {
 
   constructor(options: SyncerOptions) {
     this.options = options;
+    this.turns = options.turns ?? new Mutex();
     this.writerId = options.store.newId();
   }
 
@@ -105,8 +108,7 @@ export class Syncer {
     try {
       this.status.setState({ phase: 'syncing' });
       await this.recount();
-      const release = await this.options.turns?.acquire();
-      await this.exchangeRows(signal).finally(release);
+      await inTurn(this.turns, signal, () => this.exchangeRows(signal));
       await this.recount();
       this.failures = 0;
       if (!this.isRunWanted) this.status.setState({ phase: 'idle' });

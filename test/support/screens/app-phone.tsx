@@ -68,6 +68,7 @@ export class AppPhone {
       },
     },
     sharing: {
+      eraseFiles: () => this.shared.splice(0),
       shareText: async (message) => this.shared.push(message),
       sharePdf: async (_fileName, html) => this.shared.push(html),
       shareFile: async (_fileName, write) => {

@@ -54,7 +54,7 @@ function AccountRow({ account }: { account: Account }): ReactNode {
   const accounts = useAccounts();
   const lacksPin = useLacksPin(account);
   const profile = useProfile().data;
-  const switching = useMutation({ mutationFn: () => accounts.switchTo(account) });
+  const switching = useMutation({ mutationFn: () => accounts.switchTo(account.id) });
   if (!profile) return null;
 
   function choose(): void {

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/api-error';
 import { FieldError } from '../../ui/form/Field';
 
+/** Its message is already in the user's words. */
+export class ExplainedError extends Error {}
+
 /** Why a step that needs the server failed. Anything but the server's answer is the phone's storage. */
 export function RequestError({ error }: { error: Error | null }): ReactNode {
   const { t } = useTranslation();
   if (!error) return null;
+  if (error instanceof ExplainedError) return <FieldError message={error.message} />;
   return (
     <FieldError
       message={error instanceof ApiError ? t(`server.${error.problem}`) : t('errors.cannotSave')}

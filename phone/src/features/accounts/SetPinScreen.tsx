@@ -1,5 +1,5 @@
 import { pin } from '@clicker/core/accounts/pin';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,7 +11,8 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { BackBar, TopBar } from '../../ui/TopBar';
-import { useAccount, useAccounts } from './useAccounts';
+import { PinGate } from './PinGate';
+import { useAccount, useAccounts, useLacksPin } from './useAccounts';
 
 const newPinSchema = z
   .object({ pin, again: z.string() })
@@ -23,7 +24,19 @@ const newPinSchema = z
 export function SetPinScreen({ route, navigation }: ScreenProps<'SetPin'>): ReactNode {
   const { t } = useTranslation();
   const accounts = useAccounts();
+  const account = useAccount();
+  const [mayChange, setMayChange] = useState(useLacksPin(account));
   const lock = useWrite(() => accounts.lock());
+
+  if (!mayChange) {
+    return (
+      <PinGate
+        userId={account.id}
+        top={<BackBar title={t('pin.enter')} />}
+        onRight={() => setMayChange(true)}
+      />
+    );
+  }
   return (
     <PinForm
       top={<BackBar title={t('pin.set')} />}
@@ -35,7 +48,17 @@ export function SetPinScreen({ route, navigation }: ScreenProps<'SetPin'>): Reac
 /** Comes before everything else when an adult signs in on a phone that others use. */
 export function RequiredPinScreen(): ReactNode {
   const { t } = useTranslation();
-  return <PinForm top={<TopBar title={t('pin.set')} />} />;
+  const accounts = useAccounts();
+  const lock = useWrite(() => accounts.lock());
+  return (
+    <PinForm
+      top={
+        <TopBar title={t('pin.set')}>
+          <Button kind="plain" label={t('common.cancel')} onPress={lock.mutate} />
+        </TopBar>
+      }
+    />
+  );
 }
 
 function PinForm({ top, onSet }: { top: ReactNode; onSet?: () => void }): ReactNode {

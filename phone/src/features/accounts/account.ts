@@ -10,7 +10,10 @@ import { users } from '../../store/tables';
 import { Syncer } from '../../sync/syncer';
 import { saveInterruptedSession } from '../live/end-session';
 
-export type AccountDevice = Pick<Device, 'databases' | 'network' | 'secrets' | 'now' | 'newId'>;
+export type AccountDevice = Pick<
+  Device,
+  'databases' | 'network' | 'secrets' | 'sharing' | 'now' | 'newId'
+>;
 
 /** One signed-in person's data on this phone, and what keeps it in step with the server. */
 export interface Account {

@@ -14,7 +14,7 @@ import {
   reopenAccount,
   type Surroundings,
 } from './account';
-import { checkPin, forgetPin, hasPin, type PinCheck, savePin } from './pins';
+import { forgetPin, hasPin, savePin } from './pins';
 import { recallAccounts, rememberAccounts } from './remembered';
 
 interface AccountsState {
@@ -43,8 +43,13 @@ export class Accounts {
     const { ids, currentId } = await recallAccounts(this.device.secrets);
     const all: Account[] = [];
     for (const id of ids) {
-      const account = await reopenAccount(this.surroundings, id);
-      if (account) all.push(account);
+      try {
+        const account = await reopenAccount(this.surroundings, id);
+        if (account) all.push(account);
+      } catch (error) {
+        // One damaged file must not shut the others out. It stays, for its owner's next sign-in.
+        if (all.length === 0 && id === ids.at(-1)) throw error;
+      }
     }
     const last = all.find(({ id }) => id === currentId) ?? null;
     this.state.setState({ all });
@@ -71,17 +76,12 @@ export class Accounts {
     else account.syncer.start();
   }
 
-  /** A student's account needs no PIN. */
-  async switchTo(account: Account, pin = ''): Promise<PinCheck> {
-    const { secrets, now } = this.device;
-    if (needsPin(account.role)) {
-      const check = await checkPin(secrets, account.id, pin, now());
-      if (check.outcome !== 'right') return check;
-    }
+  /** For an account with a PIN, call it only from behind a `PinGate`. */
+  async switchTo(userId: string): Promise<void> {
+    const current = this.state.getState().all.find(({ id }) => id === userId) ?? null;
     // Shown before it is remembered, so that a full disk locks nobody out.
-    this.state.setState({ current: account });
-    await this.become(account);
-    return { outcome: 'right' };
+    this.state.setState({ current });
+    await this.become(current);
   }
 
   /** Leaves the current account signed in, and asks who is using the phone. */
@@ -115,6 +115,7 @@ export class Accounts {
   async erase(account: Account): Promise<void> {
     await this.signOut(account);
     await Store.remove(this.device, account.id);
+    this.device.sharing.eraseFiles();
   }
 
   async sync(): Promise<void> {

@@ -1,7 +1,9 @@
 import type { SignedIn } from '@clicker/core/accounts/credentials';
 import type { Endpoint, SignedInEndpoint } from '@clicker/core/api/endpoint';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useWhileMounted } from '../../store/useWhileMounted';
+import { ExplainedError } from './RequestError';
 import { useAccount, useAccounts } from './useAccounts';
 
 /**
@@ -10,7 +12,7 @@ import { useAccount, useAccounts } from './useAccounts';
  */
 export function useRequest<Body, Reply>(
   endpoint: SignedInEndpoint<Body, Reply>,
-  onDone?: () => void,
+  onDone?: (reply: Reply, body: Body) => void,
 ): UseMutationResult<Reply, Error, Body> {
   const { server, syncer } = useAccount();
   return useMutation({
@@ -32,13 +34,16 @@ export function useEnter<Body>(
   endpoint: Endpoint<Body, SignedIn>,
   onRenewed?: () => void,
 ): UseMutationResult<void, Error, Body> {
+  const { t } = useTranslation();
   const accounts = useAccounts();
   const renewed = useWhileMounted(onRenewed);
   return useMutation({
     async mutationFn(body) {
-      const before = accounts.state.getState().current;
-      await accounts.enter(await accounts.api.call(endpoint, body));
-      if (accounts.state.getState().current === before) renewed();
+      const open = accounts.state.getState().current;
+      const signedIn = await accounts.api.call(endpoint, body);
+      if (open && open.id !== signedIn.user.id) throw new ExplainedError(t('account.notThisOne'));
+      await accounts.enter(signedIn);
+      if (open) renewed();
     },
   });
 }

@@ -4,10 +4,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ApiError } from '../../api/api-error';
 import { useDevice } from '../../device/useDevice';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
+import { ExplainedError } from '../accounts/RequestError';
 import { RequestScreen } from '../accounts/RequestScreen';
 import { useAccount, useAccounts } from '../accounts/useAccounts';
 import { exportAccount } from './export';
@@ -37,7 +37,8 @@ export function DeleteAccountScreen(): ReactNode {
   async function deleteAccount(typed: string): Promise<void> {
     // Class results stay with the school, so any that are still on this phone go up first.
     await account.syncer.sync();
-    if (account.syncer.status.getState().waitingRows > 0) throw new ApiError('offline');
+    const { waitingRows, refusedRows } = account.syncer.status.getState();
+    if (waitingRows + refusedRows > 0) throw new ExplainedError(t('deletion.unsent'));
     await account.server.call(accountEndpoints.delete, { password: typed });
     await accounts.erase(account);
   }

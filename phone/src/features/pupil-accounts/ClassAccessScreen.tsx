@@ -26,8 +26,18 @@ export function ClassAccessScreen({ route }: ScreenProps<'ClassAccess'>): ReactN
   const taught = useRead(readClass, classId);
   const pupils = useRead(readPupils, classId);
   const slips = useSlips(classId);
+  const confirm = useConfirm();
   if (!taught.data) return <LoadingScreen query={taught} />;
   if (!pupils.data) return <LoadingScreen query={pupils} />;
+
+  function confirmSlips(): void {
+    confirm({
+      title: t('slip.confirmTitle'),
+      message: t('slip.confirmMessage'),
+      confirmLabel: t('slip.confirm'),
+      onConfirm: slips.mutate,
+    });
+  }
 
   const count = pupils.data.filter((pupil) => pupil.studentId === null).length;
   return (
@@ -41,7 +51,7 @@ export function ClassAccessScreen({ route }: ScreenProps<'ClassAccess'>): ReactN
             label={t('slip.make', { count })}
             disabled={count === 0}
             busy={slips.isPending}
-            onPress={slips.mutate}
+            onPress={confirmSlips}
           />
         </>
       }

@@ -9,7 +9,7 @@ import { KeyRound, Merge, Printer, Undo2, Unlink } from '../../ui/icons';
 import { IconRow, ListHeading } from '../../ui/ListRow';
 import { RequestRow } from '../accounts/RequestRow';
 import { useRequest } from '../accounts/useRequest';
-import { readMergedInto } from '../roster/roster';
+import { isNewcomer, readMergedInto } from '../roster/roster';
 import { useSlips } from './useSlips';
 
 /** What a teacher can do about one pupil's account. All of it needs a connection. */
@@ -74,13 +74,15 @@ function TiedAccount({ pupil }: { pupil: Enrollment }): ReactNode {
         title={t('pupilAccount.reset')}
         onPress={() => navigation.navigate('ResetPupilPassword', { enrollmentId })}
       />
-      <RequestRow
-        icon={Unlink}
-        title={t('pupilAccount.untie')}
-        detail={t('pupilAccount.untieDetail')}
-        request={untie}
-        onPress={confirmUntying}
-      />
+      {!merged && !isNewcomer(pupil) && (
+        <RequestRow
+          icon={Unlink}
+          title={t('pupilAccount.untie')}
+          detail={t('pupilAccount.untieDetail')}
+          request={untie}
+          onPress={confirmUntying}
+        />
+      )}
     </>
   );
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { hasProblem } from '../../api/api-error';
 import type { ScreenProps } from '../../navigation/routes';
 import { FieldError } from '../../ui/form/Field';
+import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Text } from '../../ui/Text';
 import { RequestScreen } from '../accounts/RequestScreen';
 import { useRequest } from '../accounts/useRequest';
-import { NewPasswordField } from '../sign-in/NewPasswordField';
 
 const { resetPupilPassword } = schoolEndpoints;
 
@@ -44,7 +44,8 @@ export function ResetPupilPasswordScreen({
       request={{ isPending: reset.isPending, error: notFromSlip ? null : reset.error }}
       onSubmit={handleSubmit((body) => reset.mutate(body))}
     >
-      <NewPasswordField control={control} name="password" label={t('account.newPassword')} />
+      {/* Plain text, or the teacher's password manager would offer to replace their own. */}
+      <TextField control={control} name="password" kind="exact" label={t('account.newPassword')} />
       {notFromSlip && <FieldError message={t('pupilAccount.notFromSlip')} />}
     </RequestScreen>
   );

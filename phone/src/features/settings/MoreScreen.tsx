@@ -18,6 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useAccount, useAccounts, useLacksPin } from '../accounts/useAccounts';
 import { TabTop } from '../accounts/TabTop';
+import { useSyncStatus } from '../sync/useSync';
 import { useProfile } from './useProfile';
 
 export function MoreScreen(): ReactNode {
@@ -27,13 +28,14 @@ export function MoreScreen(): ReactNode {
   const accounts = useAccounts();
   const account = useAccount();
   const lacksPin = useLacksPin(account);
+  const { phase } = useSyncStatus();
   const lock = useWrite(() => accounts.lock());
   const signOut = useWrite(() => accounts.signOut(account));
 
   function confirmSignOut(): void {
     confirm({
       title: t('account.signOutTitle'),
-      message: t('account.signOutMessage'),
+      message: phase === 'signInNeeded' ? t('account.signOutWarning') : t('account.signOutMessage'),
       confirmLabel: t('account.signOutConfirm'),
       onConfirm: signOut.mutate,
     });

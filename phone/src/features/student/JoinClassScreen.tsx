@@ -2,6 +2,7 @@ import { schoolEndpoints } from '@clicker/core/api/school';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
+import { useConfirm } from '../../ui/Confirm';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { RequestScreen } from '../accounts/RequestScreen';
@@ -13,14 +14,25 @@ export function JoinClassScreen({ navigation }: ScreenProps<'JoinClass'>): React
   const school = useProfile().data?.school;
   const { control, handleSubmit } = useSchemaForm(schoolEndpoints.joinClass.body, { code: '' });
   const join = useRequest(schoolEndpoints.joinClass, () => navigation.goBack());
+  const confirm = useConfirm();
+  // Siblings share a phone, so the slip in hand may not be this account's.
+  const lookUp = useRequest(schoolEndpoints.lookUpCode, (found, body) =>
+    confirm({
+      title:
+        found.rosterName === null ? t('student.confirmClass') : t('student.confirmSlip', found),
+      message: t('student.confirmMessage', found),
+      confirmLabel: t('student.confirmJoin'),
+      onConfirm: () => join.mutate(body),
+    }),
+  );
 
   return (
     <RequestScreen
       title={t('student.join')}
       message={t('student.joinMessage')}
       submitLabel={t('student.joinConfirm')}
-      request={join}
-      onSubmit={handleSubmit((body) => join.mutate(body))}
+      request={lookUp.isSuccess ? join : lookUp}
+      onSubmit={handleSubmit((body) => lookUp.mutate(body))}
     >
       <TextField
         control={control}

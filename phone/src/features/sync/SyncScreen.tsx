@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { readRefusals, retryRefusals } from '../../sync/refusals';
-import { IconBadge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Info } from '../../ui/icons';
+import { Download, Info } from '../../ui/icons';
 import { List } from '../../ui/List';
-import { ListHeading, ListRow } from '../../ui/ListRow';
+import { IconRow, ListHeading } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { describeStatus } from './describe-status';
@@ -41,8 +40,8 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactNode {
       <List
         header={
           <>
-            <ListRow
-              start={<IconBadge icon={icon} />}
+            <IconRow
+              icon={icon}
               title={text}
               detail={
                 status.lastSyncedAt === null
@@ -56,6 +55,14 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactNode {
                 status.phase === 'failed' ? t('sync.failedExplanation') : t('sync.explanation')
               }
             />
+            {status.phase === 'signInNeeded' && (
+              <IconRow
+                icon={Download}
+                title={t('export.title')}
+                detail={t('export.ifGone')}
+                onPress={() => navigation.navigate('Export')}
+              />
+            )}
             {refusals.length > 0 && <ListHeading title={t('sync.refused')} />}
           </>
         }
