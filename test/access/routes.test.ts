@@ -78,8 +78,9 @@ const MATRIX = {
   'POST /account/delete': { allowed: SIGNED_IN, body: ownPassword, spoilsCast: true },
 
   'POST /invitations': { allowed: STAFF, body: () => ({ role: 'teacher' }) },
+  'POST /classes/look-up': { allowed: STUDENTS, body: ({ code }) => ({ code }) },
   'POST /classes/join': { allowed: STUDENTS, body: ({ code }) => ({ code }), spoilsCast: true },
-  'POST /classes/change-code': { allowed: ['teacher'], body: theClass },
+  'POST /classes/change-code': { allowed: ['teacher'], body: theClass, spoilsCast: true },
   'POST /classes/slips': { allowed: ['teacher'], body: theClass },
   'POST /enrollments/merge': {
     allowed: ['teacher'],

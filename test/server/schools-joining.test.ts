@@ -1,5 +1,6 @@
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { MAX_ROSTER_SIZE } from '@clicker/core/rows/enrollment';
+import { GUESS_LIMITS } from '@clicker/server/limits/guessing';
 import { afterAll, describe, expect, test } from 'vitest';
 import { anEnrollment, aSignUp, edited, several } from '../support/rows';
 import { erase, openClass, outcomeOf } from '../support/school';
@@ -125,6 +126,65 @@ test.each([
   await close(room);
 
   expect([await tryCode(room.code), await tryCode(slip)]).toEqual(['wrongCode', 'wrongCode']);
+});
+
+describe('looking up', () => {
+  async function lookUp(code, student) {
+    return (student ?? (await signUpStudent(server))).call(schoolEndpoints.lookUpCode, { code });
+  }
+
+  test('a class code names the class, but no pupil', async () => {
+    const { code, schoolClass } = await openClass(server);
+
+    expect(await lookUp(code)).toEqual({
+      schoolName: aSignUp().school.name,
+      className: schoolClass.name,
+      rosterName: null,
+    });
+  });
+
+  test('a slip names its pupil', async () => {
+    const { names, slipFor } = await openClass(server);
+
+    const { rosterName } = await lookUp(await slipFor(names[1]));
+
+    expect(rosterName).toBe(names[1].rosterName);
+  });
+
+  test('a slip leaves it for its owner', async () => {
+    const { names, slipFor } = await openClass(server);
+    const slip = await slipFor(names[0]);
+
+    await lookUp(slip);
+
+    expect(await tryCode(slip)).toBe('done');
+  });
+
+  test("a removed pupil's slip is refused", async () => {
+    const { names, slipFor, remove } = await openClass(server);
+    const slip = await slipFor(names[0]);
+    await remove(names[0]);
+
+    expect(await outcomeOf(lookUp(slip))).toBe('wrongCode');
+  });
+
+  test("an archived class's code is refused", async () => {
+    const room = await openClass(server);
+    await changeClass(room, { archivedAt: 1 });
+
+    expect(await outcomeOf(lookUp(room.code))).toBe('wrongCode');
+  });
+
+  test.each([
+    ['class', '000000'],
+    ['slip', '0000000000'],
+  ])('wrong %s codes uses up the guesses for joining', async (kind, code) => {
+    const student = await signUpStudent(server);
+
+    await Promise.allSettled(several(GUESS_LIMITS[kind].perSubject, () => lookUp(code, student)));
+
+    expect(await tryCode(code, student)).toBe('tooManyAttempts');
+  });
 });
 
 describe('a class with one place left', () => {

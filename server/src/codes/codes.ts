@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { CODE_SHAPES, type CodeShape } from '@clicker/core/accounts/codes';
 import type { IssuedCode } from '@clicker/core/api/school';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connect';
 import { digestOf } from '../database/digest';
 import { DAY, HOUR, MINUTE } from '../durations';
@@ -21,7 +21,7 @@ const MAX_DRAWS = 20;
 
 type StoredCode = typeof codes.$inferSelect;
 
-export type RedeemedCode = Pick<StoredCode, 'subjectId' | 'role'>;
+type CodeGrant = Pick<StoredCode, 'subjectId' | 'role'>;
 
 interface Draw {
   subjectId: string;
@@ -74,6 +74,25 @@ async function storeDraws(
   return draws.filter(({ subjectId, code }) => subjectByHash.get(digestOf(code)) !== subjectId);
 }
 
+function isOpenCode(now: number, kind: SingleUseKind, code: string): SQL | undefined {
+  return and(eq(codes.kind, kind), eq(codes.hash, digestOf(code)), gt(codes.expiresAt, now));
+}
+
+/** Gives what redeeming a code would, and leaves it open. */
+export async function readCode(
+  db: Database,
+  now: number,
+  kind: SingleUseKind,
+  code: string,
+): Promise<CodeGrant> {
+  const [found] = await db
+    .select()
+    .from(codes)
+    .where(isOpenCode(now, kind, code));
+  if (!found) throw new HttpError('wrongCode');
+  return found;
+}
+
 /** Uses a code up, unless the transaction rolls back. With `subjectId`, only that subject's fits. */
 export async function redeemCode(
   transaction: Transaction,
@@ -81,14 +100,12 @@ export async function redeemCode(
   kind: SingleUseKind,
   code: string,
   subjectId?: string,
-): Promise<RedeemedCode> {
+): Promise<CodeGrant> {
   const [redeemed] = await transaction
     .delete(codes)
     .where(
       and(
-        eq(codes.kind, kind),
-        eq(codes.hash, digestOf(code)),
-        gt(codes.expiresAt, now),
+        isOpenCode(now, kind, code),
         subjectId === undefined ? undefined : eq(codes.subjectId, subjectId),
       ),
     )

@@ -7,6 +7,7 @@ import { limitRate } from '../limits/rate';
 import type { Services } from '../services';
 import { invite } from './invitations';
 import { joinClass, kindOfJoinCode } from './join-class';
+import { lookUpCode } from './look-up-code';
 import { changeClassCode, changeRoster } from './manage-class';
 import { merge, undoMerge, untie } from './merges';
 import { resetPupilPassword } from './pupil-password';
@@ -19,6 +20,11 @@ export function schoolRoutes(server: FastifyInstance, services: Services): void 
   serveSignedIn(server, services, schoolEndpoints.invite, async ({ actor, body }) => {
     await limitRate(services, { kind: 'issuing', subject: actor.id });
     return invite(services, actor, body.role);
+  });
+
+  serveSignedIn(server, services, schoolEndpoints.lookUpCode, ({ actor, body, address }) => {
+    const guess = { kind: kindOfJoinCode(body.code), address, subject: actor.id };
+    return limitGuessing(services, guess, () => lookUpCode(db, clock(), body.code));
   });
 
   serveSignedIn(server, services, schoolEndpoints.joinClass, async ({ actor, body, address }) => {
