@@ -171,10 +171,10 @@ describe('an export', () => {
     await expect(exporting).rejects.toMatchObject({ code: 'accountGone' });
   });
 
-  test('is refused for a deleted account as for a wrong password', async () => {
+  test('says so when the account was deleted', async () => {
     const teacher = await signUp();
     await erase(teacher);
 
-    await expect(exportFor(teacher)).rejects.toMatchObject(WRONG_PASSWORD);
+    await expect(exportFor(teacher)).rejects.toMatchObject({ code: 'accountGone' });
   });
 });

@@ -5,7 +5,6 @@ import type { Database } from '../database/connect';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { accounts } from '../tables/accounts';
-import { users } from '../tables/users';
 
 export async function readDetails(db: Database, userId: string): Promise<AccountDetails> {
   const [account] = await db.select().from(accounts).where(eq(accounts.userId, userId));
@@ -18,10 +17,10 @@ export async function exportDetails(
   services: Services,
   claim: PasswordClaim,
 ): Promise<AccountDetails> {
-  // A phone told "gone" lets its rows out with no password. Deletion leaves an emptied user row,
-  // so only an account that a restore has lost gets that answer.
-  const isKnown = (await services.db.$count(users, eq(users.id, claim.userId))) > 0;
-  if (!isKnown) throw new HttpError('accountGone');
+  // Deleted, or lost in a restore. No password is left to check, and the phone may hold the only
+  // copy of some work, so this answer makes it let its rows out without one.
+  const exists = (await services.db.$count(accounts, eq(accounts.userId, claim.userId))) > 0;
+  if (!exists) throw new HttpError('accountGone');
 
   await confirmPassword(services, claim);
   return readDetails(services.db, claim.userId);
