@@ -1,10 +1,14 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { readRow } from '@clicker/server/sync/read-rows';
+import { classRules } from '@clicker/server/tables/classes';
 import { afterAll, expect, test } from 'vitest';
+import { syncedPhoneOf } from '../support/phone';
 import { aSignUp } from '../support/rows';
+import { erase, openClass, outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { callerOf } from '../support/server-caller';
-import { signUpTeacher } from '../support/server-client';
+import { signUpStudent, signUpTeacher } from '../support/server-client';
 import { schoolWithCodes } from '../support/server-codes';
 
 const server = await startServer();
@@ -74,6 +78,36 @@ test('the step after a restore ends the codes that the backup held', async () =>
   await admin('after-restore');
 
   await expect(signUp({ invitationCode })).rejects.toMatchObject({ code: 'wrongCode' });
+});
+
+test("the step after a restore ends every school's class codes", async () => {
+  const rooms = [await openClass(server), await openClass(server)];
+
+  await admin('after-restore');
+
+  const outcomes = await Promise.all(rooms.map(({ join }) => outcomeOf(join())));
+  expect(outcomes).toEqual(['wrongCode', 'wrongCode']);
+});
+
+test("the step after a restore sends a teacher's phone a class code that works", async () => {
+  const { teacher } = await openClass(server);
+  const phone = await syncedPhoneOf(server, teacher);
+
+  await admin('after-restore');
+  await phone.sync();
+
+  const [{ joinCode }] = await phone.rows('classes');
+  const { user } = await signUpStudent(server, joinCode);
+  expect(user.schoolId).toBe(teacher.user.schoolId);
+});
+
+test("the step after a restore gives an erased teacher's class no code", async () => {
+  const { teacher, schoolClass } = await openClass(server);
+  await erase(teacher);
+
+  await admin('after-restore');
+
+  expect(await readRow(server.db, classRules, schoolClass.id)).toMatchObject({ joinCode: null });
 });
 
 test('everyone can be signed out', async () => {

@@ -1,23 +1,41 @@
-import type { Database } from '../database/connect';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Database, Transaction } from '../database/connect';
 import { cancelJobsOf } from '../jobs/queue';
+import { redrawJoinCodes } from '../schools/manage-class';
 import { startNewEpoch } from '../sync/epoch';
+import { lockScopes } from '../sync/locks';
+import { readRows } from '../sync/read-rows';
+import { classes, classRules } from '../tables/classes';
 import { codes } from '../tables/codes';
 import { refreshTokens } from '../tables/refresh-tokens';
+import { schools } from '../tables/schools';
 
 /**
- * A backup brings back codes that were used since, and mail that was sent. Sign-ins stay, because
- * signed-in phones are what return the lost work.
+ * A backup brings back codes that were used or replaced since, and mail that was sent. Sign-ins
+ * stay, because signed-in phones are what return the lost work.
  */
 export async function afterRestore(db: Database): Promise<string> {
   await db.transaction(async (transaction) => {
     await startNewEpoch(transaction);
     await transaction.delete(codes);
+    await redrawAllJoinCodes(transaction);
     await cancelJobsOf(transaction, 'mailCode');
   });
   return [
     'Each phone will upload all that it holds at its next sync.',
     'Slips, invitations, link codes and mailed codes have ended, and must be issued again.',
+    'Every class has a new code.',
+    'Access that was taken away since the backup is back. Tell the schools: see docs/operating.md.',
   ].join('\n');
+}
+
+async function redrawAllJoinCodes(transaction: Transaction): Promise<void> {
+  for (const { id } of await transaction.select().from(schools).orderBy(schools.id)) {
+    await lockScopes(transaction, [id]);
+    // A code would reopen a class whose teacher's account is erased.
+    const hasCode = and(eq(classes.scopeId, id), isNotNull(classes.joinCode));
+    await redrawJoinCodes(transaction, id, await readRows(transaction, classRules, hasCode));
+  }
 }
 
 export async function signOutEveryone(db: Database): Promise<string> {
