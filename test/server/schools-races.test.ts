@@ -104,6 +104,17 @@ test('a merge just before an erasure leaves no entry tied', async () => {
   expect(entries.filter(({ studentId }) => studentId !== null)).toEqual([]);
 });
 
+test('an untying during a change of school leaves the pupil in the new school', async () => {
+  const [oldRoom, newRoom] = await Promise.all(several(2, () => openClass(server)));
+  const { student, entry } = await oldRoom.join();
+  const untying = () =>
+    oldRoom.teacher.call(schoolEndpoints.untieAccount, { enrollmentId: entry.id });
+
+  await overlap(newRoom, joining(student, newRoom.code), untying);
+
+  expect(await student.rows('users')).toMatchObject([{ schoolId: newRoom.schoolClass.schoolId }]);
+});
+
 test('pupils who cross between two schools in both directions never deadlock', async () => {
   const rooms = await Promise.all(several(2, () => openClass(server)));
   async function cross(student, route) {

@@ -2,7 +2,7 @@ import { authEndpoints } from '@clicker/core/api/auth';
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { afterAll, describe, expect, test } from 'vitest';
 import { edited } from '../support/rows';
-import { openClass, outcomeOf } from '../support/school';
+import { erase, openClass, outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { apiOf, signUpStudent, signUpWithSlip } from '../support/server-client';
 
@@ -10,6 +10,10 @@ const server = await startServer();
 afterAll(server.stop);
 
 const password = 'a new password';
+
+function untie({ teacher }, entry) {
+  return teacher.call(schoolEndpoints.untieAccount, { enrollmentId: entry.id });
+}
 
 describe('a merge', () => {
   test('sends the teacher two entries and no sheet', async () => {
@@ -54,13 +58,122 @@ describe('a merge', () => {
   });
 });
 
-test("an untied account loses the name's sheets", async () => {
-  const { teacher, names, slipFor } = await openClass(server);
-  const student = await signUpWithSlip(server, await slipFor(names[0]));
+describe('an untied account', () => {
+  async function tieThenUntie(room, student) {
+    await student.call(schoolEndpoints.joinClass, { code: await room.slipFor(room.names[0]) });
+    await untie(room, room.names[0]);
+  }
 
-  await teacher.call(schoolEndpoints.untieAccount, { enrollmentId: names[0].id });
+  async function schoolOf(student) {
+    return (await student.row('users', student.user.id)).schoolId;
+  }
 
-  expect(await student.rows('sheets')).toEqual([]);
+  test("loses the name's sheets", async () => {
+    const student = await signUpStudent(server);
+
+    await tieThenUntie(await openClass(server), student);
+
+    expect(await student.rows('sheets')).toEqual([]);
+  });
+
+  test('returns to the school of its other class', async () => {
+    const { schoolClass, join } = await openClass(server);
+    const { student } = await join();
+
+    await tieThenUntie(await openClass(server), student);
+
+    expect(await schoolOf(student)).toBe(schoolClass.schoolId);
+  });
+
+  test('returns to the later of two other schools', async () => {
+    const { student } = await (await openClass(server)).join();
+    const { schoolClass, join } = await openClass(server);
+    await join(student);
+
+    await tieThenUntie(await openClass(server), student);
+
+    expect(await schoolOf(student)).toBe(schoolClass.schoolId);
+  });
+
+  test('stays in a school where it has another class', async () => {
+    const { teacher, schoolClass, join } = await openClass(server);
+    const { student } = await join();
+    await (await openClass(server)).join(student);
+
+    await tieThenUntie(await openClass(server, teacher), student);
+
+    expect(await schoolOf(student)).toBe(schoolClass.schoolId);
+  });
+
+  test('has no school if it has no other class', async () => {
+    const student = await signUpStudent(server);
+
+    await tieThenUntie(await openClass(server), student);
+
+    expect(await schoolOf(student)).toBeNull();
+  });
+});
+
+describe('the sheet of a merged entry whose account was erased', () => {
+  async function mergeThenErase() {
+    const room = await openClass(server);
+    const [name] = room.names;
+    const { student, entry } = await room.join();
+    const { sheets } = await room.teach(entry);
+    await room.merge(entry, name);
+    await erase(student);
+    return { ...room, name, entry, sheet: sheets[0] };
+  }
+
+  function undoMerge({ teacher, entry }) {
+    return teacher.call(schoolEndpoints.undoMerge, { enrollmentId: entry.id });
+  }
+
+  test("goes to the account that uses the name's slip", async () => {
+    const { name, sheet, slipFor } = await mergeThenErase();
+
+    const student = await signUpWithSlip(server, await slipFor(name));
+
+    expect(await student.rows('sheets')).toContainEqual(sheet);
+  });
+
+  test('goes to the next account that is merged into the name', async () => {
+    const { name, sheet, join, merge } = await mergeThenErase();
+    const { student, entry } = await join();
+
+    await merge(entry, name);
+
+    expect(await student.rows('sheets')).toContainEqual(sheet);
+  });
+
+  test('leaves that account when the name is untied', async () => {
+    const room = await mergeThenErase();
+    const student = await signUpWithSlip(server, await room.slipFor(room.name));
+
+    await untie(room, room.name);
+
+    expect(await student.rows('sheets')).toEqual([]);
+  });
+
+  test('is all that leaves that account when the merge is undone', async () => {
+    const room = await mergeThenErase();
+    const student = await signUpWithSlip(server, await room.slipFor(room.name));
+
+    await undoMerge(room);
+
+    expect(await student.rows('sheets')).toEqual([room.lesson.sheets[0]]);
+  });
+
+  test('follows its own entry again once the merge is undone', async () => {
+    const room = await mergeThenErase();
+    await signUpWithSlip(server, await room.slipFor(room.name));
+    await undoMerge(room);
+    const student = await signUpWithSlip(server, await room.slipFor(room.entry));
+
+    await untie(room, room.entry);
+
+    expect(await student.rows('sheets')).toEqual([]);
+  });
 });
 
 test("one's own class gets no slip for another teacher's pupil", async () => {

@@ -16,6 +16,7 @@ import { isLinkOf, parentLinks } from '../tables/parent-links';
 import { questions } from '../tables/questions';
 import { quizzes } from '../tables/quizzes';
 import { userRules, users } from '../tables/users';
+import { findSchoolsOf } from './move-to-school';
 
 /** The row itself stays, since classes and sessions name it, and has to remain a valid user. */
 const NO_DETAILS = {
@@ -51,14 +52,6 @@ export async function eraseRowsOf(
   await closeClasses(transaction, user);
   const erased: User = { ...user, ...NO_DETAILS, deletedAt: now };
   await writeRows(transaction, users, homeScopeOf(user), [erased]);
-}
-
-async function findSchoolsOf(transaction: Transaction, student: User): Promise<string[]> {
-  const found = await transaction
-    .selectDistinct({ scopeId: enrollments.scopeId })
-    .from(enrollments)
-    .where(eq(enrollments.studentId, student.id));
-  return found.map(({ scopeId }) => scopeId);
 }
 
 async function untieEntries(transaction: Transaction, student: User): Promise<void> {

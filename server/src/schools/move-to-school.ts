@@ -1,7 +1,8 @@
 import type { User } from '@clicker/core/rows/user';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
-import { takeVersions } from '../sync/scopes';
+import { homeScopeOf, takeVersions } from '../sync/scopes';
+import { enrollments } from '../tables/enrollments';
 import { users } from '../tables/users';
 
 /**
@@ -11,14 +12,25 @@ import { users } from '../tables/users';
 export async function moveToSchool(
   transaction: Transaction,
   student: User,
-  schoolId: string,
+  schoolId: User['schoolId'],
 ): Promise<User> {
   if (student.schoolId === schoolId) return student;
 
-  const version = await takeVersions(transaction, schoolId, 1);
+  const moved = { ...student, schoolId };
+  const scopeId = homeScopeOf(moved);
+  const version = await takeVersions(transaction, scopeId, 1);
   await transaction
     .update(users)
-    .set({ schoolId, scopeId: schoolId, version, writerId: null })
+    .set({ schoolId, scopeId, version, writerId: null })
     .where(eq(users.id, student.id));
-  return { ...student, schoolId };
+  return moved;
+}
+
+/** The ids of the schools in which a student has entries. */
+export async function findSchoolsOf(transaction: Transaction, student: User): Promise<string[]> {
+  const found = await transaction
+    .selectDistinct({ scopeId: enrollments.scopeId })
+    .from(enrollments)
+    .where(eq(enrollments.studentId, student.id));
+  return found.map(({ scopeId }) => scopeId);
 }

@@ -9,11 +9,12 @@ import { readRow, readRows } from '../sync/read-rows';
 import { writeRows } from '../sync/write-rows';
 import { classRules } from '../tables/classes';
 import { enrollmentRules, enrollments, isOnRoster } from '../tables/enrollments';
+import { passAccountsOn, withoutInheritedAccounts } from './inherited-accounts';
 
 /** A class and its entries, which nobody else can change until the transaction ends. */
 export interface Roster {
   schoolClass: Class;
-  /** Removed and merged ones too. */
+  /** Removed and merged ones too. Inherited accounts are left out: `writeEntries` sees to them. */
   entries: Enrollment[];
 }
 
@@ -29,7 +30,8 @@ export async function lockRoster(
   await lockScopes(transaction, [schoolId]);
   const schoolClass = await readRow(transaction, classRules, id);
   assert(schoolClass, 'A class keeps its row for good.');
-  return { schoolClass, entries: await readEntries(transaction, id) };
+  const stored = await readEntries(transaction, id);
+  return { schoolClass, entries: await withoutInheritedAccounts(transaction, stored) };
 }
 
 /** Adds or replaces entries, unless that would overfill the class. */
@@ -41,7 +43,9 @@ export async function writeEntries(
   const unchanged = entries.filter((entry) => !changed.some(({ id }) => id === entry.id));
   const size = [...unchanged, ...changed].filter(isOnRoster).length;
   if (size > MAX_ROSTER_SIZE) throw new HttpError('classFull');
-  await writeRows(transaction, enrollments, schoolClass.schoolId, changed);
+
+  const inheriting = await passAccountsOn(transaction, changed, unchanged);
+  await writeRows(transaction, enrollments, schoolClass.schoolId, [...changed, ...inheriting]);
 }
 
 export function entryOf(entries: Enrollment[], enrollmentId: string): Enrollment {

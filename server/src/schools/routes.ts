@@ -9,9 +9,10 @@ import { invite } from './invitations';
 import { joinClass, kindOfJoinCode } from './join-class';
 import { lookUpCode } from './look-up-code';
 import { changeClassCode, changeRoster } from './manage-class';
-import { merge, undoMerge, untie } from './merges';
+import { merge, undoMerge } from './merges';
 import { resetPupilPassword } from './pupil-password';
 import { issueSlips } from './slips';
+import { untieAccount } from './untie-account';
 
 export function schoolRoutes(server: FastifyInstance, services: Services): void {
   const { db, clock } = services;
@@ -59,8 +60,7 @@ export function schoolRoutes(server: FastifyInstance, services: Services): void 
   });
 
   serveSignedIn(server, services, schoolEndpoints.untieAccount, async ({ actor, body }) => {
-    const { enrollmentId: id } = body;
-    await changeRoster(services, actor, id, (entries) => untie(entries, id));
+    await untieAccount(services, actor, body.enrollmentId);
     return {};
   });
 
