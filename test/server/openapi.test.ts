@@ -24,6 +24,15 @@ describe.each(routes.map((route) => route.split(' ')))('%s %s', (method, path) =
   });
 });
 
+test.each([
+  ['post', '/sync'],
+  ['get', '/changes'],
+])('%s %s is said to need the protocol header', (method, path) => {
+  expect(paths[path][method].parameters).toContainEqual(
+    expect.objectContaining({ in: 'header', name: 'sync-protocol', required: true }),
+  );
+});
+
 test('a body is described by the schema that checks it', () => {
   const { requestBody } = paths[authEndpoints.resetPassword.path].post;
 

@@ -1,5 +1,5 @@
 import { errorReplySchema } from '@clicker/core/api/errors';
-import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@clicker/core/sync/protocol';
+import { PROTOCOL_VERSION } from '@clicker/core/sync/protocol';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
@@ -11,11 +11,7 @@ export function serveOpenApi(server: FastifyInstance): void {
   server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: {
-        title: 'Classroom Clicker Quiz',
-        version: String(PROTOCOL_VERSION),
-        description: `\`/sync\` and \`/changes\` also need the header \`${PROTOCOL_HEADER}: ${PROTOCOL_VERSION}\`.`,
-      },
+      info: { title: 'Classroom Clicker Quiz', version: String(PROTOCOL_VERSION) },
       components: {
         securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
       },
