@@ -45,7 +45,16 @@ const MATRIX = [
 ];
 
 /** Sync neither reads nor writes these, for anyone. */
-const SERVER_ONLY = ['accounts', 'attempts', 'codes', 'refreshTokens', 'scopes', 'syncEpoch'];
+const SERVER_ONLY = [
+  'accounts',
+  'attempts',
+  'codes',
+  'inheritingEntries',
+  'recentLinkCodes',
+  'refreshTokens',
+  'scopes',
+  'syncEpoch',
+];
 
 function idOf(who) {
   return people[who].user.id;

@@ -17,7 +17,7 @@ export const CODE_LIVES_MS: Record<SingleUseKind, number> = {
 };
 
 /** Enough unless most codes of a shape are in use at once. */
-const MAX_DRAWS = 20;
+export const MAX_DRAWS = 20;
 
 type StoredCode = typeof codes.$inferSelect;
 

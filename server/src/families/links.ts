@@ -1,9 +1,7 @@
-import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import type { IssuedCode } from '@clicker/core/api/school';
 import type { ParentLink } from '@clicker/core/rows/parent-link';
 import { and, eq, isNull } from 'drizzle-orm';
-import { issueCodes, redeemCode } from '../codes/codes';
 import type { Database, Transaction } from '../database/connect';
 import { HttpError } from '../http/errors';
 import { lockAccounts } from '../sync/locks';
@@ -11,6 +9,7 @@ import { readRows, readRowsById } from '../sync/read-rows';
 import { writeRows } from '../sync/write-rows';
 import { isLinkOf, parentLinkRules, parentLinks } from '../tables/parent-links';
 import { userRules } from '../tables/users';
+import { drawLinkCode, redeemLinkCode } from './link-codes';
 
 export const MAX_PARENTS = 4;
 export const MAX_CHILDREN = 10;
@@ -26,9 +25,7 @@ export async function issueLinkCode(
   studentId: string,
 ): Promise<IssuedCode> {
   await requireRoomForParent(db, studentId);
-  const [issued] = await issueCodes(db, now, 'parentLink', [studentId]);
-  assert(issued);
-  return issued;
+  return drawLinkCode(db, now, studentId);
 }
 
 export async function linkChild(
@@ -37,7 +34,7 @@ export async function linkChild(
   parentId: string,
   code: string,
 ): Promise<void> {
-  const { subjectId: studentId } = await redeemCode(transaction, now, 'parentLink', code);
+  const studentId = await redeemLinkCode(transaction, now, code);
   await lockAccounts(transaction, [parentId, studentId]);
 
   // Either may have been erased while this waited for the lock.

@@ -18,6 +18,8 @@ export interface Limits {
   perSubject?: number;
   perAddress?: number;
   inAll?: number;
+  /** Past `after` attempts in all, an address gets fewer, so that a few cannot use up the rest. */
+  reserve?: { after: number; perAddress: number };
 }
 
 export type Counter = typeof attempts.$inferSelect;
@@ -30,9 +32,8 @@ export async function countAttempt(
   limits: Limits,
   windowMs: number,
 ): Promise<Counter[]> {
-  const limitByKey = limitsOn(attempt, limits);
   // Locking rows in one order keeps parallel attempts from deadlocking.
-  const keys = [...limitByKey.keys()].sort();
+  const keys = [...limitsOn(attempt, limits).keys()].sort();
   const isCurrent = sql`${attempts.expiresAt} > ${now}`;
 
   return db.transaction(async (transaction) => {
@@ -47,6 +48,9 @@ export async function countAttempt(
         },
       })
       .returning();
+
+    const countInAll = counters.find(({ key }) => key === keyOf(attempt.kind, {}))?.count ?? 0;
+    const limitByKey = limitsOn(attempt, limitsInForce(limits, countInAll));
     if (counters.some(({ key, count }) => count > (limitByKey.get(key) ?? 0))) {
       throw new HttpError('tooManyAttempts');
     }
@@ -65,6 +69,15 @@ export async function uncountAttempt(db: Database, counters: Counter[]): Promise
   }
 }
 
+function limitsInForce({ reserve, ...limits }: Limits, countInAll: number): Limits {
+  if (!reserve || countInAll <= reserve.after) return limits;
+  return { ...limits, perAddress: reserve.perAddress };
+}
+
+function keyOf(kind: string, by: { subject?: string; network?: string }): string {
+  return digestOf(JSON.stringify({ kind, ...by }));
+}
+
 function limitsOn(
   { kind, address, subject }: Attempt<string>,
   limits: Limits,
@@ -80,7 +93,7 @@ function limitsOn(
   const limitByKey = new Map<string, number>();
   for (const { limit, by } of candidates) {
     if (limit === undefined || Object.values(by).includes(undefined)) continue;
-    limitByKey.set(digestOf(JSON.stringify({ kind, ...by })), limit);
+    limitByKey.set(keyOf(kind, by), limit);
   }
   return limitByKey;
 }

@@ -22,11 +22,29 @@ export const GUESS_LIMITS = {
   class: { perSubject: 20, perAddress: 600 },
   slip: { perSubject: 20, perAddress: 1000 },
   invitation: { perAddress: 200 },
-  // Only six digits, and a guess is tried against every child's code at once.
-  parentLink: { perSubject: 10, perAddress: 20, inAll: 200 },
+  // Only six digits, and a guess is tried against every child's code at once. An address has just
+  // room for 60 parents at a meeting, each with a typo and a right code that is being checked.
+  parentLink: {
+    perSubject: 10,
+    perAddress: 120,
+    inAll: 800,
+    reserve: { after: 400, perAddress: 4 },
+  },
 } satisfies Record<Guess['kind'], Limits>;
 
 const WRONG_GUESSES: ErrorCode[] = ['wrongCredentials', 'wrongPassword', 'wrongCode'];
+
+/** A code that was issued but no longer works. It is refused as a wrong one, but is no guess. */
+export class StaleCodeError extends HttpError {
+  constructor() {
+    super('wrongCode');
+  }
+}
+
+function isWrongGuess(error: unknown): boolean {
+  if (error instanceof StaleCodeError) return false;
+  return error instanceof HttpError && WRONG_GUESSES.includes(error.code);
+}
 
 /**
  * Runs `attempt` unless too many guesses have been wrong. A guess counts as wrong until it is known
@@ -42,7 +60,7 @@ export async function limitGuessing<Result>(
   try {
     return await attempt();
   } catch (error) {
-    wasWrong = error instanceof HttpError && WRONG_GUESSES.includes(error.code);
+    wasWrong = isWrongGuess(error);
     throw error;
   } finally {
     if (!wasWrong) await uncountAttempt(db, counters);
