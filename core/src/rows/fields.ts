@@ -25,6 +25,9 @@ export function text(maxLength: number): z.ZodString {
 export const MAX_NAME_LENGTH = 100;
 export const name = text(MAX_NAME_LENGTH);
 
+/** A BCP 47 tag. */
+export const language = text(35);
+
 export const GRADES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 export const grade = z.int().min(1).max(GRADES.length);
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, syncedRow, text } from './fields';
+import { questionDetailsSchema } from './question-details';
 
 export const MIN_OPTIONS = 2;
 export const MAX_OPTIONS = 4;
@@ -7,7 +8,7 @@ export const MAX_OPTIONS = 4;
 const stem = text(1000);
 const options = z.array(text(300)).min(MIN_OPTIONS).max(MAX_OPTIONS);
 const correctIndex = z.int().min(0);
-export const topicId = text(100).nullable();
+const details = questionDetailsSchema.shape;
 
 const keyIsAnOption = z.refine<{ options: string[]; correctIndex: number | null }>(
   (question) => question.correctIndex === null || question.correctIndex < question.options.length,
@@ -18,14 +19,17 @@ const keyIsAnOption = z.refine<{ options: string[]; correctIndex: number | null 
 export const questionContentSchema = z.object({ stem, options, correctIndex }).check(keyIsAnOption);
 
 export const questionSchema = syncedRow
-  .extend({ ownerId: id, stem, options, correctIndex, topicId })
+  .extend({ ownerId: id, stem, options, correctIndex, ...details })
   .check(keyIsAnOption);
 
 export type Question = z.infer<typeof questionSchema>;
 
 /** A question as it stood when it was asked. A poll's has no key. */
 export const askedQuestionSchema = z
-  .object({ id, stem, options, correctIndex: correctIndex.nullable(), topicId })
+  .object({ id, stem, options, correctIndex: correctIndex.nullable(), ...details })
   .check(keyIsAnOption);
 
 export type AskedQuestion = z.infer<typeof askedQuestionSchema>;
+
+/** What it takes to show a question, whether it is from a quiz, a session or the bank. */
+export type ShownQuestion = Omit<AskedQuestion, 'id'>;

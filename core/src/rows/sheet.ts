@@ -1,7 +1,8 @@
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { allDifferent, id, syncedRow, timestamp } from './fields';
-import { MAX_OPTIONS, topicId } from './question';
+import { MAX_OPTIONS } from './question';
+import { topicId } from './question-details';
 import { MAX_QUESTIONS } from './quiz';
 
 /** The choice that stands for "I don't know". Any other is an option's index. */
@@ -16,7 +17,7 @@ const answerSchema = z.object({
   attempt: z.literal([1, 2]),
   /** A cache of `markAnswers`. Null when the question has no key. */
   correct: z.boolean().nullable(),
-  topicId,
+  topicId: topicId.nullable(),
   answeredAt: timestamp,
   /** The calendar day where the pupil was. */
   localDate: z.iso.date(),

@@ -1,9 +1,11 @@
 import type { z } from 'zod';
 import { type Class, classSchema } from './class';
+import { type CurriculumEntry, curriculumEntrySchema } from './curriculum-entry';
 import { type Enrollment, enrollmentSchema } from './enrollment';
 import { type Kit, kitSchema } from './kit';
 import { type ParentLink, parentLinkSchema } from './parent-link';
 import { type Question, questionSchema } from './question';
+import { type QuestionReport, questionReportSchema } from './question-report';
 import { type Quiz, quizSchema } from './quiz';
 import { type School, schoolSchema } from './school';
 import { type Session, sessionSchema } from './session';
@@ -15,6 +17,8 @@ export const TABLE_NAMES = [
   'schools',
   'users',
   'parentLinks',
+  'curriculumEntries',
+  'questionReports',
   'kits',
   'classes',
   'enrollments',
@@ -30,6 +34,8 @@ export interface Rows {
   schools: School;
   users: User;
   parentLinks: ParentLink;
+  curriculumEntries: CurriculumEntry;
+  questionReports: QuestionReport;
   kits: Kit;
   classes: Class;
   enrollments: Enrollment;
@@ -46,6 +52,8 @@ export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   schools: schoolSchema,
   users: userSchema,
   parentLinks: parentLinkSchema,
+  curriculumEntries: curriculumEntrySchema,
+  questionReports: questionReportSchema,
   kits: kitSchema,
   classes: classSchema,
   enrollments: enrollmentSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { grade, id, name, syncedRow, text, timestamp } from './fields';
+import { grade, id, language, name, syncedRow, timestamp } from './fields';
 
 export const ROLES = ['teacher', 'student', 'principal', 'parent'] as const;
 export const STAFF_ROLES = ['teacher', 'principal'] as const;
@@ -15,8 +15,7 @@ export type AnswerSettings = z.infer<typeof answerSettingsSchema>;
 
 export const userSchema = syncedRow.extend({
   name,
-  /** A BCP 47 tag. */
-  language: text(35),
+  language,
   /** A student's own. Null for anyone else. */
   grade: grade.nullable(),
   board: name.nullable(),

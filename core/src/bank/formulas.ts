@@ -1,0 +1,41 @@
+/** Not dollar signs, so that "$5 or $6" stays text. */
+const FORMULA = /\\\((.+?)\\\)/s;
+
+export interface TextPart {
+  isFormula: boolean;
+  /** A formula's is TeX. */
+  text: string;
+}
+
+export function hasFormula(text: string): boolean {
+  return FORMULA.test(text);
+}
+
+/** Cuts a question's text at the formulas in it, which are written `\(x^2\)`. */
+export function splitFormulas(text: string): TextPart[] {
+  return text
+    .split(FORMULA)
+    .map((part, index) => ({ isFormula: index % 2 === 1, text: part }))
+    .filter((part) => part.text !== '');
+}
+
+/** For a screen reader, or a line too small for a drawn formula: `\frac{x + 1}{2}` is `(x + 1)/2`. */
+export function plainText(text: string): string {
+  return splitFormulas(text)
+    .map((part) => (part.isFormula ? plainFormula(part.text) : part.text))
+    .join('');
+}
+
+function plainFormula(tex: string): string {
+  return tex
+    .replace(/\\(d?frac|left|right|[,; ])/g, '')
+    .replaceAll('}{', '}/{')
+    .replace(/\{([\w.]*)\}/g, '$1')
+    .replaceAll('{', '(')
+    .replaceAll('}', ')')
+    .replaceAll('\\times', '×')
+    .replaceAll('\\div', '÷')
+    .replaceAll('\\sqrt', '√')
+    .replaceAll('^\\circ', '°')
+    .replaceAll('\\', '');
+}
