@@ -4,7 +4,7 @@ import { rulesByTable } from '@clicker/server/sync/rules-by-table';
 import { sql } from 'drizzle-orm';
 import { toCamelCase } from 'drizzle-orm/casing';
 import { afterAll, describe, expect, test } from 'vitest';
-import { aLesson, edited } from '../support/rows';
+import { aCurriculumEntry, aLesson, aReport, edited } from '../support/rows';
 import { outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpParent } from '../support/server-client';
@@ -19,29 +19,36 @@ const cast = await gatherCast(server);
 const { people, lesson, schoolClass, entry, classmatesEntry, link, session, sheets } = cast;
 const otherParent = await signUpParent(server, people.student);
 const [otherLink] = await otherParent.rows('parentLinks');
+const change = aCurriculumEntry(schoolClass.schoolId);
+await people.teacher.pushOne('curriculumEntries', change);
 
 // prettier-ignore
 const MATRIX = [
-  // table        row                     which                   read by                                                     written by
-  ['schools',     'the school',           schoolClass.schoolId,   MEMBERS,                                                    []],
-  ['users',       'the teacher',          idOf('teacher'),        ['teacher', 'principal'],                                   ['teacher']],
-  ['users',       'the principal',        idOf('principal'),      ['principal'],                                              ['principal']],
-  ['users',       'the student',          idOf('student'),        ['student', 'parent'],                                      ['student']],
-  ['users',       'the parent',           idOf('parent'),         ['student', 'parent'],                                      ['parent']],
-  ['users',       'the other parent',     otherParent.user.id,    ['student'],                                                []],
-  ['parentLinks', "the parent's",         link.id,                ['student', 'parent'],                                      []],
-  ['parentLinks', "the other parent's",   otherLink.id,           ['student'],                                                []],
-  ['kits',        "the teacher's",        lesson.kits[0].id,      ['teacher'],                                                ['teacher']],
-  ['questions',   "the teacher's",        lesson.questions[0].id, ['teacher'],                                                ['teacher']],
-  ['quizzes',     "the teacher's",        lesson.quizzes[0].id,   ['teacher'],                                                ['teacher']],
-  ['classes',     'the class',            schoolClass.id,         ['teacher', 'principal', 'student', 'classmate', 'parent'], ['teacher']],
-  ['enrollments', "the student's",        entry.id,               ['teacher', 'principal', 'student', 'parent'],              ['teacher']],
-  ['enrollments', "the classmate's",      classmatesEntry.id,     ['teacher', 'principal', 'classmate'],                      ['teacher']],
-  ['enrollments', 'one with no account',  cast.names[1].id,       ['teacher', 'principal'],                                   ['teacher']],
-  ['sessions',    "the class's",          session.id,             ['teacher', 'student', 'classmate', 'parent'],              ['teacher']],
-  ['sheets',      "the student's",        sheets[0].id,           ['teacher', 'student', 'parent'],                           ['teacher']],
-  ['sheets',      "the classmate's",      sheets[1].id,           ['teacher', 'classmate'],                                   ['teacher']],
-  ['sheets',      'one with no account',  lesson.sheets[1].id,    ['teacher'],                                                ['teacher']],
+  // table              row                    which                        read by                                                     written by
+  ['schools',           'the school',          schoolClass.schoolId,        MEMBERS,                                                    []],
+  ['users',             'the teacher',         idOf('teacher'),             ['teacher', 'principal'],                                   ['teacher']],
+  ['users',             'the principal',       idOf('principal'),           ['principal'],                                              ['principal']],
+  ['users',             'the student',         idOf('student'),             ['student', 'parent'],                                      ['student']],
+  ['users',             'the parent',          idOf('parent'),              ['student', 'parent'],                                      ['parent']],
+  ['users',             'the other parent',    otherParent.user.id,         ['student'],                                                []],
+  ['parentLinks',       "the parent's",        link.id,                     ['student', 'parent'],                                      []],
+  ['parentLinks',       "the other parent's",  otherLink.id,                ['student'],                                                []],
+  ['curriculumEntries', "the school's",        change.id,                   MEMBERS,                                                    ['teacher', 'colleague', 'principal']],
+  ['questionReports',   "the teacher's",       await reportBy('teacher'),   ['teacher'],                                                ['teacher']],
+  ['questionReports',   "the principal's",     await reportBy('principal'), ['principal'],                                              ['principal']],
+  ['questionReports',   "the student's",       await reportBy('student'),   ['student'],                                                ['student']],
+  ['questionReports',   "the parent's",        await reportBy('parent'),    ['parent'],                                                 ['parent']],
+  ['kits',              "the teacher's",       lesson.kits[0].id,           ['teacher'],                                                ['teacher']],
+  ['questions',         "the teacher's",       lesson.questions[0].id,      ['teacher'],                                                ['teacher']],
+  ['quizzes',           "the teacher's",       lesson.quizzes[0].id,        ['teacher'],                                                ['teacher']],
+  ['classes',           'the class',           schoolClass.id,              ['teacher', 'principal', 'student', 'classmate', 'parent'], ['teacher']],
+  ['enrollments',       "the student's",       entry.id,                    ['teacher', 'principal', 'student', 'parent'],              ['teacher']],
+  ['enrollments',       "the classmate's",     classmatesEntry.id,          ['teacher', 'principal', 'classmate'],                      ['teacher']],
+  ['enrollments',       'one with no account', cast.names[1].id,            ['teacher', 'principal'],                                   ['teacher']],
+  ['sessions',          "the class's",         session.id,                  ['teacher', 'student', 'classmate', 'parent'],              ['teacher']],
+  ['sheets',            "the student's",       sheets[0].id,                ['teacher', 'student', 'parent'],                           ['teacher']],
+  ['sheets',            "the classmate's",     sheets[1].id,                ['teacher', 'classmate'],                                   ['teacher']],
+  ['sheets',            'one with no account', lesson.sheets[1].id,         ['teacher'],                                                ['teacher']],
 ];
 
 /** Sync neither reads nor writes these, for anyone. */
@@ -58,6 +65,12 @@ const SERVER_ONLY = [
 
 function idOf(who) {
   return people[who].user.id;
+}
+
+async function reportBy(who) {
+  const report = aReport(people[who].user);
+  await people[who].pushOne('questionReports', report);
+  return report.id;
 }
 
 test('the matrix has every table of the database', async () => {
@@ -130,6 +143,33 @@ describe('new rows in their own name', () => {
     }
 
     expect(await whoOf(MEMBERS, adds)).toEqual(['teacher', 'colleague']);
+  });
+
+  test("only a school's staff add to its curriculum", async () => {
+    async function adds(who) {
+      const added = aCurriculumEntry(schoolClass.schoolId, [`The board of the ${who}`]);
+      return (await people[who].pushOne('curriculumEntries', added)).outcome === 'saved';
+    }
+
+    expect(await whoOf(SIGNED_IN, adds)).toEqual(['teacher', 'colleague', 'principal']);
+  });
+
+  test("a curriculum entry cannot take the id of another school's", async () => {
+    const { id } = aCurriculumEntry(cast.otherSchool.schoolClass.schoolId);
+
+    const result = await people.teacher.pushOne('curriculumEntries', { ...change, id });
+
+    expect(result).toMatchObject({ outcome: 'refused', reason: 'forbidden' });
+  });
+
+  test('nobody takes over a report by naming themselves in it', async () => {
+    const id = await reportBy('student');
+    async function takes(who) {
+      const taken = edited(aReport(people[who].user), { id });
+      return (await people[who].pushOne('questionReports', taken)).outcome === 'saved';
+    }
+
+    expect(await whoOf(SIGNED_IN, takes)).toEqual(['student']);
   });
 
   test.each(['schools', 'users', 'parentLinks'])('nobody adds %s', async (table) => {

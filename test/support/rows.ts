@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Person, SignUp } from '@clicker/core/accounts/credentials';
 import { markAnswers } from '@clicker/core/results/marking';
 import type { Class } from '@clicker/core/rows/class';
+import { type CurriculumEntry, curriculumEntryId } from '@clicker/core/rows/curriculum-entry';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import type { Kit } from '@clicker/core/rows/kit';
 import type { AskedQuestion, Question } from '@clicker/core/rows/question';
+import { NO_DETAILS } from '@clicker/core/rows/question-details';
+import type { QuestionReport } from '@clicker/core/rows/question-report';
 import type { Quiz } from '@clicker/core/rows/quiz';
 import type { Session } from '@clicker/core/rows/session';
 import { classSheetId, type Sheet } from '@clicker/core/rows/sheet';
@@ -26,6 +29,31 @@ export function aSignUp(changes: Partial<SignUp> = {}): SignUp {
     ...aPerson('Meera Nair'),
     role: 'teacher',
     school: { name: 'Government High School', board: 'CBSE', country: 'India' },
+    ...changes,
+  };
+}
+
+/** It hides a subject. */
+export function aCurriculumEntry(schoolId: string, path = ['CBSE', '6', 'Hindi']): CurriculumEntry {
+  return {
+    ...newRow(),
+    id: curriculumEntryId(schoolId, path),
+    schoolId,
+    path,
+    added: false,
+    name: null,
+    hidden: true,
+    childKeys: [],
+  };
+}
+
+export function aReport(reporter: User, changes: Partial<QuestionReport> = {}): QuestionReport {
+  return {
+    ...newRow(),
+    reporterId: reporter.id,
+    bankId: 'maths-1-sorting.1',
+    reason: 'wrongKey',
+    note: 'B is right too',
     ...changes,
   };
 }
@@ -69,7 +97,7 @@ export function anAskedQuestion(): AskedQuestion {
     stem: 'What is 7 × 8?',
     options: ['54', '56', '58'],
     correctIndex: 1,
-    topicId: null,
+    ...NO_DETAILS,
   };
 }
 

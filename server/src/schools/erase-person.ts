@@ -13,6 +13,7 @@ import { classes, classRules } from '../tables/classes';
 import { enrollments } from '../tables/enrollments';
 import { kits } from '../tables/kits';
 import { isLinkOf, parentLinks } from '../tables/parent-links';
+import { questionReports } from '../tables/question-reports';
 import { questions } from '../tables/questions';
 import { quizzes } from '../tables/quizzes';
 import { userRules, users } from '../tables/users';
@@ -46,6 +47,7 @@ export async function eraseRowsOf(
   await transaction.delete(kits).where(eq(kits.id, userId));
   await transaction.delete(quizzes).where(eq(quizzes.ownerId, userId));
   await transaction.delete(questions).where(eq(questions.ownerId, userId));
+  await transaction.delete(questionReports).where(eq(questionReports.reporterId, userId));
 
   await lockScopes(transaction, [homeScopeOf(user), ...(await findSchoolsOf(transaction, user))]);
   await untieEntries(transaction, user);

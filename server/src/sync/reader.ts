@@ -33,7 +33,7 @@ export function accessDigestOf({ actor, reach }: Reader): string {
 export function readFilter(readBy: TableRules<unknown>['readBy'], { actor, reach }: Reader): SQL {
   if (actor.role === 'teacher' && readBy.teacher) return readBy.teacher(actor);
   if (actor.role === 'principal' && readBy.principal) return readBy.principal(actor);
-  if (reach && readBy.family) return readBy.family(reach);
+  if (reach && readBy.family) return readBy.family(reach, actor);
   return sql`false`;
 }
 

@@ -1,8 +1,10 @@
 import type { Rows, TableName } from '@clicker/core/rows/tables';
 import { classRules } from '../tables/classes';
+import { curriculumEntryRules } from '../tables/curriculum-entries';
 import { enrollmentRules } from '../tables/enrollments';
 import { kitRules } from '../tables/kits';
 import { parentLinkRules } from '../tables/parent-links';
+import { questionReportRules } from '../tables/question-reports';
 import { questionRules } from '../tables/questions';
 import { quizRules } from '../tables/quizzes';
 import { schoolRules } from '../tables/schools';
@@ -15,6 +17,8 @@ export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
   schools: schoolRules,
   users: userRules,
   parentLinks: parentLinkRules,
+  curriculumEntries: curriculumEntryRules,
+  questionReports: questionReportRules,
   kits: kitRules,
   classes: classRules,
   enrollments: enrollmentRules,

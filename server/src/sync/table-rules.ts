@@ -23,7 +23,7 @@ export interface TableRules<Row> {
   readBy: {
     teacher?: (teacher: Actor) => SQL;
     principal?: (principal: Actor) => SQL;
-    family?: (reach: Reach) => SQL;
+    family?: (reach: Reach, member: Actor) => SQL;
   };
   /** What students and parents are sent in place of fields that only staff may see. */
   hiddenFromFamily?: Partial<Row>;

@@ -1,4 +1,5 @@
 import type { Question } from '@clicker/core/rows/question';
+import { DIFFICULTIES } from '@clicker/core/rows/question-details';
 import { eq } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { syncedColumns } from '../sync/synced-table';
@@ -16,6 +17,13 @@ export const questions = pgTable(
     options: jsonb().$type<string[]>().notNull(),
     correctIndex: integer().notNull(),
     topicId: text(),
+    bankId: text(),
+    language: text(),
+    difficulty: text({ enum: DIFFICULTIES }),
+    figure: jsonb().$type<Question['figure']>(),
+    solution: jsonb().$type<Question['solution']>().notNull().default([]),
+    mistakes: jsonb().$type<Question['mistakes']>().notNull().default([]),
+    flashcard: jsonb().$type<Question['flashcard']>(),
   },
   (table) => [index().on(table.scopeId, table.version)],
 );
