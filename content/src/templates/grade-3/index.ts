@@ -2,6 +2,7 @@ export * from './add-and-subtract-to-100';
 export * from './add-and-subtract-to-1000';
 export * from './calendar';
 export * from './capacity-and-weight';
+export * from './counting';
 export * from './flat-shapes';
 export * from './halves-and-quarters';
 export * from './length';

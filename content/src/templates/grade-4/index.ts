@@ -1,4 +1,5 @@
 export * from './add-and-subtract';
+export * from './data';
 export * from './division';
 export * from './fractions';
 export * from './length';
