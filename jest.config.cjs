@@ -14,6 +14,8 @@ const UNCOMPILED = [
 function project(platform) {
   const babel = {
     presets: ['babel-preset-expo'],
+    // Metro handles import() itself, and Jest does not.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
     caller: { name: 'metro', bundler: 'metro', platform },
   };
   return {

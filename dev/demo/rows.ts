@@ -3,8 +3,9 @@ import { type LiveAnswer, type LivePlan, sessionOf, sheetsOf } from '@clicker/co
 import type { Class } from '@clicker/core/rows/class';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import type { Question } from '@clicker/core/rows/question';
+import { NO_DETAILS } from '@clicker/core/rows/question-details';
 import type { Quiz } from '@clicker/core/rows/quiz';
-import type { Rows, TableName, Unstamped } from '@clicker/core/rows/tables';
+import type { Rows, Unstamped } from '@clicker/core/rows/tables';
 import dayjs from 'dayjs';
 import { DEMO_KIT } from './kit';
 import { demoNames } from './pupils';
@@ -16,8 +17,11 @@ const CLASSES = [
   { name: '7 A', grade: 7, subject: 'Hindi', pastQuiz: null },
 ];
 
+type DemoTable =
+  'kits' | 'questions' | 'quizzes' | 'classes' | 'enrollments' | 'sessions' | 'sheets';
+
 export type DemoRows = {
-  [Table in Exclude<TableName, 'schools' | 'users' | 'parentLinks'>]: Unstamped<Rows[Table]>[];
+  [Table in DemoTable]: Unstamped<Rows[Table]>[];
 };
 
 /** What the demo teacher has made: a kit, quizzes, three classes, and two of yesterday's lessons. */
@@ -70,7 +74,7 @@ function demoQuiz(ownerId: string, content: (typeof QUIZZES)[number], daysOld: n
     ...newRow(),
     ...question,
     ownerId,
-    topicId: null,
+    ...NO_DETAILS,
   }));
   const questionIds = questions.map((question) => question.id);
   const createdAt = dayjs().subtract(daysOld, 'day').valueOf();

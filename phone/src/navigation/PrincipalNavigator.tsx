@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InviteScreen } from '../features/school/InviteScreen';
 import { SchoolScreen } from '../features/school/SchoolScreen';
 import { StaffScreen } from '../features/school/StaffScreen';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { Ellipsis, School, Users } from '../ui/icons';
 import { commonScreens } from './common-screens';
 import { Stack, STACK_OPTIONS, Tab, TabNavigator, tabOptions } from './navigators';
+import { staffScreens } from './staff-screens';
 
 export function PrincipalNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={PrincipalTabs} />
-      <Stack.Screen name="Invite" component={InviteScreen} />
+      {staffScreens}
       {commonScreens}
     </Stack.Navigator>
   );

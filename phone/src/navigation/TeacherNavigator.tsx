@@ -19,12 +19,12 @@ import { ResetPupilPasswordScreen } from '../features/pupil-accounts/ResetPupilP
 import { SummaryScreen } from '../features/results/SummaryScreen';
 import { AddPupilsScreen } from '../features/roster/AddPupilsScreen';
 import { PupilScreen } from '../features/roster/PupilScreen';
-import { InviteScreen } from '../features/school/InviteScreen';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Ellipsis, Library, Users } from '../ui/icons';
 import { commonScreens } from './common-screens';
 import { Stack, STACK_OPTIONS, Tab, TabNavigator, tabOptions } from './navigators';
+import { staffScreens } from './staff-screens';
 
 export function TeacherNavigator(): ReactNode {
   return (
@@ -49,7 +49,7 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Summary" component={SummaryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Invite" component={InviteScreen} />
+      {staffScreens}
       {commonScreens}
     </Stack.Navigator>
   );

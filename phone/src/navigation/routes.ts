@@ -1,8 +1,15 @@
+import type { OutlineItem } from '@clicker/core/curriculum/outline';
+import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
 import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+
+interface NamedPlace {
+  path: CurriculumPath;
+  name: string;
+}
 
 /** Every screen and its parameters. Each navigator registers those that its user may open. */
 export type Routes = {
@@ -38,6 +45,15 @@ export type Routes = {
 
   NewQuiz: undefined;
   EditQuiz: { quizId: string };
+
+  /** With a class, a quiz made from the bank goes straight on to be started in it. */
+  Bank: { classId?: string; board?: string; grade?: number };
+  BankSubject: NamedPlace & { classId?: string };
+  BankChapter: NamedPlace & { classId?: string };
+  EditOutline: NamedPlace;
+  AddItem: { parent: CurriculumPath };
+  EditItem: { parent: CurriculumPath; item: OutlineItem };
+  OwnBoards: undefined;
 
   ChooseQuiz: { classId: string };
   Ready: { classId: string; quizId: string };

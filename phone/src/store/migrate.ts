@@ -2,9 +2,10 @@ import type { SqlConnection } from '../device/device';
 import { rows } from './migrations/001-rows';
 import { sync } from './migrations/002-sync';
 import { live } from './migrations/003-live';
+import { content } from './migrations/004-content';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
-const MIGRATIONS = [rows, sync, live];
+const MIGRATIONS = [rows, sync, live, content];
 
 export async function migrate(connection: SqlConnection): Promise<void> {
   const result = await connection.query('PRAGMA user_version', []);

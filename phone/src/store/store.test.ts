@@ -6,6 +6,7 @@ import { nodeDatabases } from '@clicker/dev/node/databases';
 import { getTableColumns, getTableName, is, sql } from 'drizzle-orm';
 import { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { beforeEach, expect, test } from 'vitest';
+import * as contentTables from './content-tables';
 import * as liveTables from './live-tables';
 import { Store } from './store';
 import * as syncTables from './sync-tables';
@@ -67,7 +68,7 @@ test('a file from a newer app is refused, not altered', async () => {
   await expect(Store.open(device, 'teacher')).rejects.toThrow('newer version');
 });
 
-const declared = Object.values({ ...tables, ...syncTables, ...liveTables })
+const declared = Object.values({ ...tables, ...syncTables, ...liveTables, ...contentTables })
   .filter((table) => is(table, SQLiteTable))
   .map((table) => [getTableName(table), Object.keys(getTableColumns(table))]);
 

@@ -1,5 +1,7 @@
 import type { KitClicker } from '@clicker/core/rows/kit';
 import type { AskedQuestion } from '@clicker/core/rows/question';
+import { DIFFICULTIES, type QuestionDetails } from '@clicker/core/rows/question-details';
+import { REPORT_REASONS } from '@clicker/core/rows/question-report';
 import type { Answer } from '@clicker/core/rows/sheet';
 import type { Rows, TableName } from '@clicker/core/rows/tables';
 import { ROLES } from '@clicker/core/rows/user';
@@ -38,6 +40,24 @@ export const parentLinks = sqliteTable('parentLinks', {
   studentId: text().notNull(),
 });
 
+export const curriculumEntries = sqliteTable('curriculumEntries', {
+  ...syncedColumns,
+  schoolId: text().notNull(),
+  path: text({ mode: 'json' }).$type<string[]>().notNull(),
+  added: integer({ mode: 'boolean' }).notNull(),
+  name: text(),
+  hidden: integer({ mode: 'boolean' }).notNull(),
+  childKeys: text({ mode: 'json' }).$type<string[]>().notNull(),
+});
+
+export const questionReports = sqliteTable('questionReports', {
+  ...syncedColumns,
+  reporterId: text().notNull(),
+  bankId: text().notNull(),
+  reason: text({ enum: REPORT_REASONS }).notNull(),
+  note: text(),
+});
+
 export const kits = sqliteTable('kits', {
   ...syncedColumns,
   clickers: text({ mode: 'json' }).$type<KitClicker[]>().notNull(),
@@ -72,6 +92,13 @@ export const questions = sqliteTable('questions', {
   options: text({ mode: 'json' }).$type<string[]>().notNull(),
   correctIndex: integer().notNull(),
   topicId: text(),
+  bankId: text(),
+  language: text(),
+  difficulty: text({ enum: DIFFICULTIES }),
+  figure: text({ mode: 'json' }).$type<QuestionDetails['figure']>(),
+  solution: text({ mode: 'json' }).$type<QuestionDetails['solution']>().notNull(),
+  mistakes: text({ mode: 'json' }).$type<QuestionDetails['mistakes']>().notNull(),
+  flashcard: text({ mode: 'json' }).$type<QuestionDetails['flashcard']>(),
 });
 
 export const quizzes = sqliteTable('quizzes', {
@@ -110,6 +137,8 @@ export const syncedTables = {
   schools,
   users,
   parentLinks,
+  curriculumEntries,
+  questionReports,
   kits,
   classes,
   enrollments,

@@ -10,18 +10,19 @@ import { TopBar } from './TopBar';
 interface Props {
   title: string;
   onClose: () => void;
-  /** A `List` to pick from. */
   children: ReactNode;
+  /** For content that is not a `List`. */
+  scrolls?: boolean;
 }
 
-/** Covers the screen with a list that is too long for `Chips`. The screen below keeps its state. */
-export function Picker({ title, onClose, children }: Props): ReactNode {
+/** Covers the screen with something to pick from or to read. The screen below keeps its state. */
+export function Picker({ title, onClose, children, scrolls = false }: Props): ReactNode {
   const { t } = useTranslation();
   const close = <IconButton icon={X} label={t('common.close')} onPress={onClose} />;
   return (
     <Modal onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
       <SafeAreaProvider>
-        <Screen top={<TopBar title={title} start={close} />} scrolls={false}>
+        <Screen top={<TopBar title={title} start={close} />} scrolls={scrolls}>
           {children}
         </Screen>
       </SafeAreaProvider>

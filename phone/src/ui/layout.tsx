@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from './theme';
+import { useColors } from './useColors';
 
 type Gap = keyof typeof space;
 
@@ -35,10 +36,15 @@ export function Grow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.grow}>{children}</View>;
 }
 
+export function Divider(): ReactNode {
+  return <View style={[styles.divider, { backgroundColor: useColors().divider }]} />;
+}
+
 const styles = StyleSheet.create({
   padded: { padding: space.page },
   row: { flexDirection: 'row', alignItems: 'center' },
   wraps: { flexWrap: 'wrap' },
+  divider: { height: 1 },
   fill: { flex: 1 },
   grow: { flexGrow: 1, maxWidth: '100%' },
 });

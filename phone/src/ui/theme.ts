@@ -13,6 +13,8 @@ export const lightColors = {
   onTint: '#552300',
   right: '#17753A',
   wrong: '#B3261E',
+  shade: '#FFC795',
+  faint: '#C9BDB5',
   scrim: '#00000080',
 };
 
@@ -34,6 +36,8 @@ export const darkColors: Colors = {
   onTint: '#FFE2CC',
   right: '#7FD79A',
   wrong: '#FFB4AB',
+  shade: '#86450F',
+  faint: '#5C5049',
   scrim: '#000000B3',
 };
 

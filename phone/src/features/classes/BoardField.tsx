@@ -12,41 +12,70 @@ import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Picker } from '../../ui/Picker';
 
-/** One of the listed boards, by its code, or any other by the name typed for it. */
-export function BoardField<Values extends FieldValues, Parsed>(
-  bound: Bound<Values, Parsed>,
-): ReactNode {
-  const { t } = useTranslation();
+export function BoardField<Values extends FieldValues, Parsed>({
+  others,
+  ...bound
+}: Bound<Values, Parsed> & Pick<Props, 'others'>): ReactNode {
   const { field, fieldState } = useController(bound);
+  return (
+    <BoardPicker
+      value={field.value}
+      onChange={field.onChange}
+      others={others}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+interface Props {
+  value: string;
+  onChange: (board: string) => void;
+  /** The school's own boards, which are offered first. */
+  others?: string[];
+  error?: string;
+}
+
+/** One of the listed boards, by its code, or any other by the name typed for it. */
+export function BoardPicker({ value, onChange, others = [], error }: Props): ReactNode {
+  const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
+
+  const own = others.map((code) => ({ code, name: t('bank.sources.school'), region: null }));
+  const listed = BOARDS.filter(({ code }) => !others.includes(code));
 
   function pick(board: string): void {
     setPicking(false);
-    field.onChange(board);
+    onChange(board);
   }
 
   return (
     <>
       <PickerField
         label={t('board.label')}
-        value={field.value}
-        error={fieldState.error?.message}
+        value={value}
+        error={error}
         onPress={() => setPicking(true)}
       />
       {picking && (
         <Picker title={t('board.label')} onClose={() => setPicking(false)}>
-          <BoardSearch onPick={pick} />
+          <BoardSearch boards={[...own, ...listed]} onPick={pick} />
         </Picker>
       )}
     </>
   );
 }
 
-function BoardSearch({ onPick }: { onPick: (board: string) => void }): ReactNode {
+function BoardSearch({
+  boards,
+  onPick,
+}: {
+  boards: Board[];
+  onPick: (board: string) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const typed = search.trim();
-  const isListed = BOARDS.some((board) => board.code === typed.toUpperCase());
+  const isListed = boards.some(({ code }) => code.toUpperCase() === typed.toUpperCase());
 
   return (
     <>
@@ -60,7 +89,7 @@ function BoardSearch({ onPick }: { onPick: (board: string) => void }): ReactNode
         />
       </Column>
       <List
-        items={BOARDS.filter((board) => matches(board, typed))}
+        items={boards.filter((board) => matches(board, typed))}
         keyOf={(board) => board.code}
         renderItem={(board) => (
           <ListRow title={board.code} detail={board.name} onPress={() => onPick(board.code)} />

@@ -2,9 +2,11 @@ import { type ClassDetails, classDetailsSchema } from '@clicker/core/rows/class'
 import type { ReactNode } from 'react';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRead } from '../../store/hooks';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Column } from '../../ui/layout';
+import { readOwnBoards } from '../curriculum/curriculum';
 import { BoardField } from './BoardField';
 import { GradeField } from './GradeField';
 
@@ -15,6 +17,7 @@ export function useClassForm(details: Partial<ClassDetails>): UseFormReturn<Clas
 
 export function ClassFields({ control }: { control: Control<ClassDetails, unknown> }): ReactNode {
   const { t } = useTranslation();
+  const ownBoards = useRead(readOwnBoards).data;
   return (
     <Column padded>
       <TextField
@@ -26,7 +29,7 @@ export function ClassFields({ control }: { control: Control<ClassDetails, unknow
       />
       <GradeField control={control} name="grade" />
       <TextField control={control} name="subject" label={t('classes.subject')} />
-      <BoardField control={control} name="board" />
+      <BoardField control={control} name="board" others={ownBoards} />
     </Column>
   );
 }

@@ -23,12 +23,9 @@ function EditClass({ taught }: { taught: Class }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useClassForm(taught);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const { close } = useDiscardGuard(form.formState.isDirty);
   const archive = useWrite(archiveClass, () => navigation.popToTop());
-  const edit = useWrite(editClass, () => {
-    allowLeaving();
-    navigation.goBack();
-  });
+  const edit = useWrite(editClass, close);
   const submit = form.handleSubmit((details) => edit.mutate({ ...details, id: taught.id }));
 
   return (

@@ -21,7 +21,7 @@ function NewClass({ board }: { board: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useClassForm({ board });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const create = useWrite(createClass, (classId) => {
     allowLeaving();
     navigation.replace('Class', { classId });

@@ -1,16 +1,20 @@
+import { hasFormula } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
+import type { Figure } from '@clicker/core/rows/figure';
 import { MAX_OPTIONS, MIN_OPTIONS } from '@clicker/core/rows/question';
 import type { ReactNode } from 'react';
-import { type Control, Controller, useController } from 'react-hook-form';
+import { type Control, Controller, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChoiceMark } from '../../ui/ChoiceMark';
+import { FigureView } from '../../ui/FigureView';
 import { Field, FieldError } from '../../ui/form/Field';
 import { Input } from '../../ui/form/Input';
 import { TextField } from '../../ui/form/TextField';
 import { Icon } from '../../ui/Icon';
 import { Circle, CircleCheck } from '../../ui/icons';
 import { Column, Fill, Row } from '../../ui/layout';
+import { RichText } from '../../ui/RichText';
 import { Touchable } from '../../ui/Touchable';
 import type { QuizContent, QuizForm } from './quiz-form';
 
@@ -21,8 +25,13 @@ interface Props {
   index: number;
 }
 
-export function QuestionFields({ control, index }: Props): ReactNode {
+export function QuestionFields({
+  control,
+  index,
+  figure,
+}: Props & { figure: Figure | null }): ReactNode {
   const { t } = useTranslation();
+  const stem = useWatch({ control, name: `questions.${index}.stem` });
   const key = useController({ control, name: `questions.${index}.correctIndex` });
 
   return (
@@ -33,6 +42,8 @@ export function QuestionFields({ control, index }: Props): ReactNode {
         kind="paragraph"
         label={t('quiz.question', { number: index + 1 })}
       />
+      <FormulaPreview text={stem} />
+      <FigureView figure={figure} />
       <Field label={t('quiz.options')}>
         {key.fieldState.invalid && <FieldError message={t('quiz.keyMissing')} />}
         <Column gap="small">
@@ -96,11 +107,16 @@ function OptionField({ control, index, option, isKey, onMakeKey }: OptionProps):
               />
             </Touchable>
           </Row>
+          <FormulaPreview text={field.value} />
           <FieldError message={fieldState.error?.message} />
         </>
       )}
     />
   );
+}
+
+function FormulaPreview({ text }: { text: string }): ReactNode {
+  return hasFormula(text) && <RichText>{text}</RichText>;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
+import type { Question } from '@clicker/core/rows/question';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
 import { type ReactNode, useState } from 'react';
 import { type FieldErrors, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
-import { useAppNavigation } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
@@ -22,33 +22,29 @@ import { deleteQuiz, saveQuiz } from './quizzes';
 
 interface Props {
   quizId: string;
-  isNew: boolean;
+  /** Empty for a new quiz. */
+  saved: Question[];
   initial: QuizForm;
 }
 
 /** Shows one question at a time, so that a long quiz is as quick to type in as a short one. */
-export function QuizEditor({ quizId, isNew, initial }: Props): ReactNode {
+export function QuizEditor({ quizId, saved, initial }: Props): ReactNode {
+  const isNew = saved.length === 0;
   const { t } = useTranslation();
   const { newId } = useDevice();
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const form = useSchemaForm(quizFormSchema, initial);
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'questions' });
   const [shown, setShown] = useState(0);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-
-  function leave(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const { close } = useDiscardGuard(form.formState.isDirty);
 
   function showFirstFault(errors: FieldErrors<QuizForm>): void {
     const faulty = fields.findIndex((_field, index) => errors.questions?.[index]);
     if (faulty !== -1) setShown(faulty);
   }
 
-  const save = useWrite(saveQuiz, leave);
-  const deletion = useWrite(deleteQuiz, leave);
+  const save = useWrite(saveQuiz, close);
+  const deletion = useWrite(deleteQuiz, close);
   const submit = form.handleSubmit(
     (content) => save.mutate({ ...content, id: quizId }),
     showFirstFault,
@@ -115,7 +111,12 @@ export function QuizEditor({ quizId, isNew, initial }: Props): ReactNode {
             onShow={setShown}
           />
         )}
-        <QuestionFields key={fields[shown]?.id} control={form.control} index={shown} />
+        <QuestionFields
+          key={fields[shown]?.id}
+          control={form.control}
+          index={shown}
+          figure={saved.find(({ id }) => id === fields[shown]?.questionId)?.figure ?? null}
+        />
         {fields.length > 1 && (
           <Button
             kind="plain"

@@ -5,14 +5,21 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useRead } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListChecks, Plus } from '../../ui/icons';
+import { BookOpen, ListChecks, Plus } from '../../ui/icons';
 import { List } from '../../ui/List';
-import { IconRow } from '../../ui/ListRow';
+import { IconRow, ListHeading } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { usePullToSync } from '../sync/useSync';
 import { readQuizzes } from './quizzes';
 
-export function QuizList({ onPick }: { onPick: (quiz: Quiz) => void }): ReactNode {
+interface Props {
+  onPick: (quiz: Quiz) => void;
+  /** The class that a quiz is being chosen for. */
+  classId?: string;
+}
+
+export function QuizList({ onPick, classId }: Props): ReactNode {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   const quizzes = useRead(readQuizzes);
   const pullToSync = usePullToSync();
@@ -20,6 +27,17 @@ export function QuizList({ onPick }: { onPick: (quiz: Quiz) => void }): ReactNod
 
   return (
     <List
+      header={
+        <>
+          <IconRow
+            icon={BookOpen}
+            title={t('bank.title')}
+            detail={t('bank.detail')}
+            onPress={() => navigation.navigate('Bank', { classId })}
+          />
+          <ListHeading title={t('library.yours')} />
+        </>
+      }
       items={quizzes.data}
       keyOf={(quiz) => quiz.id}
       renderItem={(quiz) => (

@@ -14,7 +14,7 @@ export function NewQuizScreen(): ReactNode {
   return (
     <QuizEditor
       quizId={quizId}
-      isNew
+      saved={[]}
       initial={{ title: '', questions: [emptyQuestionForm(firstQuestionId)] }}
     />
   );
@@ -28,7 +28,7 @@ export function EditQuizScreen({ route }: ScreenProps<'EditQuiz'>): ReactNode {
   return (
     <QuizEditor
       quizId={id}
-      isNew={false}
+      saved={questions}
       initial={{ title, questions: questions.map(questionFormOf) }}
     />
   );

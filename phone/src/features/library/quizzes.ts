@@ -1,3 +1,4 @@
+import { detailsAfterEdit } from '@clicker/core/bank/edited-question';
 import type { Question } from '@clicker/core/rows/question';
 import type { Quiz } from '@clicker/core/rows/quiz';
 import { desc, eq, inArray, isNull } from 'drizzle-orm';
@@ -39,7 +40,10 @@ export function saveQuiz(store: Store, content: QuizContent & { id: string }): P
       ...question,
       ...owned,
       id,
-      topicId: before.find((old) => old.id === id)?.topicId ?? null,
+      ...detailsAfterEdit(
+        before.find((old) => old.id === id),
+        question,
+      ),
     }));
     const questionIds = kept.map((question) => question.id);
     const removed = before

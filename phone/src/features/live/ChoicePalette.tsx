@@ -1,3 +1,4 @@
+import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
 import { choicesOf } from '@clicker/core/results/marking';
 import { countChoices } from '@clicker/core/results/tally';
@@ -44,7 +45,7 @@ export function ChoicePalette({ value, onChange }: Props): ReactNode {
             on={on}
             label={t('results.choice', {
               letter: buttonOf(choice),
-              text: choiceText(question, choice, t),
+              text: plainText(choiceText(question, choice, t)),
             })}
             onPress={() => onChange(choice)}
             style={[styles.choice, { borderColor: on ? colors.text : colors.ground }]}

@@ -14,7 +14,10 @@ export function ChooseQuizScreen({ route, navigation }: ScreenProps<'ChooseQuiz'
       scrolls={false}
       footer={<NewQuizButton kind="tonal" />}
     >
-      <QuizList onPick={(quiz) => navigation.navigate('Ready', { classId, quizId: quiz.id })} />
+      <QuizList
+        classId={classId}
+        onPick={(quiz) => navigation.navigate('Ready', { classId, quizId: quiz.id })}
+      />
     </Screen>
   );
 }

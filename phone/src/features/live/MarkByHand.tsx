@@ -1,3 +1,4 @@
+import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
 import { markByHand, presentPupils, unmark } from '@clicker/core/live/state';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { ChoiceMark } from '../../ui/ChoiceMark';
 import { Column, Fill, Row } from '../../ui/layout';
+import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
 import { choiceText } from '../results/choice-text';
 import { ChoicePalette } from './ChoicePalette';
@@ -47,11 +49,11 @@ export function MarkByHand(): ReactNode {
       <PupilGrid pupils={pupils} lookOf={lookOf} onPress={toggleMark}>
         <UnsavedBanner />
         <Column padded gap="none">
-          <Text variant="strong">{question.stem}</Text>
+          <RichText variant="strong">{question.stem}</RichText>
           <Row>
             <Fill>
               <Text variant="caption" color="quietText">
-                {t('byHand.hint', { letter, text: choiceText(question, choice, t) })}
+                {t('byHand.hint', { letter, text: plainText(choiceText(question, choice, t)) })}
               </Text>
             </Fill>
             <Button

@@ -25,7 +25,7 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
     .transform((typed) => typed.trim() || t('poll.title'))
     .pipe(askedQuestionSchema.shape.stem);
   const form = useSchemaForm(z.object({ stem }), { stem: '' });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const start = useWrite(startPoll, () => {
     allowLeaving();
     goLive();

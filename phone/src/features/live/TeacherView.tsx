@@ -4,13 +4,16 @@ import { countChoices } from '@clicker/core/results/tally';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
+import { FigureView } from '../../ui/FigureView';
 import { IconButton } from '../../ui/IconButton';
 import { Eye, Tv } from '../../ui/icons';
 import { Column, Fill, Grow, Row } from '../../ui/layout';
+import { RichText } from '../../ui/RichText';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { TopBar } from '../../ui/TopBar';
+import { SolutionButton } from '../bank/SolutionButton';
 import { ChoiceBars } from '../results/ChoiceBars';
 import { AnsweredCount } from './AnsweredCount';
 import { AnsweredGrid } from './AnsweredGrid';
@@ -80,7 +83,8 @@ function Answers(): ReactNode {
     <>
       <Troubles />
       <Column padded gap="tiny">
-        <Text variant="question">{question.stem}</Text>
+        <RichText variant="question">{question.stem}</RichText>
+        <FigureView figure={question.figure} />
         <Row wraps>
           <Grow>
             <AnsweredCount />
@@ -94,6 +98,7 @@ function Answers(): ReactNode {
           keyShown={state.round.revealed}
           size="live"
         />
+        {state.round.revealed && <SolutionButton question={question} />}
         {!choicesShown && (
           <Button kind="plain" icon={Eye} label={t('live.showBars')} onPress={stopMirroring} />
         )}

@@ -4,12 +4,15 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FigureView } from '../../ui/FigureView';
 import { IconButton } from '../../ui/IconButton';
 import { X } from '../../ui/icons';
 import { Grow, Row } from '../../ui/layout';
+import { RichText } from '../../ui/RichText';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { SolutionButton } from '../bank/SolutionButton';
 import { ChoiceBars } from '../results/ChoiceBars';
 import { AnsweredCount } from './AnsweredCount';
 import { AnsweredGrid } from './AnsweredGrid';
@@ -19,6 +22,9 @@ import { StepButton } from './StepButton';
 import { Strays } from './Strays';
 import { Troubles } from './Troubles';
 import { useLive } from './useLive';
+
+/** A longer one is set smaller, to leave room for the options. */
+const LONG_STEM = 55;
 
 /** The live session as the class sees it on a mirrored screen: no bars and no key until Reveal. */
 export function TvView({ onClose }: { onClose: () => void }): ReactNode {
@@ -38,11 +44,13 @@ export function TvView({ onClose }: { onClose: () => void }): ReactNode {
             <Grow>
               <Text color="quietText">{progressText(plan, t)}</Text>
             </Grow>
-            <Countdown />
+            {round.revealed ? <SolutionButton question={question} /> : <Countdown />}
           </Row>
           <ScrollView key={question.id} contentContainerStyle={styles.question}>
             <Troubles />
-            <Text variant="question">{question.stem}</Text>
+            <RichText variant={question.stem.length > LONG_STEM ? 'heading' : 'question'}>
+              {question.stem}
+            </RichText>
             <ChoiceBars
               question={question}
               choices={choicesOf(question, plan.session)}
@@ -56,6 +64,7 @@ export function TvView({ onClose }: { onClose: () => void }): ReactNode {
         <View style={[styles.panel, landscape ? styles.beside : styles.below]}>
           <ScrollView contentContainerStyle={styles.answered}>
             <AnsweredCount />
+            <FigureView figure={question.figure} />
             <AnsweredGrid />
           </ScrollView>
           <StepButton />

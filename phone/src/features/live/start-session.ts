@@ -1,7 +1,8 @@
 import type { Pairing } from '@clicker/core/clickers/pairing';
 import { openNextQuestion } from '@clicker/core/live/plan';
 import type { Classroom } from '@clicker/core/live/state';
-import type { AskedQuestion } from '@clicker/core/rows/question';
+import { type AskedQuestion, askedQuestionSchema } from '@clicker/core/rows/question';
+import { NO_DETAILS } from '@clicker/core/rows/question-details';
 import type { Session } from '@clicker/core/rows/session';
 import dayjs from 'dayjs';
 import { and, desc, eq, isNull } from 'drizzle-orm';
@@ -51,13 +52,7 @@ export function startQuiz(
 ): Promise<void> {
   return store.edit(async (edit) => {
     const quiz = await readQuiz(edit.db, start.quizId);
-    const questions = quiz.questions.map(({ id, stem, options, correctIndex, topicId }) => ({
-      id,
-      stem,
-      options,
-      correctIndex,
-      topicId,
-    }));
+    const questions = quiz.questions.map((question) => askedQuestionSchema.parse(question));
     const countdown = { id: start.classId, seconds: start.countdownSeconds };
     await upsert(edit.db, lastCountdowns, [countdown]);
     await goLive(store, edit, {
@@ -79,7 +74,7 @@ export function startPoll(
       classId,
       quizId: null,
       title: titleOf(stem),
-      questions: [{ id: store.newId(), stem, options, correctIndex: null, topicId: null }],
+      questions: [{ id: store.newId(), stem, options, correctIndex: null, ...NO_DETAILS }],
       firstSessionId: null,
       countdownSeconds: null,
       absentIds: await readAbsentToday(edit.db, classId, store.now()),

@@ -1,7 +1,6 @@
 import { type User, userSchema } from '@clicker/core/rows/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
@@ -26,13 +25,9 @@ export function ProfileScreen(): ReactNode {
 
 function EditProfile({ user: { role, name, grade, board } }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { control, formState, handleSubmit } = useSchemaForm(profileSchema, { name, grade, board });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-  const save = useWrite(editUser, () => {
-    allowLeaving();
-    navigation.goBack();
-  });
+  const { close } = useDiscardGuard(formState.isDirty);
+  const save = useWrite(editUser, close);
   const submit = handleSubmit((changes) => save.mutate(changes));
 
   return (

@@ -1,5 +1,6 @@
+import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
-import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { ShownQuestion } from '@clicker/core/rows/question';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { ChoiceMark } from '../../ui/ChoiceMark';
 import { Icon } from '../../ui/Icon';
 import { CircleCheck } from '../../ui/icons';
 import { Fill, Row } from '../../ui/layout';
+import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
 import { choiceColors, radius, space } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
@@ -19,7 +21,7 @@ const SIZES = {
 } as const;
 
 interface Props {
-  question: AskedQuestion;
+  question: ShownQuestion;
   choices: number[];
   /** Null shows the options alone, with no bars. */
   counts: ReadonlyMap<number, number> | null;
@@ -63,7 +65,7 @@ function ChoiceBar({ choice, text, count, total, isKey, size }: BarProps): React
   const button = buttonOf(choice);
   const sizes = SIZES[size];
   const spoken = [
-    t('results.choice', { letter: button, text }),
+    t('results.choice', { letter: button, text: plainText(text) }),
     count !== null && t('roster.count', { count }),
     isKey && t('results.correctAnswer'),
   ];
@@ -77,9 +79,9 @@ function ChoiceBar({ choice, text, count, total, isKey, size }: BarProps): React
       <ChoiceMark button={button} />
       <Fill>
         <Row>
-          <Text variant={sizes.text} color={isKey ? 'right' : 'text'}>
+          <RichText variant={sizes.text} color={isKey ? 'right' : 'text'}>
             {text}
-          </Text>
+          </RichText>
           {isKey && <Icon shape={CircleCheck} color="right" size={22} />}
         </Row>
         {count !== null && (

@@ -9,8 +9,11 @@ import { CircleCheck, CircleX } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Picker } from '../../ui/Picker';
+import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
+import { SolutionButton } from '../bank/SolutionButton';
 import { choiceText } from './choice-text';
+import { Stem } from './Stem';
 
 interface Props {
   title: string;
@@ -47,16 +50,16 @@ interface AnswerProps {
 
 function AnswerRow({ number, question, answer }: AnswerProps): ReactNode {
   const { t } = useTranslation();
-  const { stem, correctIndex } = question;
+  const { correctIndex } = question;
   const named = (choice: number): string =>
     t('results.choice', { letter: buttonOf(choice), text: choiceText(question, choice, t) });
   const color = answer?.correct ? 'right' : 'wrong';
 
   return (
     <Column padded gap="tiny">
-      <Text variant="strong">{t('results.numberedStem', { number, stem })}</Text>
+      <Stem question={question} number={number} />
       <Row wraps gap="medium">
-        <Text>{answer ? named(answer.choice) : t('results.unanswered')}</Text>
+        <RichText>{answer ? named(answer.choice) : t('results.unanswered')}</RichText>
         {answer && answer.correct !== null && (
           <Row gap="tiny">
             <Icon shape={answer.correct ? CircleCheck : CircleX} color={color} size={20} />
@@ -67,10 +70,11 @@ function AnswerRow({ number, question, answer }: AnswerProps): ReactNode {
         )}
       </Row>
       {correctIndex !== null && !answer?.correct && (
-        <Text variant="caption" color="quietText">
+        <RichText variant="caption" color="quietText">
           {t('results.keyWas', { choice: named(correctIndex) })}
-        </Text>
+        </RichText>
       )}
+      <SolutionButton question={question} />
     </Column>
   );
 }

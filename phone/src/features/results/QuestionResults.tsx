@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Column, Fill, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
+import { SolutionButton } from '../bank/SolutionButton';
 import { Accuracy } from './Accuracy';
 import { ChoiceBars } from './ChoiceBars';
 import type { Summary } from './sessions';
+import { Stem } from './Stem';
 
 interface Props {
   summary: Summary;
@@ -28,10 +30,10 @@ function Result({ result, number }: { result: QuestionResult; number: number }):
   const { t } = useTranslation();
   const { question, choices, counts, tally } = result;
   return (
-    <Column padded gap="small">
+    <Column padded gap="tiny">
+      <Stem question={question} number={number} />
       <Row gap="page">
         <Fill>
-          <Text variant="strong">{t('results.numberedStem', { number, stem: question.stem })}</Text>
           <Text variant="caption" color="quietText">
             {t('results.answered', { ...tally })}
           </Text>
@@ -39,6 +41,7 @@ function Result({ result, number }: { result: QuestionResult; number: number }):
         {question.correctIndex !== null && <Accuracy tally={tally} />}
       </Row>
       <ChoiceBars question={question} choices={choices} counts={counts} keyShown size="summary" />
+      <SolutionButton question={question} />
     </Column>
   );
 }

@@ -1,7 +1,7 @@
-import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { ShownQuestion } from '@clicker/core/rows/question';
 import type { TFunction } from 'i18next';
 
 /** The option's text, or "I don't know". */
-export function choiceText(question: AskedQuestion, choice: number, t: TFunction): string {
+export function choiceText(question: ShownQuestion, choice: number, t: TFunction): string {
   return question.options[choice] ?? t('common.idk');
 }

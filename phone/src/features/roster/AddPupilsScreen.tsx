@@ -18,7 +18,7 @@ import { AdditionsPreview, faultsOf } from './AdditionsPreview';
 import { OtherClassField } from './OtherClassField';
 import { addPupils, readPupils } from './roster';
 
-export function AddPupilsScreen({ route, navigation }: ScreenProps<'AddPupils'>): ReactNode {
+export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode {
   const { classId } = route.params;
   const { t } = useTranslation();
   const [source, setSource] = useState<'text' | 'class'>('text');
@@ -31,11 +31,8 @@ export function AddPupilsScreen({ route, navigation }: ScreenProps<'AddPupils'>)
   const roster = useRead(readPupils, classId);
   const otherRoster = useRead(readPupils, otherClass?.id ?? '');
 
-  const allowLeaving = useDiscardGuard(text.trim() !== '');
-  const add = useWrite(addPupils, () => {
-    allowLeaving();
-    navigation.goBack();
-  });
+  const { close } = useDiscardGuard(text.trim() !== '');
+  const add = useWrite(addPupils, close);
   if (!roster.data) return <LoadingScreen query={roster} />;
 
   const list =

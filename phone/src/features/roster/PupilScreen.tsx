@@ -35,15 +35,10 @@ function EditPupil({ pupil, classmates }: PupilInClass): ReactNode {
     rosterName: pupil.rosterName,
     rollNumber: String(pupil.rollNumber ?? ''),
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const { close } = useDiscardGuard(form.formState.isDirty);
 
-  function leave(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  const edit = useWrite(editPupil, leave);
-  const remove = useWrite(removePupil, leave);
+  const edit = useWrite(editPupil, close);
+  const remove = useWrite(removePupil, close);
   const unpair = useWrite(editPupil);
   const submit = form.handleSubmit((entry) => edit.mutate({ ...entry, id: pupil.id }));
 

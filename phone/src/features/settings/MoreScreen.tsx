@@ -5,6 +5,7 @@ import { useWrite } from '../../store/hooks';
 import { useConfirm } from '../../ui/Confirm';
 import {
   ArrowLeftRight,
+  BookOpen,
   CircleUser,
   HeartHandshake,
   LogOut,
@@ -58,6 +59,13 @@ export function MoreScreen(): ReactNode {
             onPress={() => navigation.navigate('Invite')}
           />
         </>
+      )}
+      {account.role === 'principal' && (
+        <IconRow
+          icon={BookOpen}
+          title={t('bank.andCurriculum')}
+          onPress={() => navigation.navigate('Bank', {})}
+        />
       )}
       {account.role === 'student' && (
         <IconRow

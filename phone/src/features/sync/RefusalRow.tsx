@@ -50,6 +50,10 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
     case 'quizzes':
     case 'sessions':
       return row.title;
+    case 'curriculumEntries':
+      return row.name ?? row.path.slice(0, 2).join(' ');
+    case 'questionReports':
+      return t(`report.reasons.${row.reason}`);
     case 'parentLinks':
       return t('common.dateTime', { at: row.updatedAt });
     case 'sheets':

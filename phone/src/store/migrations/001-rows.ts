@@ -29,6 +29,24 @@ export const rows = `
     studentId TEXT NOT NULL
   ) STRICT;
 
+  CREATE TABLE curriculumEntries (
+    ${SYNCED},
+    schoolId TEXT NOT NULL,
+    path TEXT NOT NULL,
+    added INTEGER NOT NULL,
+    name TEXT,
+    hidden INTEGER NOT NULL,
+    childKeys TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE questionReports (
+    ${SYNCED},
+    reporterId TEXT NOT NULL,
+    bankId TEXT NOT NULL,
+    reason TEXT NOT NULL,
+    note TEXT
+  ) STRICT;
+
   CREATE TABLE kits (
     ${SYNCED},
     clickers TEXT NOT NULL
@@ -63,7 +81,14 @@ export const rows = `
     stem TEXT NOT NULL,
     options TEXT NOT NULL,
     correctIndex INTEGER NOT NULL,
-    topicId TEXT
+    topicId TEXT,
+    bankId TEXT,
+    language TEXT,
+    difficulty TEXT,
+    figure TEXT,
+    solution TEXT NOT NULL,
+    mistakes TEXT NOT NULL,
+    flashcard TEXT
   ) STRICT;
 
   CREATE TABLE quizzes (

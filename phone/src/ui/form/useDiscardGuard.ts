@@ -3,11 +3,16 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../Confirm';
 
-/**
- * Asks before Back, by button or by gesture, throws typed text away.
- * Returns a function to call after saving, which lets the screen close.
- */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+/** Both are for after saving. */
+interface Guard {
+  /** Goes back without asking. */
+  close: () => void;
+  /** Lets the caller go somewhere else without asking. */
+  allowLeaving: () => void;
+}
+
+/** Asks before Back, by button or by gesture, throws typed text away. */
+export function useDiscardGuard(hasChanges: boolean): Guard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -27,7 +32,14 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
     });
   });
 
-  return () => {
+  function allowLeaving(): void {
     saved.current = true;
-  };
+  }
+
+  function close(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return { close, allowLeaving };
 }

@@ -1,0 +1,38 @@
+import type { BankQuestion } from '@clicker/core/bank/bank-question';
+import { choicesOf } from '@clicker/core/results/marking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Divider } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { ChoiceBars } from '../results/ChoiceBars';
+import { Stem } from '../results/Stem';
+import { SolutionButton } from './SolutionButton';
+
+export function QuestionPreview({
+  question,
+  number,
+}: {
+  question: BankQuestion;
+  number: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Divider />
+      <Column padded gap="tiny">
+        <Text variant="label" color="quietText">
+          {t(`difficulties.${question.difficulty}`)}
+        </Text>
+        <Stem question={question} number={number} />
+        <ChoiceBars
+          question={question}
+          choices={choicesOf(question, { showIdk: false })}
+          counts={null}
+          keyShown
+          size="summary"
+        />
+        <SolutionButton question={question} />
+      </Column>
+    </>
+  );
+}

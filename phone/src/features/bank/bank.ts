@@ -1,0 +1,116 @@
+import { drawQuestions, languagesOn, type Wanted } from '@clicker/content/bank';
+import type { BankQuestion } from '@clicker/core/bank/bank-question';
+import { type Random, randomBelow, seededRandom } from '@clicker/core/bank/random';
+import type { OutlineItem } from '@clicker/core/curriculum/outline';
+import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
+import { DIFFICULTIES } from '@clicker/core/rows/question-details';
+import type { Complaint } from '@clicker/core/rows/question-report';
+import { and, count, eq, inArray } from 'drizzle-orm';
+import { downloadedQuestions } from '../../store/content-tables';
+import type { Database, Store } from '../../store/store';
+import { readOutline } from '../curriculum/curriculum';
+
+export interface ChapterStock {
+  /** Not the hidden ones. */
+  topics: OutlineItem[];
+  /** Empty when the chapter has no questions at all. */
+  languages: string[];
+  downloadedCount: number;
+}
+
+export async function readChapterStock(db: Database, path: CurriculumPath): Promise<ChapterStock> {
+  const topics = (await readOutline(db, path)).items.filter(({ hidden }) => !hidden);
+  const topicIds = topics.map(({ key }) => key);
+  const downloaded = await db
+    .select({ language: downloadedQuestions.language, count: count() })
+    .from(downloadedQuestions)
+    .where(inArray(downloadedQuestions.topicId, topicIds))
+    .groupBy(downloadedQuestions.language);
+
+  return {
+    topics,
+    languages: [
+      ...new Set([...languagesOn(topicIds), ...downloaded.map(({ language }) => language)]),
+    ],
+    downloadedCount: downloaded.reduce((total, each) => total + each.count, 0),
+  };
+}
+
+/** Easy ones first. The same seed gives the same questions, so a sync does not reshuffle a preview. */
+export async function readQuestions(
+  db: Database,
+  wanted: Wanted,
+  seed: string,
+): Promise<BankQuestion[]> {
+  const random = seededRandom(seed);
+  const drawn = drawQuestions(wanted, await readSomeDownloaded(db, wanted, random), random);
+  return drawn.sort(
+    (a, b) => DIFFICULTIES.indexOf(a.difficulty) - DIFFICULTIES.indexOf(b.difficulty),
+  );
+}
+
+/** Picks among ids, so that a chapter of thousands is never parsed whole. */
+async function readSomeDownloaded(
+  db: Database,
+  wanted: Wanted,
+  random: Random,
+): Promise<BankQuestion[]> {
+  const { id, topicId, language, difficulty, question } = downloadedQuestions;
+  const fitting = await db
+    .select({ id })
+    .from(downloadedQuestions)
+    .where(
+      and(
+        inArray(topicId, wanted.topicIds),
+        eq(language, wanted.language),
+        wanted.difficulty === null ? undefined : eq(difficulty, wanted.difficulty),
+      ),
+    );
+  const picked = Array.from({ length: wanted.count }).flatMap(() =>
+    fitting.splice(randomBelow(fitting.length, random), 1),
+  );
+
+  const rows = await db
+    .select({ question })
+    .from(downloadedQuestions)
+    .where(
+      inArray(
+        id,
+        picked.map((row) => row.id),
+      ),
+    );
+  return rows.map((row) => row.question);
+}
+
+/** The quiz gets copies, which the teacher owns and may edit. Returns its id. */
+export function makeQuiz(
+  store: Store,
+  { title, drawn }: { title: string; drawn: BankQuestion[] },
+): Promise<string> {
+  return store.edit(async ({ save }) => {
+    const owned = { ownerId: store.userId, deletedAt: null };
+    const questions = drawn.map((question) => ({ ...question, ...owned, id: store.newId() }));
+    const quiz = {
+      ...owned,
+      id: store.newId(),
+      title,
+      questionIds: questions.map(({ id }) => id),
+      createdAt: store.now(),
+    };
+    await save('questions', questions);
+    await save('quizzes', [quiz]);
+    return quiz.id;
+  });
+}
+
+/** A report is a synced row, so it can be made offline. */
+export function reportQuestion(
+  store: Store,
+  report: Complaint & { bankId: string },
+): Promise<void> {
+  return store.edit(({ save }) =>
+    save('questionReports', [
+      { ...report, id: store.newId(), reporterId: store.userId, deletedAt: null },
+    ]),
+  );
+}

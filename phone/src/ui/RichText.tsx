@@ -1,0 +1,78 @@
+import { hasFormula, plainText, splitFormulas, type TextPart } from '@clicker/core/bank/formulas';
+import { lazy, memo, type ReactNode, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { type ColorName, type TextVariant, textVariants } from './theme';
+
+/** MathJax takes a while to start, so it waits for the first formula. */
+const Formula = lazy(() => import('./formula/Formula'));
+
+const SPACE_EM = 0.27;
+
+interface Props {
+  children: string;
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+/** Text that may have formulas in it. Memoised, since the live screen redraws at every press. */
+export const RichText = memo(function RichText({
+  children,
+  variant = 'body',
+  color = 'text',
+}: Props): ReactNode {
+  if (!hasFormula(children)) {
+    return (
+      <Text variant={variant} color={color}>
+        {children}
+      </Text>
+    );
+  }
+
+  // Laid out word by word, because Android clips a view inside text when it is taller than the line.
+  const drawPart = ({ isFormula, text }: TextPart, key: number): ReactNode =>
+    isFormula ? (
+      <Suspense key={key}>
+        <Formula tex={text} variant={variant} color={color} />
+      </Suspense>
+    ) : (
+      <Text key={key} variant={variant} color={color}>
+        {text}
+      </Text>
+    );
+
+  return (
+    <View accessible aria-label={plainText(children)} style={styles.block}>
+      {children.split('\n').map((line, lineKey) => (
+        <View
+          key={lineKey}
+          style={[styles.line, { columnGap: SPACE_EM * textVariants[variant].fontSize }]}
+        >
+          {wordsOf(line).map((word, wordKey) => (
+            <View key={wordKey} style={styles.word}>
+              {word.map(drawPart)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+/** A formula stays in one word with the punctuation that touches it. */
+function wordsOf(line: string): TextPart[][] {
+  const words: TextPart[][] = [[]];
+  for (const { isFormula, text } of splitFormulas(line)) {
+    for (const [index, piece] of (isFormula ? [text] : text.split(' ')).entries()) {
+      if (index > 0) words.push([]);
+      if (piece !== '') words.at(-1)?.push({ isFormula, text: piece });
+    }
+  }
+  return words.filter((word) => word.length > 0);
+}
+
+const styles = StyleSheet.create({
+  block: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+});

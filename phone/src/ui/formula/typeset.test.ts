@@ -1,0 +1,37 @@
+import { textsOf } from '@clicker/content/audit/faults';
+import { sampleOf } from '@clicker/content/audit/problems';
+import { TEMPLATES } from '@clicker/content/templates/index';
+import { TOPICS } from '@clicker/content/topics/index';
+import { splitFormulas } from '@clicker/core/bank/formulas';
+import { seededRandom } from '@clicker/core/bank/random';
+import { expect, test } from 'vitest';
+import { typeset } from './typeset';
+
+test('a fraction reaches below the baseline', () => {
+  expect(typeset(String.raw`\frac{1}{2}`).depth).toBeGreaterThan(0.5);
+});
+
+test.each([
+  String.raw`\frac{1`,
+  String.raw`\nonsense`,
+  ' ',
+  String.raw`\rule{1em}{9999em}`,
+  String.raw`\href{x}{y}`,
+])('%j is left to be shown as text', (tex) => {
+  expect(typeset(tex)).toBeNull();
+});
+
+test("the bank's formulas can be drawn", () => {
+  const questions = TEMPLATES.flatMap((template) =>
+    sampleOf(template, 3, seededRandom(template.id)),
+  ).map((problem) => problem.question('en'));
+  const texts = [
+    ...questions.flatMap(textsOf),
+    ...TOPICS.flatMap(({ card }) => Object.values(card)),
+  ];
+  const formulas = new Set(
+    texts.flatMap(splitFormulas).flatMap(({ isFormula, text }) => (isFormula ? text : [])),
+  );
+
+  expect([...formulas].filter((tex) => typeset(tex) === null)).toEqual([]);
+});

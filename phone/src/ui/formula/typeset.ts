@@ -1,0 +1,55 @@
+import './mathjax-version';
+import type { LiteElement } from 'mathjax-full/js/adaptors/lite/Element.js';
+import { liteAdaptor } from 'mathjax-full/js/adaptors/liteAdaptor.js';
+import { RegisterHTMLHandler } from 'mathjax-full/js/handlers/html.js';
+import { TeX } from 'mathjax-full/js/input/tex.js';
+import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
+import { mathjax } from 'mathjax-full/js/mathjax.js';
+import { SVG } from 'mathjax-full/js/output/svg.js';
+
+const UNITS_PER_EM = 1000;
+
+/** Android draws an SVG into a bitmap of its full size, and a huge one ends the app. */
+const MAX_HEIGHT_EM = 20;
+
+const adaptor = liteAdaptor();
+RegisterHTMLHandler(adaptor);
+
+const typesetter = mathjax.document('', {
+  InputJax: new TeX({
+    packages: ['base', 'ams'],
+    formatError(_jax: unknown, error: Error) {
+      throw error;
+    },
+  }),
+  OutputJax: new SVG({ fontCache: 'none' }),
+});
+
+/** Sizes are in em. */
+export interface Typeset {
+  svg: string;
+  width: number;
+  height: number;
+  /** How far it reaches below the baseline. */
+  depth: number;
+}
+
+/** Null for TeX that is mistyped, empty or absurdly large. */
+export function typeset(tex: string): Typeset | null {
+  try {
+    const drawn = adaptor.innerHTML(typesetter.convert(tex, { display: true }) as LiteElement);
+    const viewBox = /^<svg[^>]* viewBox="([^"]+)"/.exec(drawn)?.[1] ?? '';
+    const [, top = 0, width = 0, height = 0] = viewBox
+      .split(' ')
+      .map((units) => Number(units) / UNITS_PER_EM);
+    if (!(width > 0 && height > 0 && height < MAX_HEIGHT_EM)) return null;
+
+    // Its own size and style are for a web page, in units that the phone does not know.
+    const svg = drawn
+      .replace(/^<svg[^>]*>/, `<svg viewBox="${viewBox}">`)
+      .replace(/ data-[\w-]+="[^"]*"/g, '');
+    return { svg, width, height, depth: top + height };
+  } catch {
+    return null;
+  }
+}
