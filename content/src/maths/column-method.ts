@@ -119,17 +119,26 @@ export function wrongDifferences(
   };
 }
 
+/** For a digit that borrows, lends or does both. */
+function regrouping(borrows: boolean, lends: boolean): Bilingual {
+  if (!lends) return { en: 'borrowing', hi: 'उधार लेने' };
+  if (!borrows) return { en: 'lending 1', hi: '1 उधार देने' };
+  return { en: 'borrowing 10 and lending 1', hi: '10 उधार लेने और 1 उधार देने' };
+}
+
 /** A step for each column, for numbers of up to four digits. */
 export function subtractionSteps(a: number, b: number): Wording[] {
   const lenders = borrowsFrom(a, b);
   const steps = COLUMNS.filter(({ place }) => place <= a).map(({ place, en, hi }) => {
     const [digit, bottom] = [digitAt(a, place), digitAt(b, place)];
-    const top = digit - (lenders.includes(place) ? 1 : 0) + (lenders.includes(place * 10) ? 10 : 0);
+    const [borrows, lends] = [lenders.includes(place * 10), lenders.includes(place)];
+    const top = digit + (borrows ? 10 : 0) - (lends ? 1 : 0);
     const working = `${top} − ${bottom} = ${top - bottom}`;
     if (top === digit) return { en: `${en}: ${working}.`, hi: `${hi}: ${working}।` };
+    const change = regrouping(borrows, lends);
     return {
-      en: `${en}: after borrowing, ${digit} becomes ${top}, and ${working}.`,
-      hi: `${hi}: उधार के बाद ${digit} की जगह ${top} है, और ${working}।`,
+      en: `${en}: after ${change.en}, ${digit} becomes ${top}, and ${working}.`,
+      hi: `${hi}: ${change.hi} के बाद ${digit} की जगह ${top} है, और ${working}।`,
     };
   });
   return [...steps, `${a} − ${b} = ${a - b}`];

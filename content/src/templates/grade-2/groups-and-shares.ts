@@ -57,7 +57,7 @@ export const shareEqually = template({
     return {
       stem: {
         en: `${children} children share ${berries} berries equally. How many does each get?`,
-        hi: `${berries} बेर ${children} बच्चों में बराबर बाँटे। हर बच्चे को कितने मिले?`,
+        hi: `${berries} बेर ${children} बच्चों में बराबर बाँटे गए। हर बच्चे को कितने मिले?`,
       },
       figure: counterRows(berries, 10),
       key,

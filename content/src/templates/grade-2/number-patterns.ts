@@ -136,8 +136,8 @@ export const hundredChartPiece = template({
       .map((move) => `${move > 0 ? '+' : '−'} ${Math.abs(move)}`);
     return {
       stem: {
-        en: 'This is part of a 1 to 100 chart, with 1 to 10 as its top row. What goes in the shaded box?',
-        hi: 'यह 1 से 100 के चार्ट का भाग है, जिसमें सबसे ऊपर 1 से 10 हैं। छायांकित खाने में क्या आएगा?',
+        en: 'A 1 to 100 chart has 1 to 10 in its top row. Here is a piece cut from it. What goes in the shaded box?',
+        hi: '1 से 100 के चार्ट में सबसे ऊपर 1 से 10 हैं। यह उसमें से काटा गया टुकड़ा है। छायांकित खाने में क्या आएगा?',
       },
       figure: chartPiece(middle, down, across),
       key,

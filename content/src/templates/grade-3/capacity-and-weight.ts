@@ -104,17 +104,17 @@ export const addWeightsOnABalance = template({
     const rest =
       quarters > 0
         ? {
-            en: `, ${halves} of half a kg and ${quarters} of a quarter kg`,
+            en: `, ${halves} half-kg packets and ${quarters} quarter-kg packets`,
             hi: `, आधे किलोग्राम के ${halves} और चौथाई किलोग्राम के ${quarters}`,
           }
-        : { en: ` and ${halves} of half a kg`, hi: ` और आधे किलोग्राम के ${halves}` };
+        : { en: ` and ${halves} half-kg packets`, hi: ` और आधे किलोग्राम के ${halves}` };
     const quarterStep = {
       en: `${quarters} quarter kilograms make ${quarters / 4} kg.`,
       hi: `चौथाई किलोग्राम के ${quarters} पैकेट = ${quarters / 4} किलोग्राम।`,
     };
     return {
       stem: {
-        en: `A sack balances ${wholes} packets of 1 kg${rest.en}, all together. How heavy is the sack?`,
+        en: `Together, ${wholes} one-kg packets${rest.en} balance a sack. How heavy is the sack?`,
         hi: `तराज़ू पर 1 किलोग्राम के ${wholes}${rest.hi} पैकेट मिलकर एक बोरी के बराबर हैं। बोरी का भार कितना है?`,
       },
       key: wholes + small,

@@ -70,6 +70,11 @@ export const compareStripsOnAGrid = template({
   },
 });
 
+/** For 2 or more. Two and a half has a word of its own. */
+function andAHalfInHindi(whole: number): string {
+  return whole === 2 ? 'ढाई' : `साढ़े ${whole}`;
+}
+
 export const cutHalfAndQuarterMetres = template({
   id: 'cut-half-and-quarter-metres',
   topicId: 'maths-3-metres',
@@ -105,7 +110,7 @@ export const cutHalfAndQuarterMetres = template({
   ask: ({ metres, andAHalf, perMetre }) => {
     const length = andAHalf ? metres + 0.5 : metres;
     const written = andAHalf
-      ? { en: `${metres} and a half metres`, hi: `${metres} मीटर और आधा मीटर` }
+      ? { en: `${metres} and a half metres`, hi: `${andAHalfInHindi(metres)} मीटर` }
       : { en: `${metres} metres`, hi: `${metres} मीटर` };
     const piece =
       perMetre === 2

@@ -47,14 +47,21 @@ const BOX_PARTS = [
 ];
 
 function boxesStem(cubes: number, cuboids: number, part: Bilingual): Bilingual {
+  if (cubes + cuboids === 1) {
+    const name = cubes === 1 ? SOLID_NAMES.cube : SOLID_NAMES.cuboid;
+    return {
+      en: `How many ${part.en} does a ${name.en} have?`,
+      hi: `एक ${name.hi} के कितने ${part.hi} होते हैं?`,
+    };
+  }
+
   const kinds = [
     { count: cubes, en: counted(cubes, 'cube', 'cubes'), hi: `${cubes} घन` },
     { count: cuboids, en: counted(cuboids, 'cuboid', 'cuboids'), hi: `${cuboids} घनाभ` },
   ].filter(({ count }) => count > 0);
   const en = kinds.map((kind) => kind.en).join(' and ');
   const hi = kinds.map((kind) => kind.hi).join(' और ');
-  if (cubes + cuboids === 1)
-    return { en: `How many ${part.en} does ${en} have?`, hi: `${hi} के कितने ${part.hi} होते हैं?` };
+
   return {
     en: `${en} are kept apart. How many ${part.en} do they have in all?`,
     hi: `${hi} अलग-अलग रखे हैं। उनके कुल कितने ${part.hi} हैं?`,
@@ -94,7 +101,7 @@ export const countPartsOfBoxes = template({
         missedBottom: boxes * (part.each - part.top),
         topTwice: boxes * (part.each + part.top),
         missedSolid: boxes > 1 ? (boxes - 1) * part.each : null,
-        solidTwice: (boxes + 1) * part.each,
+        solidTwice: boxes > 1 ? (boxes + 1) * part.each : null,
         missedHidden: boxes * part.each - 1,
       },
       steps: [

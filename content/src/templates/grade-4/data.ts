@@ -113,7 +113,7 @@ export const compareTallestAndShortestBars = template({
     return {
       stem: {
         en: 'How many more children chose the most liked game than the least liked one?',
-        hi: 'सबसे अधिक पसंद किए गए खेल को सबसे कम पसंद किए गए खेल से कितने अधिक बच्चों ने चुना?',
+        hi: 'सबसे अधिक पसंद किए गए खेल को सबसे कम पसंद किए गए खेल की तुलना में कितने अधिक बच्चों ने चुना?',
       },
       figure: (language) =>
         barGraph(

@@ -1,9 +1,15 @@
+import type { Figure } from '@clicker/core/rows/figure';
 import { fractionBar, fractionCircle } from '../../figures/fraction';
+import { shadedIn } from '../../figures/inspect';
 import { template } from '../../generator/template';
 import { range } from '../../generator/values';
 import { fraction } from '../../maths/fraction';
 import { gcd } from '../../maths/numbers';
 import { tex } from '../../maths/tex';
+
+function shadedShape(shaded: number, parts: number): Figure {
+  return parts % 2 === 0 ? fractionCircle(shaded, parts) : fractionBar(shaded, parts);
+}
 
 export const writeTheShadedParts = template({
   id: 'write-the-shaded-parts-as-a-fraction',
@@ -27,7 +33,7 @@ export const writeTheShadedParts = template({
     const written = tex`${key}`;
     return {
       stem: { en: 'What fraction of the shape is shaded?', hi: 'आकृति का कितना भाग छायांकित है?' },
-      figure: parts % 2 === 0 ? fractionCircle(shaded, parts) : fractionBar(shaded, parts),
+      figure: shadedShape(shaded, parts),
       key,
       wrong: {
         countedUnshaded: fraction(parts - shaded, parts),
@@ -46,9 +52,11 @@ export const writeTheShadedParts = template({
       ],
     };
   },
-  // Takes that fraction of all the parts.
-  isRight: ({ numerator, denominator }, { parts, shaded }) =>
-    (parts * numerator) / denominator === shaded,
+  // Counts the parts in the drawing.
+  isRight: ({ numerator, denominator }, { parts, shaded }) => {
+    const drawing = shadedShape(shaded, parts);
+    return numerator * drawing.shapes.length === denominator * shadedIn(drawing).length;
+  },
   flashcard: {
     front: {
       en: 'What does the number below the line of a fraction tell you?',

@@ -194,7 +194,7 @@ export const findTheMirrorSquare = template({
         otherMirror: squareAt(across, SIZE - 1 - along),
         flippedBothWays: squareAt(image, SIZE - 1 - along),
         tooFar: squareAt(image + way, along),
-        tooNear: squareAt(image - way, along),
+        tooNear: gap > 0 ? squareAt(image - way, along) : null,
       },
       steps: [
         {

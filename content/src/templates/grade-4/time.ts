@@ -45,7 +45,7 @@ export const findWhenABusArrives = template({
     return {
       stem: {
         en: `A bus leaves at ${leaves.en} and takes ${taken.en} ${minutes} minutes. When does it arrive?`,
-        hi: `एक बस ${leaves.hi} पर चलती है और ${taken.hi} ${minutes} मिनट लेती है। वह कब पहुँचती है?`,
+        hi: `एक बस ${leaves.hi} पर चलती है और यात्रा में ${taken.hi} ${minutes} मिनट लगते हैं। वह कब पहुँचती है?`,
       },
       key: end,
       wrong: {

@@ -96,7 +96,7 @@ export const nameTheOutlineOfAView = template({
         hi: `${thing.hi} ${from.hi} से देखने पर कौन-सी आकृति दिखेगी?`,
       },
       key: seen,
-      // A square is a rectangle too, so the two are never offered together.
+      // A square is a rectangle too, so that is never offered as a wrong name for it.
       wrong: {
         otherView: other,
         saidCircle: CIRCLE,

@@ -129,7 +129,7 @@ export const roundFiveDigitNumber = template({
       steps: [
         {
           en: `${numeral(number)} lies between ${numeral(below)} and ${numeral(above)}.`,
-          hi: `${numeral(number)} संख्या ${numeral(below)} और ${numeral(above)} के बीच है।`,
+          hi: `दी गई संख्या ${numeral(below)} और ${numeral(above)} के बीच है।`,
         },
         {
           en: `It is nearer to ${numeral(key)}, which is only ${Math.abs(key - number)} away.`,

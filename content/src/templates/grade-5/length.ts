@@ -4,9 +4,24 @@ import { range } from '../../generator/values';
 import { numeral } from '../../maths/numbers';
 
 const UNIT_PAIRS = [
-  { large: { en: 'cm', hi: 'सेमी' }, small: { en: 'mm', hi: 'मिमी' }, factor: 10 },
-  { large: { en: 'm', hi: 'मी' }, small: { en: 'cm', hi: 'सेमी' }, factor: 100 },
-  { large: { en: 'km', hi: 'किमी' }, small: { en: 'm', hi: 'मी' }, factor: 1000 },
+  {
+    large: { en: 'cm', hi: 'सेमी' },
+    small: { en: 'mm', hi: 'मिमी' },
+    smallInFull: { en: 'millimetres', hi: 'मिलीमीटर' },
+    factor: 10,
+  },
+  {
+    large: { en: 'm', hi: 'मी' },
+    small: { en: 'cm', hi: 'सेमी' },
+    smallInFull: { en: 'centimetres', hi: 'सेंटीमीटर' },
+    factor: 100,
+  },
+  {
+    large: { en: 'km', hi: 'किमी' },
+    small: { en: 'm', hi: 'मी' },
+    smallInFull: { en: 'metres', hi: 'मीटर' },
+    factor: 1000,
+  },
 ];
 
 export const writeLengthInSmallerUnit = template({
@@ -41,12 +56,12 @@ export const writeLengthInSmallerUnit = template({
       hi: 'छोटी इकाई वाले भाग के बाद एक शून्य और लगा दिया।',
     },
   },
-  ask: ({ whole, part, units: { large, small, factor } }) => {
+  ask: ({ whole, part, units: { large, small, smallInFull, factor } }) => {
     const changed = whole * factor;
     return {
       stem: {
-        en: `Write ${whole} ${large.en} ${part} ${small.en} in ${small.en}.`,
-        hi: `${whole} ${large.hi} ${part} ${small.hi} को ${small.hi} में लिखिए।`,
+        en: `Write ${whole} ${large.en} ${part} ${small.en} in ${smallInFull.en}.`,
+        hi: `${whole} ${large.hi} ${part} ${small.hi} को ${smallInFull.hi} में लिखिए।`,
       },
       key: changed + part,
       wrong: {

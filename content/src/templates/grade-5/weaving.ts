@@ -33,8 +33,8 @@ export const followWeavingPattern = template({
     const atEnd = Math.min(rest, over);
     const total = repeats * over + atEnd;
     const ending = {
-      en: `Of the last ${rest}, it goes over ${atEnd}: ${repeats * over} + ${atEnd} = ${total}.`,
-      hi: `आखिरी ${rest} में से वह ${atEnd} के ऊपर से जाता है: ${repeats * over} + ${atEnd} = ${total}।`,
+      en: `That leaves ${rest}, and it goes over ${atEnd} more: ${repeats * over} + ${atEnd} = ${total}.`,
+      hi: `बची पट्टियाँ: ${rest}। वह ${atEnd} और के ऊपर से जाता है: ${repeats * over} + ${atEnd} = ${total}।`,
     };
     return {
       stem: {

@@ -1,5 +1,6 @@
 import { template } from '../../generator/template';
 import { range } from '../../generator/values';
+import { hopsBetween } from '../../maths/counting';
 import { sum } from '../../maths/numbers';
 
 const THROWS = 14;
@@ -46,7 +47,7 @@ export const countDiceThrows = template({
     return {
       stem: {
         en: `A die was thrown ${THROWS} times: ${throws.join(', ')}. How many times did it show ${asked.en}?`,
-        hi: `एक पासा ${THROWS} बार फेंका गया: ${throws.join(', ')}। ${asked.hi} कितनी बार आया?`,
+        hi: `एक पासा ${THROWS} बार फेंका गया: ${throws.join(', ')}। इनमें ${asked.hi} कितनी बार आया?`,
       },
       key: count,
       wrong: {
@@ -139,8 +140,8 @@ export const workOutBarScale = template({
       ],
     };
   },
-  // The two bars must be in proportion.
-  isRight: (option, { known, asked, scale }) => option * known === known * scale * asked,
+  // Builds a bar for the option one unit at a time, and counts the units.
+  isRight: (option, { asked, scale }) => hopsBetween(0, option, scale) === asked,
   flashcard: {
     front: {
       en: 'What does the scale of a bar graph tell you?',

@@ -2,11 +2,11 @@ import { template } from '../../generator/template';
 import { range } from '../../generator/values';
 import { numeral, wholeNumbers } from '../../maths/numbers';
 
-/** Whether `divisor` divides a number depends only on the number's remainder by `ending`. */
+/** Whether `divisor` divides a number depends only on the number's last `places` digits. */
 const DIVISIBILITY_TESTS = [
-  { divisor: 4, ending: 100, digits: { en: 'last two digits', hi: 'अंतिम दो अंक' } },
-  { divisor: 5, ending: 10, digits: { en: 'last digit', hi: 'अंतिम अंक' } },
-  { divisor: 8, ending: 1000, digits: { en: 'last three digits', hi: 'अंतिम तीन अंक' } },
+  { divisor: 4, places: 2, digits: { en: 'last two digits', hi: 'अंतिम दो अंक' } },
+  { divisor: 5, places: 1, digits: { en: 'last digit', hi: 'अंतिम अंक' } },
+  { divisor: 8, places: 3, digits: { en: 'last three digits', hi: 'अंतिम तीन अंक' } },
 ];
 
 export const nextDivisibleNumber = template({
@@ -41,8 +41,9 @@ export const nextDivisibleNumber = template({
       hi: 'आगे गिनते समय दी गई संख्या को भी गिन लिया।',
     },
   },
-  ask: ({ number, test: { divisor, ending, digits } }) => {
-    const tail = number % ending;
+  ask: ({ number, test: { divisor, places, digits } }) => {
+    const lastDigits = String(number).slice(-places);
+    const tail = Number(lastDigits);
     const remainder = tail % divisor;
     const needed = divisor - remainder;
     const next = number + needed;
@@ -62,8 +63,8 @@ export const nextDivisibleNumber = template({
       },
       steps: [
         {
-          en: `For ${divisor}, look only at the ${digits.en}: ${tail}.`,
-          hi: `${divisor} के लिए केवल ${digits.hi} देखिए: ${tail}।`,
+          en: `For ${divisor}, look only at the ${digits.en}: ${lastDigits}.`,
+          hi: `${divisor} के लिए केवल ${digits.hi} देखिए: ${lastDigits}।`,
         },
         {
           en: `The next multiple of ${divisor} is ${tail + needed}, which is ${needed} more.`,

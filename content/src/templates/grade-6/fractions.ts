@@ -1,9 +1,19 @@
+import type { Figure } from '@clicker/core/rows/figure';
+import { numberAtDot } from '../../figures/inspect';
 import { numberLine } from '../../figures/number-line';
 import { template } from '../../generator/template';
 import { range } from '../../generator/values';
 import { fraction } from '../../maths/fraction';
-import { exact, gcd } from '../../maths/numbers';
+import { gcd } from '../../maths/numbers';
 import { tex } from '../../maths/tex';
+
+function lineUpToTwo(parts: number, tick: number): Figure {
+  return numberLine({
+    steps: 2 * parts,
+    labelOf: (each) => (each % parts === 0 ? String(each / parts) : null),
+    points: [{ tick, name: 'P' }],
+  });
+}
 
 export const fractionAtMarkedPoint = template({
   id: 'fraction-at-marked-point',
@@ -39,11 +49,7 @@ export const fractionAtMarkedPoint = template({
     const key = fraction(tick, parts);
     return {
       stem: { en: 'Which fraction does the point P show?', hi: 'बिंदु P कौन-सी भिन्न दर्शाता है?' },
-      figure: numberLine({
-        steps: 2 * parts,
-        labelOf: (each) => (each % parts === 0 ? String(each / parts) : null),
-        points: [{ tick, name: 'P' }],
-      }),
+      figure: lineUpToTwo(parts, tick),
       key,
       wrong: {
         countedZero: fraction(tick + 1, parts),
@@ -65,8 +71,11 @@ export const fractionAtMarkedPoint = template({
       ],
     };
   },
-  // Compares how far along the whole line the option and the point lie.
-  isRight: ({ value }, { parts, tick }) => exact(value / 2) === exact(tick / (2 * parts)),
+  // A drawing's coordinates are rounded, so the reading is only nearly exact.
+  isRight: ({ value }, { parts, tick }) => {
+    const reading = numberAtDot(lineUpToTwo(parts, tick));
+    return reading !== null && Math.abs(value - reading) < 0.001;
+  },
   flashcard: {
     front: {
       en: 'On a number line, what does the denominator tell you?',

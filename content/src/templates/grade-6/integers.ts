@@ -1,8 +1,20 @@
+import type { Figure } from '@clicker/core/rows/figure';
+import { numberAtDot } from '../../figures/inspect';
 import { numberLine } from '../../figures/number-line';
 import { template } from '../../generator/template';
 import { range } from '../../generator/values';
 import { numeral } from '../../maths/numbers';
 import { bracketed } from '../../maths/tex';
+
+function integerLine(stepsLeft: number, step: number): Figure {
+  const zeroTick = 10;
+  return numberLine({
+    steps: 13,
+    labelOf: (tick) =>
+      [0, 2].includes(tick - zeroTick) ? numeral((tick - zeroTick) * step) : null,
+    points: [{ tick: zeroTick - stepsLeft, name: 'P' }],
+  });
+}
 
 export const integerAtMarkedPoint = template({
   id: 'integer-at-marked-point',
@@ -31,16 +43,10 @@ export const integerAtMarkedPoint = template({
     },
   },
   ask: ({ stepsLeft, step }) => {
-    const zeroTick = 10;
     const point = -stepsLeft * step;
     return {
       stem: { en: 'Which integer does the point P show?', hi: 'बिंदु P कौन-सा पूर्णांक दर्शाता है?' },
-      figure: numberLine({
-        steps: 13,
-        labelOf: (tick) =>
-          [0, 2].includes(tick - zeroTick) ? numeral((tick - zeroTick) * step) : null,
-        points: [{ tick: zeroTick - stepsLeft, name: 'P' }],
-      }),
+      figure: integerLine(stepsLeft, step),
       key: point,
       wrong: {
         lostSign: -point,
@@ -62,8 +68,7 @@ export const integerAtMarkedPoint = template({
       ],
     };
   },
-  // Walks to the right from the option, which must end on 0.
-  isRight: (option, { stepsLeft, step }) => option + stepsLeft * step === 0,
+  isRight: (option, { stepsLeft, step }) => option === numberAtDot(integerLine(stepsLeft, step)),
   flashcard: {
     front: {
       en: 'Where are the negative numbers on a number line?',
@@ -92,7 +97,7 @@ export const addThenSubtractIntegers = template({
       en: 'Moved the wrong way for the second number.',
       hi: 'दूसरी संख्या के लिए उलटी दिशा में चले।',
     },
-    wrongStart: { en: 'Started on the wrong side of 0.', hi: '0 के गलत ओर से शुरू किया।' },
+    wrongStart: { en: 'Started on the wrong side of 0.', hi: '0 के दूसरी ओर से शुरू किया।' },
     wrongSign: { en: 'Gave the answer the wrong sign.', hi: 'उत्तर में गलत चिह्न लगाया।' },
     bothBackwards: { en: 'Moved the wrong way in both steps.', hi: 'दोनों चरणों में उलटी दिशा में चले।' },
   },
@@ -140,7 +145,10 @@ export const levelOfMineLift = template({
   numbers: 'integer',
   mistakes: {
     wrongWay: { en: 'Moved the lift the wrong way.', hi: 'लिफ़्ट को उलटी दिशा में चलाया।' },
-    wrongStart: { en: 'Started on the wrong side of ground level.', hi: 'भूतल के गलत ओर से शुरू किया।' },
+    wrongStart: {
+      en: 'Started on the wrong side of ground level.',
+      hi: 'भूतल के दूसरी ओर से शुरू किया।',
+    },
     wrongSign: { en: 'Gave the answer the wrong sign.', hi: 'उत्तर में गलत चिह्न लगाया।' },
     fromGround: { en: 'Started from ground level.', hi: 'भूतल से शुरू किया।' },
   },

@@ -177,11 +177,11 @@ export const sumThatMakesSquare = template({
     const reason = isUpAndDown
       ? {
           en: `Counting up to ${side} and back fills a square of dots of side ${side}.`,
-          hi: `${side} तक जाकर लौटने वाली गिनती से ${side} भुजा वाला बिंदुओं का वर्ग बनता है।`,
+          hi: `${side} तक जाकर लौटने वाली गिनती से ${side} × ${side} बिंदुओं का वर्ग बनता है।`,
         }
       : {
           en: `These are the first ${side} odd numbers. They fill a square of dots of side ${side}.`,
-          hi: `ये पहली ${side} विषम संख्याएँ हैं। इनसे ${side} भुजा वाला बिंदुओं का वर्ग बनता है।`,
+          hi: `ये पहली ${side} विषम संख्याएँ हैं। इनसे ${side} × ${side} बिंदुओं का वर्ग बनता है।`,
         };
     return {
       stem: {
