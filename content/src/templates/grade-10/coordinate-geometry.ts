@@ -71,7 +71,7 @@ export const pointBySectionFormula = template({
     return {
       stem: {
         en: `P lies on the segment joining A${a} and B${b}, with AP : PB = ${m} : ${n}. Find P.`,
-        hi: `बिंदु P, A${a} और B${b} को मिलाने वाले रेखाखंड पर है और AP : PB = ${m} : ${n} है। P ज्ञात कीजिए।`,
+        hi: `बिंदु P, A${a} और B${b} को मिलाने वाले रेखाखंड पर है और AP : PB = ${m} : ${n} है। P के निर्देशांक ज्ञात कीजिए।`,
       },
       key: [x, y],
       wrong: {

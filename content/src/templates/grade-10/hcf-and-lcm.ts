@@ -156,7 +156,7 @@ export const threeBellsTogether = template({
       steps: [
         {
           en: 'The time must be the least common multiple of the intervals.',
-          hi: 'यह समय तीनों अंतरालों का लघुत्तम समापवर्त्य होगा।',
+          hi: 'यह समय तीनों अंतरालों का लघुतम समापवर्त्य होगा।',
         },
         [a, b, c].map(factorised).join('; '),
         LCM_RULE,

@@ -51,7 +51,7 @@ export const expressionInZeroes = template({
   id: 'expression-in-zeroes-of-quadratic',
   topicId: 'maths-10-zeroes-and-coefficients',
   values: { a: range(1, 9), b: range(-15, 15), c: range(-20, 20), asked: EXPRESSIONS },
-  when: ({ a, b, c }) => b * c !== 0 && b * b > 4 * a * c,
+  when: ({ a, b, c }) => b * c !== 0 && Math.abs(b) !== Math.abs(c) && b * b > 4 * a * c,
   difficulty: ({ asked }) => asked.difficulty,
   numbers: 'integer',
   mistakes: {
@@ -70,6 +70,8 @@ export const expressionInZeroes = template({
     },
     forgotA: { en: 'Did not divide by the coefficient of x².', hi: 'x² के गुणांक से भाग नहीं दिया।' },
     inverted: { en: 'Wrote the final fraction upside down.', hi: 'अंतिम भिन्न को उलटकर लिखा।' },
+    gaveSum: { en: 'Gave the sum of the zeroes.', hi: 'शून्यकों का योग बता दिया।' },
+    gaveProduct: { en: 'Gave the product of the zeroes.', hi: 'शून्यकों का गुणनफल बता दिया।' },
   },
   ask: ({ a, b, c, asked: { written, rewritten, fromCoefficients } }) => {
     const polynomial = tex`${terms([a, 'x^2'], [b, 'x'], [c, ''])}`;
@@ -87,6 +89,8 @@ export const expressionInZeroes = template({
         swappedCoefficients: fromCoefficients(-c, b, a),
         forgotA: fromCoefficients(-b, c, 1),
         inverted: fraction(key.denominator, key.numerator),
+        gaveSum: lowestTerms(-b, a),
+        gaveProduct: lowestTerms(c, a),
       },
       steps: [
         tex`a = ${a},\ b = ${b},\ c = ${c}`,

@@ -95,8 +95,8 @@ export const subtractUnlikeDecimals = template({
       hi: 'अतिरिक्त शून्य दशांश के अंक के बाद लगाने के बजाय पहले लगा दिया।',
     },
     extraBorrow: {
-      en: 'Took 1 too many from the ones while borrowing.',
-      hi: 'उधार लेते समय इकाइयों में से 1 अधिक घटा दिया।',
+      en: 'Took 1 too many from the ones.',
+      hi: 'इकाइयों में से 1 अधिक घटा दिया।',
     },
     countedPlaces: {
       en: 'Added up the decimal places, as in multiplication.',

@@ -47,8 +47,8 @@ export const divideThenMultiplyIntegers = template({
       },
       steps: [
         {
-          en: 'Like signs give a positive answer, and unlike signs a negative one.',
-          hi: 'समान चिह्नों से उत्तर धनात्मक और असमान चिह्नों से ऋणात्मक आता है।',
+          en: 'In × and ÷, like signs give a positive answer, and unlike signs a negative one.',
+          hi: 'गुणा और भाग में समान चिह्नों से उत्तर धनात्मक और असमान चिह्नों से ऋणात्मक आता है।',
         },
         `${division} = ${numeral(quotient)}`,
         `${bracketed(quotient)} × ${bracketed(factor)} = ${numeral(key)}`,

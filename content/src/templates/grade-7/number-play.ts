@@ -5,10 +5,10 @@ import { wholeNumbers } from '../../maths/numbers';
 
 /** How many times each of the first two terms is contained in a later one. */
 const POSITIONS = [
-  { number: 5, firsts: 2, seconds: 3 },
-  { number: 6, firsts: 3, seconds: 5 },
-  { number: 7, firsts: 5, seconds: 8 },
-  { number: 8, firsts: 8, seconds: 13 },
+  { number: 5, inHindi: 'पाँचवाँ', firsts: 2, seconds: 3 },
+  { number: 6, inHindi: 'छठा', firsts: 3, seconds: 5 },
+  { number: 7, inHindi: 'सातवाँ', firsts: 5, seconds: 8 },
+  { number: 8, inHindi: 'आठवाँ', firsts: 8, seconds: 13 },
 ];
 
 function termOf(first: number, second: number, position: number): number {
@@ -114,13 +114,13 @@ export const continueAVirahankaSequence = template({
       hi: 'पिछले दो पदों को जोड़ने के बजाय गुणा कर दिया।',
     },
   },
-  ask: ({ first, second, position: { number } }) => {
+  ask: ({ first, second, position: { number, inHindi } }) => {
     const term = (position: number): number => termOf(first, second, position);
     const shown = wholeNumbers(1, 4).map(term).join(', ');
     return {
       stem: {
         en: `In ${shown}, … each new term is the sum of the two before it. Find the ${number}th term.`,
-        hi: `${shown}, … में हर नया पद पिछले दो पदों का योग है। ${number}वाँ पद ज्ञात कीजिए।`,
+        hi: `${shown}, … में हर नया पद पिछले दो पदों का योग है। ${inHindi} पद ज्ञात कीजिए।`,
       },
       key: term(number),
       wrong: {
@@ -134,7 +134,7 @@ export const continueAVirahankaSequence = template({
       steps: [
         {
           en: `The 4th term is ${term(4)}. Go on to the ${number}th.`,
-          hi: `चौथा पद ${term(4)} है। ${number}वें पद तक आगे बढ़िए।`,
+          hi: `चौथा पद ${term(4)} है। ${inHindi} पद मिलने तक आगे बढ़िए।`,
         },
         ...wholeNumbers(5, number).map(
           (next) => `${term(next - 2)} + ${term(next - 1)} = ${term(next)}`,

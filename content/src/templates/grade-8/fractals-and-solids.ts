@@ -6,7 +6,7 @@ const FRACTALS = [
   {
     start: 1,
     growth: 8,
-    pieces: { en: 'squares', hi: 'वर्गों' },
+    pieces: { en: 'remaining squares', hi: 'शेष वर्गों' },
     rule: {
       en: 'A Sierpinski carpet starts as 1 square. Each step turns every square into 8 smaller ones and a hole.',
       hi: 'सिएरपिंस्की कालीन 1 वर्ग से शुरू होता है। हर चरण में हर वर्ग से 8 छोटे वर्ग और एक छेद बनता है।',
@@ -15,7 +15,7 @@ const FRACTALS = [
   {
     start: 1,
     growth: 3,
-    pieces: { en: 'triangles', hi: 'त्रिभुजों' },
+    pieces: { en: 'remaining triangles', hi: 'शेष त्रिभुजों' },
     rule: {
       en: 'A Sierpinski gasket starts as 1 triangle. Each step turns every triangle into 3 smaller ones and a hole.',
       hi: 'सिएरपिंस्की गैस्केट 1 त्रिभुज से शुरू होता है। हर चरण में हर त्रिभुज से 3 छोटे त्रिभुज और एक छेद बनता है।',
@@ -27,7 +27,7 @@ const FRACTALS = [
     pieces: { en: 'sides', hi: 'भुजाओं' },
     rule: {
       en: 'A Koch snowflake starts with 3 sides. Each step turns every side into 4 shorter ones.',
-      hi: 'कोख हिमकण 3 भुजाओं से शुरू होता है। हर चरण में हर भुजा से 4 छोटी भुजाएँ बनती हैं।',
+      hi: 'कॉख हिमकण 3 भुजाओं से शुरू होता है। हर चरण में हर भुजा से 4 छोटी भुजाएँ बनती हैं।',
     },
   },
 ];
@@ -41,6 +41,16 @@ function partsOf(sides: number, isPrism: boolean): Record<Part, number> {
   return isPrism
     ? { faces: sides + 2, edges: 3 * sides, vertices: 2 * sides }
     : { faces: sides + 1, edges: 2 * sides, vertices: sides + 1 };
+}
+
+/** Each face is its vertices in order. Those of the base are numbered 1, 2, 3 and so on. */
+function facesOf(sides: number, isPrism: boolean): number[][] {
+  const base = wholeNumbers(1, sides);
+  const walls = base.map((vertex) => {
+    const next = (vertex % sides) + 1;
+    return isPrism ? [vertex, next, -next, -vertex] : [vertex, next, 0];
+  });
+  return isPrism ? [base, ...walls, base.map((vertex) => -vertex)] : [base, ...walls];
 }
 
 export const countThePiecesOfAFractal = template({
@@ -69,8 +79,8 @@ export const countThePiecesOfAFractal = template({
     const key = start * growth ** steps;
     return {
       stem: {
-        en: `${rule.en} How many ${pieces.en} remain after ${steps} steps?`,
-        hi: `${rule.hi} ${steps} चरणों के बाद शेष ${pieces.hi} की संख्या क्या होगी?`,
+        en: `${rule.en} What is the number of ${pieces.en} after ${steps} steps?`,
+        hi: `${rule.hi} ${steps} चरणों के बाद ${pieces.hi} की संख्या क्या होगी?`,
       },
       key,
       wrong: {
@@ -172,10 +182,16 @@ export const partsOfAPrismOrPyramid = template({
       ],
     };
   },
-  // Puts the option into Euler's formula.
+  // Builds the solid face by face and counts. Every edge is a side of two faces.
   isRight: (count, { sides, isPrism, part }) => {
-    const counts = { ...partsOf(sides, isPrism), [part]: count };
-    return counts.faces + counts.vertices - counts.edges === 2;
+    const faces = facesOf(sides, isPrism);
+    const corners = faces.flat();
+    const counted = {
+      faces: faces.length,
+      edges: corners.length / 2,
+      vertices: new Set(corners).size,
+    };
+    return count === counted[part];
   },
   flashcard: {
     front: {

@@ -16,7 +16,7 @@ export const combinePowersOfOneBase = template({
   id: 'combine-powers-of-one-base',
   topicId: 'maths-8-laws-of-exponents',
   values: { base: [2, 3, 5, 7, 10], m: range(2, 12), n: range(-9, 9), p: range(-9, 9) },
-  when: ({ m, n, p }) => Math.abs(n) > 1 && Math.abs(p) > 1 && m >= n,
+  when: ({ m, n, p }) => Math.abs(n) > 1 && Math.abs(p) > 1 && m >= n && p !== m && p !== n,
   difficulty: ({ m, n, p }) => {
     if (p < 0) return 'hard';
     return n > 0 && m + n > p ? 'easy' : 'medium';

@@ -71,8 +71,8 @@ export const costByTheRuleOfThree = template({
 export const shareAProfitInARatio = template({
   id: 'share-a-profit-in-a-ratio',
   topicId: 'maths-8-sharing-in-a-ratio',
-  values: { a: range(1, 11), b: range(1, 11), part: range(100, 5000, 50) },
-  when: ({ a, b }) => a !== b && gcd(a, b) === 1,
+  values: { a: range(1, 11), b: range(1, 11), part: range(100, 3000, 50) },
+  when: ({ a, b }) => a !== b && a + b <= 15 && gcd(a, b) === 1,
   difficulty: ({ a, b }) => (a + b <= 10 ? 'medium' : 'hard'),
   mistakes: {
     otherShare: { en: "Found Ravi's share.", hi: 'रवि का हिस्सा निकाल दिया।' },

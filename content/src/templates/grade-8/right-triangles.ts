@@ -13,6 +13,8 @@ const TRIPLES = [
   { a: 9, b: 40, c: 41 },
 ];
 
+const LARGEST_UNDER_ROOT = 200;
+
 function rootOf(square: number): string {
   const root = Math.sqrt(square);
   return Number.isInteger(root) ? String(root) : `√${square}`;
@@ -23,7 +25,11 @@ export const thirdSideOfARightTriangle = template({
   id: 'third-side-of-a-right-triangle',
   topicId: 'maths-8-baudhayana-pythagoras-theorem',
   values: { short: range(2, 24), long: range(3, 30), findsHypotenuse: [true, false] },
-  when: ({ short, long }) => short >= 0.28 * long && short <= 0.96 * long,
+  when: ({ short, long, findsHypotenuse }) => {
+    const square = long ** 2 + (findsHypotenuse ? 1 : -1) * short ** 2;
+    const isTidy = square <= LARGEST_UNDER_ROOT || Number.isInteger(Math.sqrt(square));
+    return isTidy && short >= 0.28 * long && short <= 0.96 * long;
+  },
   difficulty: ({ findsHypotenuse }) => (findsHypotenuse ? 'medium' : 'hard'),
   mistakes: {
     wrongHypotenuse: {
@@ -107,6 +113,7 @@ export const scaleABaudhayanaTriple = template({
   id: 'scale-a-baudhayana-triple',
   topicId: 'maths-8-baudhayana-triples',
   values: { triple: TRIPLES, scale: range(2, 12) },
+  when: ({ triple, scale }) => triple.c * scale <= 200,
   difficulty: ({ triple, scale }) => (triple.c * scale <= 100 ? 'easy' : 'medium'),
   mistakes: {
     addedSameAmount: {

@@ -151,7 +151,10 @@ export const multiplyToAPerfectSquare = template({
       en: 'How do prime factors show a perfect square?',
       hi: 'अभाज्य गुणनखंडों से पूर्ण वर्ग कैसे पहचानते हैं?',
     },
-    back: { en: 'Every prime occurs an even number of times.', hi: 'हर अभाज्य सम संख्या में आता है।' },
+    back: {
+      en: 'Every prime occurs an even number of times.',
+      hi: 'हर अभाज्य गुणनखंड के पूरे-पूरे युग्म बनते हैं।',
+    },
   },
 });
 

@@ -20,7 +20,12 @@ export const hcfByEuclidsAlgorithm = template({
   id: 'hcf-by-euclids-algorithm',
   topicId: 'maths-9-euclids-algorithm',
   values: { hcf: range(2, 45), m: range(3, 60), n: range(2, 45) },
-  when: ({ hcf, m, n }) => m > n && gcd(m, n) === 1 && hcf * m >= 40 && hcf * m <= 2000,
+  when: ({ hcf, m, n }) =>
+    m > n &&
+    gcd(m, n) === 1 &&
+    hcf * m >= 40 &&
+    hcf * m <= 2000 &&
+    euclidsDivisions(m, n).length <= 6,
   difficulty: ({ m, n }) => {
     const { length } = euclidsDivisions(m, n);
     if (length === 2) return 'easy';

@@ -75,7 +75,7 @@ export const distanceBetweenTwoPoints = template({
   id: 'distance-between-two-points',
   topicId: 'maths-9-distance-between-points',
   values: { x1: range(-9, 9), y1: range(-9, 9), x2: range(-9, 9), y2: range(-9, 9) },
-  when: ({ x1, y1, x2, y2 }) => x1 < x2 && y1 !== y2,
+  when: ({ x1, y1, x2, y2 }) => x1 < x2 && y1 !== y2 && Math.hypot(x2 - x1, y2 - y1) <= 15,
   difficulty: ({ x1, y1, x2, y2 }) => {
     const negatives = [x1, y1, x2, y2].filter((coordinate) => coordinate < 0).length;
     if (negatives === 0) return 'easy';

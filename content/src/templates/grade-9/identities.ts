@@ -14,7 +14,7 @@ export const squareOfTwoVariableBinomial = template({
   id: 'square-of-two-variable-binomial',
   topicId: 'maths-9-expanding-with-identities',
   values: { a: range(1, 12), b: range(-12, 12) },
-  when: ({ b }) => b !== 0,
+  when: ({ a, b }) => b !== 0 && a !== Math.abs(b),
   difficulty: ({ a, b }) => (b > 0 && a <= 6 ? 'easy' : 'medium'),
   numbers: 'integer',
   mistakes: {

@@ -1,7 +1,7 @@
 import { template } from '../../generator/template';
 import { range } from '../../generator/values';
 import { numeral } from '../../maths/numbers';
-import { termsByAdding } from '../../maths/progressions';
+import { shoelaceArea } from '../../maths/shoelace';
 import { bracketed, terms, tex } from '../../maths/tex';
 
 export const valueOfLinearPolynomial = template({
@@ -127,8 +127,13 @@ export const taxiFareFromTwoRides = template({
     };
   },
   show: (fare) => `₹${numeral(fare)}`,
-  // Runs the meter one kilometre at a time.
-  isRight: (fare, { fixed, rate, asked }) => fare === termsByAdding(fixed, rate, asked + 1).at(-1),
+  // On a graph of fare against distance, the option must be in line with the two given rides.
+  isRight: (fare, { fixed, rate, near, far, asked }) =>
+    shoelaceArea([
+      [near, fixed + rate * near],
+      [far, fixed + rate * far],
+      [asked, fare],
+    ]) === 0,
   flashcard: {
     front: {
       en: 'In y = ax + b, what do a and b stand for?',

@@ -21,7 +21,11 @@ export const areaByHeronsFormula = template({
   id: 'area-by-herons-formula',
   topicId: 'maths-9-herons-formula',
   values: { x: range(2, 24), y: range(1, 18), z: range(1, 14) },
-  when: ({ x, y, z }) => x >= y && y >= z && squareFreePart(squaredArea(y + z, x + z, x + y)) <= 35,
+  // Only a small triangle may have a root left in its area.
+  when: ({ x, y, z }) =>
+    x >= y &&
+    y >= z &&
+    squareFreePart(squaredArea(y + z, x + z, x + y)) <= (x + y + z <= 30 ? 35 : 1),
   difficulty: ({ x, y, z }) => (x + y + z <= 21 ? 'medium' : 'hard'),
   mistakes: {
     leftOutS: { en: 'Left out the factor s under the root.', hi: 'वर्गमूल के अंदर गुणनखंड s छोड़ दिया।' },

@@ -26,7 +26,8 @@ export const repeatingDecimalAsFraction = template({
   id: 'repeating-decimal-as-fraction',
   topicId: 'maths-9-repeating-decimals',
   values: { whole: range(0, 5), lead: ['', ...wholeNumbers(0, 9).map(String)], pair: range(1, 98) },
-  when: ({ lead, pair }) => lead !== String(pair % 10),
+  when: ({ whole, lead, pair }) =>
+    lead !== String(pair % 10) && (whole <= 1 || `${lead}${repeatingBlock(pair)}`.length <= 2),
   difficulty: ({ lead, pair }) => {
     if (lead === '') return pair % 11 === 0 ? 'easy' : 'medium';
     return pair % 11 === 0 ? 'medium' : 'hard';

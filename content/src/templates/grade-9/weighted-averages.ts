@@ -45,7 +45,7 @@ export const combinedMeanOfSections = template({
     const findMean = `${marks} ÷ ${pupils} = ${numeral(marks / pupils)}`;
     return {
       stem: {
-        en: `The ${sizeA} pupils of section A have a mean of ${meanA} marks. The ${sizeB} pupils of section B have a mean of ${meanB}. What is the mean of all these pupils?`,
+        en: `The ${sizeA} pupils of section A have a mean of ${meanA} marks. The ${sizeB} pupils of section B have a mean of ${meanB}. What is the mean mark of all these pupils?`,
         hi: `सेक्शन A के ${sizeA} विद्यार्थियों के अंकों का माध्य ${meanA} है और सेक्शन B के ${sizeB} विद्यार्थियों का ${meanB}। इन सभी के अंकों का माध्य क्या है?`,
       },
       key: marks / pupils,

@@ -157,7 +157,7 @@ export const molecularMass = template({
     const oneOfEach = sum(parts.map(({ mass }) => mass));
     const total = sum(parts.map(({ mass, count }) => mass * count));
     const given = parts.map(({ symbol, mass }) => `${symbol} = ${mass} u`).join(', ');
-    const counted = parts.map(({ symbol, count }) => `${count} ${symbol}`).join(', ');
+    const counted = parts.map(({ symbol, count }) => `${symbol} × ${count}`).join(', ');
     return {
       stem: {
         en: `What is the molecular mass of ${formula}? (${given})`,

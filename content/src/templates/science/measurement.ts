@@ -1,3 +1,4 @@
+import type { Figure } from '@clicker/core/rows/figure';
 import { laboratoryThermometer } from '../../figures/laboratory-thermometer';
 import { template } from '../../generator/template';
 import { range } from '../../generator/values';
@@ -62,6 +63,21 @@ export const roadLengthInMetres = template({
   },
 });
 
+function thermometerAt(numbered: number, division: number, marks: number): Figure {
+  return laboratoryThermometer(numbered - (numbered % 20), division, numbered + marks * division);
+}
+
+/** Measures where the liquid ends against the first two numbers on the scale. */
+function drawnReading({ shapes }: Figure): number {
+  const liquid = shapes.flatMap((shape) =>
+    shape.kind === 'polygon' && shape.fill === 'accent' ? shape.points.map(([x]) => x) : [],
+  );
+  const [first, second] = shapes.filter((shape) => shape.kind === 'label');
+  if (!first || !second) throw new Error('A scale needs two numbers.');
+  const share = (Math.max(...liquid) - first.centre[0]) / (second.centre[0] - first.centre[0]);
+  return Number(first.text) + share * (Number(second.text) - Number(first.text));
+}
+
 export const readTheThermometer = template({
   id: 'read-a-laboratory-thermometer',
   topicId: 'science-6-using-thermometers',
@@ -105,7 +121,7 @@ export const readTheThermometer = template({
         en: 'What temperature does the thermometer show?',
         hi: 'तापमापी कितना ताप दिखा रहा है?',
       },
-      figure: laboratoryThermometer(numbered - (numbered % 20), division, reading),
+      figure: thermometerAt(numbered, division, marks),
       key: reading,
       wrong: {
         tookOneDegree: numbered + marks,
@@ -126,9 +142,8 @@ export const readTheThermometer = template({
     };
   },
   show: (degrees) => `${numeral(degrees)} °C`,
-  // Counts the divisions from the option back to the numbered mark.
   isRight: (degrees, { numbered, division, marks }) =>
-    isClose((degrees - numbered) / division, marks),
+    isClose(degrees, drawnReading(thermometerAt(numbered, division, marks))),
   flashcard: {
     front: {
       en: 'How do you find the value of one small division on a scale?',

@@ -13,7 +13,7 @@ export const distanceWhileAccelerating = template({
   id: 'distance-under-uniform-acceleration',
   topicId: 'science-9-motion-graphs-and-equations',
   values: { u: range(1, 25), a: range(0.5, 4, 0.5), t: range(3, 20) },
-  when: ({ u, a, t }) => u + a * t <= 35,
+  when: ({ u, a, t }) => Number.isInteger(a * t) && u + a * t <= 35,
   difficulty: ({ a, t }) => (Number.isInteger(a) && t <= 10 ? 'medium' : 'hard'),
   numbers: 'decimal',
   mistakes: {

@@ -62,8 +62,13 @@ export const netWorkOnBox = template({
     };
   },
   show: (work) => `${numeral(work)} J`,
-  // With what friction takes, the option must account for all the work of the pull.
-  isRight: (work, { pull, friction, distance }) => work + friction * distance === pull * distance,
+  // Moves a box from rest. Whatever its mass, it must gain the option as kinetic energy.
+  isRight: (work, { pull, friction, distance }) => {
+    const mass = 10;
+    const acceleration = pull / mass - friction / mass;
+    const seconds = Math.sqrt((2 * distance) / acceleration);
+    return isClose(work, (mass * (acceleration * seconds) ** 2) / 2);
+  },
   flashcard: {
     front: { en: 'How much work does a constant force do?', hi: 'नियत बल कितना कार्य करता है?' },
     back: {
