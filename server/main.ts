@@ -1,6 +1,7 @@
 import { buildServer } from './src/build-server';
 import { configSchema, readEnvironment } from './src/config';
 import { connect } from './src/database/connect';
+import { folderFiles } from './src/files/folder-files';
 import { smtpMailer } from './src/mail/smtp-mailer';
 
 const config = readEnvironment(configSchema);
@@ -8,6 +9,7 @@ const { db, close } = await connect(config.DATABASE_URL);
 const server = buildServer({
   db,
   mailer: smtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  files: folderFiles(config.FILES_FOLDER),
   clock: Date.now,
   jwtSecret: config.JWT_SECRET,
   trustedProxies: config.TRUSTED_PROXIES,

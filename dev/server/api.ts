@@ -1,12 +1,16 @@
 import { randomBytes } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 import { buildServer } from '@clicker/server/build-server';
 import { connect } from '@clicker/server/database/connect';
+import { folderFiles } from '@clicker/server/files/folder-files';
 import cors from '@fastify/cors';
 import { seedDemoSchool } from '../demo/seed';
 import { printingMailer } from './printing-mailer';
 
 /** The browser preview calls the API from another port, which a phone never does. */
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+const FILES_FOLDER = fileURLToPath(new URL('../files', import.meta.url));
 
 interface Options {
   databaseUrl: string;
@@ -26,6 +30,7 @@ export async function startDevApi({ databaseUrl, host, port }: Options): Promise
   const server = buildServer({
     db,
     mailer: printingMailer,
+    files: folderFiles(FILES_FOLDER),
     clock: Date.now,
     jwtSecret: randomBytes(32).toString('base64'),
   });

@@ -2,6 +2,8 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes, exportRoute } from './account/routes';
 import { authRoutes } from './auth/routes';
+import { clipRoute } from './content/clip-route';
+import { contentRoutes } from './content/routes';
 import type { Connection } from './database/connect';
 import { familyRoutes } from './families/routes';
 import { replyToErrors } from './http/errors';
@@ -68,6 +70,8 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   server.register(schoolRoutes, services);
   server.register(familyRoutes, services);
   server.register(syncRoutes, services);
+  server.register(contentRoutes, services);
+  server.register(clipRoute, services);
   server.register(runJobs, { services, pool: services.db.$client });
 
   return server;

@@ -29,6 +29,7 @@ test.each([
   ['SMTP_URL', 'https://mail.example.org'],
   ['MAIL_FROM', undefined],
   ['MAIL_FROM', 'quiz'],
+  ['FILES_FOLDER', 'clips'],
   ['TRUSTED_PROXIES', 'true'],
   ['TRUSTED_PROXIES', '0.0.0.0/0'],
   ['HOST', ''],

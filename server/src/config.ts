@@ -1,7 +1,11 @@
+import { isAbsolute } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DIFFERENT_CHARACTERS = 10;
+
+const DEFAULT_FILES_FOLDER = fileURLToPath(new URL('../files', import.meta.url));
 
 const DATABASE_URL_ADVICE =
   'Set DATABASE_URL to a PostgreSQL address, such as postgres://user:password@host:5432/clicker.';
@@ -10,6 +14,8 @@ const SMTP_URL_ADVICE =
   'Set SMTP_URL to the address of a mail server, such as smtps://user:password@host:465.';
 const MAIL_FROM_ADVICE =
   'Set MAIL_FROM to the email that mail is sent from, such as quiz@example.org.';
+const FILES_FOLDER_ADVICE =
+  'Set FILES_FOLDER to an absolute path, such as /var/lib/clicker, or leave it unset for server/files.';
 const TRUSTED_PROXIES_ADVICE =
   'Set TRUSTED_PROXIES to IP addresses or ranges with commas between, such as 127.0.0.1,10.0.0.0/8, or leave it unset to trust none.';
 const HOST_ADVICE = 'Set HOST to the address to listen on, or leave it unset for 127.0.0.1.';
@@ -40,6 +46,7 @@ export const configSchema = z.object({
   JWT_SECRET: z.string(JWT_SECRET_ADVICE).refine(isStrong, JWT_SECRET_ADVICE),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: SMTP_URL_ADVICE }),
   MAIL_FROM: z.email(MAIL_FROM_ADVICE),
+  FILES_FOLDER: z.string().refine(isAbsolute, FILES_FOLDER_ADVICE).default(DEFAULT_FILES_FOLDER),
   TRUSTED_PROXIES: z
     .string()
     .transform(splitList)

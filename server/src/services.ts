@@ -1,10 +1,12 @@
 import type { Database } from './database/connect';
+import type { Files } from './files/files';
 import type { Mailer } from './mail/mailer';
 
 /** What routes and jobs need from outside. An entry point hands these to `buildServer`. */
 export interface Services {
   db: Database;
   mailer: Mailer;
+  files: Files;
   /** The time in epoch milliseconds. */
   clock: () => number;
   /** Signs access tokens. Every process that serves one database needs the same. */

@@ -63,6 +63,11 @@ const MATRIX = {
   'GET /changes': { allowed: SIGNED_IN },
   'POST /sync': { allowed: SIGNED_IN, body: () => ({ writerId: crypto.randomUUID(), rows: {} }) },
 
+  'POST /content/chapters': { allowed: SIGNED_IN, body: () => ({ board: 'CBSE' }) },
+  'POST /content/questions': { allowed: SIGNED_IN, body: () => ({ topicIds: [], after: null }) },
+  'POST /content/clips': { allowed: SIGNED_IN, body: () => ({ topicIds: [] }) },
+  'GET /clips/:id': { allowed: EVERYONE, outcome: 'notFound' },
+
   'POST /account/details': { allowed: SIGNED_IN, body: nothing },
   'POST /account/send-verification': { allowed: WITH_EMAIL, body: nothing },
   'POST /account/verify-email': {
@@ -119,7 +124,7 @@ const sharedCast = await gatherCast(server);
 async function outcomeFor(who, cast, route) {
   const [method, path] = route.split(' ');
   const caller = cast.people[who];
-  const response = await fetch(server.url + path, {
+  const response = await fetch(server.url + path.replace(':id', crypto.randomUUID()), {
     method,
     headers: {
       ...(caller && { authorization: `Bearer ${caller.accessToken}` }),

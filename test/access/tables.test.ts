@@ -55,7 +55,10 @@ const MATRIX = [
 const SERVER_ONLY = [
   'accounts',
   'attempts',
+  'clips',
   'codes',
+  'importedChapters',
+  'importedQuestions',
   'inheritingEntries',
   'recentLinkCodes',
   'refreshTokens',

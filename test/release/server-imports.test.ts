@@ -3,10 +3,10 @@ import { build } from 'esbuild';
 import { expect, test } from 'vitest';
 import server from '../../server/package.json';
 
-test('the production server imports nothing from dev, test or phone', async () => {
+async function filesImportedBy(entryPoint) {
   const { metafile } = await build({
     absWorkingDir: fileURLToPath(new URL('../..', import.meta.url)),
-    entryPoints: ['server/main.ts'],
+    entryPoints: [entryPoint],
     // Workspaces are followed to their files. Other packages cannot import ours.
     external: Object.keys(server.dependencies).filter((name) => !name.startsWith('@clicker/')),
     bundle: true,
@@ -15,8 +15,20 @@ test('the production server imports nothing from dev, test or phone', async () =
     metafile: true,
     write: false,
   });
+  return Object.keys(metafile.inputs);
+}
 
-  const strays = Object.keys(metafile.inputs).filter((path) => /^(dev|test|phone)\//.test(path));
+test.each(['server/main.ts', 'server/content.ts'])(
+  '%s imports nothing from dev, test or phone',
+  async (entryPoint) => {
+    const files = await filesImportedBy(entryPoint);
 
-  expect(strays).toEqual([]);
+    expect(files.filter((path) => /^(dev|test|phone)\//.test(path))).toEqual([]);
+  },
+);
+
+test('the production server does not load the built-in bank', async () => {
+  const files = await filesImportedBy('server/main.ts');
+
+  expect(files.filter((path) => path.startsWith('content/'))).toEqual([]);
 });

@@ -11,7 +11,7 @@ const routes = server.routes.filter((route) => route !== 'GET /openapi.json');
 const schemaOf = ({ content }) => content['application/json'].schema;
 
 describe.each(routes.map((route) => route.split(' ')))('%s %s', (method, path) => {
-  const operation = paths[path][method.toLowerCase()];
+  const operation = paths[path.replace(':id', '{id}')][method.toLowerCase()];
 
   test('is described with its replies', () => {
     expect(Object.keys(operation.responses)).toEqual(['200', '4XX', '5XX']);

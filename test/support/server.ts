@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { buildServer, type ServerOptions } from '@clicker/server/build-server';
 import { connect } from '@clicker/server/database/connect';
+import { folderFiles } from '@clicker/server/files/folder-files';
 import { createTestDatabase } from './database';
 import { TestClock } from './server-clock';
 import { Mailbox } from './server-mailbox';
@@ -16,7 +20,10 @@ export async function startServer(options: Options = {}) {
   const jwtSecret = randomBytes(32).toString('base64');
   const clock = new TestClock(Date.now);
   const mailbox = new Mailbox(db);
-  const server = buildServer({ db, mailer: mailbox, clock: clock.now, jwtSecret, ...options });
+  const filesFolder = await mkdtemp(join(tmpdir(), 'clicker-files-'));
+  const files = folderFiles(filesFolder);
+  const services = { db, mailer: mailbox, files, clock: clock.now, jwtSecret };
+  const server = buildServer({ ...services, ...options });
 
   /** Every route that is served, such as "POST /sync". */
   const routes: string[] = [];
@@ -30,7 +37,8 @@ export async function startServer(options: Options = {}) {
     await server.close();
     await close();
     await database.drop();
+    await rm(filesFolder, { recursive: true });
   }
 
-  return { url, databaseUrl: database.url, db, clock, mailbox, routes, stop };
+  return { url, databaseUrl: database.url, filesFolder, db, clock, mailbox, routes, stop };
 }

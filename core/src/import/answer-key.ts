@@ -1,0 +1,36 @@
+import { skipRow } from './row-problem';
+
+/** B, (b), B. or Option B, and the same with a digit. */
+const LABEL = /^(option\s*)?\(?([a-d1-4])[).]?$/i;
+
+/**
+ * The index of the option that an answer names, by its label or by its text. An answer that could
+ * name two is refused. `areNumbered` says that the options' headings have numbers, not letters.
+ */
+export function keyOf(answer: string, options: readonly string[], areNumbered: boolean): number {
+  const [, word, label] = LABEL.exec(answer) ?? [];
+  if (label === undefined) return keyByText(answer, options);
+
+  const isDigit = /\d/.test(label);
+  const byLabel = (isDigit ? '1234' : 'abcd').indexOf(label.toLowerCase());
+  if (byLabel >= options.length) return keyByText(answer, options);
+
+  const byText = options.indexOf(answer);
+  if (byText !== -1) {
+    return byText === byLabel ? byText : skipRow({ code: 'ambiguousAnswer', value: answer });
+  }
+  // Beside lettered options, nothing says whether a bare number counts from 0 or from 1.
+  const isBareNumber = isDigit && !word && !areNumbered;
+  return isBareNumber ? skipRow({ code: 'unknownAnswer', value: answer }) : byLabel;
+}
+
+function keyByText(answer: string, options: readonly string[]): number {
+  if (options.includes(answer)) return options.indexOf(answer);
+
+  const [match, another] = options.filter(
+    (option) => option.toLowerCase() === answer.toLowerCase(),
+  );
+  if (match === undefined) skipRow({ code: 'unknownAnswer', value: answer });
+  if (another !== undefined) skipRow({ code: 'ambiguousAnswer', value: answer });
+  return options.indexOf(match);
+}

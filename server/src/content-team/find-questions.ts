@@ -1,0 +1,20 @@
+import { builtInQuestion } from '@clicker/content/bank';
+import type { BankQuestion } from '@clicker/core/bank/bank-question';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../database/connect';
+import { asBankQuestion, importedQuestions } from '../tables/imported-questions';
+
+/** Those that the bank has, built in or imported, by their ids. */
+export async function findQuestions(
+  db: Database,
+  bankIds: string[],
+): Promise<Map<string, BankQuestion>> {
+  const imported = await db
+    .select()
+    .from(importedQuestions)
+    .where(sql`${importedQuestions.bankId} = ANY(${sql.param(bankIds)})`);
+  const builtIn = bankIds.flatMap((bankId) => builtInQuestion(bankId) ?? []);
+  return new Map(
+    [...builtIn, ...imported.map(asBankQuestion)].map((question) => [question.bankId, question]),
+  );
+}

@@ -1,0 +1,68 @@
+import type { BankQuestion } from '@clicker/core/bank/bank-question';
+import type { Complaint } from '@clicker/core/rows/question-report';
+import { desc, isNull } from 'drizzle-orm';
+import type { Database } from '../database/connect';
+import { questionReports } from '../tables/question-reports';
+import { findQuestions } from './find-questions';
+import { print } from './terminal';
+
+const REASONS: Record<Complaint['reason'], string> = {
+  wrongKey: 'Wrong answer',
+  unclear: 'Unclear',
+  unsuitable: 'Unsuitable',
+  other: 'Other',
+};
+
+interface ReportedQuestion {
+  bankId: string;
+  /** Null once it has left the bank. */
+  question: BankQuestion | null;
+  /** Newest first. Reporters are mostly children, so nothing says who they are. */
+  reports: (Complaint & { date: string })[];
+}
+
+export async function printReports(db: Database, asJson: boolean): Promise<void> {
+  const reported = await readReportedQuestions(db);
+  if (asJson) print(JSON.stringify(reported));
+  else if (reported.length === 0) print('No question has been reported.');
+  else reported.flatMap(linesOf).forEach(print);
+}
+
+/** The most reported come first. */
+async function readReportedQuestions(db: Database): Promise<ReportedQuestion[]> {
+  const rows = await db
+    .select()
+    .from(questionReports)
+    .where(isNull(questionReports.deletedAt))
+    .orderBy(desc(questionReports.updatedAt));
+  const questions = await findQuestions(db, [...new Set(rows.map(({ bankId }) => bankId))]);
+
+  const byId = new Map<string, ReportedQuestion>();
+  for (const { bankId, reason, note, updatedAt } of rows) {
+    const reported = byId.get(bankId) ?? {
+      bankId,
+      question: questions.get(bankId) ?? null,
+      reports: [],
+    };
+    const date = new Date(updatedAt).toISOString().slice(0, 'YYYY-MM-DD'.length);
+    reported.reports.push({ reason, note, date });
+    byId.set(bankId, reported);
+  }
+  return [...byId.values()].sort((a, b) => b.reports.length - a.reports.length);
+}
+
+function linesOf({ bankId, question, reports }: ReportedQuestion): string[] {
+  const options = question?.options.map(
+    (option, index) =>
+      `  ${index === question.correctIndex ? '✓' : ' '} ${'ABCD'.charAt(index)}. ${option}`,
+  );
+  return [
+    `${bankId}  ${question?.stem ?? '(not in the bank)'}`,
+    ...(options ?? []),
+    ...reports.map(
+      ({ date, reason, note }) =>
+        `  ${date}  ${REASONS[reason]}${note === null ? '' : `: ${note}`}`,
+    ),
+    '',
+  ];
+}

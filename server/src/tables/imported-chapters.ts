@@ -1,0 +1,20 @@
+import type { Chapter } from '@clicker/core/curriculum/chapter';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+/** The chapters of boards that have a list of their own. Never synced. */
+export const importedChapters = pgTable(
+  'imported_chapters',
+  {
+    id: uuid().primaryKey(),
+    /** The board's `nameKey`, since each school types the name of an unlisted board for itself. */
+    boardKey: text().notNull(),
+    grade: integer().notNull(),
+    subject: text().notNull(),
+    /** Its place in the file that it came from. */
+    position: integer().notNull(),
+    book: text(),
+    name: text().notNull(),
+    topics: jsonb().$type<Chapter['topics']>().notNull(),
+  },
+  (table) => [index().on(table.boardKey)],
+);
