@@ -7,8 +7,8 @@ import { TEMPLATES } from './templates/index';
 import { builtInTopic } from './topics/index';
 import { writtenQuestionsOf } from './topics/topic';
 
-/** After this many serial numbers in a row that do not fit, a template is taken to have no more. */
-const MAX_MISSES = 400;
+/** After this many problems in a row of another difficulty, a template is taken to have no more. */
+const MAX_MISSES = 100;
 
 export interface Wanted {
   topicIds: readonly string[];
@@ -96,9 +96,12 @@ function generating({ serials, problem }: Template, wanted: Wanted, random: Rand
 
   return () => {
     if (!language) return undefined;
-    for (let misses = 0; misses < MAX_MISSES && tried < serials; misses++) {
+    let misses = 0;
+    while (misses < MAX_MISSES && tried < serials) {
       const found = problem((first + tried++) % serials);
-      if (found && isAsHardAsWanted(found.difficulty, wanted)) return found.question(language);
+      if (!found) continue;
+      if (isAsHardAsWanted(found.difficulty, wanted)) return found.question(language);
+      misses++;
     }
     return undefined;
   };

@@ -32,9 +32,9 @@ export function label(centre: Point, text: string | number, size = 16): Shape {
 }
 
 /** The point at that distance and angle. As in geometry, 0° is to the right and 90° is up. */
-export function polar([x, y]: Point, distance: number, degrees: number): Point {
+export function polar(centre: Point, distance: number, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
-  return [x + distance * Math.cos(radians), y - distance * Math.sin(radians)];
+  return [centre[0] + distance * Math.cos(radians), centre[1] - distance * Math.sin(radians)];
 }
 
 /** Points along an arc, for a `line`, or with the centre for a `polygon` that is a sector. */
@@ -52,6 +52,6 @@ export function arc(
 }
 
 /** A figure is stored with every session that asks it, so its numbers are kept short. */
-function rounded([x, y]: Point): Point {
-  return [Math.round(x * 10) / 10, Math.round(y * 10) / 10];
+function rounded(point: Point): Point {
+  return [Math.round(point[0] * 10) / 10, Math.round(point[1] * 10) / 10];
 }

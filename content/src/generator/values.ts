@@ -32,15 +32,15 @@ export function numbering<Values>(
   choices: ChoicesOf<Values>,
   isUsable: (values: Values) => boolean,
 ): Numbering<Values> {
-  const named = Object.entries<Choices<unknown>>(choices);
-  const combinations = named.reduce((product, [, { length }]) => product * length, 1);
+  const named = Object.entries<Choices<unknown>>(choices).map(([name, each]) => ({ name, each }));
+  const combinations = named.reduce((product, { each }) => product * each.length, 1);
   const serials = Math.min(combinations, MAX_SERIALS);
   const stride = BigInt(scatteringStride(combinations));
 
   function valuesAt(place: number): Values {
     let index = Number((BigInt(place) * stride) % BigInt(combinations));
     const values: Record<string, unknown> = {};
-    for (const [name, each] of named) {
+    for (const { name, each } of named) {
       values[name] = each.at(index % each.length);
       index = Math.floor(index / each.length);
     }

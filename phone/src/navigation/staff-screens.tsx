@@ -1,16 +1,22 @@
-import { BankChapterScreen } from '../features/bank/BankChapterScreen';
-import { BankScreen } from '../features/bank/BankScreen';
-import { BankSubjectScreen } from '../features/bank/BankSubjectScreen';
-import { AddItemScreen } from '../features/curriculum/AddItemScreen';
+import { lazy, Suspense } from 'react';
 import { EditItemScreen } from '../features/curriculum/EditItemScreen';
-import { EditOutlineScreen } from '../features/curriculum/EditOutlineScreen';
 import { OwnBoardsScreen } from '../features/curriculum/OwnBoardsScreen';
 import { InviteScreen } from '../features/school/InviteScreen';
+import { Spinner } from '../ui/Loading';
 import { Stack } from './navigators';
+
+// These import the question bank, which is too large to load while the app starts.
+const BankScreen = lazy(() => import('../features/bank/BankScreen'));
+const BankSubjectScreen = lazy(() => import('../features/bank/BankSubjectScreen'));
+const BankChapterScreen = lazy(() => import('../features/bank/BankChapterScreen'));
+const EditOutlineScreen = lazy(() => import('../features/curriculum/EditOutlineScreen'));
+const AddItemScreen = lazy(() => import('../features/curriculum/AddItemScreen'));
 
 /** The screens that teachers and principals both have. */
 export const staffScreens = (
-  <>
+  <Stack.Group
+    screenLayout={({ children }) => <Suspense fallback={<Spinner />}>{children}</Suspense>}
+  >
     <Stack.Screen name="Bank" component={BankScreen} />
     <Stack.Screen name="BankSubject" component={BankSubjectScreen} />
     <Stack.Screen name="BankChapter" component={BankChapterScreen} />
@@ -19,5 +25,5 @@ export const staffScreens = (
     <Stack.Screen name="EditItem" component={EditItemScreen} />
     <Stack.Screen name="OwnBoards" component={OwnBoardsScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />
-  </>
+  </Stack.Group>
 );

@@ -17,7 +17,6 @@ interface Props {
 /** A spinner, or a way to try again once the query has failed. */
 export function Loading({ query }: Props): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
 
   if (query.isError) {
     return (
@@ -26,6 +25,12 @@ export function Loading({ query }: Props): ReactNode {
       </EmptyState>
     );
   }
+  return <Spinner />;
+}
+
+export function Spinner(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}

@@ -21,7 +21,10 @@ import { type Choices, DrawChoices } from './DrawChoices';
 import { EditOutlineButton } from './OutlineList';
 import { QuestionPreview } from './QuestionPreview';
 
-export function BankChapterScreen({ route, navigation }: ScreenProps<'BankChapter'>): ReactNode {
+export default function BankChapterScreen({
+  route,
+  navigation,
+}: ScreenProps<'BankChapter'>): ReactNode {
   const { path, name, classId } = route.params;
   const { t } = useTranslation();
   const { newId } = useDevice();

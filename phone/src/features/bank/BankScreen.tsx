@@ -15,7 +15,7 @@ import { BackBar } from '../../ui/TopBar';
 import { useAccount } from '../accounts/useAccounts';
 import { BoardPicker } from '../classes/BoardField';
 import { readClasses } from '../classes/classes';
-import { readOwnBoards } from '../curriculum/curriculum';
+import { readOwnBoards } from '../curriculum/entries';
 import { useProfile } from '../settings/useProfile';
 import { downloadChapters } from './downloads';
 import { EditOutlineButton, OutlineList } from './OutlineList';
@@ -23,7 +23,7 @@ import { EditOutlineButton, OutlineList } from './OutlineList';
 const GRADE_OPTIONS = GRADES.map((grade) => ({ value: grade, label: String(grade) }));
 
 /** Opens on the board and grade of the class that a quiz is wanted for, or else of the first class. */
-export function BankScreen({ route, navigation }: ScreenProps<'Bank'>): ReactNode {
+export default function BankScreen({ route, navigation }: ScreenProps<'Bank'>): ReactNode {
   const { classId } = route.params;
   const { t } = useTranslation();
   const classes = useRead(readClasses);

@@ -5,7 +5,10 @@ import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { EditOutlineButton, OutlineList } from './OutlineList';
 
-export function BankSubjectScreen({ route, navigation }: ScreenProps<'BankSubject'>): ReactNode {
+export default function BankSubjectScreen({
+  route,
+  navigation,
+}: ScreenProps<'BankSubject'>): ReactNode {
   const { path, name, classId } = route.params;
   const [board, grade] = path;
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Flag } from '../../ui/icons';
 import { Text } from '../../ui/Text';
-import { reportQuestion } from './bank';
+import { reportQuestion } from './reports';
 
 const reportFormSchema = complaintSchema.extend({
   note: z

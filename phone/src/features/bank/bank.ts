@@ -4,7 +4,6 @@ import { type Random, randomBelow, seededRandom } from '@clicker/core/bank/rando
 import type { OutlineItem } from '@clicker/core/curriculum/outline';
 import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
 import { DIFFICULTIES } from '@clicker/core/rows/question-details';
-import type { Complaint } from '@clicker/core/rows/question-report';
 import { and, count, eq, inArray } from 'drizzle-orm';
 import { downloadedQuestions } from '../../store/content-tables';
 import type { Database, Store } from '../../store/store';
@@ -101,16 +100,4 @@ export function makeQuiz(
     await save('quizzes', [quiz]);
     return quiz.id;
   });
-}
-
-/** A report is a synced row, so it can be made offline. */
-export function reportQuestion(
-  store: Store,
-  report: Complaint & { bankId: string },
-): Promise<void> {
-  return store.edit(({ save }) =>
-    save('questionReports', [
-      { ...report, id: store.newId(), reporterId: store.userId, deletedAt: null },
-    ]),
-  );
 }

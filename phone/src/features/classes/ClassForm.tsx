@@ -6,7 +6,7 @@ import { useRead } from '../../store/hooks';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Column } from '../../ui/layout';
-import { readOwnBoards } from '../curriculum/curriculum';
+import { readOwnBoards } from '../curriculum/entries';
 import { BoardField } from './BoardField';
 import { GradeField } from './GradeField';
 

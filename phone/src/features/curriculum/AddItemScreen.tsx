@@ -20,7 +20,7 @@ import { addItem } from './curriculum';
 
 const additionSchema = z.object({ name });
 
-export function AddItemScreen({ route }: ScreenProps<'AddItem'>): ReactNode {
+export default function AddItemScreen({ route }: ScreenProps<'AddItem'>): ReactNode {
   const { parent } = route.params;
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useSchemaForm(additionSchema, { name: '' });

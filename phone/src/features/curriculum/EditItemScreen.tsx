@@ -15,7 +15,7 @@ import { Column } from '../../ui/layout';
 import { IconRow, SwitchRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
-import { changeItem, removeItem } from './curriculum';
+import { changeItem, removeItem } from './entries';
 
 const itemSchema = z.object({ name, hidden: z.boolean() });
 

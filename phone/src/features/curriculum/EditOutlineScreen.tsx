@@ -18,7 +18,10 @@ import { BackBar } from '../../ui/TopBar';
 import { moveItem, readOutline } from './curriculum';
 
 /** One list of the school's curriculum: a grade's subjects, a subject's chapters or a chapter's topics. */
-export function EditOutlineScreen({ route, navigation }: ScreenProps<'EditOutline'>): ReactNode {
+export default function EditOutlineScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditOutline'>): ReactNode {
   const { path: parent, name } = route.params;
   const { t } = useTranslation();
   const outline = useRead(readOutline, parent);

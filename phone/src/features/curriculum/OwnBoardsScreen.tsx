@@ -15,7 +15,7 @@ import { ListHeading, ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
-import { readOwnBoards, removeItem, startEmptyBoard } from './curriculum';
+import { readOwnBoards, removeItem, startEmptyBoard } from './entries';
 
 const boardSchema = z.object({ name });
 

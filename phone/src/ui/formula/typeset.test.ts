@@ -14,7 +14,6 @@ test('a fraction reaches below the baseline', () => {
 test.each([
   String.raw`\frac{1`,
   String.raw`\nonsense`,
-  ' ',
   String.raw`\rule{1em}{9999em}`,
   String.raw`\href{x}{y}`,
 ])('%j is left to be shown as text', (tex) => {

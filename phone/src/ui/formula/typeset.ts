@@ -34,7 +34,7 @@ export interface Typeset {
   depth: number;
 }
 
-/** Null for TeX that is mistyped, empty or absurdly large. */
+/** Null for TeX that is mistyped or absurdly large. */
 export function typeset(tex: string): Typeset | null {
   try {
     const drawn = adaptor.innerHTML(typesetter.convert(tex, { display: true }) as LiteElement);

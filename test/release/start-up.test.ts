@@ -1,0 +1,9 @@
+import { basename } from 'node:path';
+import { expect, test } from 'vitest';
+import { contentLoadedAtStartUp } from '../../bench/bank/start-up-imports';
+
+test('the app starts without loading the question bank', async () => {
+  const loaded = await contentLoadedAtStartUp();
+
+  expect(loaded.map((file) => basename(file))).toEqual(['boards.ts']);
+});
