@@ -48,7 +48,7 @@ test('a mistyped id does not become a topic', () => {
 
 test('rows of one chapter are joined, however they spell it', () => {
   const { chapters } = read(
-    'bseb,6,SCIENCE,Forces,Magnets; Springs',
+    'b.s.e.b.,6,SCIENCE,Forces,Magnets; Springs',
     'Bihar School Examination Board,Class 6,science,forces,Friction; Magnets',
   );
 

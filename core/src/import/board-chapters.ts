@@ -3,7 +3,7 @@ import { type Chapter, MAX_TOPICS_PER_CHAPTER } from '../curriculum/chapter';
 import { nameKey } from '../roster/name-key';
 import type { FileBytes } from '../spreadsheets/file-bytes';
 import { type ChapterRow, readChapterRows } from './chapter-rows';
-import { subjectKey } from './course';
+import { boardKey, subjectKey } from './course';
 import type { SkippedRow } from './row-problem';
 import { type KnownTopic, topicFinder } from './topic-finder';
 
@@ -50,12 +50,12 @@ function speller(known: Known): (row: ChapterRow) => ChapterRow {
   const subjects = new Map(known.topics.map(({ subject }) => [subjectKey(subject), subject]));
   const boards = new Map<string, string>();
   for (const { code, name } of known.boards)
-    boards.set(nameKey(code), code).set(nameKey(name), code);
+    boards.set(boardKey(code), code).set(boardKey(name), code);
 
   return (row) => {
-    const board = boards.get(nameKey(row.board)) ?? row.board;
+    const board = boards.get(boardKey(row.board)) ?? row.board;
     const subject = subjects.get(subjectKey(row.subject)) ?? row.subject;
-    boards.set(nameKey(board), board);
+    boards.set(boardKey(board), board);
     subjects.set(subjectKey(subject), subject);
     return { ...row, board, subject };
   };
@@ -99,7 +99,7 @@ function identityOf(
   book: string | null,
 ): string {
   return JSON.stringify([
-    nameKey(board),
+    boardKey(board),
     grade,
     subjectKey(subject),
     nameKey(name),

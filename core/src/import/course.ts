@@ -15,6 +15,11 @@ export function gradeOf(text: string): number {
   return GRADES.includes(grade) ? grade : skipRow({ code: 'unknownGrade', value: text });
 }
 
+/** Equal for two ways of writing one board, such as CBSE and c.b.s.e. */
+export function boardKey(board: string): string {
+  return nameKey(board).replaceAll('.', '');
+}
+
 /** Equal for two ways of writing one subject. */
 export function subjectKey(subject: string): string {
   return nameKey(subject).replace(/^maths?$/, 'mathematics');

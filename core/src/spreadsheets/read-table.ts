@@ -55,14 +55,14 @@ export function readTable<Title extends string>(
   return { header: match.header, rows: rowsUnder(match.header, match.rows()) };
 }
 
-/** The problem of the reading that came nearest to a header. The others used the wrong separator or sheet. */
+/** That of the reading nearest to having a header. The others had the wrong separator or sheet. */
 function mostTelling(problems: FileProblem[], columns: readonly Column<string>[]): FileProblem {
   const requiredCount = columns.filter(({ required }) => required).length;
 
   function distanceOf(problem: FileProblem): number {
     if (problem.code === 'repeatedColumn') return 0;
     if (problem.code === 'missingColumns') return problem.columns.length;
-    // A file that broke off says more than a row with none of the columns, and less than one with some.
+    // A broken file tells more than a row with none of the columns, and less than one with some.
     return problem.code === 'empty' ? requiredCount + 1 : requiredCount - 0.5;
   }
 

@@ -1,8 +1,7 @@
 import { BOARDS } from '@clicker/content/boards';
 import { type BoardChapter, readBoardChapters } from '@clicker/core/import/board-chapters';
-import { subjectKey } from '@clicker/core/import/course';
+import { boardKey, subjectKey } from '@clicker/core/import/course';
 import type { KnownTopic } from '@clicker/core/import/topic-finder';
-import { nameKey } from '@clicker/core/roster/name-key';
 import { MAX_ITEMS_IN_LIST } from '@clicker/core/rows/curriculum-entry';
 import type { FileBytes } from '@clicker/core/spreadsheets/file-bytes';
 import { and, eq, inArray, sql } from 'drizzle-orm';
@@ -71,11 +70,11 @@ async function replaceCourse(
   transaction: Transaction,
   { board, grade, subject, chapters }: Course,
 ): Promise<void> {
-  const boardKey = nameKey(board);
+  const key = boardKey(board);
   const ofGrade = await transaction
     .select({ id: importedChapters.id, subject: importedChapters.subject })
     .from(importedChapters)
-    .where(and(eq(importedChapters.boardKey, boardKey), eq(importedChapters.grade, grade)));
+    .where(and(eq(importedChapters.boardKey, key), eq(importedChapters.grade, grade)));
   const oldIds = ofGrade
     .filter((old) => subjectKey(old.subject) === subjectKey(subject))
     .map(({ id }) => id);
@@ -83,7 +82,7 @@ async function replaceCourse(
   await transaction.delete(importedChapters).where(inArray(importedChapters.id, oldIds));
   await transaction
     .insert(importedChapters)
-    .values(chapters.map((chapter, position) => ({ ...chapter, boardKey, position })));
+    .values(chapters.map((chapter, position) => ({ ...chapter, boardKey: key, position })));
 }
 
 function printNewTopics(chapters: BoardChapter[], known: KnownTopic[]): void {

@@ -1,5 +1,5 @@
 import { contentEndpoints } from '@clicker/core/api/content';
-import { nameKey } from '@clicker/core/roster/name-key';
+import { boardKey } from '@clicker/core/import/course';
 import { eq, inArray } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { requireSignIn } from '../auth/require-sign-in';
@@ -17,7 +17,7 @@ export function contentRoutes(server: FastifyInstance, services: Services): void
     chapters: await db
       .select()
       .from(importedChapters)
-      .where(eq(importedChapters.boardKey, nameKey(body.board)))
+      .where(eq(importedChapters.boardKey, boardKey(body.board)))
       .orderBy(importedChapters.grade, importedChapters.subject, importedChapters.position),
   }));
 

@@ -6,7 +6,7 @@ export const importedChapters = pgTable(
   'imported_chapters',
   {
     id: uuid().primaryKey(),
-    /** The board's `nameKey`, since each school types the name of an unlisted board for itself. */
+    /** Not the board's name, since each school types that of an unlisted board in its own way. */
     boardKey: text().notNull(),
     grade: integer().notNull(),
     subject: text().notNull(),
