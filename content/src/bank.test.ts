@@ -73,6 +73,14 @@ test.each(DIFFICULTIES)('every chapter has %s questions', (difficulty) => {
   expect(without.map(({ id }) => id)).toEqual([]);
 });
 
+test.each(DIFFICULTIES)('every mathematics chapter fills a %s quiz of 10', (difficulty) => {
+  const short = chaptersOf('Mathematics').filter(
+    (chapter) => draw(wantedFrom(chapter, { difficulty })).length < 10,
+  );
+
+  expect(short.map(({ id }) => id)).toEqual([]);
+});
+
 test("a quiz covers each of its chapter's topics", () => {
   const wanted = wantedFrom(chaptersOf('English')[0], { count: 4 });
 

@@ -23,7 +23,7 @@ type Source = () => BankQuestion | undefined;
 
 /**
  * Different questions on these topics, taken in turn from each template and each topic's written
- * questions, so that a quiz is varied. Fewer than `count` when the topics have no more.
+ * and downloaded ones, so that a quiz is varied. Fewer than `count` when the topics have no more.
  */
 export function drawQuestions(
   wanted: Wanted,
@@ -35,7 +35,13 @@ export function drawQuestions(
     [
       ...templatesOn(topicIds).map((template) => generating(template, wanted, random)),
       ...topicIds.map((topicId) => dealing(writtenOn(topicId), wanted, random)),
-      dealing(downloaded, wanted, random),
+      ...topicIds.map((topicId) =>
+        dealing(
+          downloaded.filter((question) => question.topicId === topicId),
+          wanted,
+          random,
+        ),
+      ),
     ],
     random,
   );

@@ -18,3 +18,10 @@ test('a fraction reads on one line with the brackets that it needs', () => {
     'Is (x + 1)/2 × 3 even?',
   );
 });
+
+test.each([
+  [String.raw`\(7\frac{5}{11}\)`, '7 5/11'],
+  [String.raw`\(4.\overline{70}\)`, '4.707070…'],
+])('%s keeps its value on one line', (tex, plain) => {
+  expect(plainText(tex)).toBe(plain);
+});

@@ -28,13 +28,17 @@ export function plainText(text: string): string {
 
 function plainFormula(tex: string): string {
   return tex
-    .replace(/\\(d?frac|left|right|[,; ])/g, '')
+    .replace(/\\((left|right)\b|[,; ])/g, '')
+    .replace(/(\d)\\d?frac/g, '$1 ')
+    .replace(/\\d?frac/g, '')
+    .replace(/\\overline\{(\d+)\}/g, '$1$1$1…')
     .replaceAll('}{', '}/{')
     .replace(/\{([\w.]*)\}/g, '$1')
     .replaceAll('{', '(')
     .replaceAll('}', ')')
     .replaceAll('\\times', '×')
     .replaceAll('\\div', '÷')
+    .replaceAll('\\pi', 'π')
     .replaceAll('\\sqrt', '√')
     .replaceAll('^\\circ', '°')
     .replaceAll('\\', '');

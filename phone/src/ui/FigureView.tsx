@@ -36,13 +36,16 @@ export const FigureView = memo(function FigureView({
       role="img"
       aria-label={t('common.figure')}
       onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / FIGURE_WIDTH || 1)}
-      style={[styles.figure, { aspectRatio: FIGURE_WIDTH / height }]}
+      style={styles.figure}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${FIGURE_WIDTH} ${height}`}>
-        {shapes.map(
-          (shape, index) => shape.kind !== 'label' && <Outline key={index} shape={shape} />,
-        )}
-      </Svg>
+      {/* A view of its own, because Yoga would apply the ratio before the greatest width. */}
+      <View style={{ aspectRatio: FIGURE_WIDTH / height }}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${FIGURE_WIDTH} ${height}`}>
+          {shapes.map(
+            (shape, index) => shape.kind !== 'label' && <Outline key={index} shape={shape} />,
+          )}
+        </Svg>
+      </View>
       {shapes.map(
         (shape, index) =>
           shape.kind === 'label' && <Label key={index} label={shape} scale={scale} />,

@@ -12,7 +12,7 @@ export const missingAngleOfAQuadrilateral = template({
   // Two wide neighbours would leave the side between them too short for their labels.
   when: ({ a, b, c }) =>
     Math.abs(a + b + c - 270) <= 35 && Math.abs(a + b - 180) <= 35 && Math.abs(b + c - 180) <= 35,
-  difficulty: ({ a, b, c }) => ([a, b, c].every((angle) => angle % 5 === 0) ? 'easy' : 'medium'),
+  difficulty: ({ a, b, c }) => ((a + b + c) % 10 === 0 ? 'easy' : 'medium'),
   mistakes: {
     gaveSum: {
       en: 'Added the three angles but did not subtract from 360°.',

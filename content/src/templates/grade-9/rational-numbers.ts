@@ -102,7 +102,7 @@ export const rationalNumberHalfway = template({
   when: ({ a, b, c, d }) => gcd(a, b) === 1 && gcd(c, d) === 1 && a * d < c * b && lcm(b, d) <= 60,
   difficulty: ({ a, b, d }) => {
     if (a < 0) return b === d ? 'medium' : 'hard';
-    return b === d ? 'easy' : 'medium';
+    return lcm(b, d) <= 12 ? 'easy' : 'medium';
   },
   numbers: 'integer',
   mistakes: {

@@ -1,7 +1,7 @@
 import { GRADES } from '@clicker/core/rows/fields';
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../../store/hooks';
 import { Chips } from '../../ui/Chips';
@@ -82,17 +82,16 @@ export default function BankScreen({ route, navigation }: ScreenProps<'Bank'>): 
   );
 }
 
-/** Looks once for a newer list of the board's chapters. Offline, the last one downloaded serves. */
+/** Looks for a newer list of the board's chapters on opening, and on getting a connection. */
 function useLatestChapters(board: string): void {
   const account = useAccount();
-  useQuery({
-    queryKey: ['chapters', account.id, board],
-    queryFn: () =>
-      downloadChapters(account, board).then(
-        () => true,
-        () => false,
-      ),
-    enabled: board !== '',
-    staleTime: 'static',
-  });
+  const { network } = useDevice();
+
+  useEffect(() => {
+    if (board === '') return undefined;
+    // Offline, the last list that was downloaded serves.
+    const look = (): void => void downloadChapters(account, board).catch(() => undefined);
+    look();
+    return network.onConnected(look);
+  }, [account, board, network]);
 }

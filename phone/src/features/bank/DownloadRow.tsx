@@ -14,7 +14,11 @@ interface Props {
 export function DownloadRow({ topicIds, downloadedCount }: Props): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const download = useMutation({ mutationFn: () => downloadQuestions(account, topicIds) });
+  const download = useMutation({
+    // One at a time: each ends by removing what it did not bring.
+    scope: { id: 'question downloads' },
+    mutationFn: () => downloadQuestions(account, topicIds),
+  });
 
   return (
     <RequestRow

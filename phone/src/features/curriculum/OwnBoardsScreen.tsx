@@ -1,3 +1,4 @@
+import { BOARDS } from '@clicker/content/boards';
 import { name } from '@clicker/core/rows/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,12 @@ import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
 import { readOwnBoards, removeItem, startEmptyBoard } from './entries';
 
-const boardSchema = z.object({ name });
+const boardSchema = z.object({
+  // Under a listed board's name, it would empty that board for the whole school.
+  name: name.refine((typed) => BOARDS.every(({ code }) => code !== typed.toUpperCase()), {
+    params: { problem: 'listedBoard' },
+  }),
+});
 
 export function OwnBoardsScreen({ navigation }: ScreenProps<'OwnBoards'>): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { BOARDS } from '@clicker/content/boards';
 import { NCERT_CHAPTERS } from '@clicker/content/curriculum';
 import type { Chapter } from '@clicker/core/curriculum/chapter';
 import { moved, type OutlineItem, outlineUnder } from '@clicker/core/curriculum/outline';
@@ -7,8 +8,8 @@ import { boardChapters } from '../../store/content-tables';
 import type { Database, Store } from '../../store/store';
 import { ownBoardsIn, readEntries, saveChange } from './entries';
 
-/** Whose chapters a board uses for one grade. */
-export type ChapterSource = 'ncert' | 'board' | 'school';
+/** Whose chapters a list is made from. */
+export type ChapterSource = 'ncert' | 'board' | 'mixed' | 'school';
 
 export interface Outline {
   source: ChapterSource;
@@ -24,16 +25,21 @@ export async function readOutline(db: Database, parent: CurriculumPath): Promise
 
 async function readChapters(
   db: Database,
-  [board = '', grade]: CurriculumPath,
+  [board = '', grade, subject = '']: CurriculumPath,
   ownBoards: string[],
 ): Promise<{ source: ChapterSource; chapters: readonly Chapter[] }> {
   if (ownBoards.includes(board)) return { source: 'school', chapters: [] };
 
   const [imported] = await db.select().from(boardChapters).where(eq(boardChapters.id, board));
   const chapters = imported?.chapters.filter((chapter) => String(chapter.grade) === grade) ?? [];
-  return chapters.length > 0
-    ? { source: 'board', chapters }
-    : { source: 'ncert', chapters: NCERT_CHAPTERS };
+  if (chapters.length === 0) return { source: 'ncert', chapters: NCERT_CHAPTERS };
+
+  // An Indian board keeps NCERT's chapters for the subjects that have not been imported.
+  const subjects = new Set(chapters.map((chapter) => chapter.subject));
+  const isIndian = BOARDS.some(({ code }) => code === board);
+  if (!isIndian || subjects.has(subject)) return { source: 'board', chapters };
+  const borrowed = NCERT_CHAPTERS.filter((chapter) => !subjects.has(chapter.subject));
+  return { source: subject === '' ? 'mixed' : 'ncert', chapters: [...chapters, ...borrowed] };
 }
 
 export interface Addition {
@@ -50,7 +56,12 @@ export function addItem(
 ): Promise<void> {
   return store.edit(async (edit) => {
     const keys = await readKeys(edit.db, parent);
-    await saveChange(store, edit, { path: [...parent, key], added: true, name });
+    const path = [...parent, key];
+    if (keys.includes(key)) {
+      await saveChange(store, edit, { path, hidden: false });
+      return;
+    }
+    await saveChange(store, edit, { path, added: true, name });
     await saveChange(store, edit, { path: parent, childKeys: [...keys, key] });
   });
 }

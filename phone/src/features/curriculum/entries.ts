@@ -27,9 +27,18 @@ export function changeItem(store: Store, change: Change): Promise<void> {
   return store.edit((edit) => saveChange(store, edit, change));
 }
 
-/** Only for what the school added. Anything else can be hidden. */
+/** Removes something that the school added, with all under it. Anything else can be hidden. */
 export function removeItem(store: Store, path: CurriculumPath): Promise<void> {
-  return changeItem(store, { path, deletedAt: store.now() });
+  return store.edit(async ({ db, save }) => {
+    const entries = await readEntries(db);
+    const within = entries.filter((entry) =>
+      path.every((part, index) => part === entry.path[index]),
+    );
+    await save(
+      'curriculumEntries',
+      within.map((entry) => ({ ...entry, deletedAt: store.now() })),
+    );
+  });
 }
 
 export async function startEmptyBoard(store: Store, name: string): Promise<string> {

@@ -34,3 +34,13 @@ test("the bank's formulas can be drawn", () => {
 
   expect([...formulas].filter((tex) => typeset(tex) === null)).toEqual([]);
 });
+
+test('a percent sign hides nothing after it', () => {
+  expect(typeset('25% + 5')).toEqual(typeset(String.raw`25\% + 5`));
+});
+
+test('a bar over digits is placed in a way that the phone follows', () => {
+  expect(typeset(String.raw`0.\overline{70}`).svg).toMatch(
+    /<g transform="translate\([^)]+\)"><svg/,
+  );
+});

@@ -12,6 +12,9 @@ const UNITS_PER_EM = 1000;
 /** Android draws an SVG into a bitmap of its full size, and a huge one ends the app. */
 const MAX_HEIGHT_EM = 20;
 
+/** A stretched bar is an inner SVG, and the phone ignores the position of one. */
+const PLACED_INNER_SVG = /<svg([^>]*) x="([^"]+)" y="([^"]+)"(.*?)<\/svg>/g;
+
 const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
 
@@ -37,7 +40,9 @@ export interface Typeset {
 /** Null for TeX that is mistyped or absurdly large. */
 export function typeset(tex: string): Typeset | null {
   try {
-    const drawn = adaptor.innerHTML(typesetter.convert(tex, { display: true }) as LiteElement);
+    const drawn = adaptor.innerHTML(
+      typesetter.convert(withPercentSigns(tex), { display: true }) as LiteElement,
+    );
     const viewBox = /^<svg[^>]* viewBox="([^"]+)"/.exec(drawn)?.[1] ?? '';
     const [, top = 0, width = 0, height = 0] = viewBox
       .split(' ')
@@ -47,9 +52,15 @@ export function typeset(tex: string): Typeset | null {
     // Its own size and style are for a web page, in units that the phone does not know.
     const svg = drawn
       .replace(/^<svg[^>]*>/, `<svg viewBox="${viewBox}">`)
-      .replace(/ data-[\w-]+="[^"]*"/g, '');
+      .replace(/ data-[\w-]+="[^"]*"/g, '')
+      .replace(PLACED_INNER_SVG, '<g transform="translate($2 $3)"><svg$1$4</svg></g>');
     return { svg, width, height, depth: top + height };
   } catch {
     return null;
   }
+}
+
+/** In TeX a bare % hides the rest of the line, which is never what a teacher means. */
+function withPercentSigns(tex: string): string {
+  return tex.replace(/\\?%/g, '\\%');
 }
