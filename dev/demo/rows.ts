@@ -79,7 +79,16 @@ function demoQuiz(ownerId: string, content: (typeof QUIZZES)[number], daysOld: n
   const questionIds = questions.map((question) => question.id);
   const createdAt = dayjs().subtract(daysOld, 'day').valueOf();
   return {
-    quiz: { ...newRow(), ownerId, title: content.title, questionIds, createdAt },
+    quiz: {
+      ...newRow(),
+      ownerId,
+      folderId: null,
+      title: content.title,
+      language: content.language,
+      exam: null,
+      questionIds,
+      createdAt,
+    },
     questions,
   };
 }
@@ -112,6 +121,7 @@ function yesterdaysPlan(
       questions,
       secondResponse: false,
       showIdk: true,
+      exam: null,
       firstSessionId: null,
       startedAt: dayjs().subtract(1, 'day').hour(10).minute(15).valueOf(),
     },

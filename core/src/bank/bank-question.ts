@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { language } from '../rows/fields';
 import { questionContentSchema } from '../rows/question';
-import { bankId, DIFFICULTIES, questionDetailsSchema, topicId } from '../rows/question-details';
+import { bankId, DIFFICULTIES, bankDetailsSchema, topicId } from '../rows/question-details';
 
 /** A question in the bank: generated, written, or loaded by the content team. */
 export const bankQuestionSchema = questionContentSchema.safeExtend({
-  ...questionDetailsSchema.shape,
+  ...bankDetailsSchema.shape,
   bankId,
   topicId,
   language,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { language, text } from './fields';
+import { id, language, name, text } from './fields';
 import { figureSchema } from './figure';
 
 export const DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
@@ -10,8 +10,8 @@ export const bankId = text(120);
 
 export const flashcardSchema = z.object({ front: text(300), back: text(500) });
 
-/** What a question may have besides its stem, options and key. */
-export const questionDetailsSchema = z.object({
+/** What a question in the bank may have besides its stem, options and key. */
+export const bankDetailsSchema = z.object({
   topicId: topicId.nullable(),
   /** Set on a copy of a question from the bank, for as long as it is unchanged. */
   bankId: bankId.nullable(),
@@ -27,6 +27,18 @@ export const questionDetailsSchema = z.object({
   flashcard: flashcardSchema.nullable(),
 });
 
+/** A question in a quiz may have these too. */
+export const questionDetailsSchema = bankDetailsSchema.extend({
+  /** As the teacher's curriculum named them when the question was filed. */
+  chapterName: name.nullable(),
+  topicName: name.nullable(),
+  pictureId: id.nullable(),
+  youtubeId: z
+    .string()
+    .regex(/^[\w-]{11}$/)
+    .nullable(),
+});
+
 export type QuestionDetails = z.infer<typeof questionDetailsSchema>;
 
 export const NO_DETAILS: QuestionDetails = {
@@ -38,4 +50,8 @@ export const NO_DETAILS: QuestionDetails = {
   solution: [],
   mistakes: [],
   flashcard: null,
+  chapterName: null,
+  topicName: null,
+  pictureId: null,
+  youtubeId: null,
 };

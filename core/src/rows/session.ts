@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { allDifferent, id, name, syncedRow, timestamp } from './fields';
 import { askedQuestionSchema } from './question';
-import { MAX_QUESTIONS } from './quiz';
+import { examSchema, MAX_QUESTIONS } from './quiz';
 import { answerSettingsSchema } from './user';
 
 /** A live session that has ended. It holds nothing about any pupil: that is in its sheets. */
@@ -11,6 +11,7 @@ export const sessionSchema = syncedRow.extend({
   /** Null for a poll. */
   quizId: id.nullable(),
   title: name,
+  exam: examSchema.nullable(),
   /** Only the questions that were opened. */
   questions: z
     .array(askedQuestionSchema)

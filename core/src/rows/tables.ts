@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { type Class, classSchema } from './class';
 import { type CurriculumEntry, curriculumEntrySchema } from './curriculum-entry';
 import { type Enrollment, enrollmentSchema } from './enrollment';
+import { type Folder, folderSchema } from './folder';
 import { type Kit, kitSchema } from './kit';
 import { type ParentLink, parentLinkSchema } from './parent-link';
 import { type Question, questionSchema } from './question';
@@ -22,6 +23,7 @@ export const TABLE_NAMES = [
   'kits',
   'classes',
   'enrollments',
+  'folders',
   'questions',
   'quizzes',
   'sessions',
@@ -39,6 +41,7 @@ export interface Rows {
   kits: Kit;
   classes: Class;
   enrollments: Enrollment;
+  folders: Folder;
   questions: Question;
   quizzes: Quiz;
   sessions: Session;
@@ -57,6 +60,7 @@ export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   kits: kitSchema,
   classes: classSchema,
   enrollments: enrollmentSchema,
+  folders: folderSchema,
   questions: questionSchema,
   quizzes: quizSchema,
   sessions: sessionSchema,

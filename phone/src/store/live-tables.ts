@@ -1,6 +1,7 @@
 import type { Pairing } from '@clicker/core/clickers/pairing';
 import type { LivePlan } from '@clicker/core/live/plan';
 import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { Exam } from '@clicker/core/rows/quiz';
 import type { Answer } from '@clicker/core/rows/sheet';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -29,6 +30,7 @@ export const unfinishedQuizzes = sqliteTable('unfinishedQuizzes', {
   classId: text().notNull(),
   quizId: text().notNull(),
   title: text().notNull(),
+  exam: text({ mode: 'json' }).$type<Exam>(),
   /** Null when the session was killed before any answer, so that nothing was saved. */
   firstSessionId: text(),
   interruptedAt: integer().notNull(),

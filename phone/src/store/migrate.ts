@@ -3,9 +3,10 @@ import { rows } from './migrations/001-rows';
 import { sync } from './migrations/002-sync';
 import { live } from './migrations/003-live';
 import { content } from './migrations/004-content';
+import { drafts } from './migrations/005-drafts';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
-const MIGRATIONS = [rows, sync, live, content];
+const MIGRATIONS = [rows, sync, live, content, drafts];
 
 export async function migrate(connection: SqlConnection): Promise<void> {
   const result = await connection.query('PRAGMA user_version', []);

@@ -7,6 +7,7 @@ import { getTableColumns, getTableName, is, sql } from 'drizzle-orm';
 import { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { beforeEach, expect, test } from 'vitest';
 import * as contentTables from './content-tables';
+import * as draftTables from './draft-tables';
 import * as liveTables from './live-tables';
 import { Store } from './store';
 import * as syncTables from './sync-tables';
@@ -68,7 +69,13 @@ test('a file from a newer app is refused, not altered', async () => {
   await expect(Store.open(device, 'teacher')).rejects.toThrow('newer version');
 });
 
-const declared = Object.values({ ...tables, ...syncTables, ...liveTables, ...contentTables })
+const declared = Object.values({
+  ...tables,
+  ...syncTables,
+  ...liveTables,
+  ...contentTables,
+  ...draftTables,
+})
   .filter((table) => is(table, SQLiteTable))
   .map((table) => [getTableName(table), Object.keys(getTableColumns(table))]);
 

@@ -75,6 +75,13 @@ export const rows = `
   ) STRICT;
   CREATE INDEX enrollmentsByClass ON enrollments (classId);
 
+  CREATE TABLE folders (
+    ${SYNCED},
+    ownerId TEXT NOT NULL,
+    name TEXT NOT NULL,
+    position INTEGER NOT NULL
+  ) STRICT;
+
   CREATE TABLE questions (
     ${SYNCED},
     ownerId TEXT NOT NULL,
@@ -88,13 +95,20 @@ export const rows = `
     figure TEXT,
     solution TEXT NOT NULL,
     mistakes TEXT NOT NULL,
-    flashcard TEXT
+    flashcard TEXT,
+    chapterName TEXT,
+    topicName TEXT,
+    pictureId TEXT,
+    youtubeId TEXT
   ) STRICT;
 
   CREATE TABLE quizzes (
     ${SYNCED},
     ownerId TEXT NOT NULL,
     title TEXT NOT NULL,
+    folderId TEXT,
+    language TEXT NOT NULL,
+    exam TEXT,
     questionIds TEXT NOT NULL,
     createdAt INTEGER NOT NULL
   ) STRICT;
@@ -107,6 +121,7 @@ export const rows = `
     title TEXT NOT NULL,
     secondResponse INTEGER NOT NULL,
     showIdk INTEGER NOT NULL,
+    exam TEXT,
     firstSessionId TEXT,
     startedAt INTEGER NOT NULL,
     endedAt INTEGER NOT NULL,

@@ -18,6 +18,7 @@ export const live = `
     classId TEXT NOT NULL,
     quizId TEXT NOT NULL,
     title TEXT NOT NULL,
+    exam TEXT,
     firstSessionId TEXT,
     interruptedAt INTEGER NOT NULL,
     absentIds TEXT NOT NULL,

@@ -1,0 +1,11 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** What is in the quiz editor and not yet saved. It never syncs. The id is the quiz's. */
+export const quizDrafts = sqliteTable('quizDrafts', {
+  id: text().primaryKey(),
+  title: text().notNull(),
+  editedAt: integer().notNull(),
+  /** These must stay on the phone although no saved question has them yet. */
+  pictureIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  form: text({ mode: 'json' }).notNull(),
+});
