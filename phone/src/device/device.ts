@@ -5,7 +5,9 @@ export interface Device {
   bluetooth: Bluetooth;
   databases: Databases;
   display: Display;
+  files: Files;
   network: Network;
+  pictures: Pictures;
   secrets: Secrets;
   sharing: Sharing;
   toasts: Toasts;
@@ -36,11 +38,34 @@ export interface Display {
   keepAwake: () => () => void;
 }
 
+export type FilePick =
+  { outcome: 'picked'; name: string; bytes: Uint8Array } | { outcome: 'cancelled' | 'tooLarge' };
+
+/** The system's file picker. It offers every kind of file, and the app keeps no copy. */
+export interface Files {
+  pick: (maxBytes: number) => Promise<FilePick>;
+}
+
 export interface Network {
   serverUrl: string;
   fetch: typeof fetch;
   /** Calls back each time the phone gets a connection. Returns a function that stops it. */
   onConnected: (listener: () => void) => () => void;
+}
+
+export type PictureSource = 'camera' | 'gallery';
+
+/** `blocked` is denied for good: only the system's settings can allow the camera. */
+export type PicturePick =
+  { outcome: 'picked'; base64: string } | { outcome: 'cancelled' | 'denied' | 'blocked' };
+
+/** Each picture is an upright JPEG that the server would take, with none of the photo's metadata. */
+export interface Pictures {
+  /** Rejects if the phone has no camera, or cannot read the image. */
+  pick: (source: PictureSource) => Promise<PicturePick>;
+  /** Gives, once, the base64 of the photo that was being taken when Android killed the app. */
+  recover: () => Promise<string | null>;
+  openSettings: () => Promise<void>;
 }
 
 /** Small values that the operating system keeps encrypted. Keys are letters, digits, `.` and `-`. */

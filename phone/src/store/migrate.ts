@@ -4,9 +4,10 @@ import { sync } from './migrations/002-sync';
 import { live } from './migrations/003-live';
 import { content } from './migrations/004-content';
 import { drafts } from './migrations/005-drafts';
+import { pictures } from './migrations/006-pictures';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
-const MIGRATIONS = [rows, sync, live, content, drafts];
+const MIGRATIONS = [rows, sync, live, content, drafts, pictures];
 
 export async function migrate(connection: SqlConnection): Promise<void> {
   const result = await connection.query('PRAGMA user_version', []);

@@ -9,6 +9,7 @@ import { beforeEach, expect, test } from 'vitest';
 import * as contentTables from './content-tables';
 import * as draftTables from './draft-tables';
 import * as liveTables from './live-tables';
+import * as pictureTables from './picture-tables';
 import { Store } from './store';
 import * as syncTables from './sync-tables';
 import * as tables from './tables';
@@ -75,6 +76,7 @@ const declared = Object.values({
   ...liveTables,
   ...contentTables,
   ...draftTables,
+  ...pictureTables,
 })
   .filter((table) => is(table, SQLiteTable))
   .map((table) => [getTableName(table), Object.keys(getTableColumns(table))]);

@@ -11,6 +11,7 @@ import { homeScopeOf } from '../sync/scopes';
 import { writeRows } from '../sync/write-rows';
 import { classes, classRules } from '../tables/classes';
 import { enrollments } from '../tables/enrollments';
+import { folders } from '../tables/folders';
 import { kits } from '../tables/kits';
 import { isLinkOf, parentLinks } from '../tables/parent-links';
 import { questionReports } from '../tables/question-reports';
@@ -45,6 +46,7 @@ export async function eraseRowsOf(
   // No tombstones: a link leaves the other phone with its reach, and nobody else reads the rest.
   await transaction.delete(parentLinks).where(isLinkOf(userId));
   await transaction.delete(kits).where(eq(kits.id, userId));
+  await transaction.delete(folders).where(eq(folders.ownerId, userId));
   await transaction.delete(quizzes).where(eq(quizzes.ownerId, userId));
   await transaction.delete(questions).where(eq(questions.ownerId, userId));
   await transaction.delete(questionReports).where(eq(questionReports.reporterId, userId));

@@ -2,6 +2,7 @@ import type { Rows, TableName } from '@clicker/core/rows/tables';
 import { classRules } from '../tables/classes';
 import { curriculumEntryRules } from '../tables/curriculum-entries';
 import { enrollmentRules } from '../tables/enrollments';
+import { folderRules } from '../tables/folders';
 import { kitRules } from '../tables/kits';
 import { parentLinkRules } from '../tables/parent-links';
 import { questionReportRules } from '../tables/question-reports';
@@ -22,6 +23,7 @@ export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
   kits: kitRules,
   classes: classRules,
   enrollments: enrollmentRules,
+  folders: folderRules,
   questions: questionRules,
   quizzes: quizRules,
   sessions: sessionRules,

@@ -24,6 +24,11 @@ export const questions = pgTable(
     solution: jsonb().$type<Question['solution']>().notNull().default([]),
     mistakes: jsonb().$type<Question['mistakes']>().notNull().default([]),
     flashcard: jsonb().$type<Question['flashcard']>(),
+    chapterName: text(),
+    topicName: text(),
+    /** No foreign key, since a picture uploads after its row. Naming one gives no access to it. */
+    pictureId: uuid(),
+    youtubeId: text(),
   },
   (table) => [index().on(table.scopeId, table.version)],
 );

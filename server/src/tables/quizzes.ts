@@ -1,4 +1,4 @@
-import type { Quiz } from '@clicker/core/rows/quiz';
+import type { Exam, Quiz } from '@clicker/core/rows/quiz';
 import { eq } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
@@ -13,7 +13,11 @@ export const quizzes = pgTable(
     ownerId: uuid()
       .notNull()
       .references(() => users.id),
+    /** No foreign key, so that a quiz uploads even when its folder does not. */
+    folderId: uuid(),
     title: text().notNull(),
+    language: text().notNull(),
+    exam: jsonb().$type<Exam>(),
     /** Naming a question gives no access to it. */
     questionIds: jsonb().$type<string[]>().notNull(),
     createdAt: epochMilliseconds().notNull(),

@@ -1,4 +1,5 @@
 import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { Exam } from '@clicker/core/rows/quiz';
 import type { Session } from '@clicker/core/rows/session';
 import { inArray, sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -19,6 +20,7 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id),
     title: text().notNull(),
+    exam: jsonb().$type<Exam>(),
     questions: jsonb().$type<AskedQuestion[]>().notNull(),
     secondResponse: boolean().notNull(),
     showIdk: boolean().notNull(),
@@ -55,6 +57,6 @@ export const sessionRules: TableRules<Session> = {
 
 /** Stored sheets were checked and marked against these fields. */
 function keepWhatWasAsked({ pushed, stored }: Change<Session>): Session {
-  const { questions, secondResponse, showIdk } = stored ?? pushed;
-  return { ...pushed, questions, secondResponse, showIdk };
+  const { questions, exam, secondResponse, showIdk } = stored ?? pushed;
+  return { ...pushed, questions, exam, secondResponse, showIdk };
 }
