@@ -1,3 +1,46 @@
+import Papa from 'papaparse';
+import { optionsWithText } from '../import/answer-key';
+import { solutionText } from '../import/detail-cells';
+import type { QuizColumn } from '../import/quiz-columns';
+import { youtubeLink } from '../import/youtube';
 import type { Question } from '../rows/question';
+import { appDataOf } from './app-data';
+import { exportedCell } from './exported-cell';
 
-export declare function quizCsv(questions: Question[]): string;
+/** Without it, Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+const COLUMNS: [QuizColumn, (question: Question) => string | null | undefined][] = [
+  ['Question', ({ stem }) => stem],
+  ['Option A', ({ options }) => options[0]],
+  ['Option B', ({ options }) => options[1]],
+  ['Option C', ({ options }) => options[2]],
+  ['Option D', ({ options }) => options[3]],
+  ['Answer', answerOf],
+  ['Chapter', ({ chapterName }) => chapterName],
+  ['Topic', ({ topicName }) => topicName],
+  ['Difficulty', ({ difficulty }) => difficulty],
+  ['Language', ({ language }) => language],
+  ['Solution', ({ solution }) => solutionText(solution)],
+  ['Flashcard front', ({ flashcard }) => flashcard?.front],
+  ['Flashcard back', ({ flashcard }) => flashcard?.back],
+  ['Video link', ({ youtubeId }) => youtubeId && youtubeLink(youtubeId)],
+  ['App data', appDataOf],
+];
+
+/** A file that imports back as the same questions, but for their pictures, which CSV cannot hold. */
+export function quizCsv(questions: Question[]): string {
+  const header = COLUMNS.map(([title]) => title);
+  const rows = questions.map((question) =>
+    COLUMNS.map(([, textOf]) => exportedCell(textOf(question) ?? '')),
+  );
+  return `${BYTE_ORDER_MARK}${Papa.unparse([header, ...rows])}\r\n`;
+}
+
+/** The key's letter, written in a way that is not also the text of one of the three other options. */
+function answerOf({ options, correctIndex }: Question): string | undefined {
+  const letter = 'ABCD'.charAt(correctIndex);
+  return [letter, `Option ${letter}`, `(${letter})`, `${letter})`].find((answer) =>
+    optionsWithText(answer, options).every((index) => index === correctIndex),
+  );
+}

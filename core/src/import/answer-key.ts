@@ -15,22 +15,27 @@ export function keyOf(answer: string, options: readonly string[], areNumbered: b
   const byLabel = (isDigit ? '1234' : 'abcd').indexOf(label.toLowerCase());
   if (byLabel >= options.length) return keyByText(answer, options);
 
-  const byText = options.indexOf(answer);
-  if (byText !== -1) {
-    return byText === byLabel ? byText : skipRow({ code: 'ambiguousAnswer', value: answer });
-  }
+  const byText = optionsWithText(answer, options);
+  if (byText.some((index) => index !== byLabel))
+    skipRow({ code: 'ambiguousAnswer', value: answer });
+  if (byText.length > 0) return byLabel;
+
   // Beside lettered options, nothing says whether a bare number counts from 0 or from 1.
   const isBareNumber = isDigit && !word && !areNumbered;
   return isBareNumber ? skipRow({ code: 'unknownAnswer', value: answer }) : byLabel;
 }
 
-function keyByText(answer: string, options: readonly string[]): number {
-  if (options.includes(answer)) return options.indexOf(answer);
+/** The indexes of the options that say this. Case counts only if one has it exactly, as CO and Co. */
+export function optionsWithText(text: string, options: readonly string[]): number[] {
+  const isSame = options.includes(text)
+    ? (option: string) => option === text
+    : (option: string) => option.toLowerCase() === text.toLowerCase();
+  return options.flatMap((option, index) => (isSame(option) ? index : []));
+}
 
-  const [match, another] = options.filter(
-    (option) => option.toLowerCase() === answer.toLowerCase(),
-  );
+function keyByText(answer: string, options: readonly string[]): number {
+  const [match, another] = optionsWithText(answer, options);
   if (match === undefined) skipRow({ code: 'unknownAnswer', value: answer });
   if (another !== undefined) skipRow({ code: 'ambiguousAnswer', value: answer });
-  return options.indexOf(match);
+  return match;
 }

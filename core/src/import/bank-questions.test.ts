@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { csv } from '../../../test/support/spreadsheets';
-import { identityOf, readBankQuestions } from './bank-questions';
+import { duplicateKey, readBankQuestions } from './bank-questions';
 import { topicFinder } from './topic-finder';
 
 const findTopic = topicFinder([
@@ -74,7 +74,7 @@ test.each([
   [{ C: '02-Jan' }, { code: 'date', column: 'Option C' }],
   [{ Answer: '' }, { code: 'missing', column: 'Answer' }],
   [{ Difficulty: 'tough' }, { code: 'unknownDifficulty' }],
-  [{ Language: 'Kannada' }, { code: 'unknownLanguage' }],
+  [{ Language: 'Mother tongue' }, { code: 'unknownLanguage' }],
   [{ Solution: 'a\n'.repeat(13) }, { code: 'tooMany', column: 'Solution', limit: 12 }],
   [{ 'Flashcard front': 'Iron' }, { code: 'missing', column: 'Flashcard back' }],
   [{ '': 'Glass' }, { code: 'widerThanHeader' }],
@@ -101,6 +101,7 @@ describe('the answer', () => {
   test.each([
     { A: 'B', B: 'AB', Answer: 'B' },
     { A: '2', B: '3', Answer: '2' },
+    { A: 'An', B: 'The', C: 'A', D: 'No article', Answer: 'a' },
     { A: 'CO', B: 'Co', Answer: 'co' },
   ])('is refused when it could mean either option of %j', (cells) => {
     expect(read(cells)).toMatchObject({ code: 'ambiguousAnswer' });
@@ -117,9 +118,9 @@ describe('the answer', () => {
 });
 
 test('the order of options does not make another question', () => {
-  expect(identityOf(read({ A: 'Iron', B: 'Wood' }))).toBe(identityOf(read({})));
+  expect(duplicateKey(read({ A: 'Iron', B: 'Wood' }))).toBe(duplicateKey(read({})));
 });
 
 test('other options make another question', () => {
-  expect(identityOf(read({ A: 'Glass' }))).not.toBe(identityOf(read({})));
+  expect(duplicateKey(read({ A: 'Glass' }))).not.toBe(duplicateKey(read({})));
 });

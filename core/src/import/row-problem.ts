@@ -31,18 +31,28 @@ export function skipRow(problem: RowProblem): never {
   throw new BadRow(problem);
 }
 
+/** Null where `read` would give up on the row: for a cell that the row can do without. */
+export function unlessBad<Value>(read: () => Value): Value | null {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof BadRow) return null;
+    throw error;
+  }
+}
+
 /** A bad row costs only itself. */
 export function* readEachRow<Title extends string, Value>(
   rows: Iterable<TableRow<Title>>,
   read: (cells: TableRow<Title>['cells']) => Value,
 ): Generator<RowResult<Value>> {
-  for (const { number: rowNumber, cells, spoiltCells, isWiderThanHeader } of rows) {
+  for (const { number: rowNumber, cells, spoiltCells, cellsPastHeader } of rows) {
     try {
       const [cell] = spoiltCells;
       if (cell) skipRow({ code: cell.spoilt, column: cell.column });
       // Such as a row of a template that has only its serial number filled in.
       if (Object.keys(cells).length === 0) continue;
-      if (isWiderThanHeader) skipRow({ code: 'widerThanHeader' });
+      if (cellsPastHeader.length > 0) skipRow({ code: 'widerThanHeader' });
       yield { rowNumber, value: read(cells) };
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;

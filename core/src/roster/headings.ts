@@ -20,8 +20,13 @@ const FAMILY_NAME = /^(students? (s )?)?(last|family|sur) ?name$/;
 const ROLL = /^(class )?(roll ?(no|num|number)?$|r no$|रोल |अनुक्रमांक|हजेरी |রোল( |$)|ರೋಲ್ )/;
 const SERIAL = /^((s|sl|si|sr|serial) ?)?(n|no|number)$|^(#|sl|sr|क्रमांक)$|^(क्र|क्रम|ಕ್ರ|ಕ್ರಮ)( |$)/;
 
+const CLASS = /^(class|std|standard|कक्षा|इयत्ता|ತರಗತಿ)( name|( and)? (section|sec|division|div))?$/;
+const SECTION = /^(section|sec|division|div|सेक्शन|अनुभाग|तुकडी|ವಿಭಾಗ)( name)?$/;
+
 const CAPTION_WORD =
   /(^| )(class|grade|std|standard|section|school|vidyalaya|students|pupils|boys|girls|names?|roster|attendance|(student|pupil) list|total|कक्षा|विद्यालय|सूची|इयत्ता|ತರಗತಿ|ಶಾಲೆ|வகுப்பு|తరగతి|শ্রেণি|الصف)( |$)/;
+/** Google Classroom puts these under its header, in the column of last names. */
+const GRADEBOOK_ROW = /^(date|points)$/;
 const CLASS_LABEL = /^\d{1,2}(-?[a-z]|(st|nd|rd|th)([ -][a-z])?)$/i;
 
 /** The columns that a header row names, or undefined if these cells are not a header row. */
@@ -42,9 +47,20 @@ export function readHeader(cells: readonly string[]): Columns | undefined {
   return name.length > 0 ? { name, roll: find(ROLL) ?? find(SERIAL) } : undefined;
 }
 
+/** Where a header row has the class and then the section, as far as it has them. */
+export function classColumnsOf(cells: readonly string[]): number[] {
+  const headings = cells.map(toWords);
+  const section = headings.findIndex((heading) => SECTION.test(heading));
+  const named = headings.findIndex((heading) => CLASS.test(heading));
+  // With no section beside it, a grade may as well be a mark.
+  const grade = named === -1 && section !== -1 ? headings.indexOf('grade') : named;
+  return [grade, section].filter((column) => column !== -1);
+}
+
 /** Whether this speaks of the list rather than a pupil: "Class 6 B", "Girls" or "Total". */
 export function isCaption(text: string): boolean {
-  return CAPTION_WORD.test(toWords(text));
+  const words = toWords(text);
+  return CAPTION_WORD.test(words) || GRADEBOOK_ROW.test(words);
 }
 
 /** Whether this is "6B" or "6th A", which would otherwise pass for roll number 6. */

@@ -1,3 +1,5 @@
+import { visibleText } from './visible-text';
+
 export interface Line {
   /** Counts from 1, blank lines included. */
   number: number;
@@ -7,11 +9,6 @@ export interface Line {
   tabbed: boolean;
 }
 
-const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-
-/** The joiners U+200C and U+200D stay, since they change how Indic and Arabic letters are drawn. */
-const INVISIBLE = /(?![\t\n]|\u200C|\u200D)[\p{Cc}\p{Cf}\p{Cs}]/gu;
-
 /** Either a whole cell in quotes, which may hold separators and line breaks, or what ends a cell. */
 const QUOTED_CELL_OR_END = /(?<=^|[\t;|,\n]) *"[^"]*(?:""[^"]*)*" *(?=$|[\t;|,\n])|[\t;|,\n]/g;
 
@@ -20,14 +17,19 @@ const SEPARATORS = ['\t', '|', ';', ','];
 
 /** The lines that have something in them. Each has its own separator, as typed lists mix them. */
 export function splitLines(text: string): Line[] {
-  const visible = text.replace(LINE_BREAK, '\n').replace(INVISIBLE, '');
   const lines: Line[] = [];
   let number = 1;
-  for (const row of splitOutsideQuotes(visible, '\n')) {
+  for (const row of splitOutsideQuotes(visibleText(text), '\n')) {
     if (row.trim() !== '') lines.push(toLine(row, number));
     number += row.split('\n').length;
   }
   return lines.filter((line) => line.cells.some((cell) => cell !== ''));
+}
+
+/** A row of a file, which comes already cut into cells. */
+export function lineOfCells(number: number, texts: readonly string[], tabbed: boolean): Line {
+  const cells = texts.map((text) => tidyCell(visibleText(text)));
+  return { number, text: cells.join(' ').trim(), cells, tabbed };
 }
 
 function toLine(row: string, number: number): Line {

@@ -38,10 +38,17 @@ export function readRoster(text: string): PastedRoster {
     return { entries: [], problems: [{ kind: 'tooMuchText', line: 1, text: '' }], skipped: [] };
   }
 
-  const lines = onePupilPerLine(splitLines(text));
+  return readRosterLines(splitLines(text), (line) => line.text);
+}
+
+/** What the result may say of a line that adds no pupil. */
+type Quote = (line: Line, reading: Reading) => string;
+
+export function readRosterLines(allLines: Line[], quote: Quote): PastedRoster {
+  const lines = onePupilPerLine(allLines);
   const start = startOfList(lines);
-  const { entries, problems, skipped } = readList(lines.slice(start));
-  const title = lines.slice(0, start).map((line) => line.text);
+  const { entries, problems, skipped } = readList(lines.slice(start), quote);
+  const title = lines.slice(0, start).map((line) => quote(line, readPupilLine(line, undefined)));
   return { entries, problems, skipped: [...title, ...skipped] };
 }
 
@@ -57,7 +64,7 @@ function onePupilPerLine(lines: Line[]): Line[] {
 function startOfList(lines: readonly Line[]): number {
   const pupils = lines
     .map((line, index) => ({ line, index, reading: readPupilLine(line, undefined) }))
-    .filter(({ line, reading }) => !namesNobody(line, reading));
+    .filter(({ line, reading }) => !namesNobody(line, reading) && !isDatedTitle(line, lines));
   const numbered = pupils.filter(({ reading }) => reading.roll !== null);
   const unnumbered = pupils.filter(({ reading }) => reading.roll === null);
 
@@ -70,7 +77,12 @@ function startOfList(lines: readonly Line[]): number {
   return whollyNumbered && numbered.length > unnumbered.length ? firstNumbered : 0;
 }
 
-function readList(lines: readonly Line[]): PastedRoster {
+/** Above pupils whose numbers come first, the 2027 of "Unit test 2027" is no roll number. */
+function isDatedTitle(line: Line, [first, second]: readonly Line[]): boolean {
+  return line === first && /^\D+20\d\d$/.test(line.text) && /^\p{Nd}/u.test(second?.text ?? '');
+}
+
+function readList(lines: readonly Line[], quote: Quote): PastedRoster {
   const roster: PastedRoster = { entries: [], problems: [], skipped: [] };
   const holders = new Map<number, string>();
   let columns: Columns | undefined;
@@ -83,9 +95,9 @@ function readList(lines: readonly Line[]): PastedRoster {
     const kind = problemWith(reading, holder);
 
     if (header || namesNobody(line, reading) || holder === nameKey(reading.name)) {
-      roster.skipped.push(line.text);
+      roster.skipped.push(quote(line, reading));
     } else if (kind) {
-      roster.problems.push({ kind, line: line.number, text: line.text });
+      roster.problems.push({ kind, line: line.number, text: quote(line, reading) });
     } else {
       roster.entries.push({ rosterName: reading.name, rollNumber: reading.roll });
       if (reading.roll !== null) holders.set(reading.roll, nameKey(reading.name));

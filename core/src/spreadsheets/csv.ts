@@ -3,6 +3,7 @@ import type { FileBytes } from './file-bytes';
 import { MAX_CSV_ROW_LENGTH } from './limits';
 import type { Cell, RawRow } from './raw-row';
 import { UnreadableFile } from './unreadable-file';
+import { utf8Decoder } from './utf8';
 
 export const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -47,15 +48,11 @@ export function* csvRows(file: FileBytes, separator: string): Generator<RawRow> 
 
 /** The file's text, and then a line break to end its last row. */
 function* piecesOf(file: FileBytes): Generator<{ text: string; isLast: boolean }> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  try {
-    for (let start = 0; start < file.length; start += PIECE_BYTES) {
-      const end = start + PIECE_BYTES;
-      const text = decoder.decode(file.slice(start, end), { stream: end < file.length });
-      yield { text: start === 0 ? text.replace(SEPARATOR_LINE, '') : text, isLast: false };
-    }
-  } catch (cause) {
-    throw cause instanceof TypeError ? new UnreadableFile({ code: 'notUtf8' }, { cause }) : cause;
+  const decode = utf8Decoder();
+  for (let start = 0; start < file.length; start += PIECE_BYTES) {
+    const end = start + PIECE_BYTES;
+    const text = decode(file.slice(start, end), { stream: end < file.length });
+    yield { text: start === 0 ? text.replace(SEPARATOR_LINE, '') : text, isLast: false };
   }
   yield { text: '\n', isLast: true };
 }
@@ -83,6 +80,11 @@ function parseRows(text: string, separator: string): ParsedRow[] {
 
 function checkLength(length: number, rowNumber: number): void {
   if (length > MAX_CSV_ROW_LENGTH) throw new UnreadableFile({ code: 'rowTooLong', rowNumber });
+}
+
+/** Whether a cell with this text would be taken for one that Excel has spoilt. */
+export function looksSpoilt(text: string): boolean {
+  return typeof cellOf(text) !== 'string';
 }
 
 function cellOf(untrimmed: string): Cell {

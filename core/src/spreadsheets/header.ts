@@ -39,8 +39,13 @@ export function findHeader<Title extends string>(
   );
 }
 
+/** A last # is read as "no", which tells "Question #" from "Question". */
 function headingOf(cell: Cell): string {
-  return typeof cell === 'string' ? cell.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '') : '';
+  if (typeof cell !== 'string') return '';
+  return cell
+    .toLowerCase()
+    .replace(/#$/, 'no')
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
 function headerOf<Title extends string>(

@@ -48,6 +48,7 @@ describe('CSV', () => {
     ['empty rows', 'Name,Mark\n\n,\nAsha,0\n\n'],
     ['headings in another case', 'NAME,marks *\nAsha,0'],
     ['columns in another order', 'No.,Mark,Name\n1,0,Asha'],
+    ['a column of numbers headed Name #', 'Name #,Name,Mark\n1,Asha,0'],
     ['spaces around cells', 'Name , Mark\n Asha , 0'],
   ])('a file with %s reads the same', (_form, text) => {
     expect(cellsOf(csv(text))).toEqual([{ Name: 'Asha', Mark: '0' }]);
@@ -70,7 +71,7 @@ describe('CSV', () => {
   });
 
   test('a comma outside quotes is noticed', () => {
-    expect(rowsOf(csv('Name,Mark', 'Rao, Asha,1'))).toMatchObject([{ isWiderThanHeader: true }]);
+    expect(rowsOf(csv('Name,Mark', 'Rao, Asha,1'))).toMatchObject([{ cellsPastHeader: ['1'] }]);
   });
 
   test('the first rows come before the rest of the file is read', () => {

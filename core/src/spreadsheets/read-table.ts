@@ -1,7 +1,7 @@
 import { csvRows, SEPARATORS } from './csv';
 import { type FileBytes, kindOf } from './file-bytes';
 import { type Column, findHeader, type Header } from './header';
-import type { RawRow, SpoiltCell } from './raw-row';
+import type { Cell, RawRow, SpoiltCell } from './raw-row';
 import { type FileProblem, UnreadableFile } from './unreadable-file';
 import { readWorksheets } from './xlsx/workbook';
 
@@ -16,8 +16,8 @@ export interface TableRow<Title extends string> {
   /** The text that the person saw. An empty or spoilt cell is left out. */
   cells: Partial<Record<Title, string>>;
   spoiltCells: (SpoiltCell & { column: Title })[];
-  /** A sign that cells have slipped, as they do after a comma that is not in quotes. */
-  isWiderThanHeader: boolean;
+  /** Mostly a sign that cells have slipped, as they do after a comma that is not in quotes. */
+  cellsPastHeader: Cell[];
 }
 
 /** One way to see a file as rows: a sheet of a workbook, or a text cut at one separator. */
@@ -76,8 +76,8 @@ function* rowsUnder<Title extends string>(
   for (const { number, cells } of rows) {
     if (number <= rowNumber) continue;
 
-    const isWiderThanHeader = cells.slice(width).some((cell) => cell !== '');
-    const row: TableRow<Title> = { number, cells: {}, spoiltCells: [], isWiderThanHeader };
+    const cellsPastHeader = cells.slice(width).filter((cell) => cell !== '');
+    const row: TableRow<Title> = { number, cells: {}, spoiltCells: [], cellsPastHeader };
     for (const { title, index } of found) {
       const cell = cells[index] ?? '';
       if (typeof cell !== 'string') row.spoiltCells.push({ ...cell, column: title });

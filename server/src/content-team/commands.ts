@@ -1,5 +1,6 @@
 import { Command, Option } from 'commander';
 import type { ClipTarget } from './attach-clip';
+import { checkFile } from './check-file';
 import { importChapters } from './import-chapters';
 import { importQuestions } from './import-questions';
 import { printTopics } from './known-topics';
@@ -29,6 +30,14 @@ program
   .description("Replace a board's chapters, for the grades and subjects in the file")
   .action((path: string) =>
     withStorage(({ db }) => withFile(path, (file) => importChapters(db, file))),
+  );
+
+program
+  .command('check <file>')
+  .description("Show what the app reads in a teacher's text, GIFT, CSV or xlsx file")
+  .option('--json', 'print JSON', false)
+  .action((path: string, { json }: { json: boolean }) =>
+    withFile(path, (file) => checkFile(file, json)),
   );
 
 program

@@ -1,8 +1,4 @@
-import {
-  identityOf,
-  type ImportedQuestion,
-  readBankQuestions,
-} from '@clicker/core/import/bank-questions';
+import { type BankRow, duplicateKey, readBankQuestions } from '@clicker/core/import/bank-questions';
 import type { RowResult } from '@clicker/core/import/row-problem';
 import { topicFinder } from '@clicker/core/import/topic-finder';
 import type { FileBytes } from '@clicker/core/spreadsheets/file-bytes';
@@ -51,7 +47,7 @@ export async function importQuestions(db: Database, file: FileBytes): Promise<vo
 
 async function stageAll(
   transaction: Transaction,
-  results: Iterable<RowResult<ImportedQuestion>>,
+  results: Iterable<RowResult<BankRow>>,
 ): Promise<{ read: number; bad: number }> {
   await startStaging(transaction);
   const batch: StagedQuestion[] = [];
@@ -87,6 +83,6 @@ async function skipDisputed(transaction: Transaction): Promise<number> {
 }
 
 /** It follows from the question, so a second run finds the first's row. No built-in id has a colon. */
-function bankIdOf(question: ImportedQuestion): string {
-  return `imported:${digestOf(identityOf(question)).slice(0, ID_DIGEST_LENGTH)}`;
+function bankIdOf(question: BankRow): string {
+  return `imported:${digestOf(duplicateKey(question)).slice(0, ID_DIGEST_LENGTH)}`;
 }

@@ -12,7 +12,7 @@ export interface OpenFile extends FileBytes {
 /** Keeps a file that was named on the command line open while it is used. */
 export async function withFile<Result>(
   path: string,
-  use: (file: OpenFile) => Promise<Result>,
+  use: (file: OpenFile) => Result | Promise<Result>,
 ): Promise<Result> {
   // npm runs a script in the project's root, and says in INIT_CWD where it was itself run.
   const handle = await open(resolve(process.env.INIT_CWD ?? '', path)).catch((cause: unknown) => {

@@ -1,0 +1,62 @@
+/** Each goes past four, so that a fifth option is seen for what it is. */
+const LETTERS = [
+  'a b c d e f g h',
+  'क ख ग घ ङ च',
+  'क ख ग घ ड च',
+  'क ख ग घ ड\u093C च',
+  'अ ब स द य र',
+  'अ ब स द इ फ',
+  'अ ब स द ई फ',
+  'अ ब क ड इ फ',
+  'अ आ इ ई उ ऊ',
+  'ए बी सी डी ई एफ',
+  'ಎ ಬಿ ಸಿ ಡಿ ಇ ಎಫ್',
+  'ಅ ಆ ಇ ಈ ಉ ಊ',
+  'ಅ ಬ ಕ ಡ ಇ ಫ',
+  'ಕ ಖ ಗ ಘ ಙ ಚ',
+].map((alphabet) => alphabet.split(' '));
+
+const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx'.split(' ');
+
+const ALPHABETS = [...LETTERS, ROMAN];
+
+// Parts of patterns, which need the flags i and u.
+export const LETTER_NAME = `(?:${[...new Set(ALPHABETS.flat())].sort((a, b) => b.length - a.length).join('|')})`;
+export const LABEL_NAME = `(?:${LETTER_NAME}|\\p{Nd}{1,5})`;
+export const AND_OR = '(?:and|or|nor|&|और|तथा|एवं|व|या|ಮತ್ತು|ಹಾಗೂ|ಅಥವಾ)';
+
+const LISTED = `\\(?(?:${LETTER_NAME}|\\p{Nd})\\)?`;
+const BETWEEN = `(?:\\s?[,;&/|]\\s?|,?\\s${AND_OR}\\s|\\s)`;
+const SEVERAL_LABELS = new RegExp(`^(?:both\\s)?${LISTED}(?:${BETWEEN}${LISTED}){1,7}$`, 'iu');
+
+/** Whether an answer is like "1,3" or "(a) and (c)". */
+export function isSeveralLabels(answer: string): boolean {
+  return SEVERAL_LABELS.test(answer);
+}
+
+// The functions below take a label's name: its letters in lower case, or its number in digits 0 to 9.
+
+export function isNumber(name: string): boolean {
+  return /^\d/.test(name);
+}
+
+export function isLetter(name: string): boolean {
+  return !isNumber(name) && !ROMAN.includes(name);
+}
+
+export function isFirst(name: string): boolean {
+  return name === '1' || ALPHABETS.some(([first]) => first === name);
+}
+
+export function comesAfter(name: string, previous: string): boolean {
+  if (isNumber(name)) return Number(name) === Number(previous) + 1;
+  return ALPHABETS.some((names) => names[names.indexOf(name) - 1] === previous);
+}
+
+/** From 0. Undefined for a letter that has different places in different alphabets. */
+export function placeOfLetter(name: string): number | undefined {
+  const [place, another] = new Set(
+    LETTERS.map((names) => names.indexOf(name)).filter((index) => index !== -1),
+  );
+  return another === undefined ? place : undefined;
+}

@@ -1,0 +1,40 @@
+import type { Header } from '../spreadsheets/header';
+import type { TableRow } from '../spreadsheets/read-table';
+import { ANSWER_COLUMN, areOptionsNumbered, QUESTION_COLUMNS } from './question-columns';
+
+/** The columns of a teacher's table: our own export, or the template of Kahoot, Quizizz or Blooket. */
+export const QUIZ_COLUMNS = [
+  ...QUESTION_COLUMNS,
+  ANSWER_COLUMN,
+  { title: 'Chapter', heading: /^chapter(name|title)?$/ },
+  { title: 'Topic', heading: /^topic(name)?$/ },
+  { title: 'Video link', heading: /^(video|youtube)(link|url)?$/ },
+  { title: 'App data', heading: /^appdata$/ },
+  { title: 'Question type', heading: /^(question)?type$/ },
+  { title: 'Time limit', heading: /^time(limit|inseconds)/ },
+] as const;
+
+export type QuizColumn = (typeof QUIZ_COLUMNS)[number]['title'];
+export type QuizCells = TableRow<QuizColumn>['cells'];
+
+/** What the headings say about how to read the cells under them. */
+export interface Layout {
+  areNumbered: boolean;
+  /** In the other apps' templates, 2 is the second option even where another option says "2". */
+  isKeyAPosition: boolean;
+  isOurExport: boolean;
+}
+
+export function layoutOf(header: Header<QuizColumn>): Layout {
+  const headings = new Map(header.found.map(({ title, heading }) => [title, heading]));
+  const areNumbered = areOptionsNumbered(header);
+  const isTemplate =
+    headings.has('Time limit') ||
+    headings.get('Question type') === 'questiontype' ||
+    (headings.get('Answer') ?? '').startsWith('correctanswers');
+  return {
+    areNumbered,
+    isKeyAPosition: areNumbered && isTemplate,
+    isOurExport: headings.has('App data'),
+  };
+}

@@ -1,0 +1,87 @@
+import { type Label, TICKS } from './label';
+import type { Item, Piece, TypedAnswer } from './pieces';
+
+export interface TypedOption {
+  label: Label;
+  text: string;
+  isTicked: boolean;
+}
+
+/** Lines that belong together: mostly a question, but also a title or a stray remark. */
+export interface Block {
+  firstLine: number;
+  lastLine: number;
+  /** How it is marked as a question. `form` is its number's punctuation, or "Q". */
+  marker: { number: number | null; form: string } | null;
+  /** The stem with the list under it, which is all stem if another list follows. */
+  wording: string;
+  stem: string;
+  options: TypedOption[];
+  hasLabelsOutOfOrder: boolean;
+  /** From lines under it, and from a list of keys. */
+  answers: TypedAnswer[];
+  explanation: string[];
+}
+
+const TICK = new RegExp(
+  `[${TICKS}]\\uFE0F?|[(\\[](?:correct(?: answer)?|सही(?: उत्तर)?|ಸರಿ)[)\\]]$`,
+  'giu',
+);
+const CROSS = /❌$/u;
+const TICK_BEFORE_LABEL = new RegExp(`^[*${TICKS}]`, 'u');
+
+export function newBlock({ number }: Piece, stem: string, marker: Block['marker'] = null): Block {
+  return {
+    firstLine: number,
+    lastLine: number,
+    marker,
+    wording: stem,
+    stem,
+    options: [],
+    hasLabelsOutOfOrder: false,
+    answers: [],
+    explanation: [],
+  };
+}
+
+/** Whether its stem or options may still go on. */
+export function isOpen(block: Block): boolean {
+  return block.answers.length === 0 && block.explanation.length === 0;
+}
+
+/** What were taken for options so far turn out to be a list within the stem. */
+export function addToStem(block: Block, piece: Piece): void {
+  addWording(block, piece);
+  endStem(block);
+}
+
+export function startOptions(block: Block, item: Item): void {
+  endStem(block);
+  addOption(block, item);
+}
+
+export function addOption(block: Block, item: Item): void {
+  addWording(block, item);
+  const unticked = item.body.replace(TICK, '').trim();
+  // An option that is nothing but a tick or a cross is that sign, and says nothing of the key.
+  const text = unticked.replace(CROSS, '').trim() || item.body;
+  const isTicked = TICK_BEFORE_LABEL.test(item.text) || (unticked !== '' && unticked !== item.body);
+  block.options.push({ label: item.label, text, isTicked });
+}
+
+export function addToLastOption(block: Block, piece: Piece): void {
+  addWording(block, piece);
+  const option = block.options.at(-1);
+  if (option) option.text += option.text === '' ? piece.text : ` ${piece.text}`;
+}
+
+function endStem(block: Block): void {
+  block.stem = block.wording;
+  block.options = [];
+  block.hasLabelsOutOfOrder = false;
+}
+
+function addWording(block: Block, { number, text }: Piece): void {
+  block.wording += (number === block.lastLine ? ' ' : '\n') + text;
+  block.lastLine = number;
+}

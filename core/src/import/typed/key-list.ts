@@ -1,0 +1,81 @@
+import { valueOfDigits } from '../../roster/digits';
+import { isFirst, isNumber, LABEL_NAME, LETTER_NAME } from '../alphabets';
+import { readLabel } from './label';
+import type { Line } from './lines';
+
+/** An answer that is given apart from its question, by the question's number. */
+export interface ListedKey {
+  number: number;
+  answer: string;
+}
+
+const HEADING =
+  /^[^\p{L}\p{N}]{0,4}(?:(?:correct\s|key\s)?ans(?:wers?)?(?:\s?(?:keys?|sheet))?|keys?|उत्तर(?:\s?(?:माला|कुंजी))?|(?:ಸರಿ\s|ಕೀ\s)?ಉತ್ತರ(?:ಗಳು)?)[\s.:–—-]*(?=$|[q(]?\p{Nd})/iu;
+
+const NUMBER = '(?:q\\.?\\s?|\\()?(\\p{Nd}{1,5})';
+const LINK = '(?:\\s?[.):=–—→-]{1,2}\\s?|\\s)';
+
+/** 1-a, 2. (b), Q3: 4 or 4d. */
+const PAIR = new RegExp(
+  `${NUMBER}(?:${LINK}|(?=\\(|${LETTER_NAME}))\\(?(${LABEL_NAME})\\)?(?:\\.?$|\\.?[\\s,;|]+)`,
+  'giuy',
+);
+const WORDED_KEY = new RegExp(`^${NUMBER}${LINK}(?:ans(?:wer)?[\\s.:-]+)?(.+)$`, 'iu');
+
+/** The lines that are part of a list of keys, with the keys in each. A heading has none. */
+export function findKeyLists(lines: readonly Line[]): Map<Line, ListedKey[]> {
+  const found = new Map<Line, ListedKey[]>();
+  for (const [index, line] of lines.entries()) {
+    const previous = lines[index - 1];
+    const keys =
+      previous && found.has(previous)
+        ? keysWithinList(line, lines[index + 1])
+        : keysStartingList(line, previous, lines[index + 1]);
+    if (keys) found.set(line, keys);
+  }
+  return found;
+}
+
+function keysStartingList(
+  line: Line,
+  previous: Line | undefined,
+  next: Line | undefined,
+): ListedKey[] | undefined {
+  const heading = HEADING.exec(line.text)?.[0];
+  if (heading === line.text) return [];
+
+  const pairs = pairsIn(line.text.slice(heading?.length));
+  if (!pairs) return undefined;
+  // "Ans: 2 A" is one question's answer, and "1) A 2) B" under a stem is its options.
+  if (heading) return pairs.length > 1 || /answers|key/i.test(heading) ? pairs : undefined;
+  return previous && optionNameOf(previous) && !startsOptions(next) ? pairs : undefined;
+}
+
+function keysWithinList({ text }: Line, next: Line | undefined): ListedKey[] | undefined {
+  const isNextQuestion = text.includes('?') || startsOptions(next);
+  if (isNextQuestion) return undefined;
+
+  const [, digits, answer] = WORDED_KEY.exec(text) ?? [];
+  return (
+    pairsIn(text) ?? (digits && answer ? [{ number: valueOfDigits(digits), answer }] : undefined)
+  );
+}
+
+/** Undefined unless the text is nothing but pairs. */
+function pairsIn(text: string): ListedKey[] | undefined {
+  const pairs = [...text.matchAll(PAIR)];
+  if (pairs.map(([pair]) => pair).join('') !== text) return undefined;
+  return pairs.map(([pair, digits = '', label = '']) => ({
+    number: valueOfDigits(digits),
+    answer: pair.includes(`(${label})`) ? `(${label})` : label,
+  }));
+}
+
+function optionNameOf({ text }: Line): string | undefined {
+  const name = readLabel(text)?.label.name;
+  return name === undefined || isNumber(name) ? undefined : name;
+}
+
+function startsOptions(line: Line | undefined): boolean {
+  return line !== undefined && isFirst(optionNameOf(line) ?? '');
+}

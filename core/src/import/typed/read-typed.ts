@@ -1,0 +1,75 @@
+import { MAX_OPTIONS } from '../../rows/question';
+import { optionsWithText } from '../answer-key';
+import { type Outcome, outcomeOf, skipped, TRUE_FALSE, withSolution } from '../outcome';
+import type { Place } from '../quiz-reading';
+import type { Block } from './block';
+import { linesOf, singleSpaced } from './lines';
+import { type Paper, papersOf } from './papers';
+import { piecesOf } from './pieces';
+import { typedKeyOf } from './typed-key';
+
+/** A longer line is a passage, which the teacher should hear was left out. */
+const MAX_TITLE_LENGTH = 120;
+
+const INSTRUCTIONS = /(instructions?|निर्देश|ಸೂಚನೆಗಳು)[\s:-]{0,3}$/i;
+
+/**
+ * Reads questions as people type them, in Word, WhatsApp or the Aiken format. Lines are cut into
+ * pieces, pieces are gathered into blocks, and each block is a question or is listed as skipped.
+ */
+export function readTyped(text: string): Outcome[] {
+  const blocks = papersOf(piecesOf(linesOf(text))).flatMap(withListedKeys);
+  const start = blocks.findIndex((block) => !isFrontMatter(block));
+  return blocks.slice(Math.max(start, 0)).map(readBlock);
+}
+
+/** Where sections each count from 1, a number's keys go in order, but only if none is missing. */
+function withListedKeys({ blocks, keys }: Paper): Block[] {
+  const byNumber = new Map<number, { questions: Block[]; answers: string[] }>();
+  for (const { number } of keys) byNumber.set(number, { questions: [], answers: [] });
+  for (const { number, answer } of keys) byNumber.get(number)?.answers.push(answer);
+  for (const block of blocks) byNumber.get(block.marker?.number ?? NaN)?.questions.push(block);
+
+  for (const { questions, answers } of byNumber.values()) {
+    if (questions.length !== answers.length) continue;
+    for (const [index, text] of answers.entries()) {
+      questions[index]?.answers.push({ text: singleSpaced(text), mayBeNegative: false });
+    }
+  }
+  return blocks;
+}
+
+function isFrontMatter({ marker, stem, options, answers }: Block): boolean {
+  if (marker || answers.length > 0) return false;
+  if (options.length > 0) return INSTRUCTIONS.test(stem);
+  return !stem.endsWith('?') && stem.split('\n').every(({ length }) => length <= MAX_TITLE_LENGTH);
+}
+
+function readBlock(block: Block): Outcome {
+  const place: Place = { unit: 'line', number: block.firstLine };
+  const stem = singleSpaced(block.stem);
+  if (stem === '') return skipped(place, 'noQuestion', block.wording);
+  if (block.options.length === 0) return readWithoutOptions(block, place, stem);
+  if (block.options.length > MAX_OPTIONS) return skipped(place, 'tooManyOptions', stem);
+  if (block.hasLabelsOutOfOrder) return skipped(place, 'unreadable', stem);
+
+  const options = block.options.map((option) => ({ ...option, text: singleSpaced(option.text) }));
+  const key = typedKeyOf(options, block.answers);
+  if (key === 'several') return skipped(place, 'severalCorrect', stem);
+
+  const question = { place, stem, options: options.map(({ text }) => text), correctIndex: key };
+  return outcomeOf(withSolution(question, singleSpaced(block.explanation.join('\n'))));
+}
+
+function readWithoutOptions(
+  { marker, answers: [answer] }: Block,
+  place: Place,
+  stem: string,
+): Outcome {
+  if (!answer)
+    return skipped(place, marker || stem.endsWith('?') ? 'tooFewOptions' : 'noQuestion', stem);
+
+  const [correctIndex] = optionsWithText(answer.text, TRUE_FALSE);
+  if (correctIndex === undefined) return skipped(place, 'typedAnswer', stem);
+  return outcomeOf({ place, stem, options: [...TRUE_FALSE], correctIndex });
+}

@@ -1,0 +1,96 @@
+import { isFirst, isLetter, isNumber } from '../alphabets';
+import { type Block, isOpen } from './block';
+import { follows, hasBracket } from './label';
+import type { Item, Piece } from './pieces';
+
+/** What comes after a piece, passing over plain text. */
+export interface Ahead {
+  next: Piece | undefined;
+  afterNext: Piece | undefined;
+  /** No plain text stands before `next`. */
+  isAdjacent: boolean;
+}
+
+type ItemRole = 'question' | 'firstOption' | 'nextOption' | 'strayOption' | 'outOfOrder' | 'text';
+type TextRole = 'stem' | 'option' | 'explanation' | 'marks' | 'newBlock';
+
+/** A paper's column of marks is pasted as lines of its own. */
+const MARKS = /^[([]?\p{Nd}{1,2}(\s?(marks?|अंक|ಅಂಕ))?[)\]]?$/iu;
+
+/** What a labelled piece is to the block above it. */
+export function roleOfItem(item: Item, above: Block | undefined, { next }: Ahead): ItemRole {
+  const { label } = item;
+  const block = above && isOpen(above) ? above : undefined;
+  if (block && continuesOptions(block, item, next)) return 'nextOption';
+  if (block && opensList(item, next) && takesList(block, item)) return 'firstOption';
+
+  if (isNumber(label.name)) return 'question';
+  if (!isLetter(label.name)) return hasBracket(label) ? 'question' : 'text';
+
+  if (opensList(item, next) || (isFirst(label.name) && hasBracket(label))) {
+    return block?.options.length === 0 ? 'firstOption' : 'strayOption';
+  }
+  const isInitialOfStem = !hasBracket(label) && next?.kind === 'item' && isFirst(next.label.name);
+  return block?.options.at(-1)?.label.form === label.form && !isInitialOfStem
+    ? 'outOfOrder'
+    : 'text';
+}
+
+/** What a piece with no label is to the block above it. */
+export function roleOfText(piece: Piece, block: Block, ahead: Ahead): TextRole {
+  const { next, afterNext, isAdjacent } = ahead;
+  const list = next?.kind === 'item' && opensList(next, afterNext) ? next : undefined;
+  const lastOption = block.options.at(-1);
+
+  if (lastOption?.text === '') return 'option';
+  if (lastOption && MARKS.test(piece.text) && !(list && isAdjacent)) return 'marks';
+  if (!isOpen(block)) {
+    const explains = block.explanation.length > 0 && !piece.isAfterBreak && !(list && isAdjacent);
+    return explains ? 'explanation' : 'newBlock';
+  }
+  if (!lastOption) return block.marker || !piece.isAfterBreak ? 'stem' : 'newBlock';
+
+  if (next?.kind === 'item' && continuesOptions(block, next, afterNext)) return 'option';
+  if (list) {
+    // Among questions with no numbers, text after lettered options is the next question.
+    const mayGoOn = block.marker !== null || !isLetter(lastOption.label.name);
+    return mayGoOn && takesList(block, list) ? 'stem' : 'newBlock';
+  }
+  return isEndOfLastOption(piece, next) ? 'option' : 'newBlock';
+}
+
+function opensList({ label }: Item, next: Piece | undefined): boolean {
+  return isFirst(label.name) && next?.kind === 'item' && follows(next.label, label);
+}
+
+function continuesOptions(
+  { options, marker }: Block,
+  item: Item,
+  next: Piece | undefined,
+): boolean {
+  const { label, isAfterBreak } = item;
+  const last = options.at(-1)?.label;
+  if (!last || !follows(label, last) || (isAfterBreak && label.form !== last.form)) return false;
+
+  // After question 4 and its options 1 to 4, a 5 with options of its own is the next question.
+  const countsOn = label.form === marker?.form && Number(label.name) - 1 === marker.number;
+  return !(countsOn && next?.kind === 'item' && next.label.name === '1');
+}
+
+/** Whether a list that starts here belongs to the block. The last list in a block is its options. */
+function takesList({ options, marker, stem }: Block, { label }: Item): boolean {
+  const earlier = options[0]?.label;
+  if (!earlier) {
+    // Under a title, 1. and 2. are questions.
+    const mayBeTitle = marker === null && !/[?:_]$/.test(stem);
+    return !(mayBeTitle && isNumber(label.name) && !hasBracket(label));
+  }
+  const isSameStyle = label.written === earlier.written && label.form === earlier.form;
+  const restartsQuestions = isNumber(label.name) && label.form === marker?.form;
+  return !isSameStyle && !restartsQuestions && !options.some(({ isTicked }) => isTicked);
+}
+
+function isEndOfLastOption({ text, isAfterBreak }: Piece, next: Piece | undefined): boolean {
+  if (isAfterBreak || text.endsWith('?')) return false;
+  return next?.kind === 'answer' || /^\p{Ll}/u.test(text);
+}

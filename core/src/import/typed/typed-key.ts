@@ -1,0 +1,94 @@
+import { nameKey } from '../../roster/name-key';
+import { isLetter, isSeveralLabels, LABEL_NAME, LETTER_NAME, placeOfLetter } from '../alphabets';
+import { optionsWithText } from '../answer-key';
+import type { TypedOption } from './block';
+import { hasBracket, type Label, nameOf, readLabel, TICKS } from './label';
+import type { TypedAnswer } from './pieces';
+
+const OPTION_WORD = /^(option|विकल्प|ಆಯ್ಕೆ)\s?/i;
+const TRAILING_MARK = new RegExp(`\\s?(?:[.।]|[${TICKS}]\\uFE0F?)$`, 'u');
+const UNPUNCTUATED_LABEL = new RegExp(`^(?:(${LABEL_NAME})$|(${LETTER_NAME}),?\\s)`, 'iu');
+const REMARK = /^(\(|because|since|क्योंकि|ಏಕೆಂದರೆ)/i;
+
+/** The option that every tick and answer agrees on. Null if there is none, or any doubt. */
+export function typedKeyOf(
+  options: TypedOption[],
+  answers: TypedAnswer[],
+): number | null | 'several' {
+  const ticked = options.flatMap(({ isTicked }, index) => (isTicked ? index : []));
+  const named = answers.map((answer) => optionsMeantBy(answer, options));
+  if (ticked.length > 1 || named.includes('several')) return 'several';
+  if (named.some(({ length }) => length === 0)) return null;
+
+  const [key = null, another] = new Set([...ticked, ...named.flat()]);
+  return another === undefined ? key : null;
+}
+
+/** Every option that an answer could mean. */
+function optionsMeantBy(
+  { text, mayBeNegative }: TypedAnswer,
+  options: TypedOption[],
+): number[] | 'several' {
+  const named = optionsNamedBy(text, options);
+  if (named === 'several' || !mayBeNegative) return named;
+  return [
+    ...named,
+    ...optionsWithText(
+      `-${text}`,
+      options.map((option) => option.text),
+    ),
+  ];
+}
+
+function optionsNamedBy(typed: string, options: TypedOption[]): number[] | 'several' {
+  const answer = withoutEnding(typed);
+  const texts = options.map(({ text }) => withoutEnding(text));
+  const byText = optionsWithText(answer, texts);
+
+  const { label, body = '' } = labelIn(answer.replace(OPTION_WORD, '')) ?? {};
+  const index = label && indexOf(label, options);
+  const isConfirmed =
+    index !== undefined && body !== '' && nameKey(body) === nameKey(texts[index] ?? '');
+  if (byText.length === 0 && !isConfirmed && isSeveralLabels(answer)) return 'several';
+  if (!label || index === undefined) return byText;
+
+  if (body === '') {
+    const isSurelyLabel =
+      hasBracket(label) || OPTION_WORD.test(answer) || isAikenKey(label, options);
+    return isSurelyLabel ? [index] : [index, ...byText];
+  }
+  if (byText.length > 0) return byText;
+  if (isConfirmed) return [index];
+  // With no bracket, the C of "C. V. Raman" is no label unless what follows bears it out.
+  const isLabel =
+    hasBracket(label) || REMARK.test(body) || nameKey(body).startsWith(nameKey(texts[index] ?? ''));
+  return isLabel ? [index, ...optionsWithText(body.replace(/^\((.*)\)$/, '$1'), texts)] : [];
+}
+
+function withoutEnding(text: string): string {
+  return text.replace(TRAILING_MARK, '') || text;
+}
+
+function labelIn(answer: string): { label: Label; body: string } | undefined {
+  const punctuated = readLabel(answer);
+  if (punctuated) return punctuated;
+
+  const [whole, alone, beforeText] = UNPUNCTUATED_LABEL.exec(answer) ?? [];
+  const written = alone ?? beforeText;
+  if (written === undefined) return undefined;
+  return { label: { name: nameOf(written), written, form: '' }, body: answer.slice(whole?.length) };
+}
+
+/** A paper with the options क, ख, ग may still give its key as B. */
+function indexOf({ name }: Label, options: TypedOption[]): number | undefined {
+  const names = options.map(({ label }) => label.name);
+  if (names.includes(name)) return names.indexOf(name);
+
+  const place = names.every(isLetter) ? placeOfLetter(name) : undefined;
+  return place !== undefined && place < options.length ? place : undefined;
+}
+
+/** In the Aiken format a capital letter is always a label, though an option may say the same. */
+function isAikenKey({ written }: Label, options: TypedOption[]): boolean {
+  return /^[A-D]$/.test(written) && options.some(({ label }) => label.written === written);
+}
