@@ -1,6 +1,8 @@
 import { databases } from '@clicker/phone/src/device/databases';
 import type { Device } from '@clicker/phone/src/device/device';
 import { display } from '@clicker/phone/src/device/display';
+import { files } from '@clicker/phone/src/device/files';
+import { pictures } from '@clicker/phone/src/device/pictures/pictures';
 import { secrets } from '@clicker/phone/src/device/secrets';
 import { sharing } from '@clicker/phone/src/device/sharing';
 import { randomUUID } from 'expo-crypto';
@@ -8,6 +10,8 @@ import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { networkBehind } from '../stand-ins/airplane-mode';
 import { browserDatabases } from '../stand-ins/browser-databases';
+import { browserFiles } from '../stand-ins/browser-files';
+import { browserPictures } from '../stand-ins/browser-pictures';
 import { browserSecrets } from '../stand-ins/browser-secrets';
 import { browserSharing } from '../stand-ins/browser-sharing';
 import { SimulatedRadio } from '../stand-ins/simulated-radio';
@@ -32,7 +36,9 @@ export const device: Device = {
   bluetooth: radio,
   databases: inBrowser ? browserDatabases : databases,
   display,
+  files: inBrowser ? browserFiles : files,
   network: networkBehind(airplaneMode, String(process.env.EXPO_PUBLIC_API_URL)),
+  pictures: inBrowser ? browserPictures : pictures,
   secrets: inBrowser ? browserSecrets : secrets,
   sharing: inBrowser ? browserSharing(showToast) : sharing,
   toasts: { done: showToast, error: showToast },
