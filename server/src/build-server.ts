@@ -1,3 +1,4 @@
+import { PICTURE_TIMEOUT_MS } from '@clicker/core/pictures/limits';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes, exportRoute } from './account/routes';
@@ -14,6 +15,7 @@ import { type LogDestination, loggerOptions } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import { validateWithZod } from './http/validation';
 import { runJobs } from './jobs/run-jobs';
+import { pictureRoutes } from './pictures/routes';
 import { schoolRoutes } from './schools/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
@@ -21,8 +23,8 @@ import { syncRoutes } from './sync/routes';
 /** Enough for a form. A route that takes more sets its own limit. */
 const MAX_BODY_BYTES = 16 * 1024;
 
-/** Frees the socket of a phone that lost its signal halfway through a request. */
-const REQUEST_TIMEOUT_MS = 30_000;
+/** Frees the socket of a phone that lost its signal halfway. No request is slower than a picture. */
+const REQUEST_TIMEOUT_MS = PICTURE_TIMEOUT_MS;
 
 /** On shutdown, how long requests under way get to finish. A phone sends a cut one again. */
 const CLOSING_GRACE_MS = 3000;
@@ -70,6 +72,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   server.register(schoolRoutes, services);
   server.register(familyRoutes, services);
   server.register(syncRoutes, services);
+  server.register(pictureRoutes, services);
   server.register(contentRoutes, services);
   server.register(clipRoute, services);
   server.register(runJobs, { services, pool: services.db.$client });

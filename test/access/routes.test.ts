@@ -1,6 +1,7 @@
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@clicker/core/sync/protocol';
 import { afterAll, expect, test } from 'vitest';
+import { aJpeg } from '../support/pictures';
 import { aSignUp } from '../support/rows';
 import { startServer } from '../support/server';
 import { EVERYONE, gatherCast, SIGNED_IN } from './cast';
@@ -9,6 +10,7 @@ const server = await startServer({ trustedProxies: ['127.0.0.1'] });
 afterAll(server.stop);
 
 const inBothSchools = (...members) => members.flatMap((member) => [member, `outside ${member}`]);
+const TEACHERS = inBothSchools('teacher', 'colleague');
 const STAFF = inBothSchools('teacher', 'colleague', 'principal');
 const STUDENTS = inBothSchools('student', 'classmate');
 const PARENTS = inBothSchools('parent');
@@ -62,6 +64,11 @@ const MATRIX = {
 
   'GET /changes': { allowed: SIGNED_IN },
   'POST /sync': { allowed: SIGNED_IN, body: () => ({ writerId: crypto.randomUUID(), rows: {} }) },
+
+  // pictures.test.ts shows who sees which picture.
+  'POST /pictures/look-up': { allowed: SIGNED_IN, body: () => ({ ids: [] }) },
+  'GET /pictures/:id': { allowed: SIGNED_IN, outcome: 'notFound' },
+  'POST /pictures/:id': { allowed: TEACHERS, jpeg: aJpeg() },
 
   'POST /content/chapters': { allowed: SIGNED_IN, body: () => ({ board: 'CBSE' }) },
   'POST /content/questions': { allowed: SIGNED_IN, body: () => ({ topicIds: [], after: null }) },
@@ -123,16 +130,17 @@ const sharedCast = await gatherCast(server);
 /** Each caller has an address of their own, so that one's wrong guesses do not limit the next. */
 async function outcomeFor(who, cast, route) {
   const [method, path] = route.split(' ');
+  const { body, jpeg } = MATRIX[route];
   const caller = cast.people[who];
   const response = await fetch(server.url + path.replace(':id', crypto.randomUUID()), {
     method,
     headers: {
       ...(caller && { authorization: `Bearer ${caller.accessToken}` }),
-      'content-type': 'application/json',
+      'content-type': jpeg ? 'image/jpeg' : 'application/json',
       'x-forwarded-for': `192.0.2.${EVERYONE.indexOf(who)}`,
       [PROTOCOL_HEADER]: PROTOCOL_VERSION,
     },
-    body: JSON.stringify(await MATRIX[route].body?.(cast, caller)),
+    body: jpeg ?? JSON.stringify(await body?.(cast, caller)),
   });
   const reply = await response.json();
   return response.ok ? 'done' : reply.code;

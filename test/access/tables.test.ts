@@ -4,7 +4,7 @@ import { rulesByTable } from '@clicker/server/sync/rules-by-table';
 import { sql } from 'drizzle-orm';
 import { toCamelCase } from 'drizzle-orm/casing';
 import { afterAll, describe, expect, test } from 'vitest';
-import { aCurriculumEntry, aLesson, aReport, edited } from '../support/rows';
+import { aCurriculumEntry, aFolder, aLesson, aReport, edited } from '../support/rows';
 import { outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpParent } from '../support/server-client';
@@ -21,6 +21,8 @@ const otherParent = await signUpParent(server, people.student);
 const [otherLink] = await otherParent.rows('parentLinks');
 const change = aCurriculumEntry(schoolClass.schoolId);
 await people.teacher.pushOne('curriculumEntries', change);
+const folder = aFolder(people.teacher.user);
+await people.teacher.pushOne('folders', folder);
 
 // prettier-ignore
 const MATRIX = [
@@ -39,6 +41,7 @@ const MATRIX = [
   ['questionReports',   "the student's",       await reportBy('student'),   ['student'],                                                ['student']],
   ['questionReports',   "the parent's",        await reportBy('parent'),    ['parent'],                                                 ['parent']],
   ['kits',              "the teacher's",       lesson.kits[0].id,           ['teacher'],                                                ['teacher']],
+  ['folders',           "the teacher's",       folder.id,                   ['teacher'],                                                ['teacher']],
   ['questions',         "the teacher's",       lesson.questions[0].id,      ['teacher'],                                                ['teacher']],
   ['quizzes',           "the teacher's",       lesson.quizzes[0].id,        ['teacher'],                                                ['teacher']],
   ['classes',           'the class',           schoolClass.id,              ['teacher', 'principal', 'student', 'classmate', 'parent'], ['teacher']],
@@ -60,6 +63,7 @@ const SERVER_ONLY = [
   'importedChapters',
   'importedQuestions',
   'inheritingEntries',
+  'pictures',
   'recentLinkCodes',
   'refreshTokens',
   'scopes',
@@ -143,6 +147,14 @@ describe('new rows in their own name', () => {
       const kits = [{ ...own.kits[0], updatedAt: server.clock.now() }];
       const results = await people[who].push({ ...own, kits });
       return results[table][0].outcome === 'saved';
+    }
+
+    expect(await whoOf(MEMBERS, adds)).toEqual(['teacher', 'colleague']);
+  });
+
+  test('only teachers add folders', async () => {
+    async function adds(who) {
+      return (await people[who].pushOne('folders', aFolder(people[who].user))).outcome === 'saved';
     }
 
     expect(await whoOf(MEMBERS, adds)).toEqual(['teacher', 'colleague']);

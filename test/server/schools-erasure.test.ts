@@ -1,7 +1,7 @@
 import { readRow } from '@clicker/server/sync/read-rows';
 import { rulesByTable } from '@clicker/server/sync/rules-by-table';
 import { afterAll, describe, expect, test } from 'vitest';
-import { aSignUp } from '../support/rows';
+import { aFolder, aSignUp } from '../support/rows';
 import { erase, openClass } from '../support/school';
 import { startServer } from '../support/server';
 import { signUp, signUpColleague, signUpParent, signUpStudent } from '../support/server-client';
@@ -16,7 +16,13 @@ function stored(table, { id }) {
 describe('erasing a teacher', async () => {
   const principal = await signUp(server, aSignUp({ role: 'principal' }));
   const { teacher, lesson } = await openClass(server, await signUpColleague(server, principal));
+  const folder = aFolder(teacher.user);
+  await teacher.pushOne('folders', folder);
   await erase(teacher);
+
+  test('removes their folders', async () => {
+    expect(await stored('folders', folder)).toBeUndefined();
+  });
 
   test.each(['kits', 'questions', 'quizzes'])('removes their %s', async (table) => {
     expect(await stored(table, lesson[table][0])).toBeUndefined();

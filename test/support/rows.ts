@@ -4,6 +4,7 @@ import { markAnswers } from '@clicker/core/results/marking';
 import type { Class } from '@clicker/core/rows/class';
 import { type CurriculumEntry, curriculumEntryId } from '@clicker/core/rows/curriculum-entry';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
+import type { Folder } from '@clicker/core/rows/folder';
 import type { Kit } from '@clicker/core/rows/kit';
 import type { AskedQuestion, Question } from '@clicker/core/rows/question';
 import { NO_DETAILS } from '@clicker/core/rows/question-details';
@@ -103,6 +104,10 @@ export function anAskedQuestion(): AskedQuestion {
 
 export function aQuestion(owner: User, changes: Partial<Question> = {}): Question {
   return { ...anAskedQuestion(), ...newRow(), ownerId: owner.id, correctIndex: 1, ...changes };
+}
+
+export function aFolder(owner: User, changes: Partial<Folder> = {}): Folder {
+  return { ...newRow(), ownerId: owner.id, name: 'Term 1', position: 0, ...changes };
 }
 
 export function aQuiz(owner: User, changes: Partial<Quiz> = {}): Quiz {

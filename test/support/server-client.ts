@@ -54,7 +54,20 @@ function clientOf<Credentials extends SignIn>(
     return (await rows(table)).find((found) => found.id === id);
   }
 
-  return { user, credentials, accessToken, refreshToken, call, push, pushOne, pull, rows, row };
+  return {
+    user,
+    credentials,
+    accessToken,
+    refreshToken,
+    call,
+    push,
+    pushOne,
+    pull,
+    rows,
+    row,
+    uploadPicture: (id: string, bytes: Uint8Array) => api.uploadPicture(accessToken, id, bytes),
+    downloadPicture: (id: string) => api.downloadPicture(accessToken, id),
+  };
 }
 
 export async function signUp(server: Server, form: SignUp) {

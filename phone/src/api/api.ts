@@ -1,4 +1,6 @@
-import type { Endpoint, SignedInEndpoint } from '@clicker/core/api/endpoint';
+import { type Endpoint, nothing, type SignedInEndpoint } from '@clicker/core/api/endpoint';
+import { isJpeg, PICTURE_TYPE } from '@clicker/core/pictures/jpeg';
+import { PICTURE_TIMEOUT_MS } from '@clicker/core/pictures/limits';
 import { MAX_PUSH_BYTES } from '@clicker/core/sync/limits';
 import {
   type Health,
@@ -14,7 +16,7 @@ import {
 } from '@clicker/core/sync/protocol';
 import { gzipSync, strToU8 } from 'fflate';
 import { ApiError } from './api-error';
-import { request, type Server } from './request';
+import { request, requestBytes, type Server } from './request';
 
 /** The server's routes. Each call makes one attempt, and rejects with an `ApiError`. */
 export interface Api {
@@ -28,9 +30,17 @@ export interface Api {
     accessToken: string,
     endpoint: SignedInEndpoint<Body, Reply>,
     body: NoInfer<Body>,
+    signal?: AbortSignal,
   ) => Promise<Reply>;
   push: (accessToken: string, batch: PushRequest, signal?: AbortSignal) => Promise<PushReply>;
   pull: (accessToken: string, query: PullRequest, signal?: AbortSignal) => Promise<PullReply>;
+  uploadPicture: (
+    accessToken: string,
+    id: string,
+    bytes: Uint8Array,
+    signal?: AbortSignal,
+  ) => Promise<void>;
+  downloadPicture: (accessToken: string, id: string, signal?: AbortSignal) => Promise<Uint8Array>;
 }
 
 export function createApi(network: Server): Api {
@@ -40,8 +50,9 @@ export function createApi(network: Server): Api {
     call: ({ path, reply }, json, signal) =>
       request(network, path, reply, { method: 'post', json, signal }),
 
-    callSignedIn(accessToken, { path, reply }, json) {
-      return request(network, path, reply, { method: 'post', json, headers: bearing(accessToken) });
+    callSignedIn(accessToken, { path, reply }, json, signal) {
+      const headers = bearing(accessToken);
+      return request(network, path, reply, { method: 'post', json, headers, signal });
     },
 
     async push(accessToken, batch, signal) {
@@ -68,6 +79,27 @@ export function createApi(network: Server): Api {
         searchParams: query,
         signal,
       });
+    },
+
+    async uploadPicture(accessToken, id, bytes, signal) {
+      await request(network, `/pictures/${id}`, nothing, {
+        method: 'post',
+        headers: { ...bearing(accessToken), 'content-type': PICTURE_TYPE },
+        body: new Uint8Array(bytes),
+        timeout: PICTURE_TIMEOUT_MS,
+        signal,
+      });
+    },
+
+    async downloadPicture(accessToken, id, signal) {
+      const bytes = await requestBytes(network, `/pictures/${id}`, {
+        headers: bearing(accessToken),
+        timeout: PICTURE_TIMEOUT_MS,
+        signal,
+      });
+      // A Wi-Fi login page would otherwise be kept as the picture for good.
+      if (!isJpeg(bytes)) throw new ApiError('offline');
+      return bytes;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { authEndpoints } from '@clicker/core/api/auth';
 import type { SignedInEndpoint } from '@clicker/core/api/endpoint';
+import { lookUpPicturesEndpoint } from '@clicker/core/api/pictures';
 import type { PullReply, PullRequest, PushReply, PushRequest } from '@clicker/core/sync/protocol';
 import type { Secrets } from '../device/device';
 import type { Api } from './api';
@@ -14,6 +15,10 @@ export interface AuthorizedApi {
   ) => Promise<Reply>;
   push: (batch: PushRequest) => Promise<PushReply>;
   pull: (query: PullRequest) => Promise<PullReply>;
+  /** Gives those that the server has and the account may see. */
+  lookUpPictures: (ids: string[]) => Promise<string[]>;
+  uploadPicture: (id: string, bytes: Uint8Array) => Promise<void>;
+  downloadPicture: (id: string) => Promise<Uint8Array>;
 }
 
 interface Caller {
@@ -26,11 +31,18 @@ interface Caller {
 
 export function authorize(caller: Caller): AuthorizedApi {
   const { api, signal } = caller;
+  const call: AuthorizedApi['call'] = (endpoint, body) =>
+    withAccessToken(caller, (token) => api.callSignedIn(token, endpoint, body, signal));
+
   return {
-    call: (endpoint, body) =>
-      withAccessToken(caller, (token) => api.callSignedIn(token, endpoint, body)),
+    call,
     push: (batch) => withAccessToken(caller, (token) => api.push(token, batch, signal)),
     pull: (query) => withAccessToken(caller, (token) => api.pull(token, query, signal)),
+    lookUpPictures: async (ids) => (await call(lookUpPicturesEndpoint, { ids })).ids,
+    uploadPicture: (id, bytes) =>
+      withAccessToken(caller, (token) => api.uploadPicture(token, id, bytes, signal)),
+    downloadPicture: (id) =>
+      withAccessToken(caller, (token) => api.downloadPicture(token, id, signal)),
   };
 }
 

@@ -4,8 +4,8 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 export const pictures = sqliteTable('pictures', {
   id: text().primaryKey(),
   /**
-   * The server drops a picture that none of its rows names, so a trigger turns `yes` into `unknown`
-   * whenever a row that names the picture is queued.
+   * A trigger turns `yes` into `unknown` once a row that names the picture has been pushed. Before
+   * that, the server may have dropped the picture as unused, or lost it in a restore.
    */
   onServer: text({ enum: ['yes', 'no', 'unknown'] }).notNull(),
   /** When the server last would not take it. Both times are by this phone's clock. */

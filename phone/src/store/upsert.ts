@@ -5,10 +5,10 @@ import type { Database } from './store';
 /** Each statement crosses to native code, and may bind at most 32,766 values. */
 const ROWS_PER_STATEMENT = 500;
 
-export function inPages<Row>(rows: readonly Row[]): Row[][] {
+export function inPages<Row>(rows: readonly Row[], size = ROWS_PER_STATEMENT): Row[][] {
   const pages: Row[][] = [];
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    pages.push(rows.slice(start, start + ROWS_PER_STATEMENT));
+  for (let start = 0; start < rows.length; start += size) {
+    pages.push(rows.slice(start, start + size));
   }
   return pages;
 }

@@ -2,13 +2,14 @@ import { count, isNotNull, isNull, sum } from 'drizzle-orm';
 import { ApiError } from '../api/api-error';
 import type { Database } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
+import { countWaitingPictures } from './pictures/queue';
 
 /** `failed` is a fault on the server, or on the phone, such as a full disk. */
 export type SyncPhase = 'idle' | 'syncing' | 'offline' | 'failed' | 'signInNeeded' | 'updateNeeded';
 
 export interface SyncStatus {
   phase: SyncPhase;
-  /** Rows still to upload. Refused ones are counted apart. */
+  /** Rows and pictures still to upload. Refused rows are counted apart. */
   waitingRows: number;
   waitingAnswers: number;
   refusedRows: number;
@@ -36,7 +37,7 @@ export async function readProgress(db: Database): Promise<Omit<SyncStatus, 'phas
   const [state] = await db.select().from(syncState);
 
   return {
-    waitingRows: waiting?.rows ?? 0,
+    waitingRows: (waiting?.rows ?? 0) + (await countWaitingPictures(db)),
     waitingAnswers: waiting?.answers ?? 0,
     refusedRows: refused?.rows ?? 0,
     lastSyncedAt: state?.lastSyncedAt ?? null,

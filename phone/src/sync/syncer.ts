@@ -6,12 +6,15 @@ import { ApiError } from '../api/api-error';
 import { authorize } from '../api/authorized';
 import type { Network, Secrets } from '../device/device';
 import type { Store } from '../store/store';
-import { backoffDelay } from './backoff';
+import { removeUnusedPictures } from '../store/unused-pictures';
 import { BatchSize } from './batch-size';
 import { download } from './download';
 import { adoptEpoch } from './epoch';
+import { Loop } from './loop';
+import { downloadPictures, uploadPictures } from './pictures/exchange';
 import { INITIAL_STATUS, phaseAfter, readProgress, type SyncStatus } from './status';
-import { inTurn } from './turns';
+import type { Transfer } from './transfer';
+import { giveWay, inTurn } from './turns';
 import { upload } from './upload';
 
 export interface SyncerOptions {
@@ -21,7 +24,7 @@ export interface SyncerOptions {
   network: Pick<Network, 'onConnected'>;
   /** Shared by the accounts on one phone, so that they do not compete for a slow link. */
   turns?: Mutex;
-  /** Called after rows arrive or leave, and after the server answers for queued ones. */
+  /** Called after rows or pictures arrive or leave, and after the server answers for queued ones. */
   onRowsChanged: () => void;
 }
 
@@ -38,12 +41,13 @@ export class Syncer {
   private readonly uploadSize = new BatchSize();
   private readonly downloadSize = new BatchSize();
 
+  private readonly rows = new Loop(() => this.runRows(this.lifetime.signal));
+
+  /** A loop of their own, since one picture can take longer than a week's answers. */
+  private readonly pictures = new Loop(() => this.runPictures(this.lifetime.signal));
+
   private lifetime = new AbortController();
   private subscriptions: (() => void)[] = [];
-  private running: Promise<void> | null = null;
-  private isRunWanted = false;
-  private failures = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(options: SyncerOptions) {
     this.options = options;
@@ -60,76 +64,77 @@ export class Syncer {
     this.subscriptions = [
       store.onEdit(() => {
         // A run under way may be waiting on the network, and the counts should not wait with it.
-        if (this.running) this.recount().catch(() => this.status.setState({ phase: 'failed' }));
+        if (this.rows.isRunning)
+          this.recount().catch(() => this.status.setState({ phase: 'failed' }));
         void this.sync();
       }),
       network.onConnected(() => {
-        this.failures = 0;
+        this.rows.forgetFailures();
+        this.pictures.forgetFailures();
         void this.sync();
       }),
     ];
     void this.sync();
   }
 
-  /** Resolves once a run that began after the call has ended. Failure shows only in `status`. */
+  /**
+   * Resolves once a run of rows that began after the call has ended. Pictures follow by themselves.
+   * Failure shows only in `status`.
+   */
   sync(): Promise<void> {
-    if (this.lifetime.signal.aborted) return Promise.resolve();
-    this.isRunWanted = true;
-    this.running ??= this.runWhileWanted();
-    return this.running;
+    return this.lifetime.signal.aborted ? Promise.resolve() : this.rows.run();
+  }
+
+  /** Like `sync`, and also waits for the pictures, which on a slow link can take many minutes. */
+  async syncWithPictures(): Promise<void> {
+    await this.sync();
+    await this.pictures.finished();
   }
 
   /** Cancels the request under way. Once this resolves, the store can be closed. */
   async stop(): Promise<void> {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.subscriptions = [];
-    this.isRunWanted = false;
-    clearTimeout(this.retryTimer);
     this.lifetime.abort();
-    await this.running;
+    await Promise.all([this.rows.stop(), this.pictures.stop()]);
   }
 
   private isStarted(): boolean {
     return this.subscriptions.length > 0;
   }
 
-  private async runWhileWanted(): Promise<void> {
-    // Lets `sync` record this promise first, in case a listener to `status` calls it again.
-    await Promise.resolve();
-    while (this.isRunWanted) {
-      this.isRunWanted = false;
-      await this.run(this.lifetime.signal);
-    }
-    this.running = null;
-  }
-
-  private async run(signal: AbortSignal): Promise<void> {
-    clearTimeout(this.retryTimer);
+  private async runRows(signal: AbortSignal): Promise<void> {
     try {
       this.status.setState({ phase: 'syncing' });
       await this.recount();
       await inTurn(this.turns, signal, () => this.exchangeRows(signal));
       await this.recount();
-      this.failures = 0;
-      if (!this.isRunWanted) this.status.setState({ phase: 'idle' });
+      this.rows.forgetFailures();
+      if (!signal.aborted) void this.pictures.run();
+      if (!this.rows.willRunAgain) this.status.setState({ phase: 'idle' });
     } catch (error) {
-      const phase = signal.aborted ? 'idle' : phaseAfter(error);
-      this.status.setState({ phase });
-      // The status says only "failed", and the server's log knows nothing of a fault on the phone.
-      if (!(error instanceof ApiError)) console.warn('Sync failed:', causeOf(error));
-      // Waiting does not help when the user has to sign in or update.
-      if (phase === 'offline' || phase === 'failed') this.retryLater();
+      this.status.setState({ phase: signal.aborted ? 'idle' : phaseAfter(error) });
+      this.handleFailure(this.rows, error, signal);
+    }
+  }
+
+  /** It leaves the phase to the rows. A picture that fails to upload shows as still waiting. */
+  private async runPictures(signal: AbortSignal): Promise<void> {
+    const { store } = this.options;
+    const transfer = { ...this.transferUntil(signal), giveWay: () => giveWay(this.turns, signal) };
+    try {
+      await store.write((db) => removeUnusedPictures(db, store.now()));
+      await uploadPictures(transfer);
+      await downloadPictures(transfer);
+      this.pictures.forgetFailures();
+    } catch (error) {
+      this.handleFailure(this.pictures, error, signal);
     }
   }
 
   private async exchangeRows(signal: AbortSignal): Promise<void> {
-    const { store, api, secrets, onRowsChanged } = this.options;
-    const server = authorize({ api, secrets, userId: store.userId, signal });
-    const onProgress = async (): Promise<void> => {
-      await this.recount();
-      onRowsChanged();
-    };
-    const transfer = { store, server, writerId: this.writerId, onProgress };
+    const { store, api } = this.options;
+    const transfer = this.transferUntil(signal);
 
     const { now, epoch } = await api.health(signal);
     const clocks = { serverNow: now, phoneNow: store.now() };
@@ -138,15 +143,28 @@ export class Syncer {
     await download({ ...transfer, size: this.downloadSize }, epoch);
   }
 
+  private transferUntil(signal: AbortSignal): Omit<Transfer, 'size'> {
+    const { store, api, secrets, onRowsChanged } = this.options;
+    const server = authorize({ api, secrets, userId: store.userId, signal });
+    const onProgress = async (): Promise<void> => {
+      await this.recount();
+      onRowsChanged();
+    };
+    return { store, server, writerId: this.writerId, onProgress };
+  }
+
   private async recount(): Promise<void> {
     this.status.setState(await this.options.store.read(readProgress));
   }
 
-  private retryLater(): void {
-    if (!this.isStarted()) return;
-    this.failures += 1;
-    const delay = backoffDelay(this.failures, Math.random());
-    this.retryTimer = setTimeout(() => void this.sync(), delay);
+  private handleFailure(loop: Loop, error: unknown, signal: AbortSignal): void {
+    // The status says only "failed", and the server's log knows nothing of a fault on the phone.
+    if (!(error instanceof ApiError)) console.warn('Sync failed:', causeOf(error));
+    if (signal.aborted || !this.isStarted()) return;
+
+    // Waiting does not help when the user has to sign in or update.
+    const phase = phaseAfter(error);
+    if (phase === 'offline' || phase === 'failed') loop.retryLater();
   }
 }
 

@@ -10,6 +10,11 @@ export async function inTurn(
   if (!signal.aborted) await turns.runExclusive(work);
 }
 
+/** Waits for a turn, and passes it on at once. */
+export function giveWay(turns: Mutex, signal: AbortSignal): Promise<void> {
+  return inTurn(turns, signal, () => Promise.resolve());
+}
+
 function unlockOrAbort(turns: Mutex, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
     function stopWaiting(): void {

@@ -1,9 +1,8 @@
-import type { ErrorReply } from '@clicker/core/api/errors';
 import { id } from '@clicker/core/rows/fields';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { HttpError } from '../http/errors';
+import { fileResponse, sendFile } from '../files/send-file';
 import type { Services } from '../services';
 import { clips } from '../tables/clips';
 
@@ -12,15 +11,10 @@ const MP4 = 'video/mp4';
 /** A clip that replaces another has a new id. A withdrawn one leaves caches within this time. */
 const CACHE_FOR_A_DAY = 'public, max-age=86400, immutable';
 
-const UNMET_REQUEST: ErrorReply = {
-  code: 'invalidRequest',
-  message: "The clip does not meet the request's range or condition",
-};
-
 const schema = {
   summary: 'A video clip, or the range of it that is asked for',
   params: z.object({ id }),
-  response: { 200: { content: { [MP4]: { schema: z.file() } } } },
+  response: fileResponse(MP4),
 };
 
 /**
@@ -34,11 +28,7 @@ export function clipRoute(server: FastifyInstance, { db, files }: Services): voi
     async ({ params, raw }, reply) => {
       const isClip = (await db.$count(clips, eq(clips.id, params.id))) > 0;
       const file = isClip ? await files.serve(params.id, raw) : null;
-      if (!file) throw new HttpError('notFound');
-
-      reply.status(file.statusCode).headers(file.headers);
-      if (file.statusCode >= 400) return reply.type('application/json').send(UNMET_REQUEST);
-      return reply.type(MP4).header('cache-control', CACHE_FOR_A_DAY).send(file.stream);
+      return sendFile(reply, file, { 'content-type': MP4, 'cache-control': CACHE_FOR_A_DAY });
     },
   );
 }

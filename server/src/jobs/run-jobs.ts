@@ -1,8 +1,10 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { Logger, type Task } from 'graphile-worker';
 import type { Pool } from 'pg';
+import { removeFiles } from '../files/remove-files';
 import { describeError } from '../http/logging';
 import { mailCode } from '../mail/code-mail';
+import { removeUnusedPictures } from '../pictures/remove-pictures';
 import type { Services } from '../services';
 import { keepRunning } from './keep-running';
 import { prune } from './prune';
@@ -10,7 +12,7 @@ import type { TaskName } from './queue';
 
 const CONCURRENT_JOBS = 4;
 
-const CRONTAB = '0 * * * * prune';
+const CRONTAB = ['0 * * * * prune', '30 * * * * removeUnusedPictures'].join('\n');
 
 /** Works the queue for as long as the server is up. Every process takes its share. */
 export function runJobs(
@@ -20,6 +22,8 @@ export function runJobs(
   const taskList: Record<TaskName, Task> = {
     mailCode: withSafeErrors((payload) => mailCode(services, payload)),
     prune: withSafeErrors(() => prune(services)),
+    removeFiles: withSafeErrors((payload) => removeFiles(services, payload)),
+    removeUnusedPictures: withSafeErrors(() => removeUnusedPictures(services)),
   };
 
   const options = {

@@ -5,6 +5,7 @@ import type { User } from '@clicker/core/rows/user';
 import { eq } from 'drizzle-orm';
 import { revokeCodes } from '../codes/codes';
 import type { Transaction } from '../database/connect';
+import { erasePicturesOf } from '../pictures/remove-pictures';
 import { lockAccounts, lockScopes } from '../sync/locks';
 import { readRow, readRows } from '../sync/read-rows';
 import { homeScopeOf } from '../sync/scopes';
@@ -50,6 +51,7 @@ export async function eraseRowsOf(
   await transaction.delete(quizzes).where(eq(quizzes.ownerId, userId));
   await transaction.delete(questions).where(eq(questions.ownerId, userId));
   await transaction.delete(questionReports).where(eq(questionReports.reporterId, userId));
+  await erasePicturesOf(transaction, userId);
 
   await lockScopes(transaction, [homeScopeOf(user), ...(await findSchoolsOf(transaction, user))]);
   await untieEntries(transaction, user);

@@ -30,7 +30,7 @@ export const questions = pgTable(
     pictureId: uuid(),
     youtubeId: text(),
   },
-  (table) => [index().on(table.scopeId, table.version)],
+  (table) => [index().on(table.scopeId, table.version), index().on(table.pictureId)],
 );
 
 /** Teachers read and write their own questions. */

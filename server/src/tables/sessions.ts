@@ -1,8 +1,8 @@
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import type { Exam } from '@clicker/core/rows/quiz';
 import type { Session } from '@clicker/core/rows/session';
-import { inArray, sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { inArray, type SQL, sql } from 'drizzle-orm';
+import { boolean, index, jsonb, type PgColumn, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
 import { syncedColumns } from '../sync/synced-table';
 import { alters, type Change, type TableRules } from '../sync/table-rules';
@@ -30,8 +30,17 @@ export const sessions = pgTable(
     quizId: uuid(),
     firstSessionId: uuid(),
   },
-  (table) => [index().on(table.scopeId, table.version), index().on(table.classId)],
+  (table) => [
+    index().on(table.scopeId, table.version),
+    index().on(table.classId),
+    index('sessions_picture_ids_index').using('gin', pictureIdsIn(table.questions)),
+  ],
 );
+
+/** A JSON array of the pictures that a session asked. Queries must use this to get the index. */
+export function pictureIdsIn(questions: PgColumn): SQL {
+  return sql`jsonb_path_query_array(${questions}, '$[*].pictureId ? (@ != null)')`;
+}
 
 /**
  * A class's teacher reads its sessions, and writes them in their own name. Its pupils and their

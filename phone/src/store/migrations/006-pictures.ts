@@ -47,10 +47,10 @@ export const pictures = `
   CREATE TRIGGER picturesOfRemovedSession AFTER DELETE ON sessions
   BEGIN ${forgetUses} END;
 
-  CREATE TRIGGER picturesOfQueuedRow AFTER INSERT ON pendingSync
-  WHEN NEW.tableName IN ('questions', 'sessions')
+  CREATE TRIGGER picturesOfPushedRow AFTER DELETE ON pendingSync
+  WHEN OLD.tableName IN ('questions', 'sessions')
   BEGIN
     UPDATE pictures SET onServer = 'unknown'
-    WHERE onServer = 'yes' AND id IN (SELECT pictureId FROM pictureUses WHERE rowId = NEW.rowId);
+    WHERE onServer = 'yes' AND id IN (SELECT pictureId FROM pictureUses WHERE rowId = OLD.rowId);
   END;
 `;

@@ -1,0 +1,24 @@
+import { and, eq, inArray, or } from 'drizzle-orm';
+import type { Database } from '../database/connect';
+import { loadReader, readFilter } from '../sync/reader';
+import { pictures } from '../tables/pictures';
+import { sessionRules } from '../tables/sessions';
+import { isInSession } from './uses';
+
+/**
+ * A picture is seen by its owner, and by whoever may read a session in which the owner asked it.
+ * Should two of a pupil's teachers have used one id, the pupil sees the earlier upload.
+ */
+export async function findVisiblePictures(
+  db: Database,
+  userId: string,
+  ids: string[],
+): Promise<{ id: string; fileId: string }[]> {
+  const isReadable = readFilter(sessionRules.readBy, await loadReader(db, userId));
+  const isVisible = or(eq(pictures.ownerId, userId), isInSession(isReadable));
+  return db
+    .selectDistinctOn([pictures.id], { id: pictures.id, fileId: pictures.fileId })
+    .from(pictures)
+    .where(and(inArray(pictures.id, ids), isVisible))
+    .orderBy(pictures.id, pictures.uploadedAt);
+}
