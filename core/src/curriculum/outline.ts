@@ -83,10 +83,3 @@ function listedUnder(
         );
   }
 }
-
-/** The keys with one of them moved a place up (-1) or down (1). */
-export function moved(keys: readonly string[], key: string, by: -1 | 1): string[] {
-  const others = keys.filter((other) => other !== key);
-  const place = Math.max(0, keys.indexOf(key) + by);
-  return [...others.slice(0, place), key, ...others.slice(place)];
-}

@@ -8,7 +8,7 @@ import type { Answer } from '../rows/sheet';
 import { nextAttempt } from './attempts';
 import { choiceOf } from './choice';
 import { type LivePlan, openNextQuestion } from './plan';
-import { openRound, type Round, wasPressedInTime } from './round';
+import { openRound, reveal, type Round, wasPressedInTime } from './round';
 
 /** The class next door may have a whole kit within range. */
 const MAX_STRAYS = 100;
@@ -61,6 +61,12 @@ export function moveOn(state: LiveState, now: number): LiveState {
   const plan = openNextQuestion(state.plan);
   const answeredEarlierIds = new Set([...state.answeredEarlierIds, ...state.answers.keys()]);
   return { ...state, ...askLatestQuestion(plan, now), plan, answeredEarlierIds };
+}
+
+/** Moves on with no Reveal, as an exam does, unless that question has been left already. */
+export function moveOnFrom(state: LiveState, question: AskedQuestion, now: number): LiveState {
+  if (state.question !== question) return state;
+  return moveOn({ ...state, round: reveal(state.round, now) }, now);
 }
 
 /** Moves on to a question that was not planned, as a poll does. */

@@ -25,6 +25,17 @@ export function text(maxLength: number): z.ZodString {
 export const MAX_NAME_LENGTH = 100;
 export const name = text(MAX_NAME_LENGTH);
 
+/** Leaves room in a name for a few more words, even when every character is an emoji. */
+const SHORTENED_LENGTH = 40;
+
+/** Cuts between whole characters, since half of an emoji cannot be stored. */
+export function shortened(words: string): string {
+  const characters = Array.from(words);
+  return characters.length > SHORTENED_LENGTH
+    ? `${characters.slice(0, SHORTENED_LENGTH).join('')}…`
+    : words;
+}
+
 /** A BCP 47 tag. */
 export const language = text(35);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, syncedRow, text } from './fields';
-import { questionDetailsSchema } from './question-details';
+import { type QuestionDetails, questionDetailsSchema } from './question-details';
 
 export const MIN_OPTIONS = 2;
 export const MAX_OPTIONS = 4;
@@ -24,6 +24,9 @@ export const questionSchema = syncedRow
 
 export type Question = z.infer<typeof questionSchema>;
 
+/** What a teacher decides about a question. */
+export type OwnQuestion = Omit<Question, 'ownerId' | 'updatedAt' | 'deletedAt'>;
+
 /** A question as it stood when it was asked. A poll's has no key. */
 export const askedQuestionSchema = z
   .object({ id, stem, options, correctIndex: correctIndex.nullable(), ...details })
@@ -32,4 +35,5 @@ export const askedQuestionSchema = z
 export type AskedQuestion = z.infer<typeof askedQuestionSchema>;
 
 /** What it takes to show a question, whether it is from a quiz, a session or the bank. */
-export type ShownQuestion = Omit<AskedQuestion, 'id'>;
+export type ShownQuestion = Pick<AskedQuestion, 'stem' | 'options' | 'correctIndex'> &
+  Partial<QuestionDetails>;
