@@ -20,6 +20,8 @@ function project(platform) {
   };
   return {
     preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/screens/set-up.ts'],
     transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },

@@ -7,8 +7,14 @@ import { NewClassScreen } from '../features/classes/NewClassScreen';
 import { KitScreen } from '../features/clickers/KitScreen';
 import { NumberKitScreen } from '../features/clickers/NumberKitScreen';
 import { ScanClickersScreen } from '../features/clickers/ScanClickersScreen';
+import { EditQuizScreen } from '../features/editor/EditQuizScreen';
+import { ImportScreen } from '../features/import/ImportScreen';
+import { EditFolderScreen } from '../features/library/EditFolderScreen';
+import { FolderScreen } from '../features/library/FolderScreen';
+import { FoldersScreen } from '../features/library/FoldersScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
-import { EditQuizScreen, NewQuizScreen } from '../features/library/QuizScreens';
+import { QuizActionsScreen } from '../features/library/QuizActionsScreen';
+import { SearchQuizzesScreen } from '../features/library/SearchQuizzesScreen';
 import { ChooseQuizScreen } from '../features/live/ChooseQuizScreen';
 import { LiveScreen } from '../features/live/LiveScreen';
 import { QuickPollScreen } from '../features/live/QuickPollScreen';
@@ -41,7 +47,12 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="ScanClickers" component={ScanClickersScreen} />
       <Stack.Screen name="Kit" component={KitScreen} />
       <Stack.Screen name="NumberKit" component={NumberKitScreen} />
-      <Stack.Screen name="NewQuiz" component={NewQuizScreen} />
+      <Stack.Screen name="Folder" component={FolderScreen} />
+      <Stack.Screen name="Folders" component={FoldersScreen} />
+      <Stack.Screen name="EditFolder" component={EditFolderScreen} />
+      <Stack.Screen name="SearchQuizzes" component={SearchQuizzesScreen} />
+      <Stack.Screen name="QuizActions" component={QuizActionsScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="EditQuiz" component={EditQuizScreen} />
       <Stack.Screen name="ChooseQuiz" component={ChooseQuizScreen} />
       <Stack.Screen name="Ready" component={ReadyScreen} />

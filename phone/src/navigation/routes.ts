@@ -5,6 +5,15 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { QuestionForm } from '../features/editor/question-form';
+
+/** Why the question bank was opened. With neither, it makes a quiz for the library. */
+export interface BankUse {
+  /** To make a quiz and start it in this class. */
+  classId?: string;
+  /** To add questions to the quiz in the editor, which has room for so many more. */
+  editing?: { quizId: string; room: number };
+}
 
 interface NamedPlace {
   path: CurriculumPath;
@@ -43,17 +52,22 @@ export type Routes = {
   Kit: undefined;
   NumberKit: undefined;
 
-  NewQuiz: undefined;
-  EditQuiz: { quizId: string };
+  /** For an id that is not yet a quiz's, it begins one. */
+  EditQuiz: { quizId: string; folderId?: string; isExam?: boolean; fromBank?: QuestionForm[] };
+  QuizActions: { quizId: string };
+  SearchQuizzes: { classId?: string };
+  Folder: { folderId: string; classId?: string };
+  Folders: undefined;
+  EditFolder: { id?: string; name?: string };
+  Import: { folderId?: string };
 
-  /** With a class, a quiz made from the bank goes straight on to be started in it. */
-  Bank: { classId?: string; board?: string; grade?: number };
-  BankSubject: NamedPlace & { classId?: string };
-  BankChapter: NamedPlace & { classId?: string };
+  Bank: { use: BankUse; board?: string; grade?: number };
+  BankSubject: NamedPlace & { use: BankUse };
+  BankChapter: NamedPlace & { use: BankUse };
   EditOutline: NamedPlace;
   AddItem: { parent: CurriculumPath };
   EditItem: { parent: CurriculumPath; item: OutlineItem };
-  OwnBoards: undefined;
+  OwnBoards: { use: BankUse };
 
   ChooseQuiz: { classId: string };
   Ready: { classId: string; quizId: string };

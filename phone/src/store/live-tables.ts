@@ -34,6 +34,7 @@ export const unfinishedQuizzes = sqliteTable('unfinishedQuizzes', {
   /** Null when the session was killed before any answer, so that nothing was saved. */
   firstSessionId: text(),
   interruptedAt: integer().notNull(),
+  countdownSeconds: integer(),
   absentIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   spares: text({ mode: 'json' }).$type<Pairing[]>().notNull(),
   questions: text({ mode: 'json' }).$type<AskedQuestion[]>().notNull(),

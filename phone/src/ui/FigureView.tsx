@@ -1,21 +1,10 @@
-import { type Figure, FIGURE_WIDTH, type Paint, type Shape } from '@clicker/core/rows/figure';
+import { type Figure, FIGURE_WIDTH, type Shape } from '@clicker/core/rows/figure';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Circle, type CommonPathProps, Polygon, Polyline } from 'react-native-svg';
-import type { Colors } from './theme';
+import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
+import { svgPaintOf } from './figure-paint';
 import { useColors } from './useColors';
-
-const FILLS = { shade: 'shade', accent: 'accent', ink: 'text' } as const;
-
-const STROKES = {
-  plain: { color: 'text', width: 1.5 },
-  dashed: { color: 'text', width: 1.5 },
-  faint: { color: 'faint', width: 1 },
-  bold: { color: 'text', width: 4 },
-  accent: { color: 'accent', width: 3 },
-  none: { color: 'text', width: 0 },
-} as const;
 
 const LABEL_LINE_HEIGHT = 1.6;
 
@@ -23,7 +12,7 @@ const LABEL_LINE_HEIGHT = 1.6;
 export const FigureView = memo(function FigureView({
   figure,
 }: {
-  figure: Figure | null;
+  figure: Figure | null | undefined;
 }): ReactNode {
   const { t } = useTranslation();
   const [scale, setScale] = useState(1);
@@ -57,7 +46,11 @@ export const FigureView = memo(function FigureView({
 type LabelShape = Extract<Shape, { kind: 'label' }>;
 
 function Outline({ shape }: { shape: Exclude<Shape, LabelShape> }): ReactNode {
-  const paint = painted(shape, useColors());
+  const paint = {
+    ...svgPaintOf(shape, useColors()),
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
   switch (shape.kind) {
     case 'line':
       return <Polyline points={shape.points.join(' ')} {...paint} />;
@@ -87,18 +80,6 @@ function Label({ label, scale }: { label: LabelShape; scale: number }): ReactNod
       {label.text}
     </Text>
   );
-}
-
-function painted({ fill, stroke }: Paint, colors: Colors): CommonPathProps {
-  const { color, width } = STROKES[stroke ?? 'plain'];
-  return {
-    fill: fill ? colors[FILLS[fill]] : 'none',
-    stroke: colors[color],
-    strokeWidth: width,
-    strokeDasharray: stroke === 'dashed' ? [5, 5] : undefined,
-    strokeLinecap: 'round',
-    strokeLinejoin: 'round',
-  };
 }
 
 const styles = StyleSheet.create({

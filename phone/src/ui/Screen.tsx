@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, space } from './theme';
@@ -12,16 +12,28 @@ interface Props {
   footer?: ReactNode;
   /** False when the content is a `List`, or scrolls by itself in some other way. */
   scrolls?: boolean;
+  /** Each change of it scrolls back to the top. */
+  scrollKey?: string;
   /** Uses the whole width of a tablet or TV. */
   wide?: boolean;
 }
 
 /** Owns the safe area, the keyboard and scrolling, so that no screen deals with them. */
-export function Screen({ top, children, footer, scrolls = true, wide }: Props): ReactNode {
+export function Screen({
+  top,
+  children,
+  footer,
+  scrolls = true,
+  scrollKey,
+  wide,
+}: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const sides = { paddingHorizontal: Math.max(insets.left, insets.right) };
   const width = !wide && styles.readable;
+
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => scroller.current?.scrollTo({ y: 0 }), [scrollKey]);
 
   return (
     <View style={[styles.fill, { paddingBottom: insets.bottom, backgroundColor: colors.ground }]}>
@@ -32,6 +44,7 @@ export function Screen({ top, children, footer, scrolls = true, wide }: Props): 
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, sides]}>
         {scrolls ? (
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, width]}
           >

@@ -43,6 +43,10 @@ export class AppPhone {
   /** The content of whatever was put on the share sheet. */
   shared: string[] = [];
   keptAwake = 0;
+  // What the system's pickers will answer.
+  nextFile = { outcome: 'cancelled' };
+  nextPicture = { outcome: 'cancelled' };
+  strandedPhoto = null;
 
   private folder = mkdtempSync(join(tmpdir(), 'clicker-app-'));
   private connections = [];
@@ -66,6 +70,12 @@ export class AppPhone {
         this.keptAwake += 1;
         return () => (this.keptAwake -= 1);
       },
+    },
+    files: { pick: async () => this.nextFile },
+    pictures: {
+      pick: async () => this.nextPicture,
+      recover: async () => this.strandedPhoto,
+      openSettings: () => this.radio.openSettings('app'),
     },
     sharing: {
       eraseFiles: () => this.shared.splice(0),

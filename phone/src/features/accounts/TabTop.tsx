@@ -9,7 +9,7 @@ import { SyncLine } from '../sync/SyncLine';
 import { useAccounts } from './useAccounts';
 
 /** The top of a tab: its title, the quick switch on a shared phone, and how sync is going. */
-export function TabTop({ title }: { title: string }): ReactNode {
+export function TabTop({ title, children }: { title: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const accounts = useAccounts();
   const isShared = useStore(accounts.state).all.length > 1;
@@ -18,6 +18,7 @@ export function TabTop({ title }: { title: string }): ReactNode {
   return (
     <>
       <TopBar title={title}>
+        {children}
         {isShared && (
           <IconButton icon={ArrowLeftRight} label={t('switching.quick')} onPress={lock.mutate} />
         )}

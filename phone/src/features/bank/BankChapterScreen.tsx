@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRead, useWrite } from '../../store/hooks';
+import { useRead } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Shuffle } from '../../ui/icons';
@@ -14,18 +14,16 @@ import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
 import { useAccount } from '../accounts/useAccounts';
-import { makeQuiz, readChapterStock, readQuestions } from './bank';
+import { readChapterStock, readQuestions } from './bank';
 import { ConceptCards } from './ConceptCards';
 import { DownloadRow } from './DownloadRow';
 import { type Choices, DrawChoices } from './DrawChoices';
 import { EditOutlineButton } from './OutlineList';
 import { QuestionPreview } from './QuestionPreview';
+import { UseQuestionsButton } from './UseQuestionsButton';
 
-export default function BankChapterScreen({
-  route,
-  navigation,
-}: ScreenProps<'BankChapter'>): ReactNode {
-  const { path, name, classId } = route.params;
+export default function BankChapterScreen({ route }: ScreenProps<'BankChapter'>): ReactNode {
+  const { path, name, use } = route.params;
   const { t } = useTranslation();
   const { newId } = useDevice();
   const isTeacher = useAccount().role === 'teacher';
@@ -42,9 +40,6 @@ export default function BankChapterScreen({
     ...chosen,
   };
   const questions = useRead(readQuestions, { ...choices, topicIds }, seed);
-  const make = useWrite(makeQuiz, (quizId) =>
-    classId ? navigation.navigate('Ready', { classId, quizId }) : navigation.popToTop(),
-  );
   if (!stock.data) return <LoadingScreen query={stock} />;
 
   const drawn = questions.data ?? [];
@@ -90,11 +85,12 @@ export default function BankChapterScreen({
           </Grow>
           {isTeacher && (
             <Grow>
-              <Button
-                label={t('bank.makeQuiz')}
-                disabled={drawn.length === 0}
-                busy={make.isPending}
-                onPress={() => make.mutate({ title: name, drawn })}
+              <UseQuestionsButton
+                use={use}
+                chapterName={name}
+                topics={stock.data.topics}
+                language={choices.language}
+                drawn={drawn}
               />
             </Grow>
           )}

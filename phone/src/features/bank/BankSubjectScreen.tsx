@@ -9,7 +9,7 @@ export default function BankSubjectScreen({
   route,
   navigation,
 }: ScreenProps<'BankSubject'>): ReactNode {
-  const { path, name, classId } = route.params;
+  const { path, name, use } = route.params;
   const [board, grade] = path;
   const { t } = useTranslation();
 
@@ -28,7 +28,7 @@ export default function BankSubjectScreen({
           navigation.navigate('BankChapter', {
             path: [...path, chapter.key],
             name: chapter.name,
-            classId,
+            use,
           })
         }
       />

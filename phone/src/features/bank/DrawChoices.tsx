@@ -3,6 +3,7 @@ import { DIFFICULTIES } from '@clicker/core/rows/question-details';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { languageName } from '../../i18n/language-names';
 import { Banner } from '../../ui/Banner';
 import { Chips } from '../../ui/Chips';
 import { IconButton } from '../../ui/IconButton';
@@ -62,7 +63,7 @@ export function DrawChoices({ choices, languages, found, onChange }: Props): Rea
           {languages.length > 1 && (
             <Chips
               label={t('bank.language')}
-              options={languages.map((value) => ({ value, label: t(`languages.${value}`, value) }))}
+              options={languages.map((value) => ({ value, label: languageName(value) }))}
               value={choices.language}
               onChange={(language) => onChange({ language })}
             />

@@ -1,25 +1,28 @@
+import { youtubeLink } from '@clicker/core/import/youtube';
 import { buttonOf } from '@clicker/core/live/choice';
 import type { ShownQuestion } from '@clicker/core/rows/question';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useDevice } from '../../device/useDevice';
 import { NumberBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChoiceMark } from '../../ui/ChoiceMark';
-import { FigureView } from '../../ui/FigureView';
-import { Lightbulb } from '../../ui/icons';
+import { Lightbulb, Play } from '../../ui/icons';
 import { Column, Fill, Row } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
+import { Illustration } from '../results/Illustration';
 import { ReportForm } from './ReportForm';
 
-/** Opens what the bank knows about a question. A teacher's own question has nothing to open. */
+/** Opens whatever explains a question. It is not shown for one that has nothing of the kind. */
 export function SolutionButton({ question }: { question: ShownQuestion }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const { stem, figure, solution, flashcard, bankId } = question;
-  if (solution.length === 0 && bankId === null) return null;
+  const { stem, solution = [], flashcard, bankId, youtubeId } = question;
+  if (solution.length === 0 && !flashcard && !bankId && !youtubeId) return null;
 
   return (
     <>
@@ -33,7 +36,7 @@ export function SolutionButton({ question }: { question: ShownQuestion }): React
         <Picker title={t('solution.title')} scrolls onClose={() => setOpen(false)}>
           <Column padded>
             <RichText variant="strong">{stem}</RichText>
-            <FigureView figure={figure} />
+            <Illustration question={question} />
             {solution.map((step, index) => (
               <Row key={index} gap="medium">
                 <NumberBadge number={index + 1} />
@@ -47,7 +50,8 @@ export function SolutionButton({ question }: { question: ShownQuestion }): React
                 <RichText>{flashcard.back}</RichText>
               </Card>
             )}
-            {bankId !== null && <ReportForm bankId={bankId} />}
+            {youtubeId ? <VideoButton youtubeId={youtubeId} /> : null}
+            {bankId ? <ReportForm bankId={bankId} /> : null}
           </Column>
         </Picker>
       )}
@@ -55,7 +59,19 @@ export function SolutionButton({ question }: { question: ShownQuestion }): React
   );
 }
 
-function Mistakes({ question: { options, mistakes } }: { question: ShownQuestion }): ReactNode {
+function VideoButton({ youtubeId }: { youtubeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { toasts } = useDevice();
+  const open = (): void =>
+    void Linking.openURL(youtubeLink(youtubeId)).catch(() => toasts.error(t('errors.cannotOpen')));
+  return <Button kind="plain" icon={Play} label={t('solution.video')} onPress={open} />;
+}
+
+function Mistakes({
+  question: { options, mistakes = [] },
+}: {
+  question: ShownQuestion;
+}): ReactNode {
   const { t } = useTranslation();
   if (mistakes.length === 0) return null;
 

@@ -6,7 +6,7 @@ import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
 import { DIFFICULTIES } from '@clicker/core/rows/question-details';
 import { and, count, eq, inArray } from 'drizzle-orm';
 import { downloadedQuestions } from '../../store/content-tables';
-import type { Database, Store } from '../../store/store';
+import type { Database } from '../../store/store';
 import { readOutline } from '../curriculum/curriculum';
 
 export interface ChapterStock {
@@ -79,25 +79,4 @@ async function readSomeDownloaded(
       ),
     );
   return rows.map((row) => row.question);
-}
-
-/** The quiz gets copies, which the teacher owns and may edit. Returns its id. */
-export function makeQuiz(
-  store: Store,
-  { title, drawn }: { title: string; drawn: BankQuestion[] },
-): Promise<string> {
-  return store.edit(async ({ save }) => {
-    const owned = { ownerId: store.userId, deletedAt: null };
-    const questions = drawn.map((question) => ({ ...question, ...owned, id: store.newId() }));
-    const quiz = {
-      ...owned,
-      id: store.newId(),
-      title,
-      questionIds: questions.map(({ id }) => id),
-      createdAt: store.now(),
-    };
-    await save('questions', questions);
-    await save('quizzes', [quiz]);
-    return quiz.id;
-  });
 }

@@ -3,11 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../ui/Badge';
-import { Input } from '../../ui/form/Input';
+import { SearchBox } from '../../ui/form/SearchBox';
 import { PickerField } from '../../ui/form/PickerField';
 import type { Bound } from '../../ui/form/TextField';
 import { Plus } from '../../ui/icons';
-import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Picker } from '../../ui/Picker';
@@ -79,15 +78,7 @@ function BoardSearch({
 
   return (
     <>
-      <Column padded>
-        <Input
-          kind="name"
-          label={t('board.search')}
-          placeholder={t('board.search')}
-          value={search}
-          onChange={setSearch}
-        />
-      </Column>
+      <SearchBox label={t('board.search')} value={search} onChange={setSearch} />
       <List
         items={boards.filter((board) => matches(board, typed))}
         keyOf={(board) => board.code}

@@ -11,16 +11,23 @@ const OPTIONS = GRADES.map((grade) => ({ value: grade, label: String(grade) }));
 export function GradeField<Values extends FieldValues, Parsed>(
   bound: Bound<Values, Parsed>,
 ): ReactNode {
-  const { t } = useTranslation();
   const { field, fieldState } = useController(bound);
   return (
-    <Field label={t('classes.grade')} error={fieldState.error?.message}>
-      <Chips<number>
-        label={t('classes.grade')}
-        options={OPTIONS}
-        value={field.value}
-        onChange={field.onChange}
-      />
+    <GradePicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+  );
+}
+
+interface Props {
+  value: number | undefined;
+  onChange: (grade: number) => void;
+  error?: string;
+}
+
+export function GradePicker({ value, onChange, error }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Field label={t('classes.grade')} error={error}>
+      <Chips label={t('classes.grade')} options={OPTIONS} value={value} onChange={onChange} />
     </Field>
   );
 }

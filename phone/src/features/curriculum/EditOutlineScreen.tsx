@@ -60,12 +60,12 @@ export default function EditOutlineScreen({
             </Fill>
             <IconButton
               icon={ArrowUp}
-              label={t('curriculum.moveUp', { name: item.name })}
+              label={t('common.moveUp', { name: item.name })}
               onPress={() => move.mutate({ parent, key: item.key, by: -1 })}
             />
             <IconButton
               icon={ArrowDown}
-              label={t('curriculum.moveDown', { name: item.name })}
+              label={t('common.moveDown', { name: item.name })}
               onPress={() => move.mutate({ parent, key: item.key, by: 1 })}
             />
           </Row>

@@ -25,13 +25,13 @@ const boardSchema = z.object({
   }),
 });
 
-export function OwnBoardsScreen({ navigation }: ScreenProps<'OwnBoards'>): ReactNode {
+export function OwnBoardsScreen({ route, navigation }: ScreenProps<'OwnBoards'>): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const boards = useRead(readOwnBoards).data ?? [];
   const { control, handleSubmit } = useSchemaForm(boardSchema, { name: '' });
   const start = useWrite(startEmptyBoard, (board) =>
-    navigation.popTo('Bank', { board }, { merge: true }),
+    navigation.popTo('Bank', { ...route.params, board }, { merge: true }),
   );
   const remove = useWrite(removeItem);
   const submit = handleSubmit((values) => start.mutate(values.name));

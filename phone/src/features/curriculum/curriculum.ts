@@ -1,8 +1,9 @@
 import { BOARDS } from '@clicker/content/boards';
 import { NCERT_CHAPTERS } from '@clicker/content/curriculum';
 import type { Chapter } from '@clicker/core/curriculum/chapter';
-import { moved, type OutlineItem, outlineUnder } from '@clicker/core/curriculum/outline';
+import { type OutlineItem, outlineUnder } from '@clicker/core/curriculum/outline';
 import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
+import { moved } from '@clicker/core/moved';
 import { eq } from 'drizzle-orm';
 import { boardChapters } from '../../store/content-tables';
 import type { Database, Store } from '../../store/store';

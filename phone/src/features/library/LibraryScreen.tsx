@@ -1,20 +1,42 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
+import { IconButton } from '../../ui/IconButton';
+import { ClipboardPaste, FolderPlus } from '../../ui/icons';
+import { IconRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { TabTop } from '../accounts/TabTop';
-import { NewQuizButton, QuizList } from './QuizList';
+import { LibraryList } from './LibraryList';
+import { NewQuizButtons } from './NewQuizButtons';
+import { SearchButton } from './SearchQuizzesScreen';
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+
   return (
     <Screen
-      top={<TabTop title={t('library.title')} />}
+      top={
+        <TabTop title={t('library.title')}>
+          <SearchButton />
+          <IconButton
+            icon={FolderPlus}
+            label={t('folders.title')}
+            onPress={() => navigation.navigate('Folders')}
+          />
+        </TabTop>
+      }
       scrolls={false}
-      footer={<NewQuizButton kind="main" />}
+      footer={<NewQuizButtons />}
     >
-      <QuizList onPick={(quiz) => navigation.navigate('EditQuiz', { quizId: quiz.id })} />
+      <LibraryList>
+        <IconRow
+          icon={ClipboardPaste}
+          title={t('import.title')}
+          detail={t('import.detail')}
+          onPress={() => navigation.navigate('Import', {})}
+        />
+      </LibraryList>
     </Screen>
   );
 }

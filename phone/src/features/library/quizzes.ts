@@ -1,11 +1,15 @@
-import { detailsAfterEdit } from '@clicker/core/bank/edited-question';
-import type { Question } from '@clicker/core/rows/question';
+import type { OwnQuestion, Question } from '@clicker/core/rows/question';
 import type { Quiz } from '@clicker/core/rows/quiz';
-import { desc, eq, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { quizDrafts } from '../../store/draft-tables';
 import { firstRow } from '../../store/first-row';
-import type { Database, Store } from '../../store/store';
+import type { Database, Edit, Store } from '../../store/store';
 import { questions, quizzes } from '../../store/tables';
-import type { QuizContent } from './quiz-form';
+
+/** What a teacher decides about a quiz. */
+export interface QuizContent extends Pick<Quiz, 'id' | 'folderId' | 'title' | 'language' | 'exam'> {
+  questions: OwnQuestion[];
+}
 
 export interface WholeQuiz extends Quiz {
   questions: Question[];
@@ -16,7 +20,22 @@ export function readQuizzes(db: Database): Promise<Quiz[]> {
     .select()
     .from(quizzes)
     .where(isNull(quizzes.deletedAt))
-    .orderBy(desc(quizzes.createdAt));
+    .orderBy(desc(quizzes.createdAt), quizzes.title);
+}
+
+/** The quizzes, in any folder, whose title or one of whose questions has this text in it. */
+export async function searchQuizzes(db: Database, typed: string): Promise<Quiz[]> {
+  const text = typed.trim().toLowerCase();
+  const matches = await db
+    .select({ id: questions.id })
+    .from(questions)
+    .where(and(isNull(questions.deletedAt), sql`instr(lower(${questions.stem}), ${text})`));
+  const matchingIds = new Set(matches.map(({ id }) => id));
+
+  return (await readQuizzes(db)).filter(
+    ({ title, questionIds }) =>
+      title.toLowerCase().includes(text) || questionIds.some((id) => matchingIds.has(id)),
+  );
 }
 
 export async function readQuiz(db: Database, quizId: string): Promise<WholeQuiz> {
@@ -29,43 +48,66 @@ async function readQuestions(db: Database, ids: string[]): Promise<Question[]> {
   return found.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
+export function saveQuiz(store: Store, content: QuizContent): Promise<void> {
+  return saveQuizzes(store, [content]);
+}
+
+export function saveQuizzes(store: Store, contents: QuizContent[]): Promise<void> {
+  return store.edit(async (edit) => {
+    for (const content of contents) await writeQuiz(store, edit, content);
+  });
+}
+
 /** Saves every question, changed or not, so that of two phones' edits the later one wins whole. */
-export function saveQuiz(store: Store, content: QuizContent & { id: string }): Promise<void> {
+async function writeQuiz(store: Store, { db, save }: Edit, content: QuizContent): Promise<void> {
+  const { questions: kept, ...quiz } = content;
+  const [stored] = await db.select().from(quizzes).where(eq(quizzes.id, quiz.id));
+  const questionIds = kept.map(({ id }) => id);
+  const removed = await readQuestions(
+    db,
+    stored?.questionIds.filter((id) => !questionIds.includes(id)) ?? [],
+  );
+  const owned = { ownerId: store.userId, deletedAt: null };
+  // The quiz may have been moved since its draft was begun.
+  const { folderId, createdAt } = stored ?? { ...quiz, createdAt: store.now() };
+
+  await save('questions', [
+    ...kept.map((question) => ({ ...question, ...owned, language: quiz.language })),
+    ...removed.map((question) => ({ ...question, deletedAt: store.now() })),
+  ]);
+  await save('quizzes', [{ ...quiz, ...owned, folderId, questionIds, createdAt }]);
+  await db.delete(quizDrafts).where(eq(quizDrafts.id, quiz.id));
+}
+
+export function duplicateQuiz(
+  store: Store,
+  { quizId, title }: { quizId: string; title: string },
+): Promise<void> {
+  return store.edit(async (edit) => {
+    const original = await readQuiz(edit.db, quizId);
+    const copies = original.questions.map((question) => ({ ...question, id: store.newId() }));
+    await writeQuiz(store, edit, { ...original, id: store.newId(), title, questions: copies });
+  });
+}
+
+export function moveQuiz(
+  store: Store,
+  { quizId, folderId }: { quizId: string; folderId: string | null },
+): Promise<void> {
   return store.edit(async ({ db, save }) => {
-    const [stored] = await db.select().from(quizzes).where(eq(quizzes.id, content.id));
-    const before = await readQuestions(db, stored?.questionIds ?? []);
-    const owned = { ownerId: store.userId, deletedAt: null };
-
-    const kept = content.questions.map(({ questionId: id, ...question }) => ({
-      ...question,
-      ...owned,
-      id,
-      ...detailsAfterEdit(
-        before.find((old) => old.id === id),
-        question,
-      ),
-    }));
-    const questionIds = kept.map((question) => question.id);
-    const removed = before
-      .filter((question) => !questionIds.includes(question.id))
-      .map((question) => ({ ...question, deletedAt: store.now() }));
-
-    await save('questions', [...kept, ...removed]);
-    const createdAt = stored?.createdAt ?? store.now();
-    await save('quizzes', [
-      { ...owned, id: content.id, title: content.title, questionIds, createdAt },
-    ]);
+    await save('quizzes', [{ ...(await readQuiz(db, quizId)), folderId }]);
   });
 }
 
 export function deleteQuiz(store: Store, quizId: string): Promise<void> {
   return store.edit(async ({ db, save }) => {
-    const { questions: itsQuestions, ...quiz } = await readQuiz(db, quizId);
+    const quiz = await readQuiz(db, quizId);
     const deletedAt = store.now();
     await save(
       'questions',
-      itsQuestions.map((question) => ({ ...question, deletedAt })),
+      quiz.questions.map((question) => ({ ...question, deletedAt })),
     );
     await save('quizzes', [{ ...quiz, deletedAt }]);
+    await db.delete(quizDrafts).where(eq(quizDrafts.id, quizId));
   });
 }

@@ -3,21 +3,24 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
-import { NewQuizButton, QuizList } from '../library/QuizList';
+import { LibraryList } from '../library/LibraryList';
+import { NewQuizButtons } from '../library/NewQuizButtons';
+import { SearchButton } from '../library/SearchQuizzesScreen';
 
-export function ChooseQuizScreen({ route, navigation }: ScreenProps<'ChooseQuiz'>): ReactNode {
+export function ChooseQuizScreen({ route }: ScreenProps<'ChooseQuiz'>): ReactNode {
   const { classId } = route.params;
   const { t } = useTranslation();
   return (
     <Screen
-      top={<BackBar title={t('ready.chooseQuiz')} />}
+      top={
+        <BackBar title={t('ready.chooseQuiz')}>
+          <SearchButton classId={classId} />
+        </BackBar>
+      }
       scrolls={false}
-      footer={<NewQuizButton kind="tonal" />}
+      footer={<NewQuizButtons />}
     >
-      <QuizList
-        classId={classId}
-        onPick={(quiz) => navigation.navigate('Ready', { classId, quizId: quiz.id })}
-      />
+      <LibraryList classId={classId} />
     </Screen>
   );
 }

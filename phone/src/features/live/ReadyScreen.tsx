@@ -100,10 +100,13 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
           onChange={setOnTv}
         />
         <Column padded>
-          <Field label={t('ready.countdown')}>
+          <Field
+            label={t('ready.countdown')}
+            hint={quiz.exam ? t('exam.pace', quiz.exam) : undefined}
+          >
             <Chips
               label={t('ready.countdown')}
-              options={COUNTDOWNS.map((value) => ({
+              options={(quiz.exam ? [null, setup.countdownSeconds] : COUNTDOWNS).map((value) => ({
                 value,
                 label: value === null ? t('ready.noCountdown') : String(value),
               }))}

@@ -4,7 +4,6 @@ import { countChoices } from '@clicker/core/results/tally';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
-import { FigureView } from '../../ui/FigureView';
 import { IconButton } from '../../ui/IconButton';
 import { Eye, Tv } from '../../ui/icons';
 import { Column, Fill, Grow, Row } from '../../ui/layout';
@@ -15,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { TopBar } from '../../ui/TopBar';
 import { SolutionButton } from '../bank/SolutionButton';
 import { ChoiceBars } from '../results/ChoiceBars';
+import { Illustration } from '../results/Illustration';
 import { AnsweredCount } from './AnsweredCount';
 import { AnsweredGrid } from './AnsweredGrid';
 import { AttendanceButton } from './AttendanceButton';
@@ -84,7 +84,7 @@ function Answers(): ReactNode {
       <Troubles />
       <Column padded gap="tiny">
         <RichText variant="question">{question.stem}</RichText>
-        <FigureView figure={question.figure} />
+        <Illustration question={question} />
         <Row wraps>
           <Grow>
             <AnsweredCount />

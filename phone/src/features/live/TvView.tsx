@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FigureView } from '../../ui/FigureView';
 import { IconButton } from '../../ui/IconButton';
 import { X } from '../../ui/icons';
 import { Grow, Row } from '../../ui/layout';
@@ -14,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { SolutionButton } from '../bank/SolutionButton';
 import { ChoiceBars } from '../results/ChoiceBars';
+import { Illustration } from '../results/Illustration';
 import { AnsweredCount } from './AnsweredCount';
 import { AnsweredGrid } from './AnsweredGrid';
 import { Countdown } from './Countdown';
@@ -64,7 +64,7 @@ export function TvView({ onClose }: { onClose: () => void }): ReactNode {
         <View style={[styles.panel, landscape ? styles.beside : styles.below]}>
           <ScrollView contentContainerStyle={styles.answered}>
             <AnsweredCount />
-            <FigureView figure={question.figure} />
+            <Illustration question={question} />
             <AnsweredGrid />
           </ScrollView>
           <StepButton />

@@ -36,6 +36,8 @@ export async function saveInterruptedSession(edit: Edit): Promise<void> {
     title,
     firstSessionId: plan.session.firstSessionId ?? (askedAnything ? id : null),
     interruptedAt,
+    exam: plan.session.exam,
+    countdownSeconds: plan.countdownSeconds,
     absentIds: plan.absentIds,
     spares: plan.spares,
     questions: plan.upcoming,

@@ -1,6 +1,8 @@
 import type { Pairing } from '@clicker/core/clickers/pairing';
 import { openNextQuestion } from '@clicker/core/live/plan';
 import type { Classroom } from '@clicker/core/live/state';
+import { secondsPerQuestion } from '@clicker/core/results/exam';
+import { shortened } from '@clicker/core/rows/fields';
 import { type AskedQuestion, askedQuestionSchema } from '@clicker/core/rows/question';
 import { NO_DETAILS } from '@clicker/core/rows/question-details';
 import type { Session } from '@clicker/core/rows/session';
@@ -19,7 +21,6 @@ import { readUser } from '../settings/user';
 import { saveInterruptedSession } from './end-session';
 
 const DEFAULT_COUNTDOWN_SECONDS = 30;
-const POLL_TITLE_LENGTH = 48;
 
 export interface QuizChoices {
   countdownSeconds: number | null;
@@ -38,10 +39,13 @@ export async function readQuizSetup(
   quizId: string,
   now: number,
 ): Promise<QuizSetup> {
+  const quiz = await readQuiz(db, quizId);
   return {
-    quiz: await readQuiz(db, quizId),
+    quiz,
     roster: await readPairedPupils(db, classId),
-    countdownSeconds: await readLastCountdown(db, classId),
+    countdownSeconds: quiz.exam
+      ? secondsPerQuestion(quiz.exam, quiz.questionIds.length)
+      : await readLastCountdown(db, classId),
     absentIds: await readAbsentToday(db, classId, now),
   };
 }
@@ -54,10 +58,11 @@ export function startQuiz(
     const quiz = await readQuiz(edit.db, start.quizId);
     const questions = quiz.questions.map((question) => askedQuestionSchema.parse(question));
     const countdown = { id: start.classId, seconds: start.countdownSeconds };
-    await upsert(edit.db, lastCountdowns, [countdown]);
+    if (!quiz.exam) await upsert(edit.db, lastCountdowns, [countdown]);
     await goLive(store, edit, {
       ...start,
       title: quiz.title,
+      exam: quiz.exam,
       questions,
       firstSessionId: null,
       spares: [],
@@ -73,7 +78,8 @@ export function startPoll(
     await goLive(store, edit, {
       classId,
       quizId: null,
-      title: titleOf(stem),
+      title: shortened(stem),
+      exam: null,
       questions: [{ id: store.newId(), stem, options, correctIndex: null, ...NO_DETAILS }],
       firstSessionId: null,
       countdownSeconds: null,
@@ -81,14 +87,6 @@ export function startPoll(
       spares: [],
     });
   });
-}
-
-/** Cut between whole characters, since half of an emoji cannot be stored. */
-function titleOf(stem: string): string {
-  const characters = Array.from(stem);
-  return characters.length > POLL_TITLE_LENGTH
-    ? `${characters.slice(0, POLL_TITLE_LENGTH).join('')}…`
-    : stem;
 }
 
 /** Asks the questions that an interrupted session did not reach. */
@@ -101,7 +99,6 @@ export function continueQuiz(store: Store, unfinishedId: string): Promise<void> 
     const isSameDay = dayjs(rest.interruptedAt).isSame(store.now(), 'day');
     await goLive(store, edit, {
       ...rest,
-      countdownSeconds: await readLastCountdown(db, rest.classId),
       absentIds: isSameDay ? rest.absentIds : await readAbsentToday(db, rest.classId, store.now()),
       spares: isSameDay ? rest.spares : [],
     });
@@ -116,7 +113,7 @@ export async function readClassroom(db: Database): Promise<Classroom> {
 }
 
 interface Start
-  extends QuizChoices, Pick<Session, 'classId' | 'quizId' | 'title' | 'firstSessionId'> {
+  extends QuizChoices, Pick<Session, 'classId' | 'quizId' | 'title' | 'exam' | 'firstSessionId'> {
   questions: AskedQuestion[];
   spares: Pairing[];
 }
@@ -124,7 +121,7 @@ interface Start
 async function goLive(store: Store, edit: Edit, start: Start): Promise<void> {
   await saveInterruptedSession(edit);
 
-  const { classId, quizId, title, firstSessionId } = start;
+  const { classId, quizId, title, exam, firstSessionId } = start;
   const { secondResponse, showIdk } = await readUser(edit.db, store.userId);
   const roster = await readPupils(edit.db, classId);
   const plan = openNextQuestion({
@@ -134,6 +131,7 @@ async function goLive(store: Store, edit: Edit, start: Start): Promise<void> {
       classId,
       quizId,
       title,
+      exam,
       firstSessionId,
       secondResponse,
       showIdk,

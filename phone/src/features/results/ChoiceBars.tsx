@@ -21,7 +21,7 @@ const SIZES = {
 } as const;
 
 interface Props {
-  question: ShownQuestion;
+  question: Pick<ShownQuestion, 'options' | 'correctIndex'>;
   choices: number[];
   /** Null shows the options alone, with no bars. */
   counts: ReadonlyMap<number, number> | null;

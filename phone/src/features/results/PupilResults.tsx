@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { NumberBadge } from '../../ui/Badge';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
-import { Accuracy } from './Accuracy';
 import { PupilAnswers } from './PupilAnswers';
+import { Score } from './Score';
 import type { Summary } from './sessions';
 
 interface Props {
@@ -36,7 +36,7 @@ export function PupilResults({ summary, header }: Props): ReactNode {
               start={badge}
               title={pupil.rosterName}
               detail={t('results.answered', { ...result.tally })}
-              end={summary.session.quizId !== null && <Accuracy tally={result.tally} />}
+              end={<Score session={summary.session} tally={result.tally} />}
               onPress={() => setOpened(pupil)}
             />
           );

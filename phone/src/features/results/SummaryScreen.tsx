@@ -24,10 +24,11 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
   const confirm = useConfirm();
   const summary = useRead(readSummary, sessionId);
   const deletion = useWrite(deleteSession, () => navigation.goBack());
-  const [view, setView] = useState<'questions' | 'pupils'>('questions');
+  const [chosenView, setView] = useState<'questions' | 'pupils' | null>(null);
   if (!summary.data) return <LoadingScreen query={summary} />;
 
   const { session } = summary.data;
+  const view = chosenView ?? (session.exam ? 'pupils' : 'questions');
 
   function confirmDeletion(): void {
     confirm({

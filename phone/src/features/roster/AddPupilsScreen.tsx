@@ -1,5 +1,6 @@
+import type { RosterGroup } from '@clicker/core/import/roster-file';
 import { planAdditions } from '@clicker/core/roster/additions';
-import { readRoster } from '@clicker/core/roster/pasted-roster';
+import { type PastedRoster, readRoster } from '@clicker/core/roster/pasted-roster';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,12 +18,16 @@ import type { ListedClass } from '../classes/classes';
 import { AdditionsPreview, faultsOf } from './AdditionsPreview';
 import { OtherClassField } from './OtherClassField';
 import { addPupils, readPupils } from './roster';
+import { RosterFileField } from './RosterFileField';
+
+const NOBODY: PastedRoster = { entries: [], problems: [], skipped: [] };
 
 export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode {
   const { classId } = route.params;
   const { t } = useTranslation();
-  const [source, setSource] = useState<'text' | 'class'>('text');
+  const [source, setSource] = useState<'text' | 'file' | 'class'>('text');
   const [text, setText] = useState('');
+  const [group, setGroup] = useState<RosterGroup | null>(null);
   const [otherClass, setOtherClass] = useState<ListedClass | null>(null);
 
   // Reading a long list again must not hold up the next keystroke.
@@ -35,8 +40,11 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
   const add = useWrite(addPupils, close);
   if (!roster.data) return <LoadingScreen query={roster} />;
 
-  const list =
-    source === 'text' ? typed : { entries: otherRoster.data ?? [], problems: [], skipped: [] };
+  const list = {
+    text: typed,
+    file: group?.roster ?? NOBODY,
+    class: { ...NOBODY, entries: otherRoster.data ?? [] },
+  }[source];
   const additions = planAdditions(roster.data, list.entries);
   const faults = faultsOf(list.problems, additions, t);
   // Typed text can be put right, and would be lost if the rest were added without it.
@@ -50,6 +58,7 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
           <Tabs
             options={[
               { value: 'text', label: t('roster.typeOrPaste') },
+              { value: 'file', label: t('roster.fromFile') },
               { value: 'class', label: t('roster.copyClass') },
             ]}
             value={source}
@@ -69,7 +78,7 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
     >
       <AdditionsPreview additions={additions} faults={faults} skipped={list.skipped}>
         <Column padded>
-          {source === 'text' ? (
+          {source === 'text' && (
             <Field label={t('roster.names')} hint={t('roster.namesHint')}>
               <Input
                 kind="nameList"
@@ -79,7 +88,9 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
                 invalid={mustFixFirst}
               />
             </Field>
-          ) : (
+          )}
+          {source === 'file' && <RosterFileField value={group} onChange={setGroup} />}
+          {source === 'class' && (
             <OtherClassField classId={classId} value={otherClass} onChange={setOtherClass} />
           )}
         </Column>

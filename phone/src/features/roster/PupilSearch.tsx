@@ -3,8 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberBadge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
-import { Input } from '../../ui/form/Input';
-import { Column } from '../../ui/layout';
+import { SearchBox } from '../../ui/form/SearchBox';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 
@@ -23,15 +22,7 @@ export function PupilSearch<Pupil extends Enrollment>(props: Props<Pupil>): Reac
 
   return (
     <>
-      <Column padded>
-        <Input
-          kind="exact"
-          label={t('roster.search')}
-          placeholder={t('roster.search')}
-          value={search}
-          onChange={setSearch}
-        />
-      </Column>
+      <SearchBox label={t('roster.search')} value={search} onChange={setSearch} />
       <List
         items={pupils.filter(
           (pupil) =>

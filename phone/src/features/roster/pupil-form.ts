@@ -1,16 +1,10 @@
-import { valueOfDigits } from '@clicker/core/roster/digits';
 import { type RosterEntry, rosterEntrySchema } from '@clicker/core/rows/enrollment';
 import { z } from 'zod';
+import { typedNumber } from '../../ui/form/typed-number';
 
 export interface PupilForm {
   rosterName: string;
   rollNumber: string;
-}
-
-/** A Hindi or Urdu keypad types its own script's digits. */
-function readRollNumber(typed: string): number | null {
-  if (typed === '') return null;
-  return /^\p{Nd}+$/u.test(typed) ? valueOfDigits(typed) : Number.NaN;
 }
 
 export function pupilFormSchema(classmates: RosterEntry[]): z.ZodType<RosterEntry, PupilForm> {
@@ -18,7 +12,7 @@ export function pupilFormSchema(classmates: RosterEntry[]): z.ZodType<RosterEntr
     rollNumber: z
       .string()
       .trim()
-      .transform(readRollNumber)
+      .transform((typed) => (typed === '' ? null : typedNumber(typed)))
       .pipe(rosterEntrySchema.shape.rollNumber)
       .refine((roll) => roll === null || classmates.every((other) => other.rollNumber !== roll), {
         params: { problem: 'rollNumberTaken' },

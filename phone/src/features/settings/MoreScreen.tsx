@@ -64,7 +64,7 @@ export function MoreScreen(): ReactNode {
         <IconRow
           icon={BookOpen}
           title={t('bank.andCurriculum')}
-          onPress={() => navigation.navigate('Bank', {})}
+          onPress={() => navigation.navigate('Bank', { use: {} })}
         />
       )}
       {account.role === 'student' && (

@@ -6,8 +6,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { ListHeading, ListRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
-import { Accuracy } from '../results/Accuracy';
 import { PupilAnswers } from '../results/PupilAnswers';
+import { Score } from '../results/Score';
 import { readSummary } from '../results/sessions';
 import { usePullToSync } from '../sync/useSync';
 import { type Attendance, readStudentWork } from './student-work';
@@ -64,7 +64,7 @@ function ResultRow({ sessionId, enrollmentId }: Attendance): ReactNode {
   const result = summary?.pupils.get(enrollmentId);
   if (!summary || !result) return <ListRow title="" />;
 
-  const { title, startedAt, quizId } = summary.session;
+  const { title, startedAt } = summary.session;
   const when = t('common.date', { at: startedAt });
   if (result.absent)
     return <ListRow title={title} detail={`${when} · ${t('attendance.absent')}`} />;
@@ -74,7 +74,7 @@ function ResultRow({ sessionId, enrollmentId }: Attendance): ReactNode {
       <ListRow
         title={title}
         detail={`${when} · ${t('results.answered', { ...result.tally })}`}
-        end={quizId !== null && <Accuracy tally={result.tally} />}
+        end={<Score session={summary.session} tally={result.tally} />}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -40,6 +40,7 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
     case 'schools':
     case 'users':
     case 'classes':
+    case 'folders':
       return row.name;
     case 'kits':
       return t('kit.count', { count: row.clickers.length });

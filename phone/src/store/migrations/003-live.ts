@@ -21,6 +21,7 @@ export const live = `
     exam TEXT,
     firstSessionId TEXT,
     interruptedAt INTEGER NOT NULL,
+    countdownSeconds INTEGER,
     absentIds TEXT NOT NULL,
     spares TEXT NOT NULL,
     questions TEXT NOT NULL

@@ -21,6 +21,7 @@ const KINDS = {
   code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
   digitCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
   pin: { inputMode: 'numeric', autoComplete: 'off', secureTextEntry: true },
+  link: { ...AS_TYPED, inputMode: 'url' },
   email: { ...AS_TYPED, inputMode: 'email', autoComplete: 'email' },
   password: { ...AS_TYPED, autoComplete: 'current-password', secureTextEntry: true },
   newPassword: { ...AS_TYPED, autoComplete: 'new-password', secureTextEntry: true },
@@ -36,6 +37,7 @@ interface Props {
   placeholder?: string;
   invalid?: boolean;
   autoFocus?: boolean;
+  onFocus?: () => void;
   /** Called by the keyboard's return key. */
   onSubmit?: () => void;
   ref?: Ref<TextInput>;
@@ -50,6 +52,7 @@ export function Input(props: Props): ReactNode {
     placeholder,
     invalid,
     autoFocus,
+    onFocus,
     onSubmit,
     ref,
   } = props;
@@ -67,6 +70,7 @@ export function Input(props: Props): ReactNode {
         autoFocus={autoFocus}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         onSubmitEditing={onSubmit}
         secureTextEntry={keyboard.secureTextEntry && !secretShown}
         placeholder={placeholder}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
-import { Field } from './Field';
-import { Input, type InputKind } from './Input';
+import type { InputKind } from './Input';
+import { InputField } from './InputField';
 
 /** One value of a form. */
 export interface Bound<Values extends FieldValues, Parsed> {
@@ -27,18 +27,18 @@ export function TextField<Values extends FieldValues, Parsed>(
       control={control}
       name={name}
       render={({ field, fieldState }) => (
-        <Field label={label} hint={hint} error={fieldState.error?.message}>
-          <Input
-            ref={field.ref}
-            label={label}
-            kind={kind}
-            autoFocus={autoFocus}
-            value={field.value}
-            onChange={field.onChange}
-            invalid={fieldState.invalid}
-            onSubmit={onSubmit}
-          />
-        </Field>
+        <InputField
+          hint={hint}
+          error={fieldState.error?.message}
+          ref={field.ref}
+          label={label}
+          kind={kind}
+          autoFocus={autoFocus}
+          value={field.value}
+          onChange={field.onChange}
+
+          onSubmit={onSubmit}
+        />
       )}
     />
   );

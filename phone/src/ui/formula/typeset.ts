@@ -51,7 +51,7 @@ export function typeset(tex: string): Typeset | null {
 
     // Its own size and style are for a web page, in units that the phone does not know.
     const svg = drawn
-      .replace(/^<svg[^>]*>/, `<svg viewBox="${viewBox}">`)
+      .replace(/^<svg[^>]*>/, `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">`)
       .replace(/ data-[\w-]+="[^"]*"/g, '')
       .replace(PLACED_INNER_SVG, '<g transform="translate($2 $3)"><svg$1$4</svg></g>');
     return { svg, width, height, depth: top + height };

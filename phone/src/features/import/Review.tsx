@@ -1,0 +1,150 @@
+import type { QuizReading } from '@clicker/core/import/quiz-reading';
+import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
+import { useWrite } from '../../store/hooks';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { checked, type Errors } from '../../ui/form/errors';
+import { FieldError } from '../../ui/form/Field';
+import { InputField } from '../../ui/form/InputField';
+import { Info } from '../../ui/icons';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { SwitchRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { BackBar } from '../../ui/TopBar';
+import { LanguageField } from '../editor/LanguageField';
+import { type QuestionForm, questionFormOf } from '../editor/question-form';
+import { finishedQuizSchema, type QuizForm } from '../editor/quiz-form';
+import { DraftQuestion } from './DraftQuestion';
+import { saveImport } from './save-import';
+import { SkippedBanner } from './SkippedBanner';
+
+/** Enough to find the first of them by. */
+const FAULTS_NAMED = 5;
+
+interface Props {
+  reading: QuizReading;
+  title: string;
+  folderId: string | null;
+  onStartOver: () => void;
+  onSaved: () => void;
+}
+
+/** Drafts for the teacher to look over and put right. Nothing is stored before Save. */
+export function Review({ reading, title, folderId, onStartOver, onSaved }: Props): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { newId } = useDevice();
+  const [form, setForm] = useState<QuizForm>(() => ({
+    id: newId(),
+    folderId,
+    title,
+    language: reading.questions[0]?.language ?? i18n.language,
+    exam: null,
+    questions: reading.questions.map((question) => questionFormOf(newId(), question)),
+  }));
+  const [shuffle, setShuffle] = useState(false);
+  const [errors, setErrors] = useState<Errors>({});
+  const save = useWrite(saveImport, onSaved);
+  const { questions } = form;
+  const faulty = questions.flatMap((_question, index) =>
+    `questions.${index}` in errors ? index + 1 : [],
+  );
+
+  function change(changes: Partial<QuizForm>): void {
+    setForm({ ...form, ...changes });
+    setErrors({});
+  }
+
+  function replace(question: QuestionForm, ...others: QuestionForm[]): void {
+    change({ questions: questions.flatMap((each) => (each === question ? others : each)) });
+  }
+
+  function submit(): void {
+    const result = checked(finishedQuizSchema, form, t);
+    setErrors(result.errors);
+    if (result.data) save.mutate({ quiz: result.data, shuffle });
+  }
+
+  return (
+    <Screen
+      top={
+        <BackBar title={t('import.review')}>
+          <Button kind="plain" label={t('import.startOver')} onPress={onStartOver} />
+        </BackBar>
+      }
+      scrolls={false}
+      footer={
+        <>
+          <FieldError
+            message={
+              errors.title &&
+              t('form.labelAndValue', { label: t('quiz.title'), value: errors.title })
+            }
+          />
+          {faulty.length > 0 && (
+            <FieldError
+              message={t('import.faulty', {
+                count: faulty.length,
+                numbers: faulty.slice(0, FAULTS_NAMED).join(', '),
+              })}
+            />
+          )}
+          <Button
+            label={t('import.save', { count: questions.length })}
+            disabled={questions.length === 0}
+            busy={save.isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <List
+        header={
+          <>
+            <SkippedBanner skipped={reading.skipped} />
+            {questions.length > MAX_QUESTIONS && (
+              <Banner icon={Info} message={t('import.split', { limit: MAX_QUESTIONS })} />
+            )}
+            {questions.length > 0 && (
+              <>
+                <Column padded gap="medium">
+                  <InputField
+                    label={t('quiz.title')}
+                    value={form.title}
+                    error={errors.title}
+                    onChange={(typed) => change({ title: typed })}
+                  />
+                  <LanguageField
+                    value={form.language}
+                    onChange={(language) => change({ language })}
+                  />
+                </Column>
+                <SwitchRow
+                  title={t('import.shuffle')}
+                  detail={t('import.shuffleDetail')}
+                  on={shuffle}
+                  onChange={setShuffle}
+                />
+              </>
+            )}
+          </>
+        }
+        items={questions}
+        keyOf={({ id }) => id}
+        renderItem={(question, index) => (
+          <DraftQuestion
+            number={index + 1}
+            form={question}
+            onChange={(changed) => replace(question, changed)}
+            onRemove={() => replace(question)}
+          />
+        )}
+        empty={<EmptyState title={t('import.none')} detail={t('import.noneDetail')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { quizCsv } from '@clicker/core/export/quiz-csv';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
+import { useAccountStore } from '../../store/hooks';
+import { readPicture } from '../../store/pictures';
+import { KeyRound, Printer, Share2 } from '../../ui/icons';
+import { ExplainedError } from '../accounts/RequestError';
+import { RequestRow } from '../accounts/RequestRow';
+import type { WholeQuiz } from '../library/quizzes';
+
+const MAX_FILE_NAME_LETTERS = 40;
+
+/** The ways in which a quiz leaves the app, each through the share sheet. */
+export function SharingRows({ quiz }: { quiz: WholeQuiz }): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useDevice();
+  const store = useAccountStore();
+  const name = fileNameOf(quiz.title);
+
+  async function readPictures(): Promise<Map<string, string>> {
+    const pictures = new Map<string, string>();
+    for (const id of quiz.questions.flatMap(({ pictureId }) => pictureId ?? [])) {
+      const uri = await store.read((db) => readPicture(db, id));
+      if (uri === null) throw new ExplainedError(t('paper.pictureMissing'));
+      pictures.set(id, uri);
+    }
+    return pictures;
+  }
+
+  // The pages draw formulas, and MathJax is loaded only when it is needed.
+  const paper = useMutation({
+    async mutationFn() {
+      const { paperPage } = await import('./pages');
+      await sharing.sharePdf(`${name}.pdf`, paperPage(quiz, await readPictures(), t));
+    },
+  });
+  const key = useMutation({
+    async mutationFn() {
+      const { keyPage } = await import('./pages');
+      await sharing.sharePdf(`${name}-key.pdf`, keyPage(quiz, t));
+    },
+  });
+  const csv = useMutation({
+    mutationFn: () =>
+      sharing.shareFile(`${name}.csv`, (append) =>
+        Promise.resolve(quizCsv(quiz.questions)).then(append),
+      ),
+  });
+
+  return (
+    <>
+      <RequestRow
+        icon={Printer}
+        title={t('paper.print')}
+        detail={t('paper.printDetail')}
+        request={paper}
+        onPress={paper.mutate}
+      />
+      <RequestRow
+        icon={KeyRound}
+        title={t('paper.printKey')}
+        detail={t('paper.printKeyDetail')}
+        request={key}
+        onPress={key.mutate}
+      />
+      <RequestRow
+        icon={Share2}
+        title={t('library.export')}
+        detail={t('library.exportDetail')}
+        request={csv}
+        onPress={csv.mutate}
+      />
+    </>
+  );
+}
+
+/** Keeps only letters and digits, of any script, so that a title cannot be taken for a path. */
+function fileNameOf(title: string): string {
+  const words = title.match(/[\p{L}\p{M}\p{Nd}]+/gu) ?? ['quiz'];
+  return Array.from(words.join('-')).slice(0, MAX_FILE_NAME_LETTERS).join('');
+}

@@ -1,0 +1,52 @@
+import { aPhoneSignedIn, aTeacherWithAClass, startQuiz } from '../support/screens/teacher';
+import { openTab, spoken, tap, text, waitFor } from '../support/screens/user';
+
+/** One grey pixel. */
+const PHOTO =
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z';
+const PICTURE = /The question's picture/;
+
+async function editOffline() {
+  const teacher = await aTeacherWithAClass();
+  teacher.phone.network.disconnect();
+  await openTab('Library');
+  await tap('Times tables');
+  return teacher;
+}
+
+test('a photo taken offline is later shown in class on a second device', async () => {
+  const { phone, credentials } = await editOffline();
+  phone.nextPicture = { outcome: 'picked', base64: PHOTO };
+  await tap('Camera');
+  await spoken(PICTURE);
+  await tap('Save');
+  await text(/changes waiting/);
+  phone.network.connect();
+  await text('Up to date');
+
+  await startQuiz(await aPhoneSignedIn(credentials));
+
+  expect(await spoken(PICTURE)).toBeOnTheScreen();
+});
+
+test('a camera denied for good offers the settings', async () => {
+  const { phone } = await editOffline();
+  phone.nextPicture = { outcome: 'blocked' };
+
+  await tap('Camera');
+  await tap('Open settings');
+
+  await waitFor(() => expect(phone.radio.openedSettings).toEqual(['app']));
+});
+
+test('a photo is offered after Android has killed the app behind the camera', async () => {
+  const { phone } = await editOffline();
+  phone.strandedPhoto = PHOTO;
+
+  await phone.launch();
+  await openTab('Library');
+  await tap('Times tables');
+  await tap('Use the photo you took');
+
+  expect(await spoken(PICTURE)).toBeOnTheScreen();
+});
