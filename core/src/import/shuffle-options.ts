@@ -2,6 +2,8 @@ import { type Random, shuffled } from '../bank/random';
 import { AND_OR, LETTER_NAME } from './alphabets';
 import type { ImportedQuestion } from './quiz-reading';
 
+type Shuffleable = Pick<ImportedQuestion, 'options' | 'correctIndex' | 'solution' | 'mistakes'>;
+
 const LETTER = `\\(?${LETTER_NAME}\\)?`;
 const NUMBER = '\\(?[1-4१-४೧-೪]\\)?';
 
@@ -27,7 +29,7 @@ const AN_OPTION = anyPhrase([
 ]);
 
 /** The key and mistakes move with their options. A question that speaks of their order keeps it. */
-export function shuffleOptions<Q extends ImportedQuestion>(question: Q, random: Random): Q {
+export function shuffleOptions<Q extends Shuffleable>(question: Q, random: Random): Q {
   if (refersToPosition(question)) return question;
 
   const { options, correctIndex, mistakes } = question;
@@ -43,7 +45,7 @@ export function shuffleOptions<Q extends ImportedQuestion>(question: Q, random: 
   };
 }
 
-function refersToPosition({ options, solution = [] }: ImportedQuestion): boolean {
+function refersToPosition({ options, solution = [] }: Shuffleable): boolean {
   return (
     options.some((text) => OTHER_OPTIONS.test(text)) ||
     solution.some((step) => AN_OPTION.test(step))

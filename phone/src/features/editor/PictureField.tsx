@@ -1,12 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PicturePick, PictureSource } from '../../device/device';
+import type { PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
 import { useWrite } from '../../store/hooks';
 import { savePicture } from '../../store/pictures';
-import type { Store } from '../../store/store';
 import { Button } from '../../ui/Button';
-import { Field } from '../../ui/form/Field';
+import { Field, FieldError } from '../../ui/form/Field';
 import { Camera, Image, Trash } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { Picture } from '../results/Picture';
@@ -22,17 +22,12 @@ export function PictureField({ pictureId, onChange }: Props): ReactNode {
   const { pictures } = useDevice();
   const recoveredId = useRecoveredPhoto();
 
-  async function pick(
-    store: Store,
-    source: PictureSource,
-  ): Promise<{ outcome: PicturePick['outcome']; id?: string }> {
-    const picked = await pictures.pick(source);
-    if (picked.outcome !== 'picked') return picked;
-    return { outcome: picked.outcome, id: await savePicture(store, picked.base64) };
-  }
-
-  const picking = useWrite(pick, ({ id }) => {
-    if (id) onChange(id);
+  const save = useWrite(savePicture, onChange);
+  const picking = useMutation({
+    mutationFn: (source: PictureSource) => pictures.pick(source),
+    onSuccess(picked) {
+      if (picked.outcome === 'picked') save.mutate(picked.base64);
+    },
   });
   const outcome = picking.data?.outcome;
 
@@ -84,6 +79,7 @@ export function PictureField({ pictureId, onChange }: Props): ReactNode {
           />
         )}
       </Row>
+      {picking.isError && <FieldError message={t('picture.unreadable')} />}
     </Field>
   );
 }

@@ -48,11 +48,9 @@ export const finishedQuestionSchema: z.ZodType<OwnQuestion, QuestionForm> = ques
       id: z.string(),
       solution: questionDetailsSchema.shape.solution,
       flashcard: flashcardSchema.nullable(),
-      videoLink: z
-        .string()
-        .refine((link) => !isFilled(link) || youtubeIdOf(link) !== null, {
-          params: { problem: 'youtubeLink' },
-        }),
+      videoLink: z.string().refine((link) => !isFilled(link) || youtubeIdOf(link) !== null, {
+        params: { problem: 'youtubeLink' },
+      }),
     }),
   )
   .transform(({ videoLink, ...question }) => ({ ...question, youtubeId: youtubeIdOf(videoLink) }));

@@ -1,15 +1,17 @@
 import { type AccountDetails, exportEndpoint } from '@clicker/core/api/account';
-import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
 import { gt } from 'drizzle-orm';
 import type { Api } from '../../api/api';
 import { hasProblem } from '../../api/api-error';
 import type { Sharing } from '../../device/device';
+import { pictureBytes } from '../../store/picture-tables';
 import type { Store } from '../../store/store';
 import { syncedTables } from '../../store/tables';
 import type { Account } from '../accounts/account';
 
-/** Years of sheets would not fit in a phone's memory as one string. */
-const ROWS_PER_PAGE = 500;
+const EXPORTED = { ...syncedTables, pictures: pictureBytes };
+
+/** Years of sheets and pictures would not fit in a phone's memory as one string. */
+const ROWS_PER_PAGE = 50;
 
 interface Exporter {
   api: Api;
@@ -27,9 +29,9 @@ export async function exportAccount(
 
   await sharing.shareFile('classroom-clicker-quiz.json', async (append) => {
     append(`{"account":${JSON.stringify(details)}`);
-    for (const tableName of TABLE_NAMES) {
+    for (const [tableName, table] of Object.entries(EXPORTED)) {
       append(`,\n"${tableName}":[`);
-      await appendRows(account.store, tableName, append);
+      await appendRows(account.store, table, append);
       append('\n]');
     }
     append('}\n');
@@ -52,10 +54,9 @@ async function detailsBehind(
 
 async function appendRows(
   store: Store,
-  tableName: TableName,
+  table: (typeof EXPORTED)[keyof typeof EXPORTED],
   append: (text: string) => void,
 ): Promise<void> {
-  const table = syncedTables[tableName];
   let lastId = '';
   for (;;) {
     const rows = await store.read((db) =>

@@ -13,7 +13,7 @@ const STYLE = `
   h1 { margin: 0; font-size: 16pt; }
   p { margin: 0 0 1mm; white-space: pre-line; }
   article { display: inline-block; width: 100%; margin-bottom: 3mm; }
-  .option { display: inline-block; box-sizing: border-box; width: 50%; padding: 0 6mm; vertical-align: top; }
+  .option { display: inline-block; box-sizing: border-box; width: 50%; padding: 1mm 6mm; }
   .step { padding: 0 6mm; font-size: 10pt; }
   .picture, .figure { display: block; max-width: 75mm; max-height: 60mm; margin: 1mm 6mm; }
   .figure { width: 75mm; text-anchor: middle; dominant-baseline: central; stroke-linecap: round; stroke-linejoin: round; }
