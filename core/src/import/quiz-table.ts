@@ -14,7 +14,7 @@ import { checked, unlessBad } from './row-problem';
 import { youtubeIdOf } from './youtube';
 
 /** Quizizz's template explains its columns in the row under the header. */
-const INSTRUCTION = /^text of the question\b/i;
+const INSTRUCTION = /^text\sof\sthe\squestion\b/i;
 
 /** Blooket marks a typed answer with this, in a column that has no heading. */
 const TYPING = /^typing$/i;
@@ -29,12 +29,14 @@ const OTHER_TYPES: [RegExp, SkipReason][] = [
 
 export function readQuizTable({ header, rows }: Table<QuizColumn>): Outcome[] {
   const layout = layoutOf(header);
-  return [...rows].filter(isMeantAsQuestion).map((row) => readRow(row, layout));
+  return [...rows]
+    .filter((row) => isMeantAsQuestion(row, layout))
+    .map((row) => readRow(row, layout));
 }
 
 /** A template comes with rows that have only a number, a type or a time limit. */
-function isMeantAsQuestion({ cells, spoiltCells }: TableRow<QuizColumn>): boolean {
-  if (cells.Question !== undefined) return !INSTRUCTION.test(cells.Question);
+function isMeantAsQuestion({ cells, spoiltCells }: TableRow<QuizColumn>, layout: Layout): boolean {
+  if (cells.Question !== undefined) return layout.isOurExport || !INSTRUCTION.test(cells.Question);
   return spoiltCells.length > 0 || OPTION_COLUMNS.some((column) => column in cells);
 }
 

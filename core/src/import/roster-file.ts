@@ -1,4 +1,4 @@
-import { classColumnsOf, readHeader } from '../roster/headings';
+import { classColumnsOf, isParentHeading, readHeader } from '../roster/headings';
 import { type Line, lineOfCells } from '../roster/lines';
 import { nameKey } from '../roster/name-key';
 import { type PastedRoster, readRosterLines } from '../roster/pasted-roster';
@@ -29,6 +29,10 @@ export function readRosterFile(bytes: Uint8Array): { groups: RosterGroup[] } {
   // Beside sheets that have a header, one that has none is notes or instructions.
   const headed = sheets.filter(({ lines }) => lines.some(({ cells }) => readHeader(cells)));
   const lists = headed.length > 0 ? headed : sheets;
+  // Read as if it had no header, such a table could give a parent's name for the pupil's.
+  if (headed.length === 0 && sheets.some(({ lines }) => lines.some(hasParentColumn))) {
+    throw new UnreadableFile({ code: 'missingColumns', columns: ['Name'] });
+  }
 
   const parts = lists.flatMap(({ name, lines }) =>
     splitByClass(lines, lists.length > 1 ? name : null),
@@ -52,6 +56,10 @@ function linesOf({ rows, separator }: Sheet): Line[] {
       !mayBePunctuation,
     );
   });
+}
+
+function hasParentColumn({ cells }: Line): boolean {
+  return cells.some(isParentHeading);
 }
 
 /** Each class gets the header and its own rows, and is then read like any list. */

@@ -22,6 +22,8 @@ const SERIAL = /^((s|sl|si|sr|serial) ?)?(n|no|number)$|^(#|sl|sr|क्रम�
 
 const CLASS = /^(class|std|standard|कक्षा|इयत्ता|ತರಗತಿ)( name|( and)? (section|sec|division|div))?$/;
 const SECTION = /^(section|sec|division|div|सेक्शन|अनुभाग|तुकडी|ವಿಭಾಗ)( name)?$/;
+const PARENT =
+  /^(name of (the )?)?(father|mother|parent|guardian|पिता|माता|ತಂದೆ|ತಾಯಿ)(s| s|ಯ| का)?( name| नाम| ಹೆಸರು)?$/;
 
 const CAPTION_WORD =
   /(^| )(class|grade|std|standard|section|school|vidyalaya|students|pupils|boys|girls|names?|roster|attendance|(student|pupil) list|total|कक्षा|विद्यालय|सूची|इयत्ता|ತರಗತಿ|ಶಾಲೆ|வகுப்பு|తరగతి|শ্রেণি|الصف)( |$)/;
@@ -55,6 +57,11 @@ export function classColumnsOf(cells: readonly string[]): number[] {
   // With no section beside it, a grade may as well be a mark.
   const grade = named === -1 && section !== -1 ? headings.indexOf('grade') : named;
   return [grade, section].filter((column) => column !== -1);
+}
+
+/** Whether this heads a column of names that are not the pupils'. */
+export function isParentHeading(text: string): boolean {
+  return PARENT.test(toWords(text));
 }
 
 /** Whether this speaks of the list rather than a pupil: "Class 6 B", "Girls" or "Total". */

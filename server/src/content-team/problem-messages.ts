@@ -18,7 +18,7 @@ const SAVE_AGAIN = 'Save it as "CSV UTF-8" or as an xlsx workbook.';
 export function describeFileProblem(problem: FileProblem): string {
   switch (problem.code) {
     case 'wrongKind':
-      return `The file is neither CSV nor xlsx. ${SAVE_AGAIN}`;
+      return `The file is of a kind that cannot be read, such as a Word document, a PDF or a picture. ${SAVE_AGAIN}`;
     case 'oldOrLockedWorkbook':
       return `The file is in an old Office format such as xls, or has a password. ${SAVE_AGAIN}`;
     case 'damaged':

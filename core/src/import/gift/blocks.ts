@@ -19,8 +19,8 @@ interface Line {
 
 const NO_PART_OF_A_QUESTION = /^(\/\/|\$CATEGORY:|$)/i;
 
-/** Answers with no sentence after them, which must belong to the text above. */
-const ANSWERS_ALONE = /^\{[^}]*\}?$/;
+/** The middle of a sentence, or answers with no sentence after them. */
+const REST_OF_QUESTION = /^\p{Ll}|^\{[^}]*\}?$/u;
 
 /**
  * Cuts a file into questions before any is parsed, so that a brace left open costs only its own.
@@ -56,7 +56,7 @@ function carriesOn(
 ): boolean {
   if (hasName(line)) return false;
   if (lastBrace === undefined) {
-    return !line.isAfterBreak || block.isNamed || ANSWERS_ALONE.test(line.text);
+    return !line.isAfterBreak || block.isNamed || REST_OF_QUESTION.test(line.text);
   }
   if (lastBrace === '{' && nextBrace === '}') return true;
   return !line.isAfterBreak && !line.braces.startsWith('{');

@@ -10,14 +10,13 @@ export interface TypedOption {
 /** Lines that belong together: mostly a question, but also a title or a stray remark. */
 export interface Block {
   firstLine: number;
-  lastLine: number;
+  lastPiece: Piece;
   /** How it is marked as a question. `form` is its number's punctuation, or "Q". */
   marker: { number: number | null; form: string } | null;
   /** The stem with the list under it, which is all stem if another list follows. */
   wording: string;
   stem: string;
   options: TypedOption[];
-  hasLabelsOutOfOrder: boolean;
   /** From lines under it, and from a list of keys. */
   answers: TypedAnswer[];
   explanation: string[];
@@ -30,15 +29,14 @@ const TICK = new RegExp(
 const CROSS = /❌$/u;
 const TICK_BEFORE_LABEL = new RegExp(`^[*${TICKS}]`, 'u');
 
-export function newBlock({ number }: Piece, stem: string, marker: Block['marker'] = null): Block {
+export function newBlock(piece: Piece, stem: string, marker: Block['marker'] = null): Block {
   return {
-    firstLine: number,
-    lastLine: number,
+    firstLine: piece.number,
+    lastPiece: piece,
     marker,
     wording: stem,
     stem,
     options: [],
-    hasLabelsOutOfOrder: false,
     answers: [],
     explanation: [],
   };
@@ -78,10 +76,9 @@ export function addToLastOption(block: Block, piece: Piece): void {
 function endStem(block: Block): void {
   block.stem = block.wording;
   block.options = [];
-  block.hasLabelsOutOfOrder = false;
 }
 
-function addWording(block: Block, { number, text }: Piece): void {
-  block.wording += (number === block.lastLine ? ' ' : '\n') + text;
-  block.lastLine = number;
+function addWording(block: Block, piece: Piece): void {
+  block.wording += (piece.number === block.lastPiece.number ? ' ' : '\n') + piece.text;
+  block.lastPiece = piece;
 }

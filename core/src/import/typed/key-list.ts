@@ -11,6 +11,7 @@ export interface ListedKey {
 
 const HEADING =
   /^[^\p{L}\p{N}]{0,4}(?:(?:correct\s|key\s)?ans(?:wers?)?(?:\s?(?:keys?|sheet))?|keys?|उत्तर(?:\s?(?:माला|कुंजी))?|(?:ಸರಿ\s|ಕೀ\s)?ಉತ್ತರ(?:ಗಳು)?)[\s.:–—-]*(?=$|[q(]?\p{Nd})/iu;
+const PLURAL = /answers|key|sheet|माला|कुंजी|ಗಳು/i;
 
 const NUMBER = '(?:q\\.?\\s?|\\()?(\\p{Nd}{1,5})';
 const LINK = '(?:\\s?[.):=–—→-]{1,2}\\s?|\\s)';
@@ -42,12 +43,14 @@ function keysStartingList(
   next: Line | undefined,
 ): ListedKey[] | undefined {
   const heading = HEADING.exec(line.text)?.[0];
-  if (heading === line.text) return [];
+  const isPlural = PLURAL.test(heading ?? '');
+  // A worksheet leaves "Ans:" empty for the pupil to fill in.
+  if (heading === line.text) return isPlural || (next && pairsIn(next.text)) ? [] : undefined;
 
   const pairs = pairsIn(line.text.slice(heading?.length));
   if (!pairs) return undefined;
-  // "Ans: 2 A" is one question's answer, and "1) A 2) B" under a stem is its options.
-  if (heading) return pairs.length > 1 || /answers|key/i.test(heading) ? pairs : undefined;
+  // "Ans: 1-b, 2-a" may answer one question, and "1) A 2) B" under a stem is its options.
+  if (heading) return isPlural || (pairs.length > 1 && !next) ? pairs : undefined;
   return previous && optionNameOf(previous) && !startsOptions(next) ? pairs : undefined;
 }
 

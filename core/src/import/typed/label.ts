@@ -16,7 +16,8 @@ export const TICKS = '✅✔✓☑';
 const FORMS = [
   `[(\\[]\\s?(${LABEL_NAME})\\s?[)\\]](?:\\.(?=\\s))?`,
   `(${LABEL_NAME})[.\\s]?\\)`,
-  `(${LETTER_NAME})(?:\\.|\\s?[:–-](?=\\s))`,
+  `(${LETTER_NAME})(?:[.\\t-]|\\s?[:–-](?=\\s))`,
+  `(\\p{Nd}{1,5})[:-](?=\\s\\p{L})`,
   // Not the start of 1.5.
   `(\\p{Nd}{1,5})\\s?\\.(?!\\p{Nd})`,
 ];

@@ -1,31 +1,31 @@
 import { isNumber } from '../alphabets';
 import { addOption, addToLastOption, addToStem, type Block, newBlock, startOptions } from './block';
-import type { ListedKey } from './key-list';
-import type { Item, Piece } from './pieces';
-import { type Ahead, roleOfItem, roleOfText } from './roles';
+import { singleSpaced } from './lines';
+import type { Item, KeyLine, Piece } from './pieces';
+import { type Ahead, completesAnswer, roleOfItem, roleOfText } from './roles';
 
 /** Some questions, and the list of keys that follows them, if one does. */
 export interface Paper {
   blocks: Block[];
-  keys: ListedKey[];
+  keyLines: KeyLine[];
 }
 
 export function papersOf(pieces: readonly Piece[]): Paper[] {
   const marked = pieces.filter(({ kind }) => kind !== 'text');
   let markedPassed = 0;
-  let paper: Paper = { blocks: [], keys: [] };
+  let paper: Paper = { blocks: [], keyLines: [] };
   const papers = [paper];
   let current: Block | undefined;
 
   for (const [index, piece] of pieces.entries()) {
     if (piece.kind !== 'text') markedPassed++;
     if (piece.kind === 'keys' || piece.kind === 'heading') {
-      if (piece.kind === 'keys') for (const key of piece.keys) paper.keys.push(key);
+      if (piece.kind === 'keys') paper.keyLines.push(piece);
       current = undefined;
       continue;
     }
-    if (paper.keys.length > 0) {
-      paper = { blocks: [], keys: [] };
+    if (paper.keyLines.length > 0) {
+      paper = { blocks: [], keyLines: [] };
       papers.push(paper);
     }
 
@@ -44,6 +44,10 @@ export function papersOf(pieces: readonly Piece[]): Paper[] {
 
 /** Puts a piece in the block above it or in a new one, and gives back the one that it is in. */
 function place(piece: Piece, block: Block | undefined, ahead: Ahead): Block {
+  if (block && completesAnswer(piece, block)) {
+    block.answers.splice(-1, 1, { text: singleSpaced(piece.text), mayBeNegative: false });
+    return block;
+  }
   switch (piece.kind) {
     case 'question':
       return newBlock(piece, piece.body, { number: piece.questionNumber, form: 'Q' });
@@ -75,7 +79,6 @@ function placeItem(item: Item, above: Block | undefined, ahead: Ahead): Block {
   const block = above && role !== 'strayOption' ? above : newBlock(item, '');
   if (role === 'firstOption') startOptions(block, item);
   else addOption(block, item);
-  if (role === 'outOfOrder') block.hasLabelsOutOfOrder = true;
   return block;
 }
 

@@ -24,6 +24,7 @@ type Meaning =
 /** A line, or a part of one that holds several things. */
 export type Piece = Line & Meaning;
 export type Item = Extract<Piece, { kind: 'item' }>;
+export type KeyLine = Extract<Piece, { kind: 'keys' }>;
 
 const EMOJI = '(?:[\\p{So}\\uFE0F]{1,4}\\s?)?';
 

@@ -2,7 +2,8 @@ import { MAX_OPTIONS } from '../../rows/question';
 import { optionsWithText } from '../answer-key';
 import { type Outcome, outcomeOf, skipped, TRUE_FALSE, withSolution } from '../outcome';
 import type { Place } from '../quiz-reading';
-import type { Block } from './block';
+import { type Block, newBlock, type TypedOption } from './block';
+import { follows } from './label';
 import { linesOf, singleSpaced } from './lines';
 import { type Paper, papersOf } from './papers';
 import { piecesOf } from './pieces';
@@ -24,7 +25,8 @@ export function readTyped(text: string): Outcome[] {
 }
 
 /** Where sections each count from 1, a number's keys go in order, but only if none is missing. */
-function withListedKeys({ blocks, keys }: Paper): Block[] {
+function withListedKeys({ blocks, keyLines }: Paper): Block[] {
+  const keys = keyLines.flatMap((line) => line.keys);
   const byNumber = new Map<number, { questions: Block[]; answers: string[] }>();
   for (const { number } of keys) byNumber.set(number, { questions: [], answers: [] });
   for (const { number, answer } of keys) byNumber.get(number)?.answers.push(answer);
@@ -36,7 +38,11 @@ function withListedKeys({ blocks, keys }: Paper): Block[] {
       questions[index]?.answers.push({ text: singleSpaced(text), mayBeNegative: false });
     }
   }
-  return blocks;
+
+  const strays = keyLines.filter((line) =>
+    line.keys.some(({ number }) => byNumber.get(number)?.questions.length === 0),
+  );
+  return [...blocks, ...strays.map((line) => newBlock(line, line.text))];
 }
 
 function isFrontMatter({ marker, stem, options, answers }: Block): boolean {
@@ -51,14 +57,28 @@ function readBlock(block: Block): Outcome {
   if (stem === '') return skipped(place, 'noQuestion', block.wording);
   if (block.options.length === 0) return readWithoutOptions(block, place, stem);
   if (block.options.length > MAX_OPTIONS) return skipped(place, 'tooManyOptions', stem);
-  if (block.hasLabelsOutOfOrder) return skipped(place, 'unreadable', stem);
 
-  const options = block.options.map((option) => ({ ...option, text: singleSpaced(option.text) }));
+  const options = inLabelOrder(block.options).map((option) => ({
+    ...option,
+    text: singleSpaced(option.text),
+  }));
+  if (options.length < block.options.length) return skipped(place, 'unreadable', stem);
+
   const key = typedKeyOf(options, block.answers);
   if (key === 'several') return skipped(place, 'severalCorrect', stem);
 
   const question = { place, stem, options: options.map(({ text }) => text), correctIndex: key };
   return outcomeOf(withSolution(question, singleSpaced(block.explanation.join('\n'))));
+}
+
+/** As many as count on from the first with no label missing. */
+function inLabelOrder(options: TypedOption[]): TypedOption[] {
+  const [first, ...others] = options;
+  if (!first) return [];
+  const second = others.find(({ label }) => follows(label, first.label));
+  return second
+    ? [first, ...inLabelOrder([second, ...others.filter((other) => other !== second)])]
+    : [first];
 }
 
 function readWithoutOptions(

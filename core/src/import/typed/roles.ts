@@ -1,4 +1,4 @@
-import { isFirst, isLetter, isNumber } from '../alphabets';
+import { isFirst, isLetter, isNumber, LETTER_NAME } from '../alphabets';
 import { type Block, isOpen } from './block';
 import { follows, hasBracket } from './label';
 import type { Item, Piece } from './pieces';
@@ -11,17 +11,21 @@ export interface Ahead {
   isAdjacent: boolean;
 }
 
-type ItemRole = 'question' | 'firstOption' | 'nextOption' | 'strayOption' | 'outOfOrder' | 'text';
+type ItemRole = 'question' | 'firstOption' | 'nextOption' | 'strayOption' | 'text';
 type TextRole = 'stem' | 'option' | 'explanation' | 'marks' | 'newBlock';
 
 /** A paper's column of marks is pasted as lines of its own. */
 const MARKS = /^[([]?\p{Nd}{1,2}(\s?(marks?|अंक|ಅಂಕ))?[)\]]?$/iu;
+
+const BARE_LETTER = new RegExp(`^${LETTER_NAME}$`, 'iu');
 
 /** What a labelled piece is to the block above it. */
 export function roleOfItem(item: Item, above: Block | undefined, { next }: Ahead): ItemRole {
   const { label } = item;
   const block = above && isOpen(above) ? above : undefined;
   if (block && continuesOptions(block, item, next)) return 'nextOption';
+  if (above?.options.length && MARKS.test(item.text) && label.form !== above.marker?.form)
+    return 'text';
   if (block && opensList(item, next) && takesList(block, item)) return 'firstOption';
 
   if (isNumber(label.name)) return 'question';
@@ -30,9 +34,10 @@ export function roleOfItem(item: Item, above: Block | undefined, { next }: Ahead
   if (opensList(item, next) || (isFirst(label.name) && hasBracket(label))) {
     return block?.options.length === 0 ? 'firstOption' : 'strayOption';
   }
+  // Options that stand in two columns come out of order.
   const isInitialOfStem = !hasBracket(label) && next?.kind === 'item' && isFirst(next.label.name);
   return block?.options.at(-1)?.label.form === label.form && !isInitialOfStem
-    ? 'outOfOrder'
+    ? 'nextOption'
     : 'text';
 }
 
@@ -59,6 +64,12 @@ export function roleOfText(piece: Piece, block: Block, ahead: Ahead): TextRole {
   return isEndOfLastOption(piece, next) ? 'option' : 'newBlock';
 }
 
+/** Whether a piece completes an "Answer:" that stood alone on the line above. */
+export function completesAnswer(piece: Piece, { answers }: Block): boolean {
+  if (answers.at(-1)?.text !== '') return false;
+  return piece.kind === 'item' ? isLetter(piece.label.name) : BARE_LETTER.test(piece.text);
+}
+
 function opensList({ label }: Item, next: Piece | undefined): boolean {
   return isFirst(label.name) && next?.kind === 'item' && follows(next.label, label);
 }
@@ -78,11 +89,11 @@ function continuesOptions(
 }
 
 /** Whether a list that starts here belongs to the block. The last list in a block is its options. */
-function takesList({ options, marker, stem }: Block, { label }: Item): boolean {
+function takesList({ options, marker, lastPiece }: Block, { label }: Item): boolean {
   const earlier = options[0]?.label;
   if (!earlier) {
     // Under a title, 1. and 2. are questions.
-    const mayBeTitle = marker === null && !/[?:_]$/.test(stem);
+    const mayBeTitle = marker === null && !/[?:_]$/.test(lastPiece.text);
     return !(mayBeTitle && isNumber(label.name) && !hasBracket(label));
   }
   const isSameStyle = label.written === earlier.written && label.form === earlier.form;

@@ -14,6 +14,7 @@ const MARK = new RegExp(
   `(?<![a-z])[(\\[]${LABEL_NAME}[)\\]]|(?<=\\s)[*${TICKS}]?\\(?${LABEL_NAME}[.)]`,
   'giu',
 );
+const INITIALS_OR_NOTHING = /^([A-Z]\. ){0,3}$/;
 const ENDS_IN_AND = new RegExp(`\\s${AND_OR}\\s$`, 'iu');
 
 /**
@@ -25,17 +26,29 @@ export function splitAtOptions(
   own: Label | undefined,
   next: Label | undefined,
 ): string[] {
-  if (own && next && isLetter(own.name) && follows(next, own)) return [text];
-
-  const marks = marksIn(text);
-  const afterOwn =
-    own && !(next && follows(next, own)) ? runFrom({ index: 0, label: own }, marks, text) : [];
-  const mayBeStem = !own || !isLetter(own.name);
-  const run =
-    afterOwn.length > 1 || !mayBeStem ? afterOwn.slice(1) : runAfterStem(marks, text, next);
-
-  const starts = [0, ...run.map(({ index }) => index)];
+  const starts = [0, ...optionsAmong(marksIn(text), text, own, next).map(({ index }) => index)];
   return starts.map((start, place) => text.slice(start, starts[place + 1]).trim());
+}
+
+function optionsAmong(
+  marks: Mark[],
+  text: string,
+  own: Label | undefined,
+  next: Label | undefined,
+): Mark[] {
+  if (marks.length === 0) return [];
+  if (!own) return runAfterStem(marks, text, next);
+
+  const goesOnBelow = next !== undefined && follows(next, own);
+  const following = goesOnBelow ? [] : runFrom({ index: 0, label: own }, marks, text).slice(1);
+  if (following.length > 0) return following;
+  if (!isLetter(own.name)) return runAfterStem(marks, text, next);
+
+  // In two columns, (c) stands beside (a).
+  return marks.filter(
+    (mark) =>
+      isAfterGap(mark, text) && isLetter(mark.label.name) && isWrittenAlike(mark.label, own),
+  );
 }
 
 function marksIn(text: string): Mark[] {
@@ -85,8 +98,8 @@ function markAfter(previous: Mark, marks: Mark[], text: string): Mark | undefine
     ({ index, label }) =>
       index > previous.index &&
       follows(label, previous.label) &&
-      isWrittenAlike(label, previous.label) &&
-      readLabel(text.slice(previous.index, index))?.body,
+      ([label, previous.label].every(hasBracket) || isWrittenAlike(label, previous.label)) &&
+      !INITIALS_OR_NOTHING.test(readLabel(text.slice(previous.index, index))?.body ?? ''),
   );
   return (
     candidates.find((mark) => isAfterGap(mark, text)) ??
@@ -97,7 +110,6 @@ function markAfter(previous: Mark, marks: Mark[], text: string): Mark | undefine
 
 /** So that the B. of "a. Lal B. Shastri" is an initial. */
 function isWrittenAlike(label: Label, other: Label): boolean {
-  if (hasBracket(label) && hasBracket(other)) return true;
   const isLowerCase = ({ written }: Label): boolean => written === written.toLowerCase();
   return label.form === other.form && isLowerCase(label) === isLowerCase(other);
 }
