@@ -198,6 +198,7 @@ test.each([
   ['severalCorrect', '2. Which?\na) 1 b) 2 c) 3\nAns: (a) and (c)'],
   ['severalCorrect', '2. Which?\na) 1 ✅\nb) 2 ✅'],
   ['unreadable', '2. Which?\na) 1\nb) 2\nd) 4\nAns: d'],
+  ['unreadable', '2. Which?\na) 1 b) 2 d) 4\nAns: b'],
   ['tooLong', `2. Which?\na) 1\nb) ${'2'.repeat(301)}`],
 ])('a question is skipped as %s, at no cost to its neighbours', (reason, text) => {
   const outcomes = read('1. Wet?', 'a) Yes b) No', text, '3. Dry?', 'a) Yes b) No');

@@ -1,4 +1,4 @@
-import { AND_OR, isFirst, isLetter, isNumber, LABEL_NAME } from '../alphabets';
+import { AND_OR, isFirst, isLetter, isNumber, LABEL_NAME, placeOfLetter } from '../alphabets';
 import { follows, hasBracket, type Label, readLabel, TICKS } from './label';
 
 /** Something in a line that may be a label. */
@@ -26,7 +26,10 @@ export function splitAtOptions(
   own: Label | undefined,
   next: Label | undefined,
 ): string[] {
-  const starts = [0, ...optionsAmong(marksIn(text), text, own, next).map(({ index }) => index)];
+  const marks = marksIn(text);
+  const options = optionsAmong(marks, text, own, next);
+  const cuts = [...options, ...afterMissingLabel(options.at(-1), marks)];
+  const starts = [0, ...cuts.map(({ index }) => index)];
   return starts.map((start, place) => text.slice(start, starts[place + 1]).trim());
 }
 
@@ -48,6 +51,19 @@ function optionsAmong(
   return marks.filter(
     (mark) =>
       isAfterGap(mark, text) && isLetter(mark.label.name) && isWrittenAlike(mark.label, own),
+  );
+}
+
+/** The d) of "a) x b) y d) w". Left inside option b, nobody would be told that c is missing. */
+function afterMissingLabel(last: Mark | undefined, marks: Mark[]): Mark[] {
+  if (!last || !hasBracket(last.label)) return [];
+  const place = placeOfLetter(last.label.name);
+  if (place === undefined) return [];
+  return marks.filter(
+    ({ index, label }) =>
+      index > last.index &&
+      isWrittenAlike(label, last.label) &&
+      placeOfLetter(label.name) === place + 2,
   );
 }
 
