@@ -139,6 +139,20 @@ describe('an exam', () => {
     expect(textsOf(/ \/ 25$/)).toEqual(['12.5 / 25', '25 / 25']);
   });
 
+  test('that is ended early leaves out the question that nobody got to', async () => {
+    const phone = await startExam();
+    phone.clicker(clickerId(1)).press('B');
+    await spoken('1 of 2 answered');
+    await tap('Next');
+    await text('Sum 2');
+
+    await tap('End');
+    await tap('End session');
+    await text('By pupil');
+
+    expect(textsOf(/ \/ 25$/)).toEqual(['25 / 25', '0 / 25']);
+  });
+
   test.each([
     ['Question paper', 'Total marks: 25'],
     ['Answer key', '2. (B)'],

@@ -11,7 +11,13 @@ import type { Database, Edit } from '../../store/store';
 /** Turns the live session into a session and its sheets, queued for upload. */
 export async function saveEndedSession(edit: Edit, endedAt: number): Promise<void> {
   const live = await takeLiveSession(edit.db);
-  if (live) await saveSession(edit, live.plan, live.answers, endedAt);
+  if (!live) return;
+
+  const { plan, answers } = live;
+  const { exam, questions } = plan.session;
+  // In an exam, only Next closes a question. The one that it opens must not cost marks on End.
+  const asked = exam && questions.length > 1 ? withoutUnansweredLast(plan, answers) : plan;
+  await saveSession(edit, asked, answers, endedAt);
 }
 
 /** Ends a session that was live when the app was killed, and keeps its other questions on offer. */
