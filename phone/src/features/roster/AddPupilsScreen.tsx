@@ -1,4 +1,3 @@
-import type { RosterGroup } from '@clicker/core/import/roster-file';
 import { planAdditions } from '@clicker/core/roster/additions';
 import { type PastedRoster, readRoster } from '@clicker/core/roster/pasted-roster';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
@@ -18,7 +17,7 @@ import type { ListedClass } from '../classes/classes';
 import { AdditionsPreview, faultsOf } from './AdditionsPreview';
 import { OtherClassField } from './OtherClassField';
 import { addPupils, readPupils } from './roster';
-import { RosterFileField } from './RosterFileField';
+import { type RosterFile, RosterFileField } from './RosterFileField';
 
 const NOBODY: PastedRoster = { entries: [], problems: [], skipped: [] };
 
@@ -27,7 +26,7 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
   const { t } = useTranslation();
   const [source, setSource] = useState<'text' | 'file' | 'class'>('text');
   const [text, setText] = useState('');
-  const [group, setGroup] = useState<RosterGroup | null>(null);
+  const [file, setFile] = useState<RosterFile | null>(null);
   const [otherClass, setOtherClass] = useState<ListedClass | null>(null);
 
   // Reading a long list again must not hold up the next keystroke.
@@ -36,13 +35,17 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
   const roster = useRead(readPupils, classId);
   const otherRoster = useRead(readPupils, otherClass?.id ?? '');
 
-  const { close } = useDiscardGuard(text.trim() !== '');
-  const add = useWrite(addPupils, close);
+  const hasTyped = text.trim() !== '';
+  const { close } = useDiscardGuard(hasTyped);
+  const add = useWrite(addPupils, () => {
+    if (hasTyped && source !== 'text') setSource('text');
+    else close();
+  });
   if (!roster.data) return <LoadingScreen query={roster} />;
 
   const list = {
     text: typed,
-    file: group?.roster ?? NOBODY,
+    file: file?.chosen?.roster ?? NOBODY,
     class: { ...NOBODY, entries: otherRoster.data ?? [] },
   }[source];
   const additions = planAdditions(roster.data, list.entries);
@@ -89,7 +92,7 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
               />
             </Field>
           )}
-          {source === 'file' && <RosterFileField value={group} onChange={setGroup} />}
+          {source === 'file' && <RosterFileField value={file} onChange={setFile} />}
           {source === 'class' && (
             <OtherClassField classId={classId} value={otherClass} onChange={setOtherClass} />
           )}

@@ -8,22 +8,27 @@ import { FileUp } from '../../ui/icons';
 import { Text } from '../../ui/Text';
 import { useFileReading, whyUnreadable } from '../import/useFileReading';
 
+export interface RosterFile {
+  groups: RosterGroup[];
+  /** Null until the teacher has said which of several groups is this class. */
+  chosen: RosterGroup | null;
+}
+
 interface Props {
-  value: RosterGroup | null;
-  onChange: (group: RosterGroup | null) => void;
+  value: RosterFile | null;
+  onChange: (file: RosterFile) => void;
 }
 
 export function RosterFileField({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const file = useFileReading((bytes) => readRosterFile(bytes).groups);
-  const groups = file.data?.content ?? [];
 
   function choose(): void {
-    onChange(null);
     file.mutate(undefined, {
       onSuccess(reading) {
-        const [first, second] = reading?.content ?? [];
-        if (first && !second) onChange(first);
+        if (!reading) return;
+        const [first = null, second] = reading.content;
+        onChange({ groups: reading.content, chosen: second ? null : first });
       },
     });
   }
@@ -41,16 +46,16 @@ export function RosterFileField({ value, onChange }: Props): ReactNode {
       <Text variant="caption" color="quietText">
         {t('roster.fileHint')}
       </Text>
-      {groups.length > 1 && (
+      {value && value.groups.length > 1 && (
         <Field label={t('roster.whichGroup')}>
           <Chips
             label={t('roster.whichGroup')}
-            options={groups.map((group) => ({
+            options={value.groups.map((group) => ({
               value: group,
               label: group.name ?? t('roster.noGroup'),
             }))}
-            value={value}
-            onChange={onChange}
+            value={value.chosen}
+            onChange={(chosen) => onChange({ ...value, chosen })}
           />
         </Field>
       )}
