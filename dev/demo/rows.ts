@@ -82,7 +82,6 @@ function demoQuiz(ownerId: string, content: (typeof QUIZZES)[number], daysOld: n
     quiz: {
       ...newRow(),
       ownerId,
-      folderId: null,
       title: content.title,
       language: content.language,
       exam: null,

@@ -89,8 +89,7 @@ CREATE TABLE "folders" (
 	"version" bigint NOT NULL,
 	"writer_id" uuid,
 	"owner_id" uuid NOT NULL,
-	"name" text NOT NULL,
-	"position" integer NOT NULL
+	"name" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "imported_chapters" (
@@ -150,6 +149,18 @@ CREATE TABLE "pictures" (
 	CONSTRAINT "pictures_id_owner_id_pk" PRIMARY KEY("id","owner_id")
 );
 --> statement-breakpoint
+CREATE TABLE "placements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"deleted_at" bigint,
+	"scope_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"writer_id" uuid,
+	"owner_id" uuid NOT NULL,
+	"folder_id" uuid,
+	"position" integer
+);
+--> statement-breakpoint
 CREATE TABLE "question_reports" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"updated_at" bigint NOT NULL,
@@ -196,7 +207,6 @@ CREATE TABLE "quizzes" (
 	"version" bigint NOT NULL,
 	"writer_id" uuid,
 	"owner_id" uuid NOT NULL,
-	"folder_id" uuid,
 	"title" text NOT NULL,
 	"language" text NOT NULL,
 	"exam" jsonb,
@@ -306,6 +316,7 @@ ALTER TABLE "inheriting_entries" ADD CONSTRAINT "inheriting_entries_enrollment_i
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_users_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pictures" ADD CONSTRAINT "pictures_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "placements" ADD CONSTRAINT "placements_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_reports" ADD CONSTRAINT "question_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quizzes" ADD CONSTRAINT "quizzes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +343,7 @@ CREATE INDEX "parent_links_parent_id_index" ON "parent_links" USING btree ("pare
 CREATE INDEX "parent_links_student_id_index" ON "parent_links" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "pictures_owner_id_index" ON "pictures" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "pictures_kept_until_index" ON "pictures" USING btree ("kept_until");--> statement-breakpoint
+CREATE INDEX "placements_scope_id_version_index" ON "placements" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "question_reports_scope_id_version_index" ON "question_reports" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "question_reports_reporter_id_index" ON "question_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "questions_scope_id_version_index" ON "questions" USING btree ("scope_id","version");--> statement-breakpoint

@@ -4,7 +4,7 @@ import { rulesByTable } from '@clicker/server/sync/rules-by-table';
 import { sql } from 'drizzle-orm';
 import { toCamelCase } from 'drizzle-orm/casing';
 import { afterAll, describe, expect, test } from 'vitest';
-import { aCurriculumEntry, aFolder, aLesson, aReport, edited } from '../support/rows';
+import { aCurriculumEntry, aFolder, aPlacement, aLesson, aReport, edited } from '../support/rows';
 import { outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpParent } from '../support/server-client';
@@ -23,6 +23,8 @@ const change = aCurriculumEntry(schoolClass.schoolId);
 await people.teacher.pushOne('curriculumEntries', change);
 const folder = aFolder(people.teacher.user);
 await people.teacher.pushOne('folders', folder);
+const placement = aPlacement(people.teacher.user);
+await people.teacher.pushOne('placements', placement);
 
 // prettier-ignore
 const MATRIX = [
@@ -42,6 +44,7 @@ const MATRIX = [
   ['questionReports',   "the parent's",        await reportBy('parent'),    ['parent'],                                                 ['parent']],
   ['kits',              "the teacher's",       lesson.kits[0].id,           ['teacher'],                                                ['teacher']],
   ['folders',           "the teacher's",       folder.id,                   ['teacher'],                                                ['teacher']],
+  ['placements',        "the teacher's",       placement.id,                ['teacher'],                                                ['teacher']],
   ['questions',         "the teacher's",       lesson.questions[0].id,      ['teacher'],                                                ['teacher']],
   ['quizzes',           "the teacher's",       lesson.quizzes[0].id,        ['teacher'],                                                ['teacher']],
   ['classes',           'the class',           schoolClass.id,              ['teacher', 'principal', 'student', 'classmate', 'parent'], ['teacher']],

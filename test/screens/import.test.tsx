@@ -50,6 +50,15 @@ test('a draft can be edited before it is saved', async () => {
   ]);
 });
 
+test('starting over asks first', async () => {
+  await reviewPaste(question(1));
+
+  await tap('Start over');
+  await tap('Cancel');
+
+  expect(await spoken('Title')).toHaveDisplayValue('Pasted');
+});
+
 test('a skipped question is listed with its place and reason', async () => {
   await reviewPaste(question(1), question(2, ['a', 'b', 'c', 'd', 'e']));
 
@@ -155,4 +164,18 @@ test("a school's register gives one class its names and roll numbers", async () 
   expect(await phone.storedRows(user, 'enrollments')).toMatchObject([
     { rosterName: 'Asha Rao', rollNumber: 7 },
   ]);
+});
+
+test('names that were typed outlast adding others from a file', async () => {
+  const { phone } = await aTeacherWithAClass({ pupils: 0 });
+  phone.nextFile = aFile('register.csv', 'Name\nAsha Rao\nBala\n');
+  await tap('6 A');
+  await tap('Add pupils');
+  await type(/^Names/, 'Chetan');
+
+  await tap('From a file', 'tab');
+  await tap('Choose a file');
+  await tap('Add 2 pupils');
+
+  expect(await spoken(/^Names/)).toHaveDisplayValue('Chetan');
 });

@@ -1,5 +1,5 @@
 import { aPhoneSignedIn, aTeacherWithAClass, startQuiz } from '../support/screens/teacher';
-import { openTab, spoken, tap, text, waitFor } from '../support/screens/user';
+import { openTab, screen, spoken, tap, text, waitFor } from '../support/screens/user';
 
 /** One grey pixel. */
 const PHOTO =
@@ -29,6 +29,19 @@ test('a photo taken offline is later shown in class on a second device', async (
   expect(await spoken(PICTURE)).toBeOnTheScreen();
 });
 
+test('a photo reaches its question after the teacher has turned to another', async () => {
+  const { phone } = await editOffline();
+  let finishShrinking;
+  phone.nextPicture = new Promise((resolve) => (finishShrinking = resolve));
+  await tap('Camera');
+  await tap('Add question');
+
+  finishShrinking({ outcome: 'picked', base64: PHOTO });
+  await tap('Go to question 1', 'tab');
+
+  expect(await spoken(PICTURE)).toBeOnTheScreen();
+});
+
 test('a camera denied for good offers the settings', async () => {
   const { phone } = await editOffline();
   phone.nextPicture = { outcome: 'blocked' };
@@ -39,14 +52,28 @@ test('a camera denied for good offers the settings', async () => {
   await waitFor(() => expect(phone.radio.openedSettings).toEqual(['app']));
 });
 
-test('a photo is offered after Android has killed the app behind the camera', async () => {
-  const { phone } = await editOffline();
-  phone.strandedPhoto = PHOTO;
+describe('a photo taken while Android killed the app', () => {
+  async function takeUpTheOffer() {
+    const { phone } = await editOffline();
+    phone.strandedPhoto = PHOTO;
+    await phone.launch();
+    await openTab('Library');
+    await tap('Times tables');
+    await tap('Use the photo you took');
+  }
 
-  await phone.launch();
-  await openTab('Library');
-  await tap('Times tables');
-  await tap('Use the photo you took');
+  test('can still be used', async () => {
+    await takeUpTheOffer();
 
-  expect(await spoken(PICTURE)).toBeOnTheScreen();
+    expect(await spoken(PICTURE)).toBeOnTheScreen();
+  });
+
+  test('is not offered for a second question', async () => {
+    await takeUpTheOffer();
+
+    await tap('Add question');
+    await text('Camera');
+
+    expect(screen.queryByText('Use the photo you took')).toBeNull();
+  });
 });

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import {
   aPhoneSignedIn,
   aTeacher,
@@ -100,9 +101,44 @@ test("questions take the quiz's language", async () => {
 test('a formula is previewed as it is typed', async () => {
   await writeQuiz();
 
-  await tap('Fraction', 'radio');
+  await type('Question 1', String.raw`Is it \(\frac{1}{2}\)?`);
 
-  expect(await spoken('Which is true?1/2')).toBeOnTheScreen();
+  expect(await spoken('Is it 1/2?')).toBeOnTheScreen();
+});
+
+test('a formula key types at the cursor', async () => {
+  await writeQuiz();
+  const option = await spoken('Option A');
+  fireEvent(option, 'focus');
+  fireEvent(option, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
+
+  fireEvent.press(screen.getAllByRole('radio', { name: 'Root' })[0]);
+
+  expect(option).toHaveDisplayValue(String.raw`3\(\sqrt{2}\) < 5`);
+});
+
+test("the teacher's solution to a bank question survives rewording it", async () => {
+  await writeQuiz(aTeacherWithAClass);
+  for (const step of ['Add from the question bank', 'Science', 'Exploring Magnets', 'Add to quiz'])
+    await tap(step);
+  await spoken('Question 2');
+  await type('Solution', 'My own steps');
+
+  await type('Question 2', 'Reworded');
+
+  expect(await spoken('Solution')).toHaveDisplayValue('My own steps');
+});
+
+test('switching Exam off and on keeps its marks', async () => {
+  await writeQuiz();
+  await tap('Settings', 'tab');
+  await tap(/^Exam/, 'switch');
+  await type('Total marks', '25');
+
+  await tap(/^Exam/, 'switch');
+  await tap(/^Exam/, 'switch');
+
+  expect(await spoken('Total marks')).toHaveDisplayValue('25');
 });
 
 test('questions from the bank follow those already written', async () => {

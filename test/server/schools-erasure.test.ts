@@ -1,7 +1,7 @@
 import { readRow } from '@clicker/server/sync/read-rows';
 import { rulesByTable } from '@clicker/server/sync/rules-by-table';
 import { afterAll, describe, expect, test } from 'vitest';
-import { aFolder, aSignUp } from '../support/rows';
+import { aFolder, aPlacement, aSignUp } from '../support/rows';
 import { erase, openClass } from '../support/school';
 import { startServer } from '../support/server';
 import { signUp, signUpColleague, signUpParent, signUpStudent } from '../support/server-client';
@@ -18,10 +18,16 @@ describe('erasing a teacher', async () => {
   const { teacher, lesson } = await openClass(server, await signUpColleague(server, principal));
   const folder = aFolder(teacher.user);
   await teacher.pushOne('folders', folder);
+  const placement = aPlacement(teacher.user);
+  await teacher.pushOne('placements', placement);
   await erase(teacher);
 
   test('removes their folders', async () => {
     expect(await stored('folders', folder)).toBeUndefined();
+  });
+
+  test('removes their placements', async () => {
+    expect(await stored('placements', placement)).toBeUndefined();
   });
 
   test.each(['kits', 'questions', 'quizzes'])('removes their %s', async (table) => {

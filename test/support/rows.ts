@@ -6,6 +6,7 @@ import { type CurriculumEntry, curriculumEntryId } from '@clicker/core/rows/curr
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import type { Folder } from '@clicker/core/rows/folder';
 import type { Kit } from '@clicker/core/rows/kit';
+import type { Placement } from '@clicker/core/rows/placement';
 import type { AskedQuestion, Question } from '@clicker/core/rows/question';
 import { NO_DETAILS } from '@clicker/core/rows/question-details';
 import type { QuestionReport } from '@clicker/core/rows/question-report';
@@ -107,7 +108,11 @@ export function aQuestion(owner: User, changes: Partial<Question> = {}): Questio
 }
 
 export function aFolder(owner: User, changes: Partial<Folder> = {}): Folder {
-  return { ...newRow(), ownerId: owner.id, name: 'Term 1', position: 0, ...changes };
+  return { ...newRow(), ownerId: owner.id, name: 'Term 1', ...changes };
+}
+
+export function aPlacement(owner: User): Placement {
+  return { ...newRow(), ownerId: owner.id, folderId: null, position: 0 };
 }
 
 export function aQuiz(owner: User, changes: Partial<Quiz> = {}): Quiz {
@@ -115,7 +120,6 @@ export function aQuiz(owner: User, changes: Partial<Quiz> = {}): Quiz {
     ...newRow(),
     ownerId: owner.id,
     title: 'Times tables',
-    folderId: null,
     language: 'en',
     exam: null,
     questionIds: [randomUUID()],

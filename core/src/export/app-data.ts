@@ -1,21 +1,23 @@
 import { z } from 'zod';
 import type { Question, ShownQuestion } from '../rows/question';
 import { type QuestionDetails, questionDetailsSchema } from '../rows/question-details';
+import { type QuizHeading, quizHeadingSchema } from '../rows/quiz';
 
 type Content = Pick<ShownQuestion, 'stem' | 'options' | 'correctIndex'>;
 
 const appDataSchema = questionDetailsSchema
   .pick({ topicId: true, figure: true, bankId: true, mistakes: true })
-  .extend({ writtenFor: z.string() })
+  .extend({ writtenFor: z.string(), heading: quizHeadingSchema })
   .partial();
 
 type AppData = z.infer<typeof appDataSchema>;
 
 /** The details that nobody would type, as JSON for one cell. Empty for a question that has none. */
-export function appDataOf(question: Question): string {
+export function appDataOf(question: Question, heading: QuizHeading | null): string {
   const { topicId, figure, bankId, mistakes } = question;
   const isFromBank = bankId !== null || mistakes.length > 0;
   const data: AppData = {
+    ...(heading && { heading }),
     ...(topicId !== null && { topicId }),
     ...(figure !== null && { figure }),
     ...(isFromBank && { bankId, mistakes, writtenFor: summaryOf(question) }),
@@ -29,8 +31,12 @@ export function detailsInAppData(
   content: Content,
 ): Partial<QuestionDetails> {
   if (cell === undefined) return {};
-  const { writtenFor, ...details } = parse(cell);
+  const { writtenFor, heading, ...details } = parse(cell);
   return writtenFor === summaryOf(content) ? details : { ...details, bankId: null, mistakes: [] };
+}
+
+export function headingInAppData(cell: string): QuizHeading | undefined {
+  return parse(cell).heading;
 }
 
 function summaryOf({ stem, options, correctIndex }: Content): string {

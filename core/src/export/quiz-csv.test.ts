@@ -14,25 +14,33 @@ const question = {
   correctIndex: 1,
 };
 
+const heading = { title: 'Unit 1: "Floating"', exam: { durationMin: 20, marks: 25 } };
+
 const importedFrom = (csv) => readQuizFile(strToU8(csv)).questions;
 
 test('the file starts with the mark that tells Excel it is UTF-8', () => {
-  expect([...strToU8(quizCsv([question])).slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  expect([...strToU8(quizCsv(heading, [question])).slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });
 
 test.each(['=1+1', '+91', '-x', '@home', '1/2'])('%s stays text in a spreadsheet', (stem) => {
-  const [, [cell]] = Papa.parse(quizCsv([{ ...question, stem }])).data;
+  const [, [cell]] = Papa.parse(quizCsv(heading, [{ ...question, stem }])).data;
 
   expect(cell).toBe(`'${stem}`);
 });
 
 test("a row that is edited in a spreadsheet is no longer the bank's question", () => {
   const mistakes = [{ option: 0, id: 'ships', text: 'Ships are hollow.' }];
-  const csv = quizCsv([{ ...question, topicId: 'floating', bankId: 'floating-1', mistakes }]);
+  const csv = quizCsv(heading, [
+    { ...question, topicId: 'floating', bankId: 'floating-1', mistakes },
+  ]);
 
   const imported = importedFrom(csv.replace('Iron', 'Gold'));
 
   expect(imported).toMatchObject([{ topicId: 'floating', bankId: null, mistakes: [] }]);
+});
+
+test('an exam comes back with its title, duration and marks', () => {
+  expect(readQuizFile(strToU8(quizCsv(heading, [question]))).heading).toEqual(heading);
 });
 
 test('export then import changes nothing', () => {
@@ -83,7 +91,7 @@ test('export then import changes nothing', () => {
 
   fc.assert(
     fc.property(fc.array(anyQuestion, { maxLength: 5 }), (questions) => {
-      const imported = importedFrom(quizCsv(questions));
+      const imported = importedFrom(quizCsv(heading, questions));
 
       expect(imported.map(({ place, ...read }) => ({ ...NO_DETAILS, ...read }))).toEqual(questions);
     }),

@@ -4,13 +4,17 @@ import { solutionText } from '../import/detail-cells';
 import type { QuizColumn } from '../import/quiz-columns';
 import { youtubeLink } from '../import/youtube';
 import type { Question } from '../rows/question';
+import type { QuizHeading } from '../rows/quiz';
 import { appDataOf } from './app-data';
 import { exportedCell } from './exported-cell';
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-const COLUMNS: [QuizColumn, (question: Question) => string | null | undefined][] = [
+/** Only the first row is given the heading. */
+type CellOf = (question: Question, heading: QuizHeading | null) => string | null | undefined;
+
+const COLUMNS: [QuizColumn, CellOf][] = [
   ['Question', ({ stem }) => stem],
   ['Option A', ({ options }) => options[0]],
   ['Option B', ({ options }) => options[1]],
@@ -28,11 +32,13 @@ const COLUMNS: [QuizColumn, (question: Question) => string | null | undefined][]
   ['App data', appDataOf],
 ];
 
-/** A file that imports back as the same questions, but for their pictures, which CSV cannot hold. */
-export function quizCsv(questions: Question[]): string {
+/** A file that imports back as the same quiz, but for its pictures, which CSV cannot hold. */
+export function quizCsv({ title, exam }: QuizHeading, questions: Question[]): string {
   const header = COLUMNS.map(([title]) => title);
-  const rows = questions.map((question) =>
-    COLUMNS.map(([, textOf]) => exportedCell(textOf(question) ?? '')),
+  const rows = questions.map((question, index) =>
+    COLUMNS.map(([, textOf]) =>
+      exportedCell(textOf(question, index === 0 ? { title, exam } : null) ?? ''),
+    ),
   );
   return `${BYTE_ORDER_MARK}${Papa.unparse([header, ...rows])}\r\n`;
 }

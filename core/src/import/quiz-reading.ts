@@ -1,4 +1,5 @@
 import type { QuestionDetails } from '../rows/question-details';
+import type { QuizHeading } from '../rows/quiz';
 
 /** Where a question starts: a line of text or a row of a spreadsheet, counted from 1. */
 export interface Place {
@@ -51,4 +52,6 @@ export interface Skipped {
 export interface QuizReading {
   questions: ImportedQuestion[];
   skipped: Skipped[];
+  /** Only a file that the app exported has this. */
+  heading?: QuizHeading;
 }

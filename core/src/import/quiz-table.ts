@@ -1,4 +1,4 @@
-import { detailsInAppData } from '../export/app-data';
+import { detailsInAppData, headingInAppData } from '../export/app-data';
 import { textOfExportedCell } from '../export/exported-cell';
 import { name } from '../rows/fields';
 import type { QuestionDetails } from '../rows/question-details';
@@ -6,10 +6,10 @@ import type { Table, TableRow } from '../spreadsheets/read-table';
 import { isSeveralLabels } from './alphabets';
 import { keyOf, optionsWithText } from './answer-key';
 import { difficultyOf, flashcardOf, languageOf, solutionOf } from './detail-cells';
-import { type Outcome, outcomeOf, skipped } from './outcome';
+import { type Outcome, outcomeOf, quizReadingOf, skipped } from './outcome';
 import { OPTION_COLUMNS } from './question-columns';
 import { type Layout, layoutOf, type QuizCells, type QuizColumn } from './quiz-columns';
-import type { Place, SkipReason } from './quiz-reading';
+import type { Place, QuizReading, SkipReason } from './quiz-reading';
 import { checked, unlessBad } from './row-problem';
 import { youtubeIdOf } from './youtube';
 
@@ -27,11 +27,13 @@ const OTHER_TYPES: [RegExp, SkipReason][] = [
   [/^(draw|reorder|slide|word.?cloud)/i, 'otherKind'],
 ];
 
-export function readQuizTable({ header, rows }: Table<QuizColumn>): Outcome[] {
+export function readQuizTable({ header, rows }: Table<QuizColumn>): QuizReading {
   const layout = layoutOf(header);
-  return [...rows]
-    .filter((row) => isMeantAsQuestion(row, layout))
-    .map((row) => readRow(row, layout));
+  const meant = [...rows].filter((row) => isMeantAsQuestion(row, layout));
+  return {
+    ...quizReadingOf(meant.map((row) => readRow(row, layout))),
+    heading: headingInAppData(meant[0]?.cells['App data'] ?? ''),
+  };
 }
 
 /** A template comes with rows that have only a number, a type or a time limit. */

@@ -29,7 +29,7 @@ export function readQuizFile(bytes: Uint8Array): QuizReading {
   const kind = kindOf(bytes);
   checkImportSize(bytes);
   return kind === 'xlsx'
-    ? quizReadingOf(readQuizTable(readTable(bytes, QUIZ_COLUMNS)))
+    ? readQuizTable(readTable(bytes, QUIZ_COLUMNS))
     : readText(utf8Decoder()(bytes), bytes);
 }
 
@@ -37,7 +37,7 @@ function readText(text: string, bytes: Uint8Array): QuizReading {
   if (text.trim() === '') throw new UnreadableFile({ code: 'empty' });
 
   const table = tableOrRefusal(bytes);
-  if (!(table instanceof UnreadableFile)) return quizReadingOf(readQuizTable(table));
+  if (!(table instanceof UnreadableFile)) return readQuizTable(table);
   if (isGift(text)) return quizReadingOf(readGift(text));
 
   const reading = quizReadingOf(readTyped(text));

@@ -13,8 +13,6 @@ export type Exam = z.infer<typeof examSchema>;
 
 export const quizSchema = syncedRow.extend({
   ownerId: id,
-  /** A quiz whose folder is missing or deleted is listed outside any folder. */
-  folderId: id.nullable(),
   title: name,
   language,
   exam: examSchema.nullable(),
@@ -23,3 +21,7 @@ export const quizSchema = syncedRow.extend({
 });
 
 export type Quiz = z.infer<typeof quizSchema>;
+
+export const quizHeadingSchema = quizSchema.pick({ title: true, exam: true });
+
+export type QuizHeading = z.infer<typeof quizHeadingSchema>;

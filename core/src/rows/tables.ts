@@ -5,6 +5,7 @@ import { type Enrollment, enrollmentSchema } from './enrollment';
 import { type Folder, folderSchema } from './folder';
 import { type Kit, kitSchema } from './kit';
 import { type ParentLink, parentLinkSchema } from './parent-link';
+import { type Placement, placementSchema } from './placement';
 import { type Question, questionSchema } from './question';
 import { type QuestionReport, questionReportSchema } from './question-report';
 import { type Quiz, quizSchema } from './quiz';
@@ -26,6 +27,7 @@ export const TABLE_NAMES = [
   'folders',
   'questions',
   'quizzes',
+  'placements',
   'sessions',
   'sheets',
 ] as const;
@@ -44,6 +46,7 @@ export interface Rows {
   folders: Folder;
   questions: Question;
   quizzes: Quiz;
+  placements: Placement;
   sessions: Session;
   sheets: Sheet;
 }
@@ -63,6 +66,7 @@ export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   folders: folderSchema,
   questions: questionSchema,
   quizzes: quizSchema,
+  placements: placementSchema,
   sessions: sessionSchema,
   sheets: sheetSchema,
 };

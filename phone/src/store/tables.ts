@@ -90,7 +90,6 @@ export const folders = sqliteTable('folders', {
   ...syncedColumns,
   ownerId: text().notNull(),
   name: text().notNull(),
-  position: integer().notNull(),
 });
 
 export const questions = sqliteTable('questions', {
@@ -117,11 +116,17 @@ export const quizzes = sqliteTable('quizzes', {
   ...syncedColumns,
   ownerId: text().notNull(),
   title: text().notNull(),
-  folderId: text(),
   language: text().notNull(),
   exam: text({ mode: 'json' }).$type<Exam>(),
   questionIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   createdAt: integer().notNull(),
+});
+
+export const placements = sqliteTable('placements', {
+  ...syncedColumns,
+  ownerId: text().notNull(),
+  folderId: text(),
+  position: integer(),
 });
 
 export const sessions = sqliteTable('sessions', {
@@ -161,6 +166,7 @@ export const syncedTables = {
   folders,
   questions,
   quizzes,
+  placements,
   sessions,
   sheets,
 } satisfies { [Table in TableName]: { $inferSelect: Rows[Table] } };

@@ -15,6 +15,7 @@ import { enrollments } from '../tables/enrollments';
 import { folders } from '../tables/folders';
 import { kits } from '../tables/kits';
 import { isLinkOf, parentLinks } from '../tables/parent-links';
+import { placements } from '../tables/placements';
 import { questionReports } from '../tables/question-reports';
 import { questions } from '../tables/questions';
 import { quizzes } from '../tables/quizzes';
@@ -49,6 +50,7 @@ export async function eraseRowsOf(
   await transaction.delete(kits).where(eq(kits.id, userId));
   await transaction.delete(folders).where(eq(folders.ownerId, userId));
   await transaction.delete(quizzes).where(eq(quizzes.ownerId, userId));
+  await transaction.delete(placements).where(eq(placements.ownerId, userId));
   await transaction.delete(questions).where(eq(questions.ownerId, userId));
   await transaction.delete(questionReports).where(eq(questionReports.reporterId, userId));
   await erasePicturesOf(transaction, userId);

@@ -5,6 +5,7 @@ import { enrollmentRules } from '../tables/enrollments';
 import { folderRules } from '../tables/folders';
 import { kitRules } from '../tables/kits';
 import { parentLinkRules } from '../tables/parent-links';
+import { placementRules } from '../tables/placements';
 import { questionReportRules } from '../tables/question-reports';
 import { questionRules } from '../tables/questions';
 import { quizRules } from '../tables/quizzes';
@@ -26,6 +27,7 @@ export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
   folders: folderRules,
   questions: questionRules,
   quizzes: quizRules,
+  placements: placementRules,
   sessions: sessionRules,
   sheets: sheetRules,
 };

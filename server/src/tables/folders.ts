@@ -1,6 +1,6 @@
 import type { Folder } from '@clicker/core/rows/folder';
 import { eq } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { syncedColumns } from '../sync/synced-table';
 import { checkOwningTeacher, type TableRules } from '../sync/table-rules';
 import { users } from './users';
@@ -13,7 +13,6 @@ export const folders = pgTable(
       .notNull()
       .references(() => users.id),
     name: text().notNull(),
-    position: integer().notNull(),
   },
   (table) => [index().on(table.scopeId, table.version)],
 );

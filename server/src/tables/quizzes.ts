@@ -13,8 +13,6 @@ export const quizzes = pgTable(
     ownerId: uuid()
       .notNull()
       .references(() => users.id),
-    /** No foreign key, so that a quiz uploads even when its folder does not. */
-    folderId: uuid(),
     title: text().notNull(),
     language: text().notNull(),
     exam: jsonb().$type<Exam>(),

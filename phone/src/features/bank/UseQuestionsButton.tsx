@@ -45,7 +45,6 @@ export function UseQuestionsButton({
     const id = newId();
     await saveQuiz(store, {
       id,
-      folderId: null,
       title: chapterName,
       language,
       exam: null,

@@ -19,6 +19,7 @@ export function EditQuizScreen({ route }: ScreenProps<'EditQuiz'>): ReactNode {
   const empty: QuizForm = {
     id: quizId,
     folderId,
+    begunFrom: null,
     title: '',
     language: i18n.language,
     exam: isExam ? EMPTY_EXAM : null,

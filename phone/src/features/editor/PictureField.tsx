@@ -1,40 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
-import { useWrite } from '../../store/hooks';
-import { savePicture } from '../../store/pictures';
 import { Button } from '../../ui/Button';
-import { Field, FieldError } from '../../ui/form/Field';
+import { Field } from '../../ui/form/Field';
 import { Camera, Image, Trash } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { Picture } from '../results/Picture';
+import type { QuestionForm } from './question-form';
+import type { PicturePicker } from './usePicturePicker';
 import { useRecoveredPhoto } from './useRecoveredPhoto';
 
+const SOURCES = [
+  { source: 'camera', icon: Camera },
+  { source: 'gallery', icon: Image },
+] as const;
+
 interface Props {
-  pictureId: string | null;
+  question: QuestionForm;
+  picker: PicturePicker;
   onChange: (pictureId: string | null) => void;
 }
 
-export function PictureField({ pictureId, onChange }: Props): ReactNode {
+export function PictureField({ question, picker, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { pictures } = useDevice();
-  const recoveredId = useRecoveredPhoto();
+  const recovered = useRecoveredPhoto();
+  const { pending, problem } = picker;
 
-  const save = useWrite(savePicture, onChange);
-  const picking = useMutation({
-    mutationFn: (source: PictureSource) => pictures.pick(source),
-    onSuccess(picked) {
-      if (picked.outcome === 'picked') save.mutate(picked.base64);
-    },
-  });
-  const outcome = picking.data?.outcome;
-
-  if (pictureId !== null) {
+  if (question.pictureId !== null) {
     return (
       <>
-        <Picture id={pictureId} />
+        <Picture id={question.pictureId} />
         <Button
           kind="plain"
           icon={Trash}
@@ -47,31 +43,28 @@ export function PictureField({ pictureId, onChange }: Props): ReactNode {
   return (
     <Field
       label={t('picture.add')}
-      error={outcome === 'denied' || outcome === 'blocked' ? t('picture.denied') : undefined}
+      error={problem && (problem === 'unreadable' ? t('picture.unreadable') : t('picture.denied'))}
     >
       <Row wraps gap="none">
-        <Button
-          kind="plain"
-          icon={Camera}
-          label={t('picture.camera')}
-          disabled={picking.isPending}
-          onPress={() => picking.mutate('camera')}
-        />
-        <Button
-          kind="plain"
-          icon={Image}
-          label={t('picture.gallery')}
-          busy={picking.isPending}
-          onPress={() => picking.mutate('gallery')}
-        />
-        {recoveredId !== null && (
+        {SOURCES.map(({ source, icon }) => (
+          <Button
+            key={source}
+            kind="plain"
+            icon={icon}
+            label={t(`picture.${source}`)}
+            busy={pending === source}
+            disabled={pending !== undefined}
+            onPress={() => picker.pick({ questionId: question.id, source })}
+          />
+        ))}
+        {recovered && (
           <Button
             kind="plain"
             label={t('picture.recovered')}
-            onPress={() => onChange(recoveredId)}
+            onPress={() => onChange(recovered.take())}
           />
         )}
-        {outcome === 'blocked' && (
+        {problem === 'blocked' && (
           <Button
             kind="plain"
             label={t('bluetooth.blocked.fix')}
@@ -79,7 +72,6 @@ export function PictureField({ pictureId, onChange }: Props): ReactNode {
           />
         )}
       </Row>
-      {picking.isError && <FieldError message={t('picture.unreadable')} />}
     </Field>
   );
 }

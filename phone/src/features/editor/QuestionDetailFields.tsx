@@ -10,7 +10,10 @@ import { Divider } from '../../ui/layout';
 import { Spinner } from '../../ui/Loading';
 import { Picker } from '../../ui/Picker';
 import { Text } from '../../ui/Text';
+import { FormulaKeys } from './FormulaKeys';
+import { FormulaPreview } from './FormulaPreview';
 import type { QuestionForm } from './question-form';
+import { useFormulaTyping } from './useFormulaTyping';
 
 /** It imports the question bank, which is too large to load while the app starts. */
 const TopicSearch = lazy(() => import('./TopicSearch'));
@@ -24,7 +27,12 @@ interface Props {
 export function QuestionDetailFields({ form, errors, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [pickingTopic, setPickingTopic] = useState(false);
-  const { flashcard } = form;
+  const { inputOf, typeFormula } = useFormulaTyping(
+    [form.solution, form.flashcard.front, form.flashcard.back],
+    // These are now the teacher's words, which rewording the question must not clear.
+    ([solution = '', front = '', back = '']) =>
+      change({ solution, flashcard: { front, back }, bankId: null }),
+  );
 
   function change(changes: Partial<QuestionForm>): void {
     setPickingTopic(false);
@@ -62,22 +70,23 @@ export function QuestionDetailFields({ form, errors, onChange }: Props): ReactNo
         kind="paragraph"
         label={t('solution.title')}
         hint={t('quiz.solutionHint')}
-        value={form.solution}
         error={errors.solution}
-        onChange={(solution) => change({ solution })}
+        {...inputOf(0)}
       />
+      <FormulaPreview text={form.solution} />
       <InputField
         label={t('quiz.flashcardFront')}
-        value={flashcard.front}
         error={errors['flashcard.front']}
-        onChange={(front) => change({ flashcard: { ...flashcard, front } })}
+        {...inputOf(1)}
       />
+      <FormulaPreview text={form.flashcard.front} />
       <InputField
         label={t('quiz.flashcardBack')}
-        value={flashcard.back}
         error={errors['flashcard.back']}
-        onChange={(back) => change({ flashcard: { ...flashcard, back } })}
+        {...inputOf(2)}
       />
+      <FormulaPreview text={form.flashcard.back} />
+      <FormulaKeys onPress={typeFormula} />
       <InputField
         kind="link"
         label={t('quiz.videoLink')}

@@ -1,7 +1,6 @@
-import { hasFormula } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
 import { MIN_OPTIONS } from '@clicker/core/rows/question';
-import { Fragment, type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
@@ -14,33 +13,32 @@ import { InputField } from '../../ui/form/InputField';
 import { Icon } from '../../ui/Icon';
 import { Circle, CircleCheck } from '../../ui/icons';
 import { Column, Fill, Row } from '../../ui/layout';
-import { RichText } from '../../ui/RichText';
 import { Touchable } from '../../ui/Touchable';
 import { FormulaKeys } from './FormulaKeys';
-import { PictureField } from './PictureField';
+import { FormulaPreview } from './FormulaPreview';
 import { type QuestionForm, reworded, type Wording } from './question-form';
 import { QuestionDetailFields } from './QuestionDetailFields';
+import { useFormulaTyping } from './useFormulaTyping';
 
 interface Props {
   number: number;
   form: QuestionForm;
   errors: Errors;
   onChange: (form: QuestionForm) => void;
+  /** Further fields, below the options. */
+  children?: ReactNode;
 }
 
-export function QuestionFields({ number, form, errors, onChange }: Props): ReactNode {
+export function QuestionFields({ number, form, errors, onChange, children }: Props): ReactNode {
   const { t } = useTranslation();
-  /** Where a formula key types. Null is the stem. */
-  const [focusedOption, setFocusedOption] = useState<number | null>(null);
   const reword = (wording: Wording): void => onChange(reworded(form, wording));
+  const { inputOf, typeFormula } = useFormulaTyping(
+    [form.stem, ...form.options],
+    ([stem = '', ...options]) => reword({ stem, options }),
+  );
 
-  function setOption(changed: number, text: string): void {
-    reword({ options: form.options.map((option, index) => (index === changed ? text : option)) });
-  }
-
-  function addFormula(formula: string): void {
-    if (focusedOption === null) reword({ stem: form.stem + formula });
-    else setOption(focusedOption, (form.options[focusedOption] ?? '') + formula);
+  function tick(correctIndex: number): void {
+    if (correctIndex !== form.correctIndex) reword({ correctIndex });
   }
 
   return (
@@ -48,10 +46,8 @@ export function QuestionFields({ number, form, errors, onChange }: Props): React
       <InputField
         kind="paragraph"
         label={t('quiz.question', { number })}
-        value={form.stem}
         error={errors.stem}
-        onChange={(stem) => reword({ stem })}
-        onFocus={() => setFocusedOption(null)}
+        {...inputOf(0)}
       />
       <FormulaPreview text={form.stem} />
       <FigureView figure={form.figure} />
@@ -74,16 +70,14 @@ export function QuestionFields({ number, form, errors, onChange }: Props): React
                     kind="phrase"
                     label={t('quiz.option', { letter: buttonOf(index) })}
                     placeholder={index < MIN_OPTIONS ? undefined : t('form.optional')}
-                    value={option}
                     invalid={`options.${index}` in errors}
-                    onChange={(text) => setOption(index, text)}
-                    onFocus={() => setFocusedOption(index)}
+                    {...inputOf(index + 1)}
                   />
                 </Fill>
                 <KeyTick
                   option={index}
                   isKey={form.correctIndex === index}
-                  onPress={() => reword({ correctIndex: index })}
+                  onPress={() => tick(index)}
                 />
               </Row>
               <FormulaPreview text={option} />
@@ -92,11 +86,8 @@ export function QuestionFields({ number, form, errors, onChange }: Props): React
           ))}
         </Column>
       </Field>
-      <FormulaKeys onPress={addFormula} />
-      <PictureField
-        pictureId={form.pictureId}
-        onChange={(pictureId) => onChange({ ...form, pictureId })}
-      />
+      <FormulaKeys onPress={typeFormula} />
+      {children}
       <QuestionDetailFields form={form} errors={errors} onChange={onChange} />
     </>
   );
@@ -123,10 +114,6 @@ function KeyTick({
       <Icon shape={isKey ? CircleCheck : Circle} color={isKey ? 'right' : 'outline'} size={30} />
     </Touchable>
   );
-}
-
-function FormulaPreview({ text }: { text: string }): ReactNode {
-  return hasFormula(text) && <RichText>{text}</RichText>;
 }
 
 const styles = StyleSheet.create({

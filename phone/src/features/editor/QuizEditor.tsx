@@ -1,3 +1,4 @@
+import { shortened } from '@clicker/core/rows/fields';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,8 @@ import { Column, Grow, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
-import { saveQuiz } from '../library/quizzes';
+import { saveDraft } from './drafts';
+import { PictureField } from './PictureField';
 import { isBlank, type QuestionForm, questionFormOf } from './question-form';
 import { QuestionActions } from './QuestionActions';
 import { QuestionFields } from './QuestionFields';
@@ -21,6 +23,7 @@ import { QuestionStrip } from './QuestionStrip';
 import { finishedQuizSchema, type QuizForm } from './quiz-form';
 import { QuizSettings } from './QuizSettings';
 import { useDraft } from './useDraft';
+import { usePicturePicker } from './usePicturePicker';
 
 interface Props {
   initial: QuizForm;
@@ -31,7 +34,7 @@ interface Props {
 /** Shows one question at a time, so that a long quiz is as quick to type in as a short one. */
 export function QuizEditor({ initial, fromBank }: Props): ReactNode {
   const { t } = useTranslation();
-  const { newId } = useDevice();
+  const { newId, toasts } = useDevice();
   const [form, setForm] = useState(initial);
   const [view, setView] = useState(initial.exam?.marks === '' ? 'settings' : 'questions');
   const [shown, setShown] = useState(0);
@@ -39,7 +42,11 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
   const [added, setAdded] = useState(fromBank);
   const draft = useDraft(form);
   const { close } = useDiscardGuard(draft.failed);
-  const save = useWrite(saveQuiz, close);
+  const picker = usePicturePicker(setPicture);
+  const save = useWrite(saveDraft, ({ asCopy }) => {
+    if (asCopy) toasts.done(t('drafts.savedAsCopy'));
+    close();
+  });
 
   const { questions } = form;
   const question = questions[shown];
@@ -51,6 +58,15 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
     setView('questions');
   }
 
+  function setPicture(questionId: string, pictureId: string | null): void {
+    setForm((latest) => ({
+      ...latest,
+      questions: latest.questions.map((each) =>
+        each.id === questionId ? { ...each, pictureId } : each,
+      ),
+    }));
+  }
+
   if (fromBank && fromBank !== added) {
     setAdded(fromBank);
     const written = questions.filter((each) => !isBlank(each));
@@ -59,9 +75,10 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
 
   function submit(): void {
     const result = checked(finishedQuizSchema, form, t);
+    const copyTitle = t('library.copyOf', { title: shortened(form.title.trim()) });
     setTriedSaving(true);
     draft.flush();
-    if (result.data) save.mutate(result.data);
+    if (result.data) save.mutate({ quiz: result.data, copyTitle });
     else showFirstFault(result.errors);
   }
 
@@ -111,7 +128,12 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
             />
           </Grow>
           <Grow>
-            <Button label={t('common.save')} busy={save.isPending} onPress={submit} />
+            <Button
+              label={t('common.save')}
+              busy={save.isPending}
+              disabled={picker.pending !== undefined}
+              onPress={submit}
+            />
           </Grow>
         </Row>
       }
@@ -143,7 +165,13 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
                 shown,
               )
             }
-          />
+          >
+            <PictureField
+              question={question}
+              picker={picker}
+              onChange={(pictureId) => setPicture(question.id, pictureId)}
+            />
+          </QuestionFields>
         )}
       </Column>
       {view === 'settings' && <QuizSettings form={form} errors={errors} onChange={setForm} />}

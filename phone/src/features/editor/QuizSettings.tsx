@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Errors } from '../../ui/form/errors';
 import { InputField } from '../../ui/form/InputField';
@@ -16,6 +16,12 @@ interface Props {
 export function QuizSettings({ form, errors, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { exam } = form;
+  const [lastExam, setLastExam] = useState(EMPTY_EXAM);
+
+  function switchExam(on: boolean): void {
+    if (exam) setLastExam(exam);
+    onChange({ ...form, exam: on ? lastExam : null });
+  }
 
   return (
     <>
@@ -23,7 +29,7 @@ export function QuizSettings({ form, errors, onChange }: Props): ReactNode {
         title={t('exam.title')}
         detail={t('exam.detail')}
         on={exam !== null}
-        onChange={(on) => onChange({ ...form, exam: on ? EMPTY_EXAM : null })}
+        onChange={switchExam}
       />
       <Column padded gap="medium">
         {exam && (

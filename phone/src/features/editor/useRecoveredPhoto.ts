@@ -1,14 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
 import { savePicture } from '../../store/pictures';
 
-/** The id of a photo that was being taken when Android closed the app to free memory, if any. */
-export function useRecoveredPhoto(): string | null {
+interface RecoveredPhoto {
+  /** Gives the picture's id, after which it is no longer on offer. */
+  take: () => string;
+}
+
+/** The photo that was being taken when Android closed the app to free memory, if any. */
+export function useRecoveredPhoto(): RecoveredPhoto | null {
   const { pictures } = useDevice();
   const store = useAccountStore();
-  const recovered = useQuery({
-    queryKey: ['recovered photo', store.userId],
+  const queries = useQueryClient();
+  const queryKey = ['recovered photo', store.userId];
+  const { data: pictureId } = useQuery({
+    queryKey,
     async queryFn() {
       const base64 = await pictures.recover();
       return base64 === null ? null : savePicture(store, base64);
@@ -17,5 +24,12 @@ export function useRecoveredPhoto(): string | null {
     staleTime: 'static',
     gcTime: Infinity,
   });
-  return recovered.data ?? null;
+  if (!pictureId) return null;
+
+  return {
+    take() {
+      queries.setQueryData(queryKey, null);
+      return pictureId;
+    },
+  };
 }

@@ -6,6 +6,7 @@ import { useDevice } from '../../device/useDevice';
 import { useWrite } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { useConfirm } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { checked, type Errors } from '../../ui/form/errors';
 import { FieldError } from '../../ui/form/Field';
@@ -18,7 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { LanguageField } from '../editor/LanguageField';
 import { type QuestionForm, questionFormOf } from '../editor/question-form';
-import { finishedQuizSchema, type QuizForm } from '../editor/quiz-form';
+import { examFormOf, finishedQuizSchema, type QuizForm } from '../editor/quiz-form';
 import { DraftQuestion } from './DraftQuestion';
 import { saveImport } from './save-import';
 import { SkippedBanner } from './SkippedBanner';
@@ -38,12 +39,14 @@ interface Props {
 export function Review({ reading, title, folderId, onStartOver, onSaved }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const { newId } = useDevice();
+  const confirm = useConfirm();
   const [form, setForm] = useState<QuizForm>(() => ({
     id: newId(),
     folderId,
-    title,
+    begunFrom: null,
+    title: reading.heading?.title ?? title,
     language: reading.questions[0]?.language ?? i18n.language,
-    exam: null,
+    exam: examFormOf(reading.heading?.exam ?? null),
     questions: reading.questions.map((question) => questionFormOf(newId(), question)),
   }));
   const [shuffle, setShuffle] = useState(false);
@@ -63,6 +66,15 @@ export function Review({ reading, title, folderId, onStartOver, onSaved }: Props
     change({ questions: questions.flatMap((each) => (each === question ? others : each)) });
   }
 
+  function confirmStartOver(): void {
+    confirm({
+      title: t('form.discard.title'),
+      message: t('form.discard.message'),
+      confirmLabel: t('form.discard.confirm'),
+      onConfirm: onStartOver,
+    });
+  }
+
   function submit(): void {
     const result = checked(finishedQuizSchema, form, t);
     setErrors(result.errors);
@@ -73,7 +85,11 @@ export function Review({ reading, title, folderId, onStartOver, onSaved }: Props
     <Screen
       top={
         <BackBar title={t('import.review')}>
-          <Button kind="plain" label={t('import.startOver')} onPress={onStartOver} />
+          <Button
+            kind="plain"
+            label={t('import.startOver')}
+            onPress={questions.length > 0 ? confirmStartOver : onStartOver}
+          />
         </BackBar>
       }
       scrolls={false}

@@ -35,6 +35,11 @@ export function QuizActionsScreen({ route, navigation }: ScreenProps<'QuizAction
     move.mutate({ quizId, folderId });
   }
 
+  function makeCopy(): void {
+    if (duplicate.isPending) return;
+    duplicate.mutate({ quizId, title: t('library.copyOf', { title: shortened(title) }) });
+  }
+
   function confirmDeletion(): void {
     confirm({
       title: t('quiz.deleteTitle'),
@@ -47,13 +52,7 @@ export function QuizActionsScreen({ route, navigation }: ScreenProps<'QuizAction
   return (
     <Screen top={<BackBar title={title} />}>
       <IconRow icon={FolderInput} title={t('library.move')} onPress={() => setMoving(true)} />
-      <IconRow
-        icon={Copy}
-        title={t('library.duplicate')}
-        onPress={() =>
-          duplicate.mutate({ quizId, title: t('library.copyOf', { title: shortened(title) }) })
-        }
-      />
+      <IconRow icon={Copy} title={t('library.duplicate')} onPress={makeCopy} />
       <SharingRows quiz={quiz.data} />
       <IconRow icon={Trash} title={t('quiz.delete')} onPress={confirmDeletion} />
       {moving && (

@@ -1,9 +1,9 @@
 import type { Folder } from '@clicker/core/rows/folder';
 import type { Quiz } from '@clicker/core/rows/quiz';
-import { eq, isNull } from 'drizzle-orm';
+import { eq, getTableColumns, isNull } from 'drizzle-orm';
 import { firstRow } from '../../store/first-row';
-import type { Database, Store } from '../../store/store';
-import { folders } from '../../store/tables';
+import type { Database, Edit, Store } from '../../store/store';
+import { folders, placements } from '../../store/tables';
 import { readQuizzes } from './quizzes';
 
 export interface FullFolder extends Folder {
@@ -20,25 +20,29 @@ export async function readLibrary(db: Database): Promise<Library> {
   const byId = new Map<string | null, FullFolder>(
     (await readFolders(db)).map((folder) => [folder.id, { ...folder, quizzes: [] }]),
   );
+  const placed = await db.select().from(placements);
+  const folderOf = new Map(placed.map(({ id, folderId }) => [id, byId.get(folderId)]));
+
   const loose: Quiz[] = [];
-  for (const quiz of await readQuizzes(db)) (byId.get(quiz.folderId)?.quizzes ?? loose).push(quiz);
+  for (const quiz of await readQuizzes(db)) (folderOf.get(quiz.id)?.quizzes ?? loose).push(quiz);
   return { folders: [...byId.values()], loose };
 }
 
 export function readFolders(db: Database): Promise<Folder[]> {
   return db
-    .select()
+    .select(getTableColumns(folders))
     .from(folders)
+    .leftJoin(placements, eq(placements.id, folders.id))
     .where(isNull(folders.deletedAt))
-    .orderBy(folders.position, folders.name);
+    .orderBy(placements.position, folders.name);
 }
 
 export function createFolder(store: Store, name: string): Promise<void> {
-  return store.edit(async ({ db, save }) => {
-    const position = ((await readFolders(db)).at(-1)?.position ?? 0) + 1;
-    await save('folders', [
-      { id: store.newId(), ownerId: store.userId, name, position, deletedAt: null },
-    ]);
+  return store.edit(async (edit) => {
+    const others = await readFolders(edit.db);
+    const folder = { id: store.newId(), ownerId: store.userId, name, deletedAt: null };
+    await edit.save('folders', [folder]);
+    await writeOrder(edit, [...others, folder]);
   });
 }
 
@@ -58,8 +62,23 @@ export function deleteFolder(store: Store, id: string): Promise<void> {
 }
 
 export function reorderFolders(store: Store, ordered: Folder[]): Promise<void> {
-  const moved = ordered.flatMap((folder, position) =>
-    folder.position === position ? [] : { ...folder, position },
-  );
-  return store.edit(({ save }) => save('folders', moved));
+  return store.edit((edit) => writeOrder(edit, ordered));
+}
+
+async function writeOrder(
+  { db, save }: Edit,
+  ordered: Pick<Folder, 'id' | 'ownerId'>[],
+): Promise<void> {
+  const placed = await db.select().from(placements);
+  const positionOf = new Map(placed.map(({ id, position }) => [id, position]));
+  const moved = ordered
+    .map(({ id, ownerId }, position) => ({
+      id,
+      ownerId,
+      position,
+      folderId: null,
+      deletedAt: null,
+    }))
+    .filter(({ id, position }) => positionOf.get(id) !== position);
+  await save('placements', moved);
 }

@@ -4,11 +4,13 @@ import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { quizDrafts } from '../../store/draft-tables';
 import { firstRow } from '../../store/first-row';
 import type { Database, Edit, Store } from '../../store/store';
-import { questions, quizzes } from '../../store/tables';
+import { placements, questions, quizzes } from '../../store/tables';
 
 /** What a teacher decides about a quiz. */
-export interface QuizContent extends Pick<Quiz, 'id' | 'folderId' | 'title' | 'language' | 'exam'> {
+export interface QuizContent extends Pick<Quiz, 'id' | 'title' | 'language' | 'exam'> {
   questions: OwnQuestion[];
+  /** The folder to put it in. Without one, it stays where it is. */
+  folderId?: string | null;
 }
 
 export interface WholeQuiz extends Quiz {
@@ -59,8 +61,12 @@ export function saveQuizzes(store: Store, contents: QuizContent[]): Promise<void
 }
 
 /** Saves every question, changed or not, so that of two phones' edits the later one wins whole. */
-async function writeQuiz(store: Store, { db, save }: Edit, content: QuizContent): Promise<void> {
-  const { questions: kept, ...quiz } = content;
+export async function writeQuiz(
+  store: Store,
+  { db, save }: Edit,
+  content: QuizContent,
+): Promise<void> {
+  const { questions: kept, folderId, ...quiz } = content;
   const [stored] = await db.select().from(quizzes).where(eq(quizzes.id, quiz.id));
   const questionIds = kept.map(({ id }) => id);
   const removed = await readQuestions(
@@ -68,15 +74,25 @@ async function writeQuiz(store: Store, { db, save }: Edit, content: QuizContent)
     stored?.questionIds.filter((id) => !questionIds.includes(id)) ?? [],
   );
   const owned = { ownerId: store.userId, deletedAt: null };
-  // The quiz may have been moved since its draft was begun.
-  const { folderId, createdAt } = stored ?? { ...quiz, createdAt: store.now() };
+  const createdAt = stored?.createdAt ?? store.now();
 
   await save('questions', [
     ...kept.map((question) => ({ ...question, ...owned, language: quiz.language })),
     ...removed.map((question) => ({ ...question, deletedAt: store.now() })),
   ]);
-  await save('quizzes', [{ ...quiz, ...owned, folderId, questionIds, createdAt }]);
-  await db.delete(quizDrafts).where(eq(quizDrafts.id, quiz.id));
+  await save('quizzes', [{ ...quiz, ...owned, questionIds, createdAt }]);
+  if (folderId) await save('placements', [{ id: quiz.id, ...owned, folderId, position: null }]);
+}
+
+/** Saves the content under new ids, beside the quiz that it came from. */
+export async function writeCopy(store: Store, edit: Edit, content: QuizContent): Promise<void> {
+  const [placement] = await edit.db.select().from(placements).where(eq(placements.id, content.id));
+  await writeQuiz(store, edit, {
+    ...content,
+    id: store.newId(),
+    folderId: placement?.folderId,
+    questions: content.questions.map((question) => ({ ...question, id: store.newId() })),
+  });
 }
 
 export function duplicateQuiz(
@@ -84,9 +100,7 @@ export function duplicateQuiz(
   { quizId, title }: { quizId: string; title: string },
 ): Promise<void> {
   return store.edit(async (edit) => {
-    const original = await readQuiz(edit.db, quizId);
-    const copies = original.questions.map((question) => ({ ...question, id: store.newId() }));
-    await writeQuiz(store, edit, { ...original, id: store.newId(), title, questions: copies });
+    await writeCopy(store, edit, { ...(await readQuiz(edit.db, quizId)), title });
   });
 }
 
@@ -94,9 +108,14 @@ export function moveQuiz(
   store: Store,
   { quizId, folderId }: { quizId: string; folderId: string | null },
 ): Promise<void> {
-  return store.edit(async ({ db, save }) => {
-    await save('quizzes', [{ ...(await readQuiz(db, quizId)), folderId }]);
-  });
+  const placement = {
+    id: quizId,
+    ownerId: store.userId,
+    folderId,
+    position: null,
+    deletedAt: null,
+  };
+  return store.edit(({ save }) => save('placements', [placement]));
 }
 
 export function deleteQuiz(store: Store, quizId: string): Promise<void> {

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
-import { useWrite } from '../../store/hooks';
+import { useRead, useWrite } from '../../store/hooks';
 import { useConfirm } from '../../ui/Confirm';
 import {
   AtSign,
@@ -21,6 +21,7 @@ import { IconRow, ListHeading } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { useAccount, useAccounts } from '../accounts/useAccounts';
+import { readDrafts } from '../editor/drafts';
 import { useSyncStatus } from '../sync/useSync';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
@@ -97,12 +98,13 @@ function EraseRow(): ReactNode {
   const accounts = useAccounts();
   const account = useAccount();
   const { waitingRows, refusedRows } = useSyncStatus();
+  const drafts = useRead(readDrafts).data ?? [];
   const erase = useWrite(() => accounts.erase(account));
 
   function confirmErasing(): void {
     confirm({
       title: t('erase.confirmTitle'),
-      message: t('erase.message', { count: waitingRows + refusedRows }),
+      message: t('erase.message', { count: waitingRows + refusedRows + drafts.length }),
       confirmLabel: t('erase.confirm'),
       onConfirm: erase.mutate,
     });

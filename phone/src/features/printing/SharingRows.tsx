@@ -45,7 +45,7 @@ export function SharingRows({ quiz }: { quiz: WholeQuiz }): ReactNode {
   const csv = useMutation({
     mutationFn: () =>
       sharing.shareFile(`${name}.csv`, (append) =>
-        Promise.resolve(quizCsv(quiz.questions)).then(append),
+        Promise.resolve(quizCsv(quiz, quiz.questions)).then(append),
       ),
   });
 

@@ -56,6 +56,7 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
     case 'questionReports':
       return t(`report.reasons.${row.reason}`);
     case 'parentLinks':
+    case 'placements':
       return t('common.dateTime', { at: row.updatedAt });
     case 'sheets':
       return t('common.dateTime', { at: row.submittedAt });

@@ -78,8 +78,7 @@ export const rows = `
   CREATE TABLE folders (
     ${SYNCED},
     ownerId TEXT NOT NULL,
-    name TEXT NOT NULL,
-    position INTEGER NOT NULL
+    name TEXT NOT NULL
   ) STRICT;
 
   CREATE TABLE questions (
@@ -106,11 +105,17 @@ export const rows = `
     ${SYNCED},
     ownerId TEXT NOT NULL,
     title TEXT NOT NULL,
-    folderId TEXT,
     language TEXT NOT NULL,
     exam TEXT,
     questionIds TEXT NOT NULL,
     createdAt INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE placements (
+    ${SYNCED},
+    ownerId TEXT NOT NULL,
+    folderId TEXT,
+    position INTEGER
   ) STRICT;
 
   CREATE TABLE sessions (

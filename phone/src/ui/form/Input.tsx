@@ -38,6 +38,7 @@ interface Props {
   invalid?: boolean;
   autoFocus?: boolean;
   onFocus?: () => void;
+  onCursorMove?: (position: number) => void;
   /** Called by the keyboard's return key. */
   onSubmit?: () => void;
   ref?: Ref<TextInput>;
@@ -53,6 +54,7 @@ export function Input(props: Props): ReactNode {
     invalid,
     autoFocus,
     onFocus,
+    onCursorMove,
     onSubmit,
     ref,
   } = props;
@@ -71,6 +73,7 @@ export function Input(props: Props): ReactNode {
         value={value}
         onChangeText={onChange}
         onFocus={onFocus}
+        onSelectionChange={({ nativeEvent }) => onCursorMove?.(nativeEvent.selection.end)}
         onSubmitEditing={onSubmit}
         secureTextEntry={keyboard.secureTextEntry && !secretShown}
         placeholder={placeholder}

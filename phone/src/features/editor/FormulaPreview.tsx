@@ -1,0 +1,7 @@
+import { hasFormula } from '@clicker/core/bank/formulas';
+import type { ReactNode } from 'react';
+import { RichText } from '../../ui/RichText';
+
+export function FormulaPreview({ text }: { text: string }): ReactNode {
+  return hasFormula(text) && <RichText>{text}</RichText>;
+}
