@@ -15,7 +15,7 @@ const COPIED_MESSAGE =
 
 /** "07/01/27, 09:14 - Asha: ", as it exports a chat. With no sender, the line is WhatsApp's own. */
 const EXPORTED_MESSAGE =
-  /^\d{1,4}[/.-]\d\d?[/.-]\d{1,4},?\s\d\d?[:.]\d\d[\s.apm]{0,6}\s-\s([^:]{1,60}:\s?|.*)/i;
+  /^\d{1,4}[/.-]\d\d?[/.-]\d{1,4},?\s\d\d?[:.]\d\d[\s.apm]{0,6}\s[–-]\s([^:]{1,60}:\s?|.*)/i;
 
 const CHAT_NOTICE =
   /<(media omitted|this message was edited)>|^((image|video|audio|sticker|document) omitted|this message was deleted\.?)$/i;

@@ -39,6 +39,10 @@ describe('one question is read the same', () => {
       '03/02/27, 20:05 - Uma joined\n03/02/27, 20:06 - Uma: Which floats?\nA) Iron\nB) Cork ✅\nC) Gold\n03/02/27, 20:07 - Uma: <Media omitted>',
     ],
     [
+      'in a chat that went through Word',
+      '03/02/27, 20:06 – Uma: Which floats?\nA) Iron\nB) Cork ✅\nC) Gold',
+    ],
+    [
       'under a title',
       'Unit test\nClass 6\nSection A\n1. Which floats?\n(a) Iron (b) Cork (c) Gold\n[1]\nAns: b',
     ],
