@@ -42,6 +42,19 @@ test('a photo reaches its question after the teacher has turned to another', asy
   expect(await spoken(PICTURE)).toBeOnTheScreen();
 });
 
+test('the teacher is told of a picture that the server did not take', async () => {
+  const { phone } = await editOffline();
+  phone.nextPicture = { outcome: 'picked', base64: btoa('No JPEG') };
+  await tap('Gallery');
+  await spoken(PICTURE);
+  await tap('Save');
+  await tap(/changes waiting/);
+
+  phone.network.connect();
+
+  expect(await text(/did not take a picture/)).toBeOnTheScreen();
+});
+
 test('a camera denied for good offers the settings', async () => {
   const { phone } = await editOffline();
   phone.nextPicture = { outcome: 'blocked' };

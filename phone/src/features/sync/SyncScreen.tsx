@@ -1,11 +1,13 @@
+import { MAX_PICTURES_PER_TEACHER } from '@clicker/core/pictures/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
+import { countRefusedPictures } from '../../sync/pictures/queue';
 import { readRefusals, retryRefusals } from '../../sync/refusals';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Download, Info } from '../../ui/icons';
+import { CircleAlert, Download, Info } from '../../ui/icons';
 import { List } from '../../ui/List';
 import { IconRow, ListHeading } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
@@ -19,6 +21,7 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactNode {
   const status = useSyncStatus();
   const { icon, text } = describeStatus(status, t);
   const refusals = useRead(readRefusals).data ?? [];
+  const refusedPictures = useRead(countRefusedPictures).data ?? 0;
   const { refreshing, onRefresh } = usePullToSync();
   const syncNow = useWrite(retryRefusals, onRefresh);
 
@@ -55,6 +58,15 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactNode {
                 status.phase === 'failed' ? t('sync.failedExplanation') : t('sync.explanation')
               }
             />
+            {refusedPictures > 0 && (
+              <Banner
+                icon={CircleAlert}
+                message={t('sync.refusedPictures', {
+                  count: refusedPictures,
+                  limit: MAX_PICTURES_PER_TEACHER,
+                })}
+              />
+            )}
             {status.phase === 'signInNeeded' && (
               <IconRow
                 icon={Download}

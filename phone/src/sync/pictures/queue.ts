@@ -1,4 +1,15 @@
-import { and, eq, inArray, isNull, ne, notInArray, or, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { pictures, pictureUses } from '../../store/picture-tables';
 import type { Database } from '../../store/store';
 
@@ -7,8 +18,16 @@ const RETRY_REFUSED_AFTER_MS = 24 * 60 * 60 * 1000;
 
 /** A refused picture still counts, since this phone has the only copy. */
 export function countWaitingPictures(db: Database): Promise<number> {
+  return db.$count(pictures, isWaiting(db));
+}
+
+export function countRefusedPictures(db: Database): Promise<number> {
+  return db.$count(pictures, and(isWaiting(db), isNotNull(pictures.refusedAt)));
+}
+
+function isWaiting(db: Database): SQL | undefined {
   const used = db.select({ id: pictureUses.pictureId }).from(pictureUses);
-  return db.$count(pictures, and(eq(pictures.onServer, 'no'), inArray(pictures.id, used)));
+  return and(eq(pictures.onServer, 'no'), inArray(pictures.id, used));
 }
 
 /** The pictures in the user's own rows that the server may lack. */
