@@ -23,6 +23,7 @@ test.each([
   ['no header', csv('7,Uma Nair,F,9000000000')],
   ['no header in a workbook', xlsx(['7', 'Uma Nair', 'Hari Nair'])],
   ['one column', csv('7. Uma Nair')],
+  ['a name beside a surname', csv('Roll,Name,Surname', '7,Uma,Nair')],
 ])('a pupil is read from %s', (_form, file) => {
   expect(readRosterFile(file).groups).toMatchObject([
     { name: null, roster: { entries: [{ rosterName: 'Uma Nair', rollNumber: 7 }], problems: [] } },
@@ -88,6 +89,7 @@ test.each([
   ['brokenQuotes', csv('Roll,Name', '1,"Uma', '2,Dev')],
   ['missingColumns', csv("Father's name,Ward", 'Hari,Uma')],
   ['empty', csv('Roll,Name')],
+  ['repeatedColumn', csv('Roll,Name,Roll,Name', '1,Asha,3,Ravi')],
 ])('a file is refused as %s', (code, file) => {
   expect(() => readRosterFile(file)).toThrow(code);
 });

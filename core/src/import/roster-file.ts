@@ -33,6 +33,9 @@ export function readRosterFile(bytes: Uint8Array): { groups: RosterGroup[] } {
   if (headed.length === 0 && sheets.some(({ lines }) => lines.some(hasParentColumn))) {
     throw new UnreadableFile({ code: 'missingColumns', columns: ['Name'] });
   }
+  if (headed.some(({ lines }) => lines.some(({ cells }) => readHeader(cells)?.isRepeated))) {
+    throw new UnreadableFile({ code: 'repeatedColumn', column: 'Name' });
+  }
 
   const parts = lists.flatMap(({ name, lines }) =>
     splitByClass(lines, lists.length > 1 ? name : null),

@@ -1,8 +1,12 @@
+import { nameKey } from './name-key';
+
 /** Where a table keeps what we want, as positions among a line's cells. */
 export interface Columns {
   /** One column, or the parts of a name in the order they are said. */
   name: number[];
   roll: number | undefined;
+  /** Two lists stand side by side, so a line holds more than one pupil. */
+  isRepeated: boolean;
 }
 
 // These patterns read text as `toWords` leaves it. A heading in another language is still left
@@ -43,10 +47,27 @@ export function readHeader(cells: readonly string[]): Columns | undefined {
   };
 
   const fullName = find(FULL_NAME);
-  const parts =
-    fullName === undefined ? [GIVEN_NAME, MIDDLE_NAME, FAMILY_NAME].map(find) : [fullName];
+  const givenName = find(GIVEN_NAME);
+  // Beside a surname, "Name" is the given name, unless that has a column too.
+  const isWhole =
+    fullName !== undefined &&
+    (givenName !== undefined || /\bfull\b/.test(headings[fullName] ?? ''));
+  const parts = isWhole
+    ? [fullName]
+    : [fullName ?? givenName, find(MIDDLE_NAME), find(FAMILY_NAME)];
   const name = parts.filter((column) => column !== undefined);
-  return name.length > 0 ? { name, roll: find(ROLL) ?? find(SERIAL) } : undefined;
+  if (name.length === 0) return undefined;
+
+  const roll = find(ROLL) ?? find(SERIAL);
+  const hasSecondName = headings.filter((heading) => FULL_NAME.test(heading)).length > 1;
+  const isRepeated = comesAgain(name[0], cells) || (hasSecondName && comesAgain(roll, cells));
+  return { name, roll, isRepeated };
+}
+
+/** Brackets count here, as "Name (English)" and "Name (Hindi)" are one pupil's. */
+function comesAgain(column: number | undefined, cells: readonly string[]): boolean {
+  const keys = cells.map(nameKey);
+  return column !== undefined && keys.includes(keys[column] ?? '', column + 1);
 }
 
 /** Where a header row has the class and then the section, as far as it has them. */

@@ -110,6 +110,7 @@ describe('columns from a spreadsheet', () => {
     ['quoted cells', '"Roll","Name"\n"7","Asha Rao"'],
     ['a cell of two lines', 'Roll\tName\tAddress\n7\tAsha Rao\t"4, Temple Road\nHosur"'],
     ['a decimal roll', 'Roll\tName\n7.0\tAsha Rao'],
+    ['the surname twice', 'Roll,Name,Last Name\n7,Asha Rao,Rao'],
   ])('a table with %s gives Asha Rao, roll 7', (_, text) => {
     expect(readRoster(text)).toMatchObject({ entries: [pupil(7, 'Asha Rao')], problems: [] });
   });
@@ -261,4 +262,11 @@ test('whatever is pasted, each entry can be saved as it is', () => {
     }),
     { numRuns: 500 },
   );
+});
+
+test('two lists side by side are reported', () => {
+  expect(readRoster('Roll,Name,Roll,Name\n1,Asha,3,Ravi')).toMatchObject({
+    entries: [],
+    problems: [{ kind: 'unclearColumns', line: 2 }],
+  });
 });

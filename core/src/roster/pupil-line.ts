@@ -33,10 +33,18 @@ export function readPupilLine(line: Line, columns: Columns | undefined): Reading
 }
 
 function readUnderHeader(cells: readonly string[], columns: Columns): Reading {
+  if (columns.isRepeated) return { name: '', roll: NaN, unclear: true };
+
   const nameCells = columns.name.map((column) => cells[column] ?? '').filter((cell) => cell !== '');
   const rollCell = columns.roll === undefined ? '' : (cells[columns.roll] ?? '');
-  if (rollCell === '') return readTyped(nameCells.join(' '));
-  return { name: nameCells.join(' '), roll: readNumber(rollCell) ?? NaN, unclear: false };
+  if (rollCell === '') return readTyped(wholeName(nameCells));
+  return { name: wholeName(nameCells), roll: readNumber(rollCell) ?? NaN, unclear: false };
+}
+
+/** A name may already end in the surname that has its own column. */
+function wholeName([first = '', ...others]: readonly string[]): string {
+  const missing = others.filter((part) => !first.toLowerCase().endsWith(` ${part.toLowerCase()}`));
+  return [first, ...missing].join(' ');
 }
 
 /** Registers put the pupil before the parents, so the first name in a row is the one we want. */
