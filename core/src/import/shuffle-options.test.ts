@@ -43,6 +43,11 @@ test.each([
   'ಮೇಲಿನ ಎಲ್ಲವೂ',
   'ಯಾವುದೂ ಅಲ್ಲ',
   'ಎ ಮತ್ತು ಬಿ',
+  'All the three',
+  'None of the given',
+  'All.',
+  'First two',
+  'तीनों',
 ])('the option %j keeps the order', (last) => {
   const options = ['Cork', 'Iron', last];
 

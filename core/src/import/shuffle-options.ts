@@ -10,7 +10,9 @@ const NUMBER = '\\(?[1-4१-४೧-೪]\\)?';
 /** In an option. A false alarm only leaves a question as it was, so these err on that side. */
 const OTHER_OPTIONS = anyPhrase([
   'above|both|neither|(all|none|any|either) (of )?(these|them|those)|^(all|none)( are .*)?$|options?',
-  'उपर्युक्त|उपरोक्त|ऊपर|इनमें|सभी|दोनों|दोनो|कोई (भी )?नहीं',
+  '(all|none|any) (of )?(the )?(two|three|four|given|foregoing|this|correct)|^(all|none)[.!]$',
+  '(first|last) (two|three)',
+  'उपर्युक्त|उपरोक्त|ऊपर|इनमें|सभी|दोनों|दोनो|तीनों|तीनो|चारों|कोई (भी )?नहीं',
   '(ಮೇಲಿನ|ಇವು|ಎಲ್ಲ|ಎರಡೂ|ಯಾವುದೂ|ಯಾವುದು ಅಲ್ಲ)[\\p{L}\\p{M}]{0,12}',
   `${LETTER}( ?[,&+/] ?| ${AND_OR} )${LETTER}`,
   `${NUMBER} ${AND_OR} ${NUMBER}`,
