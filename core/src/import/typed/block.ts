@@ -5,6 +5,8 @@ export interface TypedOption {
   label: Label;
   text: string;
   isTicked: boolean;
+  /** Its tick may as well be meant for the next option. */
+  isTickUnclear: boolean;
 }
 
 /** Lines that belong together: mostly a question, but also a title or a stray remark. */
@@ -20,6 +22,8 @@ export interface Block {
   /** From lines under it, and from a list of keys. */
   answers: TypedAnswer[];
   explanation: string[];
+  /** Lines among its own that are no part of it, such as a hint. */
+  asides: Piece[];
 }
 
 const TICK = new RegExp(
@@ -39,6 +43,7 @@ export function newBlock(piece: Piece, stem: string, marker: Block['marker'] = n
     options: [],
     answers: [],
     explanation: [],
+    asides: [],
   };
 }
 
@@ -64,7 +69,8 @@ export function addOption(block: Block, item: Item): void {
   // An option that is nothing but a tick or a cross is that sign, and says nothing of the key.
   const text = unticked.replace(CROSS, '').trim() || item.body;
   const isTicked = TICK_BEFORE_LABEL.test(item.text) || (unticked !== '' && unticked !== item.body);
-  block.options.push({ label: item.label, text, isTicked });
+  const isTickUnclear = isTicked && item.isTickUnclear === true;
+  block.options.push({ label: item.label, text, isTicked, isTickUnclear });
 }
 
 export function addToLastOption(block: Block, piece: Piece): void {

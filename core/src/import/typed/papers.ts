@@ -88,6 +88,7 @@ function placeText(piece: Piece, block: Block | undefined, ahead: Ahead): Block 
 
   if (role === 'stem') addToStem(block, piece);
   if (role === 'option') addToLastOption(block, piece);
+  if (role === 'aside') block.asides.push(piece);
   if (role === 'explanation') block.explanation.push(piece.text);
   return block;
 }

@@ -3,7 +3,7 @@ import { isLetter, LABEL_NAME } from '../alphabets';
 import { findKeyLists, type ListedKey } from './key-list';
 import { type Label, readLabel } from './label';
 import { type Line, singleSpaced } from './lines';
-import { splitAtOptions } from './split-line';
+import { hasTickMidway, splitAtOptions } from './split-line';
 
 export interface TypedAnswer {
   text: string;
@@ -22,7 +22,7 @@ type Meaning =
   | { kind: 'keys'; keys: ListedKey[] };
 
 /** A line, or a part of one that holds several things. */
-export type Piece = Line & Meaning;
+export type Piece = Line & Meaning & { isTickUnclear?: boolean };
 export type Item = Extract<Piece, { kind: 'item' }>;
 export type KeyLine = Extract<Piece, { kind: 'keys' }>;
 
@@ -73,10 +73,12 @@ export function piecesOf(lines: readonly Line[]): Piece[] {
 
     const parts = partsOf(line.text, labels[index], labels[index + 1]);
     if (parts.length === 1) return [{ ...line, ...meaning }];
+    const isTickUnclear = hasTickMidway(line.text);
     return parts.map((text, place) => ({
       number: line.number,
       text,
       isAfterBreak: line.isAfterBreak && place === 0,
+      isTickUnclear,
       ...meaningOf(text),
     }));
   });

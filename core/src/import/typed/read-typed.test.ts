@@ -24,6 +24,7 @@ describe('one question is read the same', () => {
     ['with Marathi labels', '३) Which floats?\nअ) Iron ब) Cork क) Gold\nउत्तर: B'],
     ['with Kannada labels', '೨. Which floats?\nಅ) Iron\nಆ) Cork\nಇ) Gold\nಸರಿಯಾದ ಉತ್ತರ: ಆ'],
     ['with a tick', '1️⃣ Which floats?\nA) Iron ❌\nB) Cork ✔️\nC) Gold ❌'],
+    ['with a tick before a label', '1. Which floats?\na) Iron   ✅ b) Cork   c) Gold'],
     ['with a star', '1. Which floats?\na. Iron\n*b. Cork\nc. Gold'],
     ['with a remark', '1. Which floats?\n• a) Iron\n• b) Cork (correct)\n• c) Gold'],
     [
@@ -72,6 +73,9 @@ test.each([
   ],
   ['(a)\n4\n(b)\n6', ['4', '6']],
   ['1) A 2) B 3) C', ['A', 'B', 'C']],
+  ['(A) Volt (V) (B) Coulomb (C) (C) Ampere (A)', ['Volt (V)', 'Coulomb (C)', 'Ampere (A)']],
+  ['A. Tagore B. R. D. Burman', ['Tagore', 'R. D. Burman']],
+  ['a) Goa\nb) The south of\nTamil Nadu.\nAns: b', ['Goa', 'The south of Tamil Nadu.']],
 ])('the options of %j are %j', (text, options) => {
   expect(read('1. Which?', text)).toMatchObject([{ stem: 'Which?', options }]);
 });
@@ -185,6 +189,8 @@ test.each([
   ['is a number and another text', '1) 2\n2) 4\nAns: 2'],
   ['may be negative', 'a) 5 b) -5\nAns:-5'],
   ['starts with an initial', 'a) Sir B. Rau\nb) Nehru\nAns: B. Rau'],
+  ['is a tick midway between options', 'a) Iron ✅ b) Cork'],
+  ['goes on to another label', 'a) Iron b) Cork\nAns: (a) is wrong, (b) is right'],
 ])('a key that %s is not guessed', (_doubt, text) => {
   expect(read('1. Which?', text)).toMatchObject([{ correctIndex: null }]);
 });
@@ -203,6 +209,8 @@ test.each([
   ['severalCorrect', '2. Which?\na) 1 ✅\nb) 2 ✅'],
   ['unreadable', '2. Which?\na) 1\nb) 2\nd) 4\nAns: d'],
   ['unreadable', '2. Which?\na) 1 b) 2 d) 4\nAns: b'],
+  ['unreadable', '2. Which?\n(1) x (2) y (4) w\nAns: 2'],
+  ['unreadable', '2. Which?\nA. x B. y D. w'],
   ['tooLong', `2. Which?\na) 1\nb) ${'2'.repeat(301)}`],
 ])('a question is skipped as %s, at no cost to its neighbours', (reason, text) => {
   const outcomes = read('1. Wet?', 'a) Yes b) No', text, '3. Dry?', 'a) Yes b) No');
@@ -212,6 +220,24 @@ test.each([
     { place: { unit: 'line', number: 3 }, reason, text: 'Which?' },
     { stem: 'Dry?' },
   ]);
+});
+
+test.each([
+  ['a bare number', '2 Dry?\nA) Yes\nB) No\nAns: A', null, { correctIndex: 0 }],
+  ['no number', '\nDry?\n(a) Yes\n(b) No\nAns: a', null, { stem: 'Dry?' }],
+  ['a hint', 'Hint: think of rain\nAns: b', 1, { text: 'Hint: think of rain' }],
+  ['its own answer', 'Say if ice is cold.\nAns: Yes', null, { reason: 'typedAnswer' }],
+])('a line with %s stays out of the question above', (_what, text, correctIndex, second) => {
+  expect(read('1. Wet?', 'a) Yes', 'b) No', text)).toMatchObject([
+    { stem: 'Wet?', options: ['Yes', 'No'], correctIndex },
+    second,
+  ]);
+});
+
+test('a passage before the first question is listed', () => {
+  expect(
+    read('Ram has 5 cows and sells 2.', '', '1. How many are left?', 'a) 3 b) 2'),
+  ).toMatchObject([{ reason: 'noQuestion' }, { options: ['3', '2'] }]);
 });
 
 test('a remark after the options is listed, not added to the last', () => {

@@ -7,6 +7,7 @@ import { follows } from './label';
 import { linesOf, singleSpaced } from './lines';
 import { type Paper, papersOf } from './papers';
 import { piecesOf } from './pieces';
+import { MIN_SENTENCE_WORDS } from './text-after-options';
 import { typedKeyOf } from './typed-key';
 
 /** A longer line is a passage, which the teacher should hear was left out. */
@@ -21,7 +22,11 @@ const INSTRUCTIONS = /(instructions?|निर्देश|ಸೂಚನೆಗಳ
 export function readTyped(text: string): Outcome[] {
   const blocks = papersOf(piecesOf(linesOf(text))).flatMap(withListedKeys);
   const start = blocks.findIndex((block) => !isFrontMatter(block));
-  return blocks.slice(Math.max(start, 0)).map(readBlock);
+  return blocks.slice(Math.max(start, 0)).flatMap(withAsides).map(readBlock);
+}
+
+function withAsides(block: Block): Block[] {
+  return [block, ...block.asides.map((piece) => newBlock(piece, piece.text))];
 }
 
 /** Where sections each count from 1, a number's keys go in order, but only if none is missing. */
@@ -48,7 +53,12 @@ function withListedKeys({ blocks, keyLines }: Paper): Block[] {
 function isFrontMatter({ marker, stem, options, answers }: Block): boolean {
   if (marker || answers.length > 0) return false;
   if (options.length > 0) return INSTRUCTIONS.test(stem);
-  return !stem.endsWith('?') && stem.split('\n').every(({ length }) => length <= MAX_TITLE_LENGTH);
+  return !stem.endsWith('?') && stem.split('\n').every(mayBeTitle);
+}
+
+function mayBeTitle(line: string): boolean {
+  const isSentence = /[.।]$/.test(line) && line.split(/\s/).length >= MIN_SENTENCE_WORDS;
+  return line.length <= MAX_TITLE_LENGTH && !isSentence;
 }
 
 function readBlock(block: Block): Outcome {

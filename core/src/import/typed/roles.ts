@@ -2,6 +2,7 @@ import { isFirst, isLetter, isNumber, LETTER_NAME } from '../alphabets';
 import { type Block, isOpen } from './block';
 import { follows, hasBracket } from './label';
 import type { Item, Piece } from './pieces';
+import { isNextQuestion, isNote, roleAfterOptions } from './text-after-options';
 
 /** What comes after a piece, passing over plain text. */
 export interface Ahead {
@@ -12,7 +13,7 @@ export interface Ahead {
 }
 
 type ItemRole = 'question' | 'firstOption' | 'nextOption' | 'strayOption' | 'text';
-type TextRole = 'stem' | 'option' | 'explanation' | 'marks' | 'newBlock';
+type TextRole = 'stem' | 'option' | 'explanation' | 'marks' | 'aside' | 'newBlock';
 
 /** A paper's column of marks is pasted as lines of its own. */
 const MARKS = /^[([]?\p{Nd}{1,2}(\s?(marks?|अंक|ಅಂಕ))?[)\]]?$/iu;
@@ -28,6 +29,7 @@ export function roleOfItem(item: Item, above: Block | undefined, { next }: Ahead
     return 'text';
   if (block && opensList(item, next) && takesList(block, item)) return 'firstOption';
 
+  if (block && skipsANumber(block, item)) return 'nextOption';
   if (isNumber(label.name)) return 'question';
   if (!isLetter(label.name)) return hasBracket(label) ? 'question' : 'text';
 
@@ -55,13 +57,15 @@ export function roleOfText(piece: Piece, block: Block, ahead: Ahead): TextRole {
   }
   if (!lastOption) return block.marker || !piece.isAfterBreak ? 'stem' : 'newBlock';
 
+  if (!list && isNote(piece)) return 'aside';
   if (next?.kind === 'item' && continuesOptions(block, next, afterNext)) return 'option';
   if (list) {
+    if (isLetter(lastOption.label.name) && isNextQuestion(piece, block, list)) return 'newBlock';
     // Among questions with no numbers, text after lettered options is the next question.
     const mayGoOn = block.marker !== null || !isLetter(lastOption.label.name);
     return mayGoOn && takesList(block, list) ? 'stem' : 'newBlock';
   }
-  return isEndOfLastOption(piece, next) ? 'option' : 'newBlock';
+  return roleAfterOptions(piece, block, next);
 }
 
 /** Whether a piece completes an "Answer:" that stood alone on the line above. */
@@ -88,6 +92,13 @@ function continuesOptions(
   return !(countsOn && next?.kind === 'item' && next.label.name === '1');
 }
 
+/** The (4) after the options (1) and (2), where it cannot be a question's number. */
+function skipsANumber({ options, marker, lastPiece }: Block, { label, number }: Item): boolean {
+  const last = options.at(-1)?.label;
+  if (last?.form !== label.form || Number(label.name) !== Number(last.name) + 2) return false;
+  return number === lastPiece.number || (marker !== null && marker.form !== label.form);
+}
+
 /** Whether a list that starts here belongs to the block. The last list in a block is its options. */
 function takesList({ options, marker, lastPiece }: Block, { label }: Item): boolean {
   const earlier = options[0]?.label;
@@ -99,9 +110,4 @@ function takesList({ options, marker, lastPiece }: Block, { label }: Item): bool
   const isSameStyle = label.written === earlier.written && label.form === earlier.form;
   const restartsQuestions = isNumber(label.name) && label.form === marker?.form;
   return !isSameStyle && !restartsQuestions && !options.some(({ isTicked }) => isTicked);
-}
-
-function isEndOfLastOption({ text, isAfterBreak }: Piece, next: Piece | undefined): boolean {
-  if (isAfterBreak || text.endsWith('?')) return false;
-  return next?.kind === 'answer' || /^\p{Ll}/u.test(text);
 }

@@ -1,3 +1,4 @@
+import { MAX_OPTIONS } from '../../rows/question';
 import { AND_OR, isFirst, isLetter, isNumber, LABEL_NAME, placeOfLetter } from '../alphabets';
 import { follows, hasBracket, type Label, readLabel, TICKS } from './label';
 
@@ -10,10 +11,20 @@ interface Mark {
 /** Far more than a question has. It keeps the search short on a line that is all labels. */
 const MAX_MARKS = 40;
 
+const TICK = `[${TICKS}]\\uFE0F?`;
+const PUNCTUATED_LABEL = `[(\\[]?${LABEL_NAME}[.)\\]]`;
+
 const MARK = new RegExp(
-  `(?<![a-z])[(\\[]${LABEL_NAME}[)\\]]|(?<=\\s)[*${TICKS}]?\\(?${LABEL_NAME}[.)]`,
+  [
+    `(?<![a-z])[(\\[]${LABEL_NAME}[)\\]]`,
+    `(?<=\\s)(?:\\*|${TICK})?\\(?${LABEL_NAME}[.)]`,
+    // A tick belongs to the option that it is nearer to.
+    `(?<=\\t)${TICK} ${PUNCTUATED_LABEL}`,
+  ].join('|'),
   'giu',
 );
+const TICK_MIDWAY = new RegExp(`(?:\\t${TICK}\\t| ${TICK} |\\S${TICK})${PUNCTUATED_LABEL}`, 'iu');
+const GOES_ON_FROM_LABEL = new RegExp(`^(?:,|(?:${AND_OR}|only|is)(?:\\s|$))`, 'iu');
 const INITIALS_OR_NOTHING = /^([A-Z]\. ){0,3}$/;
 const ENDS_IN_AND = new RegExp(`\\s${AND_OR}\\s$`, 'iu');
 
@@ -28,9 +39,14 @@ export function splitAtOptions(
 ): string[] {
   const marks = marksIn(text);
   const options = optionsAmong(marks, text, own, next);
-  const cuts = [...options, ...afterMissingLabel(options.at(-1), marks)];
+  const cuts = [...options, ...afterMissingLabel(options.at(-1), marks, text, next)];
   const starts = [0, ...cuts.map(({ index }) => index)];
   return starts.map((start, place) => text.slice(start, starts[place + 1]).trim());
+}
+
+/** Whether a tick is as near to the option before it as to the label after it. */
+export function hasTickMidway(text: string): boolean {
+  return TICK_MIDWAY.test(text);
 }
 
 function optionsAmong(
@@ -55,16 +71,35 @@ function optionsAmong(
 }
 
 /** The d) of "a) x b) y d) w". Left inside option b, nobody would be told that c is missing. */
-function afterMissingLabel(last: Mark | undefined, marks: Mark[]): Mark[] {
-  if (!last || !hasBracket(last.label)) return [];
-  const place = placeOfLetter(last.label.name);
-  if (place === undefined) return [];
-  return marks.filter(
+function afterMissingLabel(
+  last: Mark | undefined,
+  marks: Mark[],
+  text: string,
+  next: Label | undefined,
+): Mark[] {
+  const place = last && placeOf(last.label);
+  if (!last || place === undefined) return [];
+  const later = marks.filter(
     ({ index, label }) =>
-      index > last.index &&
-      isWrittenAlike(label, last.label) &&
-      placeOfLetter(label.name) === place + 2,
+      index > last.index && isWrittenAlike(label, last.label) && placeOf(label) === place + 2,
   );
+  if (hasBracket(last.label) && !isNumber(last.label.name)) return later;
+
+  // Any other may be part of the option, as in "D. John F. Kennedy" or "(2) 3(4)".
+  const goesOnBelow = next !== undefined && isLetter(next.name) && follows(next, last.label);
+  if (goesOnBelow || place + 2 >= MAX_OPTIONS) return [];
+  return later.filter(
+    ({ index }) =>
+      /\s/.test(text.charAt(index - 1)) && !INITIALS_OR_NOTHING.test(bodyOf(last, text, index)),
+  );
+}
+
+function placeOf({ name }: Label): number | undefined {
+  return isNumber(name) ? Number(name) - 1 : placeOfLetter(name);
+}
+
+function bodyOf({ index }: Mark, text: string, end?: number): string {
+  return readLabel(text.slice(index, end))?.body ?? '';
 }
 
 function marksIn(text: string): Mark[] {
@@ -115,12 +150,29 @@ function markAfter(previous: Mark, marks: Mark[], text: string): Mark | undefine
       index > previous.index &&
       follows(label, previous.label) &&
       ([label, previous.label].every(hasBracket) || isWrittenAlike(label, previous.label)) &&
-      !INITIALS_OR_NOTHING.test(readLabel(text.slice(previous.index, index))?.body ?? ''),
+      !INITIALS_OR_NOTHING.test(bodyOf(previous, text, index)),
   );
   return (
     candidates.find((mark) => isAfterGap(mark, text)) ??
-    candidates.find(({ index }) => !ENDS_IN_AND.test(text.slice(previous.index, index))) ??
+    candidates.find(
+      (mark) =>
+        !ENDS_IN_AND.test(text.slice(previous.index, mark.index)) &&
+        !isSymbolBeforeLabel(mark, previous, text),
+    ) ??
     candidates[0]
+  );
+}
+
+/** The first (C) of "(B) Coulomb (C) (C) Ampere", but not of "(B) Ohm (C) (C) and (A)". */
+function isSymbolBeforeLabel(mark: Mark, previous: Mark, text: string): boolean {
+  if (mark.label.form !== '()' || readLabel(bodyOf(previous, text))) return false;
+  const after = readLabel(bodyOf(mark, text).trimStart());
+  return (
+    after?.label.written === mark.label.written &&
+    hasBracket(after.label) &&
+    after.body !== '' &&
+    !readLabel(after.body) &&
+    !GOES_ON_FROM_LABEL.test(after.body)
   );
 }
 

@@ -8,6 +8,10 @@ import type { TypedAnswer } from './pieces';
 const OPTION_WORD = /^(option|विकल्प|ಆಯ್ಕೆ)\s?/i;
 const TRAILING_MARK = new RegExp(`\\s?(?:[.।]|[${TICKS}]\\uFE0F?)$`, 'u');
 const UNPUNCTUATED_LABEL = new RegExp(`^(?:(${LABEL_NAME})$|(${LETTER_NAME}),?\\s)`, 'iu');
+const MENTIONED_LABEL = new RegExp(
+  `(?<=^|[\\s,;/&(\\[])(?:${LABEL_NAME}(?=[)\\]])|${LETTER_NAME}(?=\\.\\s))`,
+  'giu',
+);
 const REMARK = /^(\(|because|since|क्योंकि|ಏಕೆಂದರೆ)/i;
 
 /** The option that every tick and answer agrees on. Null if there is none, or any doubt. */
@@ -18,6 +22,7 @@ export function typedKeyOf(
   const ticked = options.flatMap(({ isTicked }, index) => (isTicked ? index : []));
   const named = answers.map((answer) => optionsMeantBy(answer, options));
   if (ticked.length > 1 || named.includes('several')) return 'several';
+  if (options.some(({ isTickUnclear }) => isTickUnclear)) return null;
   if (named.some(({ length }) => length === 0)) return null;
 
   const [key = null, another] = new Set([...ticked, ...named.flat()]);
@@ -59,10 +64,23 @@ function optionsNamedBy(typed: string, options: TypedOption[]): number[] | 'seve
   }
   if (byText.length > 0) return byText;
   if (isConfirmed) return [index];
+  if (mentionsAnother(body, index, options)) return [];
   // With no bracket, the C of "C. V. Raman" is no label unless what follows bears it out.
   const isLabel =
     hasBracket(label) || REMARK.test(body) || nameKey(body).startsWith(nameKey(texts[index] ?? ''));
   return isLabel ? [index, ...optionsWithText(body.replace(/^\((.*)\)$/, '$1'), texts)] : [];
+}
+
+/** Whether an answer goes on to a second label, which is no part of its own option's text. */
+function mentionsAnother(body: string, index: number, options: TypedOption[]): boolean {
+  const own = new Set(labelsMentionedIn(options[index]?.text ?? ''));
+  return labelsMentionedIn(body).some(
+    (name) => !own.has(name) && (indexOf({ name }, options) ?? index) !== index,
+  );
+}
+
+function labelsMentionedIn(text: string): string[] {
+  return [...text.matchAll(MENTIONED_LABEL)].map(([written]) => nameOf(written));
 }
 
 function withoutEnding(text: string): string {
@@ -80,7 +98,7 @@ function labelIn(answer: string): { label: Label; body: string } | undefined {
 }
 
 /** A paper with the options क, ख, ग may still give its key as B. */
-function indexOf({ name }: Label, options: TypedOption[]): number | undefined {
+function indexOf({ name }: Pick<Label, 'name'>, options: TypedOption[]): number | undefined {
   const names = options.map(({ label }) => label.name);
   if (names.includes(name)) return names.indexOf(name);
 
