@@ -1,7 +1,8 @@
 import { skipRow } from './row-problem';
 
-/** B, (b), B. or Option B, and the same with a digit. */
-const LABEL = /^(option\s*)?\(?([a-d1-4])[).]?$/i;
+/** B, (b), B. or Option B, and the same with a digit or a Hindi letter. */
+const LABEL = /^(option\s*)?\(?([a-dकखगघ1-4])[).]?$/i;
+const LABEL_AND_TEXT = /^\(?([a-dकखगघ])[).]\s*(\S.*)$/i;
 
 /**
  * The index of the option that an answer names, by its label or by its text. An answer that could
@@ -12,7 +13,7 @@ export function keyOf(answer: string, options: readonly string[], areNumbered: b
   if (label === undefined) return keyByText(answer, options);
 
   const isDigit = /\d/.test(label);
-  const byLabel = (isDigit ? '1234' : 'abcd').indexOf(label.toLowerCase());
+  const byLabel = placeOfLabel(label);
   if (byLabel >= options.length) return keyByText(answer, options);
 
   const byText = optionsWithText(answer, options);
@@ -35,7 +36,19 @@ export function optionsWithText(text: string, options: readonly string[]): numbe
 
 function keyByText(answer: string, options: readonly string[]): number {
   const [match, another] = optionsWithText(answer, options);
-  if (match === undefined) skipRow({ code: 'unknownAnswer', value: answer });
+  if (match === undefined) return keyByLabelAndText(answer, options);
   if (another !== undefined) skipRow({ code: 'ambiguousAnswer', value: answer });
   return match;
+}
+
+/** "B) Cork" names an option only if B is Cork. */
+function keyByLabelAndText(answer: string, options: readonly string[]): number {
+  const [, label, text] = LABEL_AND_TEXT.exec(answer) ?? [];
+  if (label && text && optionsWithText(text, options).includes(placeOfLabel(label)))
+    return placeOfLabel(label);
+  return skipRow({ code: 'unknownAnswer', value: answer });
+}
+
+function placeOfLabel(label: string): number {
+  return Math.max(...['1234', 'abcd', 'कखगघ'].map((labels) => labels.indexOf(label.toLowerCase())));
 }

@@ -15,13 +15,13 @@ export const OPTION_COLUMNS = [
 /** What a table of questions may have, whether it is a teacher's or the content team's. */
 export const QUESTION_COLUMNS = [
   { title: 'Question', heading: heading('questions?|questiontext|stem|प्रश्न|ಪ್ರಶ್ನೆ'), required: true },
-  { title: 'Option A', heading: optionHeading('a', 1), required: true },
-  { title: 'Option B', heading: optionHeading('b', 2), required: true },
-  { title: 'Option C', heading: optionHeading('c', 3) },
-  { title: 'Option D', heading: optionHeading('d', 4) },
+  { title: 'Option A', heading: optionHeading('aक', 1), required: true },
+  { title: 'Option B', heading: optionHeading('bख', 2), required: true },
+  { title: 'Option C', heading: optionHeading('cग', 3) },
+  { title: 'Option D', heading: optionHeading('dघ', 4) },
   // Looked for only so that a question which has them is skipped, and not cut short.
-  { title: 'Option E', heading: optionHeading('e', 5) },
-  { title: 'Option F', heading: optionHeading('f', 6) },
+  { title: 'Option E', heading: optionHeading('eङ', 5) },
+  { title: 'Option F', heading: optionHeading('fच', 6) },
   { title: 'Difficulty', heading: heading('difficulty(level)?') },
   { title: 'Language', heading: heading('language') },
   { title: 'Solution', heading: heading('solution(steps)?|(answer)?explanation') },
@@ -32,7 +32,7 @@ export const QUESTION_COLUMNS = [
 export const ANSWER_COLUMN = {
   title: 'Answer',
   heading: heading(
-    'ans|answer(key)?|key|correct|(correct|right)(answers?|option|choice)|(सही)?उत्तर|(ಸರಿಯಾದ)?ಉತ್ತರ',
+    'ans|answer(key)?|key|correct|(correct|right)(ans|answers?|option|choice)|(सही)?उत्तर|(ಸರಿಯಾದ)?ಉತ್ತರ',
   ),
 } as const;
 
@@ -45,6 +45,6 @@ function heading(words: string): RegExp {
   return new RegExp(`^(${words})${NOTE}$`);
 }
 
-function optionHeading(letter: string, number: number): RegExp {
-  return heading(`${letter}|(opt|option|choice|answer|विकल्प|ಆಯ್ಕೆ)[${letter}${number}]`);
+function optionHeading(letters: string, number: number): RegExp {
+  return heading(`[${letters}]|(opt|option|choice|answer|विकल्प|ಆಯ್ಕೆ)[${letters}${number}]`);
 }

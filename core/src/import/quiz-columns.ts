@@ -25,16 +25,27 @@ export interface Layout {
   isOurExport: boolean;
 }
 
+/** A teacher's own table may share a heading or two with a template, so one is not enough. */
+function isTemplate(headings: ReadonlyMap<QuizColumn, string>): boolean {
+  const has = (column: QuizColumn, pattern: RegExp): boolean =>
+    pattern.test(headings.get(column) ?? '');
+  const isQuizizz =
+    has('Question', /^questiontext/) &&
+    has('Question type', /^questiontype/) &&
+    has('Option A', /^option1/) &&
+    has('Answer', /^correctanswer/);
+  const isKahootOrBlooket =
+    has('Option A', /^answer1/) &&
+    has('Answer', /^correctanswers(chooseatleastone|onlyincludeanswer)/);
+  return isQuizizz || isKahootOrBlooket;
+}
+
 export function layoutOf(header: Header<QuizColumn>): Layout {
   const headings = new Map(header.found.map(({ title, heading }) => [title, heading]));
   const areNumbered = areOptionsNumbered(header);
-  const isTemplate =
-    headings.has('Time limit') ||
-    headings.get('Question type') === 'questiontype' ||
-    (headings.get('Answer') ?? '').startsWith('correctanswers');
   return {
     areNumbered,
-    isKeyAPosition: areNumbered && isTemplate,
+    isKeyAPosition: areNumbered && isTemplate(headings),
     isOurExport: headings.has('App data'),
   };
 }

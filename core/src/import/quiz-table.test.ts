@@ -29,8 +29,22 @@ test.each([
   ['has no column', csv('Question,A,B', 'Which?,Iron,Cork')],
   ['names an empty option', csv(OURS, 'Which?,Iron,,Cork,B')],
   ['is a position and another text', csv('Question,Option 1,Option 2,Answer', '3 - 2?,2,1,2')],
+  [
+    'is a position in no template',
+    csv('Question Type,Question,Option 1,Option 2,Answer', 'MCQ,3 - 2?,2,1,2'),
+  ],
+  ['has one label and another text', csv(OURS, 'Which?,Iron,Cork,,A) Cork')],
 ])('a key that %s leaves a draft', (_doubt, file) => {
   expect(readQuizFile(file).questions).toMatchObject([{ correctIndex: null }]);
+});
+
+test.each([
+  ['Hindi letters', csv('प्रश्न,क,ख,उत्तर', 'Which?,Iron,Cork,ख')],
+  ['Correct Ans', csv('Question,A,B,Correct Ans', 'Which?,Iron,Cork,B')],
+  ['a label before its text', csv(OURS, 'Which?,Iron,Cork,,B) Cork')],
+  ['a repeated header', csv(OURS, 'Which?,Iron,Cork,,B', OURS)],
+])('a table with %s is read', (_form, file) => {
+  expect(readQuizFile(file).questions).toMatchObject([{ correctIndex: 1 }]);
 });
 
 test('the key follows its option when a gap closes', () => {

@@ -2,6 +2,7 @@ import { detailsInAppData, headingInAppData } from '../export/app-data';
 import { textOfExportedCell } from '../export/exported-cell';
 import { name } from '../rows/fields';
 import type { QuestionDetails } from '../rows/question-details';
+import type { Header } from '../spreadsheets/header';
 import type { Table, TableRow } from '../spreadsheets/read-table';
 import { isSeveralLabels } from './alphabets';
 import { keyOf, optionsWithText } from './answer-key';
@@ -29,7 +30,9 @@ const OTHER_TYPES: [RegExp, SkipReason][] = [
 
 export function readQuizTable({ header, rows }: Table<QuizColumn>): QuizReading {
   const layout = layoutOf(header);
-  const meant = [...rows].filter((row) => isMeantAsQuestion(row, layout));
+  const meant = [...rows].filter(
+    (row) => isMeantAsQuestion(row, layout) && !repeatsHeader(row.cells, header),
+  );
   return {
     ...quizReadingOf(meant.map((row) => readRow(row, layout))),
     heading: headingInAppData(meant[0]?.cells['App data'] ?? ''),
@@ -40,6 +43,13 @@ export function readQuizTable({ header, rows }: Table<QuizColumn>): QuizReading 
 function isMeantAsQuestion({ cells, spoiltCells }: TableRow<QuizColumn>, layout: Layout): boolean {
   if (cells.Question !== undefined) return layout.isOurExport || !INSTRUCTION.test(cells.Question);
   return spoiltCells.length > 0 || OPTION_COLUMNS.some((column) => column in cells);
+}
+
+function repeatsHeader(cells: QuizCells, { found }: Header<QuizColumn>): boolean {
+  return found.every(
+    ({ title, heading }) =>
+      cells[title]?.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '') === heading,
+  );
 }
 
 function readRow(row: TableRow<QuizColumn>, layout: Layout): Outcome {
