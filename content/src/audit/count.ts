@@ -17,11 +17,11 @@ export interface BankCount extends Counts {
 }
 
 /** Writes out every question in one language, and counts the different ones. */
-export function countBank(): BankCount {
+export function countBank(counted: typeof TEMPLATES = TEMPLATES): BankCount {
   const seen = new Set<string>();
   const byTopic = new Map<string, Counts>();
   for (const topic of TOPICS) {
-    const templates = TEMPLATES.filter(({ topicId }) => topicId === topic.id);
+    const templates = counted.filter(({ topicId }) => topicId === topic.id);
     const written = writtenQuestionsOf(topic);
     const before = seen.size;
     for (const question of written) seen.add(identityOf(question));
