@@ -11,6 +11,19 @@ test('a fraction reaches below the baseline', () => {
   expect(typeset(String.raw`\frac{1}{2}`).depth).toBeGreaterThan(0.5);
 });
 
+test.each([String.raw`5\text{किमी}`, String.raw`\frac{किमी}{2}`])(
+  'the word in %s stays whole',
+  (tex) => {
+    expect(typeset(tex).svg).toContain('>किमी</text>');
+  },
+);
+
+test("a table's rule has a width", () => {
+  const { svg } = typeset(String.raw`\begin{array}{r} 1 \\ \hline 2 \end{array}`);
+
+  expect(svg).toContain('<line stroke-width="70"');
+});
+
 test.each([
   String.raw`\frac{1`,
   String.raw`\nonsense`,

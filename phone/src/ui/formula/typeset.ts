@@ -15,6 +15,8 @@ const MAX_HEIGHT_EM = 20;
 /** A stretched bar is an inner SVG, and the phone ignores the position of one. */
 const PLACED_INNER_SVG = /<svg([^>]*) x="([^"]+)" y="([^"]+)"(.*?)<\/svg>/g;
 
+const TEXT_OR_JOINED_WORDS = /\\text\{[^}]*\}|([\u0600-\u0DFF][\u0600-\u0DFF ]*)/g;
+
 const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
 
@@ -25,7 +27,8 @@ const typesetter = mathjax.document('', {
       throw error;
     },
   }),
-  OutputJax: new SVG({ fontCache: 'none' }),
+  // With a font named, text is drawn as whole words, which Indic and Arabic letters need to join.
+  OutputJax: new SVG({ fontCache: 'none', mtextFont: 'serif' }),
 });
 
 /** Sizes are in em. */
@@ -41,7 +44,7 @@ export interface Typeset {
 export function typeset(tex: string): Typeset | null {
   try {
     const drawn = adaptor.innerHTML(
-      typesetter.convert(withPercentSigns(tex), { display: true }) as LiteElement,
+      typesetter.convert(withWordsAsText(withPercentSigns(tex)), { display: true }) as LiteElement,
     );
     const viewBox = /^<svg[^>]* viewBox="([^"]+)"/.exec(drawn)?.[1] ?? '';
     const [, top = 0, width = 0, height = 0] = viewBox
@@ -52,12 +55,20 @@ export function typeset(tex: string): Typeset | null {
     // Its own size and style are for a web page, in units that the phone does not know.
     const svg = drawn
       .replace(/^<svg[^>]*>/, `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">`)
+      .replace(/ data-(line|frame)="[^"]*"/g, ' stroke-width="70" fill="none"')
       .replace(/ data-[\w-]+="[^"]*"/g, '')
       .replace(PLACED_INNER_SVG, '<g transform="translate($2 $3)"><svg$1$4</svg></g>');
     return { svg, width, height, depth: top + height };
   } catch {
     return null;
   }
+}
+
+/** TeX would take each letter of a Hindi word for a variable. */
+function withWordsAsText(tex: string): string {
+  return tex.replace(TEXT_OR_JOINED_WORDS, (found, words?: string) =>
+    words ? `\\text{${words}}` : found,
+  );
 }
 
 /** In TeX a bare % hides the rest of the line, which is never what a teacher means. */
