@@ -8,7 +8,7 @@ import {
   startQuiz,
   upTo,
 } from '../support/screens/teacher';
-import { openTab, screen, signIn, tap, text, type, waitFor } from '../support/screens/user';
+import { openTab, screen, signIn, spoken, tap, text, type, waitFor } from '../support/screens/user';
 import { signUpStudent, signUpTeacher } from '../support/server-client';
 
 async function addAccount({ credentials }) {
@@ -130,6 +130,22 @@ describe("a teacher's account, on a phone that a pupil also uses", () => {
     await text('Enter your PIN');
 
     expect(screen.queryByText('6 A')).toBeNull();
+  });
+
+  test('shows no open picker above its lock', async () => {
+    const { phone } = await pupilHasThePhone();
+    await tryPin('2468');
+    await openTab('Library');
+    await tap('More for Times tables');
+    await tap('Move to a folder');
+    await spoken('Close');
+
+    phone.moveApp('background');
+    phone.skipSeconds(120);
+    phone.moveApp('active');
+    await text('Enter your PIN');
+
+    expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
   });
 
   test('opens with the password when the PIN is forgotten', async () => {

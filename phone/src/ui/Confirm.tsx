@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { radius, space } from './theme';
 import { useColors } from './useColors';
@@ -46,7 +47,7 @@ function Dialog({ question, onClose }: { question: Question; onClose: () => void
   }
 
   return (
-    <Modal transparent onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+    <Overlay transparent onClose={onClose}>
       <View aria-modal style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <View role="alertdialog" style={[styles.dialog, { backgroundColor: colors.raised }]}>
           <ScrollView contentContainerStyle={styles.words}>
@@ -61,7 +62,7 @@ function Dialog({ question, onClose }: { question: Question; onClose: () => void
           </View>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -31,6 +31,8 @@ export function List<Item>(props: Props<Item>): ReactNode {
       refreshing={pullToRefresh?.refreshing}
       onRefresh={pullToRefresh?.onRefresh}
       windowSize={5}
+      // Android would close a row's open picker when the keyboard pushes that row out of sight.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { X } from './icons';
+import { Overlay } from './Overlay';
 import { Screen } from './Screen';
 import { TopBar } from './TopBar';
 
@@ -20,12 +20,12 @@ export function Picker({ title, onClose, children, scrolls = false }: Props): Re
   const { t } = useTranslation();
   const close = <IconButton icon={X} label={t('common.close')} onPress={onClose} />;
   return (
-    <Modal onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+    <Overlay onClose={onClose}>
       <SafeAreaProvider>
         <Screen top={<TopBar title={title} start={close} />} scrolls={scrolls}>
           {children}
         </Screen>
       </SafeAreaProvider>
-    </Modal>
+    </Overlay>
   );
 }

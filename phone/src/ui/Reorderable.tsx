@@ -30,7 +30,7 @@ export function Reorderable<Item>(props: Props<Item>): ReactNode {
 
   return (
     <GestureHandlerRootView>
-      <Animated.ScrollView ref={scroller}>
+      <Animated.ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <Sortable.Grid
           data={items}
           keyExtractor={keyOf}

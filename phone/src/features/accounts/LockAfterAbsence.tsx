@@ -5,6 +5,8 @@ import { AppState, BackHandler, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/useDevice';
 import { useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
+import { ConfirmProvider } from '../../ui/Confirm';
+import { CoveredContext } from '../../ui/Overlay';
 import { TopBar } from '../../ui/TopBar';
 import { PinGate } from './PinGate';
 import { useAccount, useAccounts } from './useAccounts';
@@ -31,7 +33,9 @@ export function LockAfterAbsence({ children }: { children: ReactNode }): ReactNo
   return (
     <>
       <View aria-hidden={locked} collapsable={false} style={styles.fill}>
-        {children}
+        <CoveredContext value={locked}>
+          <ConfirmProvider>{children}</ConfirmProvider>
+        </CoveredContext>
       </View>
       {locked && <Lock onUnlocked={() => setLocked(false)} />}
     </>
