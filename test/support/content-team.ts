@@ -7,7 +7,7 @@ import type { TestServer } from './server';
 import type { Client } from './server-client';
 
 /** Runs `npm run content` with the server's database and files. */
-export function contentTeamOf(server: TestServer) {
+export function contentTeamOf(server: Pick<TestServer, 'databaseUrl' | 'filesFolder'>) {
   const env = {
     ...process.env,
     DATABASE_URL: server.databaseUrl,

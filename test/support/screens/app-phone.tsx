@@ -143,13 +143,21 @@ export class AppPhone {
   }
 
   async storedRows(user: { id: string }, table: keyof typeof syncedTables) {
-    const store = await Store.open(
-      { ...this.device, databases: nodeDatabases(this.folder) },
-      user.id,
-    );
+    const store = await this.openStore(user);
     const rows = await store.read((db) => db.select().from(syncedTables[table]));
     await store.close();
     return rows;
+  }
+
+  /** Saves rows behind the app's back, such as ones that no screen would let through. */
+  async plantRows(user: { id: string }, table: keyof typeof syncedTables, rows) {
+    const store = await this.openStore(user);
+    await store.edit(({ save }) => save(table, rows));
+    await store.close();
+  }
+
+  private openStore(user: { id: string }) {
+    return Store.open({ ...this.device, databases: nodeDatabases(this.folder) }, user.id);
   }
 
   async storedAnswers(user: { id: string }) {

@@ -12,4 +12,9 @@ process.once('disconnect', async () => {
   await mail.close();
   await server.stop();
 });
-process.send({ TEST_SERVER_URL: server.url, TEST_MAIL_URL: mailUrl });
+process.send({
+  TEST_SERVER_URL: server.url,
+  TEST_MAIL_URL: mailUrl,
+  TEST_DATABASE_URL: server.databaseUrl,
+  TEST_FILES_FOLDER: server.filesFolder,
+});
