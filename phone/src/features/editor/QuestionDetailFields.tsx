@@ -12,7 +12,7 @@ import { Picker } from '../../ui/Picker';
 import { Text } from '../../ui/Text';
 import { FormulaKeys } from './FormulaKeys';
 import { FormulaPreview } from './FormulaPreview';
-import type { QuestionForm } from './question-form';
+import { type QuestionForm, withSolution } from './question-form';
 import { useFormulaTyping } from './useFormulaTyping';
 
 /** It imports the question bank, which is too large to load while the app starts. */
@@ -29,9 +29,8 @@ export function QuestionDetailFields({ form, errors, onChange }: Props): ReactNo
   const [pickingTopic, setPickingTopic] = useState(false);
   const { inputOf, typeFormula } = useFormulaTyping(
     [form.solution, form.flashcard.front, form.flashcard.back],
-    // These are now the teacher's words, which rewording the question must not clear.
     ([solution = '', front = '', back = '']) =>
-      change({ solution, flashcard: { front, back }, bankId: null }),
+      onChange({ ...withSolution(form, solution), flashcard: { front, back } }),
   );
 
   function change(changes: Partial<QuestionForm>): void {

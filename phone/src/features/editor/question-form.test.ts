@@ -27,6 +27,10 @@ test("a reworded question keeps the teacher's own solution", () => {
   expect(reworded(questionFormOf('q', question), { stem: 'Find 7 × 8.' }).solution).toContain('56');
 });
 
+test('a reworded question keeps its flashcard, which stands by itself', () => {
+  expect(reworded(fromBank, { stem: 'What is 6 × 9?' }).flashcard).toEqual(question.flashcard);
+});
+
 test('half a flashcard is refused', () => {
   const { error } = finishedQuestionSchema.safeParse({
     ...fromBank,

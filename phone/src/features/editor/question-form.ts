@@ -79,11 +79,15 @@ export function questionFormOf(id: string, question: Partial<ShownQuestion> = {}
 
 export type Wording = Partial<Pick<QuestionForm, 'stem' | 'options' | 'correctIndex' | 'figure'>>;
 
-/** Once a question says something else, what the bank wrote about it may be untrue. */
+/** Once a question says something else, the bank's solution and mistakes may be untrue. */
 export function reworded(form: QuestionForm, wording: Wording): QuestionForm {
   const changed = { ...form, ...wording, mistakes: [] };
-  if (form.bankId === null) return changed;
-  return { ...changed, bankId: null, solution: '', flashcard: { front: '', back: '' } };
+  return form.bankId === null ? changed : { ...changed, bankId: null, solution: '' };
+}
+
+/** A solution that the teacher has changed makes the question theirs, so rewording keeps it. */
+export function withSolution(form: QuestionForm, solution: string): QuestionForm {
+  return solution === form.solution ? form : { ...form, solution, bankId: null };
 }
 
 export function isBlank({ stem, options, pictureId, solution }: QuestionForm): boolean {
