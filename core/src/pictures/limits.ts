@@ -1,5 +1,8 @@
 export const MAX_PICTURE_BYTES = 200_000;
 
+/** A photo is decoded whole before it is shrunk, at four bytes a pixel. */
+export const MAX_MEGAPIXELS = 55;
+
 /** The largest picture takes 32 seconds at 50 kbit/s, and may be sharing that link with rows. */
 export const PICTURE_TIMEOUT_MS = 90_000;
 

@@ -57,7 +57,8 @@ export type PictureSource = 'camera' | 'gallery';
 
 /** `blocked` is denied for good: only the system's settings can allow the camera. */
 export type PicturePick =
-  { outcome: 'picked'; base64: string } | { outcome: 'cancelled' | 'denied' | 'blocked' };
+  | { outcome: 'picked'; base64: string }
+  | { outcome: 'cancelled' | 'denied' | 'blocked' | 'tooLarge' };
 
 /** Each picture is an upright JPEG that the server would take, with none of the photo's metadata. */
 export interface Pictures {

@@ -1,3 +1,4 @@
+import { MAX_MEGAPIXELS } from '@clicker/core/pictures/limits';
 import {
   getPendingResultAsync,
   type ImagePickerOptions,
@@ -27,7 +28,9 @@ export const pictures: Pictures = {
 
     const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launch(OPTIONS)).assets?.[0];
-    return asset ? { outcome: 'picked', base64: await toJpeg(asset) } : { outcome: 'cancelled' };
+    if (!asset) return { outcome: 'cancelled' };
+    if (asset.width * asset.height > MAX_MEGAPIXELS * 1e6) return { outcome: 'tooLarge' };
+    return { outcome: 'picked', base64: await toJpeg(asset) };
   },
 
   async recover() {

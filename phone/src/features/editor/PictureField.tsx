@@ -1,3 +1,4 @@
+import { MAX_MEGAPIXELS } from '@clicker/core/pictures/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
@@ -43,7 +44,7 @@ export function PictureField({ question, picker, onChange }: Props): ReactNode {
   return (
     <Field
       label={t('picture.add')}
-      error={problem && (problem === 'unreadable' ? t('picture.unreadable') : t('picture.denied'))}
+      error={problem && t(`picture.problems.${problem}`, { limit: MAX_MEGAPIXELS })}
     >
       <Row wraps gap="none">
         {SOURCES.map(({ source, icon }) => (

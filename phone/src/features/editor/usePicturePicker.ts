@@ -13,7 +13,7 @@ export interface PicturePicker {
   pick: (wanted: Wanted) => void;
   /** Where a picture is coming from, until it has been shrunk and stored. */
   pending: PictureSource | undefined;
-  problem: 'denied' | 'blocked' | 'unreadable' | undefined;
+  problem: 'denied' | 'blocked' | 'tooLarge' | 'unreadable' | undefined;
 }
 
 /** Shrinking takes a while, and by then the teacher may have turned to another question. */
