@@ -41,6 +41,7 @@ test('a lesson taught offline reaches a second device', { timeout: SLOW_MS }, as
 
   const tablet = await app.openDevice();
   await tablet.signIn(DEMO_LOGINS.teacher, DEMO_PASSWORD);
+  await tablet.text('Up to date');
   await tablet.tap('7 A');
   await tablet.text('110 of 110 answered · Synced');
 
