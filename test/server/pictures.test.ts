@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
+import { lookUpPicturesEndpoint } from '@clicker/core/api/pictures';
 import { MAX_PICTURE_BYTES, MAX_PICTURES_PER_TEACHER } from '@clicker/core/pictures/limits';
 import { removeUnusedPictures } from '@clicker/server/pictures/remove-pictures';
 import { pictures } from '@clicker/server/tables/pictures';
@@ -33,6 +34,30 @@ async function teacherWithOnePlaceLeft() {
   await server.db.insert(pictures).values(several(MAX_PICTURES_PER_TEACHER - 1, aRow));
   return teacher;
 }
+
+describe('a picture whose file is lost', () => {
+  async function loseOne() {
+    const teacher = await signUpTeacher(server);
+    const id = await upload(teacher);
+    await rm(server.filesFolder, { recursive: true });
+    return { teacher, id };
+  }
+
+  test('is not reported as stored', async () => {
+    const { teacher, id } = await loseOne();
+
+    expect(await teacher.call(lookUpPicturesEndpoint, { ids: [id] })).toEqual({ ids: [] });
+  });
+
+  test('can be uploaded again', async () => {
+    const { teacher, id } = await loseOne();
+    const bytes = aJpeg();
+
+    await teacher.uploadPicture(id, bytes);
+
+    expect(Buffer.compare(await teacher.downloadPicture(id), bytes)).toBe(0);
+  });
+});
 
 describe('an upload', () => {
   test('of the largest size comes back unchanged', async () => {

@@ -4,6 +4,7 @@ import type { Readable } from 'node:stream';
 /** Keeps what is too large for the database. The bytes under an id never change. */
 export interface Files {
   save: (id: string, bytes: Readable) => Promise<void>;
+  has: (id: string) => Promise<boolean>;
   /** Does nothing if there is no such file. */
   remove: (id: string) => Promise<void>;
   /** Heeds the request's range and conditions. Null if there is no such file. */

@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { access, mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import send from '@fastify/send';
 import type { Files } from './files';
@@ -10,6 +10,12 @@ export function folderFiles(folder: string): Files {
       await mkdir(folder, { recursive: true });
       await writeFile(join(folder, id), bytes, { flush: true });
     },
+
+    has: (id) =>
+      access(join(folder, id)).then(
+        () => true,
+        () => false,
+      ),
 
     remove: (id) => rm(join(folder, id), { force: true }),
 

@@ -39,7 +39,10 @@ export function pictureRoutes(server: FastifyInstance, services: Services): void
 
   serveSignedIn(server, services, lookUpPicturesEndpoint, async ({ actor, body }) => {
     const visible = await findVisiblePictures(db, actor.id, body.ids);
-    return { ids: visible.map((picture) => picture.id) };
+    // One whose file has been lost is left out, so that its owner's phone sends it again.
+    const ids: string[] = [];
+    for (const picture of visible) if (await files.has(picture.fileId)) ids.push(picture.id);
+    return { ids };
   });
 
   server.post<{ Params: Params; Body: Buffer }>(

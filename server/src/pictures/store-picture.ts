@@ -12,7 +12,7 @@ import { KEPT_FOR } from './remove-pictures';
 
 const QUOTA_FULL = `A teacher may have at most ${MAX_PICTURES_PER_TEACHER} pictures`;
 
-/** A second upload under one id changes nothing, so a phone can repeat one whose reply was lost. */
+/** A second upload under one id only replaces a lost file, so a phone can safely repeat one. */
 export function storePicture(
   { db, files, clock }: Services,
   ownerId: string,
@@ -27,7 +27,14 @@ export function storePicture(
     if (!isJpeg(bytes)) throw new HttpError('invalidRequest', 'A picture must be a whole JPEG');
 
     const isOwn = eq(pictures.ownerId, ownerId);
-    if ((await transaction.$count(pictures, and(isOwn, eq(pictures.id, id)))) > 0) return;
+    const [stored] = await transaction
+      .select()
+      .from(pictures)
+      .where(and(isOwn, eq(pictures.id, id)));
+    if (stored) {
+      if (!(await files.has(stored.fileId))) await files.save(stored.fileId, Readable.from(bytes));
+      return;
+    }
     if ((await transaction.$count(pictures, isOwn)) >= MAX_PICTURES_PER_TEACHER) {
       throw new HttpError('tooLarge', QUOTA_FULL);
     }
