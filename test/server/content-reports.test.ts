@@ -1,9 +1,10 @@
 import { drawQuestions } from '@clicker/content/bank';
 import { seededRandom } from '@clicker/core/bank/random';
+import { MAX_REPORTS_PER_ACCOUNT } from '@clicker/core/rows/question-report';
 import { questionReports } from '@clicker/server/tables/question-reports';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { contentTeamOf, downloadPages } from '../support/content-team';
-import { aReport, edited } from '../support/rows';
+import { aReport, edited, several } from '../support/rows';
 import { erase, openClass } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpStudent, signUpTeacher } from '../support/server-client';
@@ -38,6 +39,17 @@ test('reports are grouped under their question, with nothing of who made them', 
     { bankId: question.bankId, question, reports: [complaint, complaint] },
     { bankId: 'gone', question: null, reports: [{ ...complaint, reason: 'other', note: null }] },
   ]);
+});
+
+test('an account can make only so many reports', async () => {
+  const student = await signUpStudent(server);
+  const half = () => several(MAX_REPORTS_PER_ACCOUNT / 2, () => aReport(student.user));
+  await student.push({ questionReports: half() });
+  await student.push({ questionReports: half() });
+
+  const result = await student.pushOne('questionReports', aReport(student.user));
+
+  expect(result).toMatchObject({ outcome: 'refused', reason: 'tooLarge' });
 });
 
 test('an imported question is listed with its text', async () => {

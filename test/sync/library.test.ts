@@ -11,8 +11,9 @@ import {
 } from '../../phone/src/features/library/folders';
 import { moveQuiz, saveQuiz } from '../../phone/src/features/library/quizzes';
 import { syncInTurn, teacherWithTwoDevices } from '../support/phone';
-import { aClass, aPlacement, aQuestion, aSession } from '../support/rows';
+import { aClass, aPlacement, aQuestion, aQuiz, aSession } from '../support/rows';
 import { startServer } from '../support/server';
+import { signUpTeacher } from '../support/server-client';
 
 const server = await startServer();
 afterAll(server.stop);
@@ -104,6 +105,16 @@ test('a placement uploads without its folder', async () => {
   await phone.sync();
 
   expect(await teacher.rows('placements')).toHaveLength(1);
+});
+
+test("nobody can place another teacher's quiz", async () => {
+  const [owner, other] = [await signUpTeacher(server), await signUpTeacher(server)];
+  const quiz = aQuiz(owner.user);
+  await owner.pushOne('quizzes', quiz);
+
+  const result = await other.pushOne('placements', { ...aPlacement(other.user), id: quiz.id });
+
+  expect(result).toMatchObject({ reason: 'forbidden' });
 });
 
 test('a session keeps the total marks that it was first stored with', async () => {

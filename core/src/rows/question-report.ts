@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { id, syncedRow, text } from './fields';
 import { bankId } from './question-details';
 
+export const MAX_REPORTS_PER_ACCOUNT = 1000;
+
 export const REPORT_REASONS = ['wrongKey', 'unclear', 'unsuitable', 'other'] as const;
 
 /** What the reporter fills in. */

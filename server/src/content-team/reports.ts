@@ -28,7 +28,7 @@ export async function printReports(db: Database, asJson: boolean): Promise<void>
   else reported.flatMap(linesOf).forEach(print);
 }
 
-/** The most reported come first. */
+/** Those that most people have reported come first. */
 async function readReportedQuestions(db: Database): Promise<ReportedQuestion[]> {
   const rows = await db
     .select()
@@ -38,7 +38,9 @@ async function readReportedQuestions(db: Database): Promise<ReportedQuestion[]> 
   const questions = await findQuestions(db, [...new Set(rows.map(({ bankId }) => bankId))]);
 
   const byId = new Map<string, ReportedQuestion>();
-  for (const { bankId, reason, note, updatedAt } of rows) {
+  const reporters = new Map<string, Set<string>>();
+  for (const { bankId, reporterId, reason, note, updatedAt } of rows) {
+    reporters.set(bankId, (reporters.get(bankId) ?? new Set<string>()).add(reporterId));
     const reported = byId.get(bankId) ?? {
       bankId,
       question: questions.get(bankId) ?? null,
@@ -48,7 +50,8 @@ async function readReportedQuestions(db: Database): Promise<ReportedQuestion[]> 
     reported.reports.push({ reason, note, date });
     byId.set(bankId, reported);
   }
-  return [...byId.values()].sort((a, b) => b.reports.length - a.reports.length);
+  const peopleBehind = ({ bankId }: ReportedQuestion): number => reporters.get(bankId)?.size ?? 0;
+  return [...byId.values()].sort((a, b) => peopleBehind(b) - peopleBehind(a));
 }
 
 function linesOf({ bankId, question, reports }: ReportedQuestion): string[] {

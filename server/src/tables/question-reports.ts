@@ -1,4 +1,8 @@
-import { type QuestionReport, REPORT_REASONS } from '@clicker/core/rows/question-report';
+import {
+  MAX_REPORTS_PER_ACCOUNT,
+  type QuestionReport,
+  REPORT_REASONS,
+} from '@clicker/core/rows/question-report';
 import { eq, type SQL } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Actor } from '../auth/actor';
@@ -29,8 +33,12 @@ export const questionReportRules: TableRules<QuestionReport> = {
     principal: isReportBy,
     family: (_reach, member) => isReportBy(member),
   },
-  writeCheck(actor) {
+  async writeCheck(actor, batch, db) {
+    const room = MAX_REPORTS_PER_ACCOUNT - (await db.$count(questionReports, isReportBy(actor)));
+    const pastLimit = new Set(batch.filter(({ stored }) => !stored).slice(room));
+
     return (change) => {
+      if (pastLimit.has(change)) return 'tooLarge';
       const isOwn = change.pushed.reporterId === actor.id && !alters(change, 'reporterId');
       return isOwn ? change.pushed : 'forbidden';
     };
