@@ -1,7 +1,15 @@
 import { TABLE_NAMES } from '@clicker/core/rows/tables';
 import { afterAll, expect, test } from 'vitest';
 import { syncInTurn, teacherWithTwoDevices } from '../support/phone';
-import { aClass, aLesson, anEnrollment, aQuestion, aQuiz, several } from '../support/rows';
+import {
+  aClass,
+  aLesson,
+  anEnrollment,
+  aQuestion,
+  aQuiz,
+  aSession,
+  several,
+} from '../support/rows';
 import { startServer } from '../support/server';
 
 const server = await startServer();
@@ -104,4 +112,14 @@ test('screens are left alone when nothing has changed', async () => {
   await phone.sync();
 
   expect(phone.onRowsChanged).not.toHaveBeenCalled();
+});
+
+test('more sessions than a batch holds all reach a second device', async () => {
+  const { user, phone, tablet } = await teacherWithTwoDevices(server);
+  const schoolClass = aClass(user);
+  await phone.save({ classes: [schoolClass], sessions: several(60, () => aSession(schoolClass)) });
+
+  await syncInTurn(phone, tablet);
+
+  expect(await tablet.rows('sessions')).toHaveLength(60);
 });

@@ -1,4 +1,5 @@
 import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
+import { MAX_BATCH_SESSIONS } from '@clicker/core/sync/limits';
 import type { SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../store/store';
@@ -22,16 +23,17 @@ export async function nextBatch(db: Database, limit: number): Promise<Map<TableN
   let room = limit;
   for (const tableName of TABLE_NAMES) {
     const table = syncedTables[tableName];
+    const wanted = tableName === 'sessions' ? Math.min(room, MAX_BATCH_SESSIONS) : room;
     const queued = await db
       .select({ entryId: pendingSync.id, row: table })
       .from(pendingSync)
       .innerJoin(table, isEntryOf(tableName))
       .where(isNull(pendingSync.refusal))
       .orderBy(pendingSync.id)
-      .limit(room);
+      .limit(wanted);
     if (queued.length > 0) batch.set(tableName, queued);
+    if (queued.length === wanted) break;
     room -= queued.length;
-    if (room === 0) break;
   }
   return batch;
 }

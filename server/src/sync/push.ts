@@ -1,5 +1,5 @@
 import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
-import { MAX_BATCH_ROWS } from '@clicker/core/sync/limits';
+import { MAX_BATCH_ROWS, MAX_BATCH_SESSIONS } from '@clicker/core/sync/limits';
 import {
   countRows,
   type PerTable,
@@ -29,6 +29,9 @@ export async function push(
 ): Promise<PushReply> {
   if (countRows(rows) > MAX_BATCH_ROWS) {
     throw new HttpError('tooLarge', `A push may hold at most ${MAX_BATCH_ROWS} rows`);
+  }
+  if ((rows.sessions?.length ?? 0) > MAX_BATCH_SESSIONS) {
+    throw new HttpError('tooLarge', `A push may hold at most ${MAX_BATCH_SESSIONS} sessions`);
   }
 
   const results: PerTable<PushResult> = {};

@@ -1,4 +1,5 @@
 import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
+import { MAX_BATCH_SESSIONS } from '@clicker/core/sync/limits';
 import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
@@ -43,11 +44,13 @@ export async function readScopePage(
     upTo: Math.min(position + MAX_VERSIONS_PER_PAGE, scope.version),
   };
   const found = await findVersions(snapshot, puller, searched, limit + 1);
-  const firstOfNextPage = found[limit];
+  const sessions = found.filter(({ tableName }) => tableName === 'sessions');
+  const firstOfNextPage = sessions[MAX_BATCH_SESSIONS] ?? found[limit];
   const upTo = firstOfNextPage ? firstOfNextPage.version - 1 : searched.upTo;
 
   const rows: PerTable<SyncedRow> = {};
-  for (const tableName of new Set(found.slice(0, limit).map((row) => row.tableName))) {
+  const onPage = found.filter(({ version }) => version <= upTo);
+  for (const tableName of new Set(onPage.map((row) => row.tableName))) {
     rows[tableName] = await readRange(snapshot, tableName, puller, { ...searched, upTo });
   }
   return { rows, position: upTo };
