@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDevice } from '../../device/useDevice';
+import { countRefusedPictures } from '../../sync/pictures/queue';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { ExplainedError } from '../accounts/RequestError';
@@ -36,9 +37,11 @@ export function DeleteAccountScreen(): ReactNode {
 
   async function deleteAccount(typed: string): Promise<void> {
     // Class results stay with the school, so any that are still on this phone go up first.
-    await account.syncer.sync();
+    await account.syncer.syncWithPictures();
     const { waitingRows, refusedRows } = account.syncer.status.getState();
-    if (waitingRows + refusedRows > 0) throw new ExplainedError(t('deletion.unsent'));
+    // The teacher can do nothing about these, so they must not stand in the way.
+    const refusedPictures = await account.store.read(countRefusedPictures);
+    if (waitingRows + refusedRows > refusedPictures) throw new ExplainedError(t('deletion.unsent'));
     await account.server.call(accountEndpoints.delete, { password: typed });
     await accounts.erase(account);
   }

@@ -3,12 +3,15 @@ import { gt } from 'drizzle-orm';
 import type { Api } from '../../api/api';
 import { hasProblem } from '../../api/api-error';
 import type { Sharing } from '../../device/device';
+import { quizDrafts } from '../../store/draft-tables';
+import { unfinishedQuizzes } from '../../store/live-tables';
 import { pictureBytes } from '../../store/picture-tables';
 import type { Store } from '../../store/store';
 import { syncedTables } from '../../store/tables';
+import { findMissingPictures } from '../../sync/pictures/queue';
 import type { Account } from '../accounts/account';
 
-const EXPORTED = { ...syncedTables, pictures: pictureBytes };
+const EXPORTED = { ...syncedTables, quizDrafts, unfinishedQuizzes, pictures: pictureBytes };
 
 /** Years of sheets and pictures would not fit in a phone's memory as one string. */
 const ROWS_PER_PAGE = 50;
@@ -25,7 +28,8 @@ export async function exportAccount(
   password: string,
 ): Promise<void> {
   const details = await detailsBehind(password, api, account.id);
-  await account.syncer.sync();
+  await account.syncer.syncWithPictures();
+  const missingPictures = await account.store.read(findMissingPictures);
 
   await sharing.shareFile('classroom-clicker-quiz.json', async (append) => {
     append(`{"account":${JSON.stringify(details)}`);
@@ -34,7 +38,7 @@ export async function exportAccount(
       await appendRows(account.store, table, append);
       append('\n]');
     }
-    append('}\n');
+    append(`,\n"missingPictures":${JSON.stringify(missingPictures)}}\n`);
   });
 }
 
