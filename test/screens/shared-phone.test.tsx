@@ -148,6 +148,21 @@ describe("a teacher's account, on a phone that a pupil also uses", () => {
     expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
   });
 
+  test('is offered the rest of a quiz that was left from the lock', async () => {
+    const { phone, user } = await pupilHasThePhone();
+    await tryPin('2468');
+    await startQuiz(phone);
+    phone.moveApp('background');
+    phone.skipSeconds(120);
+    phone.moveApp('active');
+
+    await tap('Switch account');
+    await tap(user.name);
+    await tryPin('2468');
+
+    expect(await text('Ask the rest')).toBeOnTheScreen();
+  });
+
   test('opens with the password when the PIN is forgotten', async () => {
     const { credentials, phone } = await pupilHasThePhone();
     phone.network.connect();

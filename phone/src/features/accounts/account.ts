@@ -60,12 +60,7 @@ async function accountOn(
 ): Promise<Account> {
   const { secrets, network } = device;
   const { userId } = store;
-  try {
-    await store.edit(saveInterruptedSession);
-  } catch {
-    // A full disk must not lock the teacher out. The answers stay stored, and are saved as a
-    // session at the next launch or before the next one starts.
-  }
+  await endLeftSession(store);
   store.onEdit(onRowsChanged);
 
   return {
@@ -75,6 +70,16 @@ async function accountOn(
     syncer: new Syncer({ store, api, secrets, network, turns, onRowsChanged }),
     server: authorize({ api, secrets, userId }),
   };
+}
+
+/** For a session that was live when the app was killed, or when its teacher gave up the phone. */
+export async function endLeftSession(store: Store): Promise<void> {
+  try {
+    await store.edit(saveInterruptedSession);
+  } catch {
+    // A full disk must not lock the teacher out. The answers stay stored, and are saved as a
+    // session at the next launch or before the next one starts.
+  }
 }
 
 export async function closeAccount({ store, syncer }: Account): Promise<void> {

@@ -10,6 +10,7 @@ import {
   type Account,
   type AccountDevice,
   closeAccount,
+  endLeftSession,
   openAccount,
   reopenAccount,
   type Surroundings,
@@ -70,6 +71,7 @@ export class Accounts {
     if (current?.id !== user.id) await forgetPin(this.device.secrets, user.id);
     await this.findPins();
 
+    if (known) await endLeftSession(known.store);
     const account = known ?? (await openAccount(this.surroundings, user));
     await this.become(account, known ? all : [...all, account]);
     if (known) void account.syncer.sync();
@@ -79,6 +81,7 @@ export class Accounts {
   /** For an account with a PIN, call it only from behind a `PinGate`. */
   async switchTo(userId: string): Promise<void> {
     const current = this.state.getState().all.find(({ id }) => id === userId) ?? null;
+    if (current) await endLeftSession(current.store);
     // Shown before it is remembered, so that a full disk locks nobody out.
     this.state.setState({ current });
     await this.become(current);
