@@ -125,6 +125,7 @@ function yesterdaysPlan(
       startedAt: dayjs().subtract(1, 'day').hour(10).minute(15).valueOf(),
     },
     upcoming: [],
+    askedBefore: 0,
     countdownSeconds: null,
     enrollmentIds,
     absentIds: enrollmentIds.filter((_id, index) => index % 18 === 4),

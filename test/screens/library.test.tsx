@@ -139,6 +139,41 @@ describe('an exam', () => {
     expect(textsOf(/ \/ 25$/)).toEqual(['12.5 / 25', '25 / 25']);
   });
 
+  test('counts a press that is heard just after Next', async () => {
+    const phone = await startExam();
+
+    await tap('Next');
+    phone.clicker(clickerId(1)).press('B');
+    await text('Sum 2');
+    await tap('Finish');
+
+    expect(await text('25 / 25')).toBeOnTheScreen();
+  });
+
+  test('asks its open question again after a kill, under the same number', async () => {
+    const phone = await startExam();
+    await tap('Next');
+    await text('Sum 2');
+    phone.clicker(clickerId(1)).press('B');
+    await spoken('1 of 2 answered');
+
+    await phone.launch();
+    await tap('Ask the rest');
+
+    expect(await text('Question 2 of 2')).toBeOnTheScreen();
+  });
+
+  test("that ends on the projector does not show pupils' marks", async () => {
+    await startExam();
+    await tap('Projector view');
+
+    await tap('Next');
+    await tap('Finish');
+    await text('By pupil');
+
+    expect(screen.queryByText('Pupil 1')).toBeNull();
+  });
+
   test('that is ended early leaves out the question that nobody got to', async () => {
     const phone = await startExam();
     phone.clicker(clickerId(1)).press('B');

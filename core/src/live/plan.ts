@@ -10,6 +10,8 @@ export interface LivePlan {
   /** Its questions are the ones opened so far. */
   session: Omit<Unstamped<Session>, 'deletedAt' | 'endedAt'>;
   upcoming: AskedQuestion[];
+  /** How many questions came before these, in the sessions that this one continues. */
+  askedBefore: number;
   countdownSeconds: number | null;
   enrollmentIds: string[];
   absentIds: string[];
@@ -25,15 +27,36 @@ export function openNextQuestion(plan: LivePlan): LivePlan {
   return { ...plan, session: { ...plan.session, questions }, upcoming: plan.upcoming.slice(1) };
 }
 
-/** When the app was killed before anyone answered the open question, that question is still to ask. */
+/** The open question's number, and how many there are. */
+export function progressOf({ session, upcoming, askedBefore }: LivePlan): {
+  number: number;
+  total: number;
+} {
+  const number = askedBefore + session.questions.length;
+  return { number, total: number + upcoming.length };
+}
+
+/** An open question that nobody has answered does not count as asked. */
 export function withoutUnansweredLast(plan: LivePlan, answers: readonly LiveAnswer[]): LivePlan {
   const last = plan.session.questions.at(-1);
-  if (!last || answers.some((answer) => answer.questionId === last.id)) return plan;
-  return {
-    ...plan,
-    session: { ...plan.session, questions: plan.session.questions.slice(0, -1) },
-    upcoming: [last, ...plan.upcoming],
-  };
+  if (!last || isAnswered(last, answers)) return plan;
+  return { ...plan, session: { ...plan.session, questions: plan.session.questions.slice(0, -1) } };
+}
+
+/** The questions to offer after an interruption. In an exam, the open one must not cost marks. */
+export function questionsLeft(
+  { session, upcoming }: LivePlan,
+  answers: readonly LiveAnswer[],
+): AskedQuestion[] {
+  const open = session.questions.slice(-1);
+  return [
+    ...open.filter((question) => session.exam !== null || !isAnswered(question, answers)),
+    ...upcoming,
+  ];
+}
+
+function isAnswered({ id }: AskedQuestion, answers: readonly LiveAnswer[]): boolean {
+  return answers.some(({ questionId }) => questionId === id);
 }
 
 export function sessionOf(plan: LivePlan, endedAt: number): Unstamped<Session> {

@@ -52,6 +52,31 @@ test('a pupil who came for the second part is not absent', () => {
   expect(results.pupils.get('asha').absent).toBe(false);
 });
 
+test('a pupil who sat a part of an exam is marked on all of it', () => {
+  const exam = { durationMin: 10, marks: 30 };
+
+  const results = sessionResults(
+    [
+      { ...first, exam },
+      { ...rest, exam },
+    ],
+    [sheet('first', 'asha', 'absent'), sheet('rest', 'asha', [answer('q3', 0)])],
+  );
+
+  expect(results.pupils.get('asha').tally).toMatchObject({ asked: 3, correct: 1 });
+});
+
+test('a question that was asked again counts once, by the later answer', () => {
+  const again = { ...rest, questions: [question('q2')] };
+
+  const results = sessionResults(
+    [first, again],
+    [sheet('first', 'asha', [answer('q2', 1)]), sheet('rest', 'asha', [answer('q2', 0)])],
+  );
+
+  expect(results.tally).toEqual({ asked: 2, answered: 1, marked: 1, correct: 1 });
+});
+
 test('counting by pupil agrees with counting by question', () => {
   const work = fc.oneof(
     fc.constant('absent'),

@@ -24,51 +24,67 @@ export interface SessionResults {
   tally: Tally;
 }
 
-type Part = Pick<Session, 'id' | 'questions' | 'showIdk'>;
+type Part = Pick<Session, 'id' | 'questions' | 'showIdk' | 'exam'>;
 type PartSheet = Pick<Sheet, 'activityId' | 'enrollmentId' | 'absent' | 'answers'>;
 
-/** Pools a session with the sessions that continued it after an interruption. */
+/** One pupil's sheets taken together, by question id. */
+interface Pooled {
+  asked: Set<string>;
+  answers: Map<string, Answer>;
+}
+
+/**
+ * Pools a session with the sessions that continued it after an interruption. A question that was
+ * asked again counts once, by each pupil's later answer.
+ */
 export function sessionResults(
   parts: readonly Part[],
   sheets: readonly PartSheet[],
 ): SessionResults {
-  const questions: QuestionResult[] = [];
-  const pupils = new Map<string, PupilResult>();
-
+  const pooled = poolSheets(parts, sheets);
+  const byId = new Map<string, QuestionResult>();
   for (const part of parts) {
-    const partSheets = sheets.filter((sheet) => sheet.activityId === part.id);
-    questions.push(...questionResults(part, partSheets));
-    for (const sheet of partSheets) {
-      pupils.set(sheet.enrollmentId, withSheet(pupils.get(sheet.enrollmentId), sheet, part));
+    for (const question of part.questions) {
+      byId.set(question.id, questionResult(question, part, [...pooled.values()]));
     }
+  }
+  const questions = [...byId.values()];
+
+  const isExam = parts.some(({ exam }) => exam);
+  const pupils = new Map<string, PupilResult>();
+  for (const [enrollmentId, own] of pooled) {
+    const absent = own.asked.size === 0;
+    const answers = [...own.answers.values()];
+    // Whoever sat a part of an exam is marked on all of it.
+    const asked = isExam && !absent ? questions.length : own.asked.size;
+    pupils.set(enrollmentId, { absent, answers, tally: tallyOf(asked, answers) });
   }
   return { questions, pupils, tally: sumOf(questions.map((result) => result.tally)) };
 }
 
-function questionResults(part: Part, sheets: readonly PartSheet[]): QuestionResult[] {
-  const presentCount = sheets.filter((sheet) => !sheet.absent).length;
-  const answersByQuestion = new Map<string, Answer[]>(part.questions.map(({ id }) => [id, []]));
-  for (const answer of sheets.flatMap((sheet) => sheet.answers)) {
-    answersByQuestion.get(answer.questionId)?.push(answer);
+function poolSheets(parts: readonly Part[], sheets: readonly PartSheet[]): Map<string, Pooled> {
+  const pooled = new Map<string, Pooled>();
+  for (const part of parts) {
+    for (const sheet of sheets.filter(({ activityId }) => activityId === part.id)) {
+      const own: Pooled = pooled.get(sheet.enrollmentId) ?? {
+        asked: new Set(),
+        answers: new Map(),
+      };
+      if (!sheet.absent) for (const { id } of part.questions) own.asked.add(id);
+      for (const answer of sheet.answers) own.answers.set(answer.questionId, answer);
+      pooled.set(sheet.enrollmentId, own);
+    }
   }
-
-  return part.questions.map((question) => {
-    const answers = answersByQuestion.get(question.id) ?? [];
-    return {
-      question,
-      choices: choicesOf(question, part),
-      counts: countChoices(answers),
-      tally: tallyOf(presentCount, answers),
-    };
-  });
+  return pooled;
 }
 
-function withSheet(earlier: PupilResult | undefined, sheet: PartSheet, part: Part): PupilResult {
-  const answers = [...(earlier?.answers ?? []), ...sheet.answers];
-  const asked = (earlier?.tally.asked ?? 0) + (sheet.absent ? 0 : part.questions.length);
+function questionResult(question: AskedQuestion, part: Part, pupils: Pooled[]): QuestionResult {
+  const answers = pupils.flatMap((pupil) => pupil.answers.get(question.id) ?? []);
+  const presentCount = pupils.filter(({ asked }) => asked.has(question.id)).length;
   return {
-    absent: sheet.absent && (earlier?.absent ?? true),
-    answers,
-    tally: tallyOf(asked, answers),
+    question,
+    choices: choicesOf(question, part),
+    counts: countChoices(answers),
+    tally: tallyOf(presentCount, answers),
   };
 }

@@ -73,7 +73,7 @@ export type Routes = {
   Ready: { classId: string; quizId: string };
   QuickPoll: { classId: string };
   Live: { onTv: boolean };
-  Summary: { sessionId: string };
+  Summary: { sessionId: string; mirrored?: boolean };
 
   Invite: undefined;
   JoinClass: undefined;

@@ -34,6 +34,9 @@ export const unfinishedQuizzes = sqliteTable('unfinishedQuizzes', {
   /** Null when the session was killed before any answer, so that nothing was saved. */
   firstSessionId: text(),
   interruptedAt: integer().notNull(),
+  secondResponse: integer({ mode: 'boolean' }).notNull(),
+  showIdk: integer({ mode: 'boolean' }).notNull(),
+  askedBefore: integer().notNull(),
   countdownSeconds: integer(),
   absentIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   spares: text({ mode: 'json' }).$type<Pairing[]>().notNull(),

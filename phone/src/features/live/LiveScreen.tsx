@@ -57,8 +57,8 @@ function Running({
   usePreventRemove(!ending.isSuccess, () => (onTv ? setOnTv(false) : confirmEnd()));
 
   useEffect(() => {
-    if (ending.isSuccess) navigation.replace('Summary', { sessionId });
-  }, [ending.isSuccess, navigation, sessionId]);
+    if (ending.isSuccess) navigation.replace('Summary', { sessionId, mirrored });
+  }, [ending.isSuccess, mirrored, navigation, sessionId]);
 
   useEffect(() => {
     navigation.setOptions({ orientation: onTv ? 'landscape' : USUAL_ORIENTATION });

@@ -1,11 +1,12 @@
 import { reveal } from '@clicker/core/live/round';
-import { moveOn, moveOnFrom, moveOnTo } from '@clicker/core/live/state';
+import { moveOn, moveOnTo } from '@clicker/core/live/state';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { Button } from '../../ui/Button';
 import { Grow, Row } from '../../ui/layout';
+import { ExamStepButton } from './ExamStepButton';
 import { useLive } from './useLive';
 
 const DOUBLE_TAP_MS = 500;
@@ -29,22 +30,7 @@ export function StepButton(): ReactNode {
     session.apply((current, now) => moveOnTo(current, another, now));
   }
 
-  function moveOnUnrevealed(): void {
-    session.apply((current, now) => moveOnFrom(current, question, now));
-    scanner.betweenQuestions();
-  }
-
-  // An exam shows no key until it is over.
-  if (plan.session.exam) {
-    const isLast = plan.upcoming.length === 0;
-    return (
-      <Button
-        label={isLast ? t('live.finish') : t('live.next')}
-        disabled={disabled}
-        onPress={isLast ? finish : moveOnUnrevealed}
-      />
-    );
-  }
+  if (plan.session.exam) return <ExamStepButton disabled={disabled} />;
   if (!round.revealed)
     return <Button label={t('live.reveal')} disabled={disabled} onPress={revealAnswer} />;
   if (plan.upcoming.length > 0) {

@@ -1,6 +1,8 @@
 import {
   type LiveAnswer,
   type LivePlan,
+  progressOf,
+  questionsLeft,
   sessionOf,
   sheetsOf,
   withoutUnansweredLast,
@@ -14,10 +16,11 @@ export async function saveEndedSession(edit: Edit, endedAt: number): Promise<voi
   if (!live) return;
 
   const { plan, answers } = live;
-  const { exam, questions } = plan.session;
+  const { exam, questions, firstSessionId } = plan.session;
+  const hasEarlierQuestions = questions.length > 1 || firstSessionId !== null;
   // In an exam, only Next closes a question. The one that it opens must not cost marks on End.
-  const asked = exam && questions.length > 1 ? withoutUnansweredLast(plan, answers) : plan;
-  await saveSession(edit, asked, answers, endedAt);
+  const asked = exam && hasEarlierQuestions ? withoutUnansweredLast(plan, answers) : plan;
+  if (asked.session.questions.length > 0) await saveSession(edit, asked, answers, endedAt);
 }
 
 /** Ends a session that was live when the app was killed, and keeps its other questions on offer. */
@@ -26,7 +29,7 @@ export async function saveInterruptedSession(edit: Edit): Promise<void> {
   if (!live) return;
 
   const plan = withoutUnansweredLast(live.plan, live.answers);
-  const { id, classId, quizId, title, startedAt } = plan.session;
+  const { id, classId, quizId, title, exam, secondResponse, showIdk, startedAt } = plan.session;
   const interruptedAt = live.answers.reduce(
     (last, { answeredAt }) => Math.max(last, answeredAt),
     startedAt,
@@ -34,7 +37,8 @@ export async function saveInterruptedSession(edit: Edit): Promise<void> {
   const askedAnything = plan.session.questions.length > 0;
   if (askedAnything) await saveSession(edit, plan, live.answers, interruptedAt);
 
-  if (quizId === null || plan.upcoming.length === 0) return;
+  const questions = questionsLeft(live.plan, live.answers);
+  if (quizId === null || questions.length === 0) return;
   await edit.db.insert(unfinishedQuizzes).values({
     id,
     classId,
@@ -42,11 +46,14 @@ export async function saveInterruptedSession(edit: Edit): Promise<void> {
     title,
     firstSessionId: plan.session.firstSessionId ?? (askedAnything ? id : null),
     interruptedAt,
-    exam: plan.session.exam,
+    exam,
+    secondResponse,
+    showIdk,
     countdownSeconds: plan.countdownSeconds,
     absentIds: plan.absentIds,
     spares: plan.spares,
-    questions: plan.upcoming,
+    askedBefore: progressOf(live.plan).total - questions.length,
+    questions,
   });
 }
 

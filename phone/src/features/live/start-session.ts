@@ -60,12 +60,11 @@ export function startQuiz(
     const countdown = { id: start.classId, seconds: start.countdownSeconds };
     if (!quiz.exam) await upsert(edit.db, lastCountdowns, [countdown]);
     await goLive(store, edit, {
+      ...(await freshStart(store, edit.db)),
       ...start,
       title: quiz.title,
       exam: quiz.exam,
       questions,
-      firstSessionId: null,
-      spares: [],
     });
   });
 }
@@ -76,15 +75,14 @@ export function startPoll(
 ): Promise<void> {
   return store.edit(async (edit) => {
     await goLive(store, edit, {
+      ...(await freshStart(store, edit.db)),
       classId,
       quizId: null,
       title: shortened(stem),
       exam: null,
       questions: [{ id: store.newId(), stem, options, correctIndex: null, ...NO_DETAILS }],
-      firstSessionId: null,
       countdownSeconds: null,
       absentIds: await readAbsentToday(edit.db, classId, store.now()),
-      spares: [],
     });
   });
 }
@@ -112,17 +110,26 @@ export async function readClassroom(db: Database): Promise<Classroom> {
   return { plan, kit: await readKit(db), roster: pupils.filter((pupil) => onPlan.has(pupil.id)) };
 }
 
-interface Start
-  extends QuizChoices, Pick<Session, 'classId' | 'quizId' | 'title' | 'exam' | 'firstSessionId'> {
-  questions: AskedQuestion[];
+/** What a session takes over from the one that it continues. */
+interface CarriedOver extends Pick<Session, 'firstSessionId' | 'secondResponse' | 'showIdk'> {
+  askedBefore: number;
   spares: Pairing[];
+}
+
+interface Start
+  extends QuizChoices, CarriedOver, Pick<Session, 'classId' | 'quizId' | 'title' | 'exam'> {
+  questions: AskedQuestion[];
+}
+
+async function freshStart(store: Store, db: Database): Promise<CarriedOver> {
+  const { secondResponse, showIdk } = await readUser(db, store.userId);
+  return { firstSessionId: null, secondResponse, showIdk, askedBefore: 0, spares: [] };
 }
 
 async function goLive(store: Store, edit: Edit, start: Start): Promise<void> {
   await saveInterruptedSession(edit);
 
-  const { classId, quizId, title, exam, firstSessionId } = start;
-  const { secondResponse, showIdk } = await readUser(edit.db, store.userId);
+  const { classId, quizId, title, exam, firstSessionId, secondResponse, showIdk } = start;
   const roster = await readPupils(edit.db, classId);
   const plan = openNextQuestion({
     session: {
@@ -139,6 +146,7 @@ async function goLive(store: Store, edit: Edit, start: Start): Promise<void> {
       startedAt: store.now(),
     },
     upcoming: start.questions,
+    askedBefore: start.askedBefore,
     countdownSeconds: start.countdownSeconds,
     enrollmentIds: roster.map((pupil) => pupil.id),
     absentIds: start.absentIds,

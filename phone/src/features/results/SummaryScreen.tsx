@@ -19,7 +19,7 @@ import { QuestionResults } from './QuestionResults';
 import { deleteSession, readSummary, type Summary } from './sessions';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
-  const { sessionId } = route.params;
+  const { sessionId, mirrored } = route.params;
   const { t } = useTranslation();
   const confirm = useConfirm();
   const summary = useRead(readSummary, sessionId);
@@ -28,7 +28,8 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
   if (!summary.data) return <LoadingScreen query={summary} />;
 
   const { session } = summary.data;
-  const view = chosenView ?? (session.exam ? 'pupils' : 'questions');
+  // The class may still be watching, and must not see each other's marks.
+  const view = chosenView ?? (session.exam && !mirrored ? 'pupils' : 'questions');
 
   function confirmDeletion(): void {
     confirm({
