@@ -276,7 +276,7 @@ CREATE TABLE "sheets" (
 	"class_id" uuid NOT NULL,
 	"enrollment_id" uuid NOT NULL,
 	"absent" boolean NOT NULL,
-	"answers" jsonb NOT NULL,
+	"answers" json NOT NULL,
 	"submitted_at" bigint NOT NULL
 );
 --> statement-breakpoint

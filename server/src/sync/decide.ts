@@ -1,7 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
 import { id } from '@clicker/core/rows/fields';
 import { type Rows, rowSchemas, type TableName } from '@clicker/core/rows/tables';
 import type { RefusalReason, SyncedRow } from '@clicker/core/sync/protocol';
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import type { Transaction } from '../database/connect';
 import { readRowsById } from './read-rows';
@@ -80,7 +80,7 @@ function decide<Row extends SyncedRow>(
   if (typeof verdict === 'string') return { kind: 'refuse', id: sent.id, reason: verdict };
 
   if (!isNewest(change)) {
-    return isDeepStrictEqual(sent, change.stored)
+    return isEqual(sent, change.stored)
       ? { kind: 'alreadyStored' }
       : { kind: 'stale', id: sent.id };
   }
@@ -88,5 +88,5 @@ function decide<Row extends SyncedRow>(
   // A stamp in the future would beat every edit made until then.
   const isInFuture = verdict.updatedAt > now + MAX_STAMP_LEAD_MS;
   const row = isInFuture ? { ...verdict, updatedAt: now } : verdict;
-  return { kind: 'write', row, isAsSent: isDeepStrictEqual(sent, row) };
+  return { kind: 'write', row, isAsSent: isEqual(sent, row) };
 }

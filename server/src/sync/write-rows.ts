@@ -50,7 +50,7 @@ export async function writePushedRows<Row extends SyncedRow>(
   // id: the order keeps them from deadlocking, and the last condition turns the loser away.
   const written = await transaction.execute<{ id: string }>(sql`
     INSERT INTO ${table} ${names}
-    SELECT * FROM jsonb_to_recordset(${JSON.stringify(records)}) AS records ${fields}
+    SELECT * FROM json_to_recordset(${JSON.stringify(records)}) AS records ${fields}
     ORDER BY id
     ON CONFLICT (id) DO UPDATE SET ${names} = ${names.map((name) => sql`excluded.${name}`)}
     WHERE ${table.scopeId} = excluded.scope_id

@@ -3,7 +3,7 @@ import type { Enrollment } from '@clicker/core/rows/enrollment';
 import type { Session } from '@clicker/core/rows/session';
 import { type Answer, classSheetId, type Sheet } from '@clicker/core/rows/sheet';
 import { inArray } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
 import { readRowsById } from '../sync/read-rows';
 import { syncedColumns } from '../sync/synced-table';
@@ -24,7 +24,8 @@ export const sheets = pgTable(
       .notNull()
       .references(() => enrollments.id),
     absent: boolean().notNull(),
-    answers: jsonb().$type<Answer[]>().notNull(),
+    /** Answers are only ever read and written whole, which is quicker with json than jsonb. */
+    answers: json().$type<Answer[]>().notNull(),
     submittedAt: epochMilliseconds().notNull(),
   },
   (table) => [index().on(table.scopeId, table.version), index().on(table.enrollmentId)],
