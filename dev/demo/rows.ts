@@ -100,6 +100,7 @@ function demoRoster(classId: string, classIndex: number): Unstamped<Enrollment>[
     rollNumber: index + 1,
     studentId: null,
     mergedIntoId: null,
+    joinedAt: 0,
     clickerId: null,
   }));
 }

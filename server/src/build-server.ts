@@ -14,6 +14,7 @@ import { acceptBoundedJson } from './http/json';
 import { type LogDestination, loggerOptions } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import { validateWithZod } from './http/validation';
+import { inboxRoute } from './inbox/routes';
 import { runJobs } from './jobs/run-jobs';
 import { pictureRoutes } from './pictures/routes';
 import { schoolRoutes } from './schools/routes';
@@ -72,6 +73,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   server.register(schoolRoutes, services);
   server.register(familyRoutes, services);
   server.register(syncRoutes, services);
+  server.register(inboxRoute, services);
   server.register(pictureRoutes, services);
   server.register(contentRoutes, services);
   server.register(clipRoute, services);

@@ -87,6 +87,7 @@ export function anEnrollment(schoolClass: Class, changes: Partial<Enrollment> = 
     classId: schoolClass.id,
     studentId: null,
     mergedIntoId: null,
+    joinedAt: 0,
     clickerId: null,
     ...changes,
   };

@@ -2,7 +2,7 @@ import type { Exam } from '../rows/quiz';
 import type { Tally } from './tally';
 
 /** Correct over asked, times the total, to two decimals. Null for a pupil who was asked nothing. */
-export function marksOf({ asked, correct }: Tally, exam: Exam): number | null {
+export function marksOf({ asked, correct }: Tally, exam: Pick<Exam, 'marks'>): number | null {
   return asked === 0 ? null : Math.round((100 * correct * exam.marks) / asked) / 100;
 }
 

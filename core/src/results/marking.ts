@@ -18,18 +18,24 @@ export function isCorrect(choice: number, correctIndex: number | null): boolean 
   return correctIndex === null ? null : choice === correctIndex;
 }
 
-/** Fills in what each answer caches about its question. Phone and server both call it. */
+type Mark = Pick<Answer, 'correct' | 'topicId'>;
+
+/** Fills in what an answer caches about its question. Phone and server both call it. */
+export function markAnswer<Given extends Pick<Answer, 'choice'>>(
+  answer: Given,
+  question: Pick<AskedQuestion, 'correctIndex' | 'topicId'> | undefined,
+): Given & Mark {
+  return {
+    ...answer,
+    correct: isCorrect(answer.choice, question?.correctIndex ?? null),
+    topicId: question?.topicId ?? null,
+  };
+}
+
 export function markAnswers(
   answers: readonly UnmarkedAnswer[],
   questions: readonly AskedQuestion[],
 ): Answer[] {
   const questionsById = new Map(questions.map((question) => [question.id, question]));
-  return answers.map((answer) => {
-    const question = questionsById.get(answer.questionId);
-    return {
-      ...answer,
-      correct: isCorrect(answer.choice, question?.correctIndex ?? null),
-      topicId: question?.topicId ?? null,
-    };
-  });
+  return answers.map((answer) => markAnswer(answer, questionsById.get(answer.questionId)));
 }

@@ -62,7 +62,10 @@ export function sessionResults(
   return { questions, pupils, tally: sumOf(questions.map((result) => result.tally)) };
 }
 
-function poolSheets(parts: readonly Part[], sheets: readonly PartSheet[]): Map<string, Pooled> {
+export function poolSheets(
+  parts: readonly Part[],
+  sheets: readonly PartSheet[],
+): Map<string, Pooled> {
   const pooled = new Map<string, Pooled>();
   for (const part of parts) {
     for (const sheet of sheets.filter(({ activityId }) => activityId === part.id)) {

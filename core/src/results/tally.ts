@@ -32,7 +32,7 @@ export function sumOf(tallies: readonly Tally[]): Tally {
 }
 
 /** A whole percentage. Null, never 0, when there is no answer to mark. */
-export function accuracyOf(tally: Tally): number | null {
+export function accuracyOf(tally: Pick<Tally, 'marked' | 'correct'>): number | null {
   return tally.marked === 0 ? null : Math.round((100 * tally.correct) / tally.marked);
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, name, syncedRow } from './fields';
+import { id, name, syncedRow, timestamp } from './fields';
 import { clickerId } from './kit';
 
 export const MAX_ROSTER_SIZE = 600;
@@ -23,6 +23,8 @@ export const enrollmentSchema = syncedRow.extend({
   mergedIntoId: id.nullable(),
   /** Overrides the kit's clicker for this roll number. */
   clickerId: clickerId.nullable(),
+  /** Zero when an app that does not know this field made the entry. */
+  joinedAt: timestamp.default(0),
 });
 
 export type Enrollment = z.infer<typeof enrollmentSchema>;

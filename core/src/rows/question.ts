@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { id, syncedRow, text } from './fields';
+import { allDifferent, id, syncedRow, text } from './fields';
 import { type QuestionDetails, questionDetailsSchema } from './question-details';
+import { MAX_QUESTIONS } from './quiz';
 
 export const MIN_OPTIONS = 2;
 export const MAX_OPTIONS = 4;
@@ -33,6 +34,11 @@ export const askedQuestionSchema = z
   .check(keyIsAnOption);
 
 export type AskedQuestion = z.infer<typeof askedQuestionSchema>;
+
+export const askedQuestionsSchema = z
+  .array(askedQuestionSchema)
+  .max(MAX_QUESTIONS)
+  .refine((questions) => allDifferent(questions.map((question) => question.id)));
 
 /** What it takes to show a question, whether it is from a quiz, a session or the bank. */
 export type ShownQuestion = Pick<AskedQuestion, 'stem' | 'options' | 'correctIndex'> &

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { allDifferent, id, name, syncedRow, timestamp } from './fields';
-import { askedQuestionSchema } from './question';
-import { examSchema, MAX_QUESTIONS } from './quiz';
+import { id, name, syncedRow, timestamp } from './fields';
+import { askedQuestionsSchema } from './question';
+import { examSchema } from './quiz';
 import { answerSettingsSchema } from './user';
 
 /** A live session that has ended. It holds nothing about any pupil: that is in its sheets. */
@@ -13,10 +13,7 @@ export const sessionSchema = syncedRow.extend({
   title: name,
   exam: examSchema.nullable(),
   /** Only the questions that were opened. */
-  questions: z
-    .array(askedQuestionSchema)
-    .max(MAX_QUESTIONS)
-    .refine((questions) => allDifferent(questions.map((question) => question.id))),
+  questions: askedQuestionsSchema,
   ...answerSettingsSchema.shape,
   /** Set when this session asks the questions that an interrupted one did not reach. */
   firstSessionId: id.nullable(),

@@ -8,7 +8,7 @@ import { MAX_QUESTIONS } from './quiz';
 /** The choice that stands for "I don't know". Any other is an option's index. */
 export const IDK = -1;
 
-const answerSchema = z.object({
+export const answerSchema = z.object({
   questionId: id,
   choice: z
     .int()
@@ -25,9 +25,9 @@ const answerSchema = z.object({
 
 export type Answer = z.infer<typeof answerSchema>;
 
-/** One pupil's work on one activity. Every figure in the product is computed from sheets. */
+/** One pupil's work on one activity of a class. Every figure in the product is computed from sheets. */
 export const sheetSchema = syncedRow.extend({
-  /** The session that the work was done in. */
+  /** The session or assignment. */
   activityId: id,
   classId: id,
   enrollmentId: id,

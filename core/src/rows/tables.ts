@@ -1,11 +1,22 @@
 import type { z } from 'zod';
+import {
+  type Assignment,
+  type AssignmentItem,
+  assignmentItemSchema,
+  assignmentSchema,
+  type AssignmentStart,
+  assignmentStartSchema,
+} from './assignment';
+import { type Certificate, certificateSchema } from './certificate';
 import { type Class, classSchema } from './class';
 import { type CurriculumEntry, curriculumEntrySchema } from './curriculum-entry';
 import { type Enrollment, enrollmentSchema } from './enrollment';
+import { type Flashcard, flashcardRowSchema } from './flashcard';
 import { type Folder, folderSchema } from './folder';
 import { type Kit, kitSchema } from './kit';
 import { type ParentLink, parentLinkSchema } from './parent-link';
 import { type Placement, placementSchema } from './placement';
+import { type PracticeSheet, practiceSheetSchema } from './practice-sheet';
 import { type Question, questionSchema } from './question';
 import { type QuestionReport, questionReportSchema } from './question-report';
 import { type Quiz, quizSchema } from './quiz';
@@ -29,7 +40,14 @@ export const TABLE_NAMES = [
   'quizzes',
   'placements',
   'sessions',
+  // Ahead of their assignment, so that no pupil gets it without their own questions.
+  'assignmentItems',
+  'assignments',
+  'assignmentStarts',
   'sheets',
+  'practiceSheets',
+  'flashcards',
+  'certificates',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];
@@ -48,7 +66,13 @@ export interface Rows {
   quizzes: Quiz;
   placements: Placement;
   sessions: Session;
+  assignmentItems: AssignmentItem;
+  assignments: Assignment;
+  assignmentStarts: AssignmentStart;
   sheets: Sheet;
+  practiceSheets: PracticeSheet;
+  flashcards: Flashcard;
+  certificates: Certificate;
 }
 
 /** A row as the app writes it. Sync adds `updatedAt` once it knows the server's time. */
@@ -68,5 +92,11 @@ export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   quizzes: quizSchema,
   placements: placementSchema,
   sessions: sessionSchema,
+  assignmentItems: assignmentItemSchema,
+  assignments: assignmentSchema,
+  assignmentStarts: assignmentStartSchema,
   sheets: sheetSchema,
+  practiceSheets: practiceSheetSchema,
+  flashcards: flashcardRowSchema,
+  certificates: certificateSchema,
 };

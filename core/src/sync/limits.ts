@@ -1,8 +1,18 @@
+import type { TableName } from '../rows/tables';
+
 /** Rows in one push, or in one page of a pull. */
 export const MAX_BATCH_ROWS = 500;
 
-/** Of those rows. A session holds its questions, and can be fifty times the size of any other row. */
-export const MAX_BATCH_SESSIONS = 25;
+/** Each row of these holds a set of questions, and can be fifty times the size of any other. */
+export const BULKY_TABLES: TableName[] = ['sessions', 'assignments', 'assignmentItems'];
+
+export const MAX_BULKY_ROWS = 25;
+
+/** Practice sheets are small, but to mark one the server has to generate its questions. */
+export function maxPushedRowsOf(table: TableName): number {
+  const isCostly = BULKY_TABLES.includes(table) || table === 'practiceSheets';
+  return isCostly ? MAX_BULKY_ROWS : MAX_BATCH_ROWS;
+}
 
 /** The size of a push, both as it is sent and once it is inflated. */
 export const MAX_PUSH_BYTES = 4 * 1024 * 1024;

@@ -4,7 +4,7 @@ import { type Rows, rowSchemas, TABLE_NAMES, type TableName } from '../rows/tabl
 import { MAX_BATCH_ROWS } from './limits';
 
 /** Raise it with each new table or field, so that an updated app pulls what it used to ignore. */
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 
 /** The request header in which an app names its version. */
 export const PROTOCOL_HEADER = 'sync-protocol';

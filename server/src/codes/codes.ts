@@ -4,7 +4,7 @@ import type { IssuedCode } from '@clicker/core/api/school';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connect';
 import { digestOf } from '../database/digest';
-import { DAY, HOUR, MINUTE } from '../durations';
+import { DAY, HOUR, MINUTE } from '@clicker/core/durations';
 import { HttpError } from '../http/errors';
 import { codes, type SingleUseKind } from '../tables/codes';
 

@@ -3,7 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { clips } from '../tables/clips';
 import { ContentError } from './content-error';
-import { findQuestions } from './find-questions';
+import { findQuestions } from '../content/find-questions';
 import { readKnownTopics } from './known-topics';
 import type { OpenFile } from './open-file';
 import type { Storage } from './storage';

@@ -3,7 +3,7 @@ import type { Complaint } from '@clicker/core/rows/question-report';
 import { desc, isNull } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { questionReports } from '../tables/question-reports';
-import { findQuestions } from './find-questions';
+import { findQuestions } from '../content/find-questions';
 import { print } from './terminal';
 
 const REASONS: Record<Complaint['reason'], string> = {

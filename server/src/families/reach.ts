@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import type { Database } from '../database/connect';
+import { assignmentStarts } from '../tables/assignment-starts';
 import { enrollments, isOnRoster } from '../tables/enrollments';
 import { sheets } from '../tables/sheets';
 import { users } from '../tables/users';
@@ -18,8 +19,8 @@ export interface Reach {
   enrollmentIds: string[];
   /** The classes that the pupils are in now. */
   classIds: string[];
-  /** In the classes that they were removed from, the sessions that they have a sheet in. */
-  keptSessionIds: string[];
+  /** In the classes that they were removed from, the activities that they took part in. */
+  keptActivityIds: string[];
 }
 
 export async function loadReach(db: Database, userId: string): Promise<Reach> {
@@ -44,16 +45,21 @@ export async function loadReach(db: Database, userId: string): Promise<Reach> {
     linkIds: sortedSet(links.map((link) => link.id)),
     enrollmentIds: sortedSet(entries.map((entry) => entry.id)),
     classIds: sortedSet(classIds),
-    keptSessionIds: sortedSet(await findSessionsOf(db, formerEntryIds)),
+    keptActivityIds: sortedSet(await findActivitiesOf(db, formerEntryIds)),
   };
 }
 
-async function findSessionsOf(db: Database, enrollmentIds: string[]): Promise<string[]> {
+async function findActivitiesOf(db: Database, enrollmentIds: string[]): Promise<string[]> {
+  const begun = db
+    .select({ activityId: assignmentStarts.assignmentId })
+    .from(assignmentStarts)
+    .where(inArray(assignmentStarts.enrollmentId, enrollmentIds));
   const found = await db
     .select({ activityId: sheets.activityId })
     .from(sheets)
-    .where(inArray(sheets.enrollmentId, enrollmentIds));
-  return found.map((sheet) => sheet.activityId);
+    .where(inArray(sheets.enrollmentId, enrollmentIds))
+    .union(begun);
+  return found.map(({ activityId }) => activityId);
 }
 
 /** The same ids have to give the same digest, in whatever order the database returns them. */

@@ -1,6 +1,6 @@
 import type { CodeKind } from '@clicker/core/accounts/codes';
 import type { ErrorCode } from '@clicker/core/api/errors';
-import { MINUTE } from '../durations';
+import { MINUTE } from '@clicker/core/durations';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { type Attempt, countAttempt, type Limits, uncountAttempt } from './counters';

@@ -1,4 +1,4 @@
-import { HOUR } from '../durations';
+import { HOUR } from '@clicker/core/durations';
 import type { Services } from '../services';
 import { type Attempt, countAttempt, type Limits } from './counters';
 

@@ -1,10 +1,10 @@
 import { and, eq, lte, not, or, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
-import { DAY } from '../durations';
+import { DAY } from '@clicker/core/durations';
 import { queueFileRemoval } from '../files/remove-files';
 import type { Services } from '../services';
 import { pictures } from '../tables/pictures';
-import { isInQuestion, isInSession } from './uses';
+import { isAsked, isInQuestion } from './uses';
 
 /** Long enough for a phone that is seldom online to send the row that names a picture. */
 export const KEPT_FOR = 30 * DAY;
@@ -17,14 +17,14 @@ export function removeUnusedPictures({ db, clock }: Pick<Services, 'db' | 'clock
     await transaction
       .update(pictures)
       .set({ keptUntil: now + KEPT_FOR })
-      .where(and(isDue, or(isInQuestion(), isInSession())));
+      .where(and(isDue, or(isInQuestion(), isAsked())));
     await removePictures(transaction, isDue);
   });
 }
 
-/** Those that were asked in a session stay with the school, as the session does. */
+/** Those that were asked of a class stay with the school, as the class's work does. */
 export function erasePicturesOf(transaction: Transaction, ownerId: string): Promise<void> {
-  return removePictures(transaction, and(eq(pictures.ownerId, ownerId), not(isInSession())));
+  return removePictures(transaction, and(eq(pictures.ownerId, ownerId), not(isAsked())));
 }
 
 async function removePictures(transaction: Transaction, filter: SQL | undefined): Promise<void> {

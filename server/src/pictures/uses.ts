@@ -1,7 +1,9 @@
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { type Reader, readFilter } from '../sync/reader';
+import { assignmentRules, assignments } from '../tables/assignments';
 import { pictures } from '../tables/pictures';
 import { questions } from '../tables/questions';
-import { pictureIdsIn, sessions } from '../tables/sessions';
+import { pictureIdsIn, sessionRules, sessions } from '../tables/sessions';
 
 // Conditions on a row of `pictures`. Only its owner's rows count, since anyone can name any id.
 
@@ -14,12 +16,20 @@ export function isInQuestion(): SQL {
   return sql`EXISTS (SELECT FROM ${questions} WHERE ${namesIt})`;
 }
 
-export function isInSession(sessionFilter?: SQL): SQL {
+/** In a session or an assignment. With a reader, only those that they may read count. */
+export function isAsked(reader?: Reader): SQL {
+  return sql`${or(
+    isAskedIn(sessions, reader && readFilter(sessionRules.readBy, reader)),
+    isAskedIn(assignments, reader && readFilter(assignmentRules.readBy, reader)),
+  )}`;
+}
+
+function isAskedIn(activities: typeof sessions | typeof assignments, filter?: SQL): SQL {
   const askedIt = and(
-    sql`${pictureIdsIn(sessions.questions)} ? ${pictures.id}::text`,
-    eq(sessions.teacherId, pictures.ownerId),
-    isNull(sessions.deletedAt),
-    sessionFilter,
+    sql`${pictureIdsIn(activities.questions)} ? ${pictures.id}::text`,
+    eq(activities.teacherId, pictures.ownerId),
+    isNull(activities.deletedAt),
+    filter,
   );
-  return sql`EXISTS (SELECT FROM ${sessions} WHERE ${askedIt})`;
+  return sql`EXISTS (SELECT FROM ${activities} WHERE ${askedIt})`;
 }

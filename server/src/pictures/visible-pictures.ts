@@ -1,12 +1,11 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { loadReader, readFilter } from '../sync/reader';
+import { loadReader } from '../sync/reader';
 import { pictures } from '../tables/pictures';
-import { sessionRules } from '../tables/sessions';
-import { isInSession } from './uses';
+import { isAsked } from './uses';
 
 /**
- * A picture is seen by its owner, and by whoever may read a session in which the owner asked it.
+ * A picture is seen by its owner, and by whoever may read an activity in which the owner asked it.
  * Should two of a pupil's teachers have used one id, the pupil sees the earlier upload.
  */
 export async function findVisiblePictures(
@@ -14,8 +13,8 @@ export async function findVisiblePictures(
   userId: string,
   ids: string[],
 ): Promise<{ id: string; fileId: string }[]> {
-  const isReadable = readFilter(sessionRules.readBy, await loadReader(db, userId));
-  const isVisible = or(eq(pictures.ownerId, userId), isInSession(isReadable));
+  const reader = await loadReader(db, userId);
+  const isVisible = or(eq(pictures.ownerId, userId), isAsked(reader));
   return db
     .selectDistinctOn([pictures.id], { id: pictures.id, fileId: pictures.fileId })
     .from(pictures)

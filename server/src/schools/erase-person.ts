@@ -10,12 +10,16 @@ import { lockAccounts, lockScopes } from '../sync/locks';
 import { readRow, readRows } from '../sync/read-rows';
 import { homeScopeOf } from '../sync/scopes';
 import { writeRows } from '../sync/write-rows';
+import { certificates } from '../tables/certificates';
 import { classes, classRules } from '../tables/classes';
 import { enrollments } from '../tables/enrollments';
+import { flashcards } from '../tables/flashcards';
 import { folders } from '../tables/folders';
 import { kits } from '../tables/kits';
+import { notifications } from '../tables/notifications';
 import { isLinkOf, parentLinks } from '../tables/parent-links';
 import { placements } from '../tables/placements';
+import { practiceSheets } from '../tables/practice-sheets';
 import { questionReports } from '../tables/question-reports';
 import { questions } from '../tables/questions';
 import { quizzes } from '../tables/quizzes';
@@ -45,7 +49,7 @@ export async function eraseRowsOf(
   const user = await readRow(transaction, userRules, userId);
   assert(user, 'A user keeps their row for good.');
 
-  // No tombstones: a link leaves the other phone with its reach, and nobody else reads the rest.
+  // No tombstones: rows leave a relative's phone with its reach, and a teacher's with the roster.
   await transaction.delete(parentLinks).where(isLinkOf(userId));
   await transaction.delete(kits).where(eq(kits.id, userId));
   await transaction.delete(folders).where(eq(folders.ownerId, userId));
@@ -53,6 +57,10 @@ export async function eraseRowsOf(
   await transaction.delete(placements).where(eq(placements.ownerId, userId));
   await transaction.delete(questions).where(eq(questions.ownerId, userId));
   await transaction.delete(questionReports).where(eq(questionReports.reporterId, userId));
+  await transaction.delete(practiceSheets).where(eq(practiceSheets.studentId, userId));
+  await transaction.delete(flashcards).where(eq(flashcards.studentId, userId));
+  await transaction.delete(certificates).where(eq(certificates.studentId, userId));
+  await transaction.delete(notifications).where(eq(notifications.parentId, userId));
   await erasePicturesOf(transaction, userId);
 
   await lockScopes(transaction, [homeScopeOf(user), ...(await findSchoolsOf(transaction, user))]);

@@ -58,6 +58,7 @@ async function joinByClassCode(
       studentId: student.id,
       mergedIntoId: null,
       clickerId: null,
+      joinedAt: now,
     };
     await writeEntries(transaction, roster, [entry]);
   }

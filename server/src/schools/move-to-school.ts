@@ -2,8 +2,11 @@ import type { User } from '@clicker/core/rows/user';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
 import { homeScopeOf, takeVersions } from '../sync/scopes';
-import { writeRows } from '../sync/write-rows';
+import { moveRows } from '../sync/write-rows';
+import { certificates } from '../tables/certificates';
 import { enrollments } from '../tables/enrollments';
+import { flashcards } from '../tables/flashcards';
+import { practiceSheets } from '../tables/practice-sheets';
 import { questionReports } from '../tables/question-reports';
 import { users } from '../tables/users';
 
@@ -16,28 +19,22 @@ export async function moveToSchool(
   student: User,
   schoolId: User['schoolId'],
 ): Promise<User> {
-  if (student.schoolId === schoolId) return student;
-
+  const { id } = student;
   const moved = { ...student, schoolId };
   const scopeId = homeScopeOf(moved);
+  // Even within one school: new versions are what bring practice to the teacher of a new class.
+  await moveRows(transaction, practiceSheets, eq(practiceSheets.studentId, id), scopeId);
+  if (student.schoolId === schoolId) return student;
+
   const version = await takeVersions(transaction, scopeId, 1);
   await transaction
     .update(users)
     .set({ schoolId, scopeId, version, writerId: null })
-    .where(eq(users.id, student.id));
-  await moveReports(transaction, student, scopeId);
+    .where(eq(users.id, id));
+  await moveRows(transaction, questionReports, eq(questionReports.reporterId, id), scopeId);
+  await moveRows(transaction, flashcards, eq(flashcards.studentId, id), scopeId);
+  await moveRows(transaction, certificates, eq(certificates.studentId, id), scopeId);
   return moved;
-}
-
-/** `writeRows` takes no row from another scope, so they are removed from the old one first. */
-async function moveReports(
-  transaction: Transaction,
-  student: User,
-  scopeId: string,
-): Promise<void> {
-  const isOwn = eq(questionReports.reporterId, student.id);
-  const reports = await transaction.delete(questionReports).where(isOwn).returning();
-  await writeRows(transaction, questionReports, scopeId, reports);
 }
 
 /** The ids of the schools in which a student has entries. */

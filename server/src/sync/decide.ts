@@ -8,6 +8,7 @@ import { readRowsById } from './read-rows';
 import type { Reader } from './reader';
 import { rulesByTable } from './rules-by-table';
 import { type Change, isNewest, type WriteCheck } from './table-rules';
+import type { WrittenScopes } from './written-scopes';
 
 /** Room for the clocks of several server processes to differ. */
 const MAX_STAMP_LEAD_MS = 60_000;
@@ -16,7 +17,7 @@ const sentRowSchema = z.looseObject({ id });
 
 type SentRow = z.infer<typeof sentRowSchema>;
 
-export interface PushContext extends Reader {
+export interface PushContext extends Reader, Pick<WrittenScopes, 'scopeOf'> {
   transaction: Transaction;
   now: number;
 }
@@ -77,9 +78,11 @@ function decide<Row extends SyncedRow>(
   now: number,
 ): Decision<Row> {
   const verdict = check(change);
-  if (typeof verdict === 'string') return { kind: 'refuse', id: sent.id, reason: verdict };
+  if (typeof verdict === 'string' && verdict !== 'storedStands') {
+    return { kind: 'refuse', id: sent.id, reason: verdict };
+  }
 
-  if (!isNewest(change)) {
+  if (verdict === 'storedStands' || !isNewest(change)) {
     return isEqual(sent, change.stored)
       ? { kind: 'alreadyStored' }
       : { kind: 'stale', id: sent.id };

@@ -1,5 +1,6 @@
+import { groupedBy } from '@clicker/core/grouped';
 import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
-import { MAX_BATCH_ROWS, MAX_BATCH_SESSIONS } from '@clicker/core/sync/limits';
+import { MAX_BATCH_ROWS, maxPushedRowsOf } from '@clicker/core/sync/limits';
 import {
   countRows,
   type PerTable,
@@ -11,13 +12,14 @@ import {
 import { inArray } from 'drizzle-orm';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
+import { consequences } from './consequences';
 import { decideAll, type Decision, type PushContext } from './decide';
 import { lockAccounts, lockScopes } from './locks';
 import { loadReader, readVisibleRows } from './reader';
 import { rulesByTable } from './rules-by-table';
-import { homeScopeOf } from './scopes';
 import type { TableRules } from './table-rules';
 import { writePushedRows } from './write-rows';
+import { loadWrittenScopes } from './written-scopes';
 
 const FORBIDDEN: PushResult<never> = { outcome: 'refused', reason: 'forbidden', serverRow: null };
 
@@ -27,20 +29,16 @@ export async function push(
   userId: string,
   { writerId, rows }: PushRequest,
 ): Promise<PushReply> {
-  if (countRows(rows) > MAX_BATCH_ROWS) {
-    throw new HttpError('tooLarge', `A push may hold at most ${MAX_BATCH_ROWS} rows`);
-  }
-  if ((rows.sessions?.length ?? 0) > MAX_BATCH_SESSIONS) {
-    throw new HttpError('tooLarge', `A push may hold at most ${MAX_BATCH_SESSIONS} sessions`);
-  }
+  requireWithinLimits(rows);
 
   const results: PerTable<PushResult> = {};
   await db.transaction(async (transaction) => {
     await lockAccounts(transaction, [userId]);
     const reader = await loadReader(transaction, userId);
-    await lockScopes(transaction, [homeScopeOf(reader.actor)]);
+    const { ids, scopeOf } = await loadWrittenScopes(transaction, reader.actor);
+    await lockScopes(transaction, ids);
 
-    const context = { ...reader, transaction, now: clock() };
+    const context = { ...reader, transaction, scopeOf, now: clock() };
     for (const tableName of TABLE_NAMES) {
       const values = rows[tableName];
       if (values) results[tableName] = await pushTable(context, tableName, values, writerId);
@@ -49,20 +47,39 @@ export async function push(
   return { results, now: clock() };
 }
 
+function requireWithinLimits(rows: PushRequest['rows']): void {
+  if (countRows(rows) > MAX_BATCH_ROWS) {
+    throw new HttpError('tooLarge', `A push may hold at most ${MAX_BATCH_ROWS} rows`);
+  }
+  for (const tableName of TABLE_NAMES) {
+    const limit = maxPushedRowsOf(tableName);
+    if ((rows[tableName]?.length ?? 0) > limit) {
+      throw new HttpError('tooLarge', `A push may hold at most ${limit} ${tableName}`);
+    }
+  }
+}
+
 async function pushTable<Table extends TableName>(
   context: PushContext,
   tableName: Table,
   values: unknown[],
   writerId: string,
 ): Promise<PushResult<Rows[Table]>[]> {
-  const { transaction, actor } = context;
+  const { transaction, scopeOf } = context;
   const rules: TableRules<Rows[Table]> = rulesByTable[tableName];
   const decisions = await decideAll(context, tableName, values);
 
   const writes = decisions
     .filter((decision) => decision.kind === 'write')
     .map(({ row, isAsSent }) => ({ row, writerId: isAsSent ? writerId : null }));
-  const writtenIds = await writePushedRows(transaction, rules.table, homeScopeOf(actor), writes);
+  const writtenIds = new Set<string>();
+  for (const [scopeId, inScope] of groupedBy(writes, ({ row }) => scopeOf(row))) {
+    const ids = await writePushedRows(transaction, rules.table, scopeId, inScope);
+    for (const id of ids) writtenIds.add(id);
+  }
+
+  const written = writes.map(({ row }) => row).filter(({ id }) => writtenIds.has(id));
+  if (written.length > 0) await consequences[tableName]?.(context, written);
 
   const serverRows = await readUnsavedRows(context, rules, decisions);
   return decisions.map((decision) => resultOf(decision, writtenIds, serverRows));

@@ -1,11 +1,17 @@
 import type { Rows, TableName } from '@clicker/core/rows/tables';
+import { assignmentItemRules } from '../tables/assignment-items';
+import { assignmentStartRules } from '../tables/assignment-starts';
+import { assignmentRules } from '../tables/assignments';
+import { certificateRules } from '../tables/certificates';
 import { classRules } from '../tables/classes';
 import { curriculumEntryRules } from '../tables/curriculum-entries';
 import { enrollmentRules } from '../tables/enrollments';
+import { flashcardRules } from '../tables/flashcards';
 import { folderRules } from '../tables/folders';
 import { kitRules } from '../tables/kits';
 import { parentLinkRules } from '../tables/parent-links';
 import { placementRules } from '../tables/placements';
+import { practiceSheetRules } from '../tables/practice-sheets';
 import { questionReportRules } from '../tables/question-reports';
 import { questionRules } from '../tables/questions';
 import { quizRules } from '../tables/quizzes';
@@ -29,5 +35,11 @@ export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
   quizzes: quizRules,
   placements: placementRules,
   sessions: sessionRules,
+  assignmentItems: assignmentItemRules,
+  assignments: assignmentRules,
+  assignmentStarts: assignmentStartRules,
   sheets: sheetRules,
+  practiceSheets: practiceSheetRules,
+  flashcards: flashcardRules,
+  certificates: certificateRules,
 };

@@ -1,5 +1,5 @@
 import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
-import { MAX_BATCH_SESSIONS } from '@clicker/core/sync/limits';
+import { BULKY_TABLES, MAX_BULKY_ROWS } from '@clicker/core/sync/limits';
 import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
@@ -44,8 +44,8 @@ export async function readScopePage(
     upTo: Math.min(position + MAX_VERSIONS_PER_PAGE, scope.version),
   };
   const found = await findVersions(snapshot, puller, searched, limit + 1);
-  const sessions = found.filter(({ tableName }) => tableName === 'sessions');
-  const firstOfNextPage = sessions[MAX_BATCH_SESSIONS] ?? found[limit];
+  const bulky = found.filter(({ tableName }) => BULKY_TABLES.includes(tableName));
+  const firstOfNextPage = bulky[MAX_BULKY_ROWS] ?? found[limit];
   const upTo = firstOfNextPage ? firstOfNextPage.version - 1 : searched.upTo;
 
   const rows: PerTable<SyncedRow> = {};

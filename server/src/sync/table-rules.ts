@@ -11,8 +11,11 @@ export interface Change<Row> {
   stored: Row | undefined;
 }
 
-/** The row to store, with the server's own fields put right, or why nothing may be stored. */
-export type Verdict<Row> = Row | RefusalReason;
+/**
+ * The row to store, with the server's own fields put right, or why nothing may be stored.
+ * `storedStands` is for a row whose first write wins, whatever the stamps say.
+ */
+export type Verdict<Row> = Row | RefusalReason | 'storedStands';
 
 export type WriteCheck<Row> = (change: Change<Row>) => Verdict<Row>;
 
@@ -44,6 +47,11 @@ export function alters<Row>({ pushed, stored }: Change<Row>, ...fields: (keyof R
 /** The last write wins. Of two with one stamp, the first to arrive stands. */
 export function isNewest({ pushed, stored }: Change<SyncedRow>): boolean {
   return !stored || pushed.updatedAt > stored.updatedAt;
+}
+
+/** The changes that would add a row once `room` rows have been added. */
+export function newRowsPast<Row>(room: number, batch: Change<Row>[]): Set<Change<Row>> {
+  return new Set(batch.filter(({ stored }) => !stored).slice(Math.max(room, 0)));
 }
 
 /** The check for a row that one teacher owns for good. */

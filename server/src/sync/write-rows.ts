@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import type { SyncedRow } from '@clicker/core/sync/protocol';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Transaction } from '../database/connect';
@@ -21,6 +21,25 @@ export async function writeRows<Row extends SyncedRow>(
   const writes = rows.map((row) => ({ row, writerId: null }));
   const writtenIds = await writePushedRows(transaction, table, scopeId, writes);
   assert(writtenIds.size === rows.length, 'A row belongs to another scope.');
+}
+
+/** Gives rows new versions in a scope. The caller's locks must keep the set of them from changing. */
+export async function moveRows(
+  transaction: Transaction,
+  table: SyncedTable<unknown>,
+  filter: SQL,
+  scopeId: string,
+): Promise<void> {
+  const count = await transaction.$count(table, filter);
+  if (count === 0) return;
+
+  const firstVersion = await takeVersions(transaction, scopeId, count);
+  await transaction.execute(sql`
+    UPDATE ${table}
+    SET scope_id = ${scopeId}, version = ${firstVersion} + moved.place - 1, writer_id = NULL
+    FROM (SELECT id, row_number() OVER (ORDER BY version) AS place FROM ${table} WHERE ${filter}) moved
+    WHERE ${table.id} = moved.id
+  `);
 }
 
 /** Writes rows under new versions and gives their ids, less any that another scope holds. */

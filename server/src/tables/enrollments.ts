@@ -1,6 +1,8 @@
 import { type Enrollment, MAX_ROSTER_SIZE } from '@clicker/core/rows/enrollment';
-import { and, count, eq, inArray, isNull } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import { type AnyPgColumn, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Actor } from '../auth/actor';
+import { epochMilliseconds } from '../database/columns';
 import type { Database } from '../database/connect';
 import { homeScopeOf } from '../sync/scopes';
 import { syncedColumns } from '../sync/synced-table';
@@ -20,6 +22,7 @@ export const enrollments = pgTable(
     studentId: uuid().references(() => users.id),
     mergedIntoId: uuid().references((): AnyPgColumn => enrollments.id),
     clickerId: text(),
+    joinedAt: epochMilliseconds().notNull().default(0),
   },
   (table) => [
     index().on(table.scopeId, table.version),
@@ -60,6 +63,16 @@ export const enrollmentRules: TableRules<Enrollment> = {
     };
   },
 };
+
+/** The read filter for a student's own rows that their teachers may see. */
+export function isPupilOf(teacher: Actor, studentId: AnyPgColumn): SQL {
+  const isTaught = and(
+    inClassTaughtBy(teacher, enrollments.classId),
+    isNull(enrollments.deletedAt),
+    isNull(enrollments.mergedIntoId),
+  );
+  return sql`${studentId} IN (SELECT ${enrollments.studentId} FROM ${enrollments} WHERE ${isTaught})`;
+}
 
 /** Whether an entry stands for a pupil of its class: it is neither removed nor merged away. */
 export function isOnRoster({ deletedAt, mergedIntoId }: Enrollment): boolean {

@@ -7,7 +7,7 @@ import { eq, type SQL } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Actor } from '../auth/actor';
 import { syncedColumns } from '../sync/synced-table';
-import { alters, type TableRules } from '../sync/table-rules';
+import { alters, newRowsPast, type TableRules } from '../sync/table-rules';
 import { users } from './users';
 
 /** A report is in its reporter's scope, and moves with a student who changes school. */
@@ -35,7 +35,7 @@ export const questionReportRules: TableRules<QuestionReport> = {
   },
   async writeCheck(actor, batch, db) {
     const room = MAX_REPORTS_PER_ACCOUNT - (await db.$count(questionReports, isReportBy(actor)));
-    const pastLimit = new Set(batch.filter(({ stored }) => !stored).slice(room));
+    const pastLimit = newRowsPast(room, batch);
 
     return (change) => {
       if (pastLimit.has(change)) return 'tooLarge';

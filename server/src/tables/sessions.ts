@@ -4,6 +4,7 @@ import type { Session } from '@clicker/core/rows/session';
 import { inArray, type SQL, sql } from 'drizzle-orm';
 import { boolean, index, jsonb, type PgColumn, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
+import type { Reach } from '../families/reach';
 import { syncedColumns } from '../sync/synced-table';
 import { alters, type Change, type TableRules } from '../sync/table-rules';
 import { classes, inClassTaughtBy, loadClassRefusals } from './classes';
@@ -42,6 +43,14 @@ export function pictureIdsIn(questions: PgColumn): SQL {
   return sql`jsonb_path_query_array(${questions}, '$[*].pictureId ? (@ != null)')`;
 }
 
+/** The read filter for a family's sessions and assignments. */
+export function isActivityIn(
+  { classIds, keptActivityIds }: Reach,
+  { id, classId }: { id: PgColumn; classId: PgColumn },
+): SQL {
+  return sql`(${inArray(classId, classIds)} OR ${id} = ANY(${sql.param(keptActivityIds)}))`;
+}
+
 /**
  * A class's teacher reads its sessions, and writes them in their own name. Its pupils and their
  * parents read them, and after a removal keep those that the pupil has a sheet in.
@@ -50,8 +59,7 @@ export const sessionRules: TableRules<Session> = {
   table: sessions,
   readBy: {
     teacher: (teacher) => inClassTaughtBy(teacher, sessions.classId),
-    family: ({ classIds, keptSessionIds }) =>
-      sql`(${inArray(sessions.classId, classIds)} OR ${sessions.id} = ANY(${sql.param(keptSessionIds)}))`,
+    family: (reach) => isActivityIn(reach, sessions),
   },
   async writeCheck(actor, batch, db) {
     const refusalIn = await loadClassRefusals(actor, batch, db);

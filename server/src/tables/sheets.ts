@@ -1,28 +1,21 @@
 import { choicesOf, markAnswers } from '@clicker/core/results/marking';
-import type { Enrollment } from '@clicker/core/rows/enrollment';
-import type { Session } from '@clicker/core/rows/session';
-import { type Answer, classSheetId, type Sheet } from '@clicker/core/rows/sheet';
-import { inArray } from 'drizzle-orm';
+import type { Answer, Sheet } from '@clicker/core/rows/sheet';
 import { boolean, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
+import type { Actor } from '../auth/actor';
 import { epochMilliseconds } from '../database/columns';
+import { loadPapers, type Paper } from '../results/papers';
 import { readRowsById } from '../sync/read-rows';
 import { syncedColumns } from '../sync/synced-table';
-import { alters, type TableRules, type Verdict } from '../sync/table-rules';
-import { classes, inClassTaughtBy, loadClassRefusals } from './classes';
-import { enrollmentRules, enrollments } from './enrollments';
-import { sessionRules } from './sessions';
+import { alters, type Change, type TableRules, type Verdict } from '../sync/table-rules';
+import { assignmentStartRules } from './assignment-starts';
+import { loadPartRefusals, partColumns, readByTeacherAndPupil } from './pupils-parts';
 
 export const sheets = pgTable(
   'sheets',
   {
     ...syncedColumns,
     activityId: uuid().notNull(),
-    classId: uuid()
-      .notNull()
-      .references(() => classes.id),
-    enrollmentId: uuid()
-      .notNull()
-      .references(() => enrollments.id),
+    ...partColumns,
     absent: boolean().notNull(),
     /** Answers are only ever read and written whole, which is quicker with json than jsonb. */
     answers: json().$type<Answer[]>().notNull(),
@@ -32,45 +25,44 @@ export const sheets = pgTable(
 );
 
 /**
- * A class's teacher reads and writes its sheets, and the server marks them again. Pupils and their
- * parents read the pupil's own.
+ * A class's teacher reads and writes its sheets, and a pupil hands in the assignments that they
+ * have started. The server marks them again. Pupils and their parents read the pupil's own.
  */
 export const sheetRules: TableRules<Sheet> = {
   table: sheets,
-  readBy: {
-    teacher: (teacher) => inClassTaughtBy(teacher, sheets.classId),
-    family: ({ enrollmentIds }) => inArray(sheets.enrollmentId, enrollmentIds),
-  },
+  readBy: readByTeacherAndPupil(sheets),
   async writeCheck(actor, batch, db) {
-    const sessionIds = batch.map(({ pushed }) => pushed.activityId);
-    const enrollmentIds = batch.map(({ pushed }) => pushed.enrollmentId);
-    const refusalIn = await loadClassRefusals(actor, batch, db);
-    const sessionsById = await readRowsById(db, sessionRules, sessionIds);
-    const enrollmentsById = await readRowsById(db, enrollmentRules, enrollmentIds);
+    const isPupil = actor.role === 'student';
+    const pushedSheets = batch.map(({ pushed }) => pushed);
+    const refusalOf = await loadPartRefusals(actor, batch, db);
+    const paperOf = await loadPapers(db, pushedSheets);
+    const handedInIds = isPupil ? pushedSheets.map(({ id }) => id) : [];
+    const starts = await readRowsById(db, assignmentStartRules, handedInIds);
 
     return (change) => {
       const { pushed } = change;
       if (alters(change, 'classId', 'activityId', 'enrollmentId')) return 'forbidden';
-      const session = sessionsById.get(pushed.activityId);
-      const enrollment = enrollmentsById.get(pushed.enrollmentId);
-      return refusalIn(pushed.classId) ?? checkSheet(pushed, session, enrollment);
+      if (isPupil && !starts.has(pushed.id)) return 'forbidden';
+      return refusalOf(pushed, pushed.activityId) ?? checkSheet(actor, change, paperOf(pushed));
     };
   },
 };
 
-function checkSheet(
-  sheet: Sheet,
-  session: Session | undefined,
-  enrollment: Enrollment | undefined,
-): Verdict<Sheet> {
-  if (!session || !enrollment) return 'parentMissing';
-  if (session.classId !== sheet.classId || enrollment.classId !== sheet.classId) return 'forbidden';
-  if (sheet.id !== classSheetId(session.id, enrollment.id)) return 'invalid';
-  if (!sheet.answers.every((answer) => couldBeGiven(answer, session))) return 'invalid';
-  return { ...sheet, answers: markAnswers(sheet.answers, session.questions) };
+function checkSheet(actor: Actor, change: Change<Sheet>, paper: Paper | undefined): Verdict<Sheet> {
+  const { pushed, stored } = change;
+  if (!paper) return 'parentMissing';
+  if (paper.classId !== pushed.classId) return 'forbidden';
+  if (!pushed.answers.every((answer) => couldBeGiven(answer, paper))) return 'invalid';
+
+  const marked = { ...pushed, answers: markAnswers(pushed.answers, paper.questions) };
+  if (paper.activity === 'session') return actor.role === 'teacher' ? marked : 'forbidden';
+
+  // The first submission stands. A teacher can still mend a slip in copying it from paper.
+  const isMended = actor.role === 'teacher' && !alters(change, 'submittedAt');
+  return stored && !isMended ? 'storedStands' : { ...marked, absent: false, deletedAt: null };
 }
 
-function couldBeGiven(answer: Answer, session: Session): boolean {
-  const question = session.questions.find(({ id }) => id === answer.questionId);
-  return question !== undefined && choicesOf(question, session).includes(answer.choice);
+function couldBeGiven(answer: Answer, paper: Paper): boolean {
+  const question = paper.questions.find(({ id }) => id === answer.questionId);
+  return question !== undefined && choicesOf(question, paper).includes(answer.choice);
 }
