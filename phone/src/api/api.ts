@@ -1,4 +1,5 @@
 import { type Endpoint, nothing, type SignedInEndpoint } from '@clicker/core/api/endpoint';
+import { type Inbox, inboxSchema } from '@clicker/core/api/inbox';
 import { isJpeg, PICTURE_TYPE } from '@clicker/core/pictures/jpeg';
 import { PICTURE_TIMEOUT_MS } from '@clicker/core/pictures/limits';
 import { MAX_PUSH_BYTES } from '@clicker/core/sync/limits';
@@ -34,6 +35,7 @@ export interface Api {
   ) => Promise<Reply>;
   push: (accessToken: string, batch: PushRequest, signal?: AbortSignal) => Promise<PushReply>;
   pull: (accessToken: string, query: PullRequest, signal?: AbortSignal) => Promise<PullReply>;
+  inbox: (accessToken: string, signal?: AbortSignal) => Promise<Inbox>;
   uploadPicture: (
     accessToken: string,
     id: string,
@@ -80,6 +82,9 @@ export function createApi(network: Server): Api {
         signal,
       });
     },
+
+    inbox: (accessToken, signal) =>
+      request(network, '/inbox', inboxSchema, { headers: bearing(accessToken), signal }),
 
     async uploadPicture(accessToken, id, bytes, signal) {
       await request(network, `/pictures/${id}`, nothing, {

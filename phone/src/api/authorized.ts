@@ -1,5 +1,6 @@
 import { authEndpoints } from '@clicker/core/api/auth';
 import type { SignedInEndpoint } from '@clicker/core/api/endpoint';
+import type { Inbox } from '@clicker/core/api/inbox';
 import { lookUpPicturesEndpoint } from '@clicker/core/api/pictures';
 import type { PullReply, PullRequest, PushReply, PushRequest } from '@clicker/core/sync/protocol';
 import type { Secrets } from '../device/device';
@@ -15,6 +16,7 @@ export interface AuthorizedApi {
   ) => Promise<Reply>;
   push: (batch: PushRequest) => Promise<PushReply>;
   pull: (query: PullRequest) => Promise<PullReply>;
+  inbox: () => Promise<Inbox>;
   /** Gives those that the server has and the account may see. */
   lookUpPictures: (ids: string[]) => Promise<string[]>;
   uploadPicture: (id: string, bytes: Uint8Array) => Promise<void>;
@@ -38,6 +40,7 @@ export function authorize(caller: Caller): AuthorizedApi {
     call,
     push: (batch) => withAccessToken(caller, (token) => api.push(token, batch, signal)),
     pull: (query) => withAccessToken(caller, (token) => api.pull(token, query, signal)),
+    inbox: () => withAccessToken(caller, (token) => api.inbox(token, signal)),
     lookUpPictures: async (ids) => (await call(lookUpPicturesEndpoint, { ids })).ids,
     uploadPicture: (id, bytes) =>
       withAccessToken(caller, (token) => api.uploadPicture(token, id, bytes, signal)),

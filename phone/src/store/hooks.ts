@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   type UseMutationResult,
@@ -23,12 +24,29 @@ export function useRead<Arguments extends unknown[], Result>(
   read: (db: Database, ...args: Arguments) => Promise<Result>,
   ...args: Arguments
 ): UseQueryResult<Result> {
+  return useReadWhile(true, read, args);
+}
+
+/** For a long read on a screen that stays open under others. It catches up on coming into sight. */
+export function useReadInSight<Arguments extends unknown[], Result>(
+  read: (db: Database, ...args: Arguments) => Promise<Result>,
+  ...args: Arguments
+): UseQueryResult<Result> {
+  return useReadWhile(useIsFocused(), read, args);
+}
+
+function useReadWhile<Arguments extends unknown[], Result>(
+  enabled: boolean,
+  read: (db: Database, ...args: Arguments) => Promise<Result>,
+  args: Arguments,
+): UseQueryResult<Result> {
   const store = useAccountStore();
   // The key is the caller's own, so a screen never opens on what another one read earlier.
   const caller = useId();
   return useQuery({
     queryKey: [caller, ...args],
     queryFn: () => store.read((db) => read(db, ...args)),
+    enabled,
   });
 }
 

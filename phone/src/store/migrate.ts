@@ -5,9 +5,11 @@ import { live } from './migrations/003-live';
 import { content } from './migrations/004-content';
 import { drafts } from './migrations/005-drafts';
 import { pictures } from './migrations/006-pictures';
+import { homework } from './migrations/007-homework';
+import { tallies } from './migrations/008-tallies';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
-const MIGRATIONS = [rows, sync, live, content, drafts, pictures];
+const MIGRATIONS = [rows, sync, live, content, drafts, pictures, homework, tallies];
 
 export async function migrate(connection: SqlConnection): Promise<void> {
   const result = await connection.query('PRAGMA user_version', []);

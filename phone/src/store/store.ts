@@ -4,6 +4,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import type { Device, SqlConnection, SqlValue } from '../device/device';
 import { migrate } from './migrate';
+import { recountChangedActivities } from './recount';
 import { pendingSync } from './sync-tables';
 import { syncedTables } from './tables';
 import { inPages, upsert } from './upsert';
@@ -19,6 +20,8 @@ export interface Edit {
   save: <Table extends TableName>(table: Table, rows: Unstamped<Rows[Table]>[]) => Promise<void>;
 }
 
+type EditListener = (edit: { isLocal: boolean }) => void;
+
 /** One account's SQLite file. */
 export class Store {
   readonly userId: string;
@@ -27,7 +30,7 @@ export class Store {
 
   private readonly connection: SqlConnection;
   private readonly db: Database;
-  private readonly editListeners = new Set<() => void>();
+  private readonly editListeners = new Set<EditListener>();
 
   /** There is one connection, so a statement run during a transaction would become part of it. */
   private readonly mutex = new Mutex();
@@ -66,7 +69,13 @@ export class Store {
 
   /** A transaction that uploads nothing: for what stays on this phone or came from the server. */
   write<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => this.db.transaction(work));
+    return this.mutex.runExclusive(() =>
+      this.db.transaction(async (db) => {
+        const result = await work(db);
+        await recountChangedActivities(db);
+        return result;
+      }),
+    );
   }
 
   /** A transaction for the user's own changes. */
@@ -74,12 +83,18 @@ export class Store {
     const result = await this.write((db) =>
       work({ db, save: (table, rows) => saveRows(db, table, rows, this.now()) }),
     );
-    for (const listener of this.editListeners) listener();
+    for (const listener of this.editListeners) listener({ isLocal: false });
     return result;
   }
 
+  /** An edit that screens show, but that has nothing to upload and so starts no sync. */
+  async editLocally(work: (db: Database) => Promise<unknown>): Promise<void> {
+    await this.write(work);
+    for (const listener of this.editListeners) listener({ isLocal: true });
+  }
+
   /** Calls back after each committed edit. Returns a function that stops it. */
-  onEdit(listener: () => void): () => void {
+  onEdit(listener: EditListener): () => void {
     this.editListeners.add(listener);
     return () => this.editListeners.delete(listener);
   }

@@ -28,3 +28,15 @@ export async function upsert(
     await db.insert(table).values(page).onConflictDoUpdate({ target: table.id, set });
   }
 }
+
+/** For thousands of rows of plain values. They travel as one parameter, which is much quicker. */
+export async function insertAll<Table extends SQLiteTable>(
+  db: Database,
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+): Promise<void> {
+  const values = Object.keys(getTableColumns(table)).map((column) => sql`value ->> ${column}`);
+  await db
+    .insert(table)
+    .select(sql`SELECT ${sql.join(values, sql`, `)} FROM json_each(${JSON.stringify(rows)})`);
+}

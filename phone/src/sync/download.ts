@@ -2,10 +2,12 @@ import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
 import { countRows, type PullReply, type SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, inArray } from 'drizzle-orm';
 import { ApiError, hasProblem } from '../api/api-error';
-import type { Database } from '../store/store';
+import type { Database, Store } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
 import { syncedTables } from '../store/tables';
 import { upsert } from '../store/upsert';
+import { forgetFormerPupils } from './former-pupils';
+import { requeueChildren } from './settle';
 import type { Transfer } from './transfer';
 import { markAllUnseen, markSeen, removeUnseen } from './unseen';
 
@@ -18,7 +20,7 @@ export async function download(transfer: Transfer, epoch: string): Promise<void>
     // Restored since this run began. The next run offers it the phone's rows before pulling.
     if (page.epoch !== epoch) throw new ApiError('serverError');
 
-    const changedRows = await store.write((db) => applyPage(db, page, store.now()));
+    const changedRows = await store.write((db) => applyPage(db, page, store));
     if (changedRows > 0) await onProgress();
     if (!page.hasMore) return;
   }
@@ -39,7 +41,7 @@ async function pullPage({ store, server, size, writerId }: Transfer): Promise<Pu
 }
 
 /** Gives the number of rows that arrived or left. */
-async function applyPage(db: Database, page: PullReply, now: number): Promise<number> {
+async function applyPage(db: Database, page: PullReply, { userId, now }: Store): Promise<number> {
   if (page.restarted) await markAllUnseen(db);
   for (const tableName of TABLE_NAMES) {
     const rows = page.rows[tableName];
@@ -48,8 +50,10 @@ async function applyPage(db: Database, page: PullReply, now: number): Promise<nu
   await db.update(syncState).set({ cursor: page.cursor });
   if (page.hasMore) return countRows(page.rows);
 
-  await db.update(syncState).set({ lastSyncedAt: now });
-  return countRows(page.rows) + (await removeUnseen(db));
+  await db.update(syncState).set({ lastSyncedAt: now() });
+  const removedRows = await removeUnseen(db);
+  await forgetFormerPupils(db, userId);
+  return countRows(page.rows) + removedRows;
 }
 
 async function applyRows(db: Database, tableName: TableName, rows: SyncedRow[]): Promise<void> {
@@ -69,4 +73,5 @@ async function applyRows(db: Database, tableName: TableName, rows: SyncedRow[]):
   }
 
   await upsert(db, syncedTables[tableName], [...arrived.values()]);
+  await requeueChildren(db, tableName);
 }

@@ -1,5 +1,5 @@
 import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
-import { MAX_BATCH_SESSIONS } from '@clicker/core/sync/limits';
+import { maxPushedRowsOf } from '@clicker/core/sync/limits';
 import type { SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../store/store';
@@ -21,9 +21,9 @@ export function isEntryOf(tableName: TableName): SQL | undefined {
 export async function nextBatch(db: Database, limit: number): Promise<Map<TableName, QueuedRow[]>> {
   const batch = new Map<TableName, QueuedRow[]>();
   let room = limit;
-  for (const tableName of TABLE_NAMES) {
+  for (const tableName of await findWaitingTables(db)) {
     const table = syncedTables[tableName];
-    const wanted = tableName === 'sessions' ? Math.min(room, MAX_BATCH_SESSIONS) : room;
+    const wanted = Math.min(room, maxPushedRowsOf(tableName));
     const queued = await db
       .select({ entryId: pendingSync.id, row: table })
       .from(pendingSync)
@@ -36,4 +36,12 @@ export async function nextBatch(db: Database, limit: number): Promise<Map<TableN
     room -= queued.length;
   }
   return batch;
+}
+
+async function findWaitingTables(db: Database): Promise<TableName[]> {
+  const waiting = await db
+    .selectDistinct({ tableName: pendingSync.tableName })
+    .from(pendingSync)
+    .where(isNull(pendingSync.refusal));
+  return TABLE_NAMES.filter((name) => waiting.some(({ tableName }) => tableName === name));
 }

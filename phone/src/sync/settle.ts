@@ -49,7 +49,7 @@ export async function settle(
 }
 
 /** A row that has just reached the server may be the parent that others were refused for. */
-async function requeueChildren(db: Database, parentTable: TableName): Promise<void> {
+export async function requeueChildren(db: Database, parentTable: TableName): Promise<void> {
   const laterTables = TABLE_NAMES.slice(TABLE_NAMES.indexOf(parentTable) + 1);
   await db
     .update(pendingSync)

@@ -1,7 +1,7 @@
-import { and, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../store/store';
 import { pendingSync } from '../store/sync-tables';
-import { syncedTables } from '../store/tables';
+import { enrollments, sheets, syncedTables } from '../store/tables';
 import { isEntryOf } from './queue';
 
 /** The two clocks at one moment. */
@@ -17,8 +17,10 @@ export interface ClockReading {
  */
 export async function stampEdits(
   db: Database,
-  { serverNow, phoneNow }: ClockReading,
+  userId: string,
+  clocks: ClockReading,
 ): Promise<void> {
+  const { serverNow, phoneNow } = clocks;
   const isUnstamped = isNotNull(pendingSync.editedAt);
   const editedAt = sql`min(${pendingSync.editedAt} + ${serverNow - phoneNow}, ${serverNow})`;
 
@@ -28,6 +30,7 @@ export async function stampEdits(
     .where(isUnstamped);
 
   for (const { tableName } of edited) {
+    if (tableName === 'sheets') await correctHandInTimes(db, userId, clocks);
     const table = syncedTables[tableName];
     await db
       .update(table)
@@ -36,4 +39,21 @@ export async function stampEdits(
       .where(and(isUnstamped, isEntryOf(tableName)));
   }
   await db.update(pendingSync).set({ editedAt: null }).where(isUnstamped);
+}
+
+/** So that a wrong clock does not make a pupil's work late, or on time. */
+async function correctHandInTimes(
+  db: Database,
+  studentId: string,
+  { serverNow, phoneNow }: ClockReading,
+): Promise<void> {
+  const ownEntries = db
+    .select({ id: enrollments.id })
+    .from(enrollments)
+    .where(eq(enrollments.studentId, studentId));
+  const corrected = sql`min(${sheets.submittedAt} + ${serverNow - phoneNow}, ${serverNow})`;
+  await db
+    .update(sheets)
+    .set({ submittedAt: sql`max(${corrected}, 0)` })
+    .where(and(inArray(sheets.enrollmentId, ownEntries), eq(sheets.updatedAt, 0)));
 }

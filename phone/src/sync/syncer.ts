@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/api';
 import { ApiError } from '../api/api-error';
-import { authorize } from '../api/authorized';
+import { authorize, type AuthorizedApi } from '../api/authorized';
 import type { Network, Secrets } from '../device/device';
 import type { Store } from '../store/store';
 import { removeUnusedPictures } from '../store/unused-pictures';
@@ -24,6 +24,8 @@ export interface SyncerOptions {
   network: Pick<Network, 'onConnected'>;
   /** Shared by the accounts on one phone, so that they do not compete for a slow link. */
   turns?: Mutex;
+  /** Whatever else the account needs doing, as the last step of each run. */
+  afterPull?: (server: AuthorizedApi) => Promise<void>;
   /** Called after rows or pictures arrive or leave, and after the server answers for queued ones. */
   onRowsChanged: () => void;
 }
@@ -62,7 +64,8 @@ export class Syncer {
 
     const { store, network } = this.options;
     this.subscriptions = [
-      store.onEdit(() => {
+      store.onEdit(({ isLocal }) => {
+        if (isLocal) return;
         // A run under way may be waiting on the network, and the counts should not wait with it.
         if (this.rows.isRunning)
           this.recount().catch(() => this.status.setState({ phase: 'failed' }));
@@ -133,7 +136,7 @@ export class Syncer {
   }
 
   private async exchangeRows(signal: AbortSignal): Promise<void> {
-    const { store, api } = this.options;
+    const { store, api, afterPull } = this.options;
     const transfer = this.transferUntil(signal);
 
     const { now, epoch } = await api.health(signal);
@@ -141,6 +144,7 @@ export class Syncer {
     await store.write((db) => adoptEpoch(db, epoch));
     await upload({ ...transfer, size: this.uploadSize }, clocks);
     await download({ ...transfer, size: this.downloadSize }, epoch);
+    await afterPull?.(transfer.server);
   }
 
   private transferUntil(signal: AbortSignal): Omit<Transfer, 'size'> {

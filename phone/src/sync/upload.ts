@@ -23,7 +23,7 @@ export async function upload(transfer: Transfer, firstReading: ClockReading): Pr
   for (;;) {
     // One transaction, so that no edit can slip into the batch without a stamp.
     const batch = await store.write(async (db) => {
-      await stampEdits(db, clocks);
+      await stampEdits(db, store.userId, clocks);
       return nextBatch(db, size.rows);
     });
     if (batch.size === 0) return;

@@ -1,0 +1,26 @@
+import { and, isNotNull, isNull, ne, notInArray } from 'drizzle-orm';
+import { practiceSheets } from '../store/practice-tables';
+import type { Database } from '../store/store';
+import { enrollments, users } from '../store/tables';
+
+/**
+ * A teacher's pull does not restart when a pupil leaves, so nothing else would take that pupil's
+ * practice off the phone. A parent's children are in `users`, and so theirs stays.
+ */
+export async function forgetFormerPupils(db: Database, userId: string): Promise<void> {
+  const { studentId, deletedAt, mergedIntoId } = enrollments;
+  const pupils = db
+    .select({ studentId })
+    .from(enrollments)
+    .where(and(isNotNull(studentId), isNull(deletedAt), isNull(mergedIntoId)));
+  const family = db.select({ id: users.id }).from(users);
+  await db
+    .delete(practiceSheets)
+    .where(
+      and(
+        ne(practiceSheets.studentId, userId),
+        notInArray(practiceSheets.studentId, pupils),
+        notInArray(practiceSheets.studentId, family),
+      ),
+    );
+}
