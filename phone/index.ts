@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
+import { runNowAndThen } from './src/device/background';
 import { createPhoneDevice } from './src/device/phone-device';
+import { syncInBackground } from './src/features/accounts/accounts-in-use';
 
 const serverUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
 if (typeof serverUrl !== 'string' || !/^https?:\/\/./.test(serverUrl)) {
@@ -12,4 +14,5 @@ if (typeof serverUrl !== 'string' || !/^https?:\/\/./.test(serverUrl)) {
 
 const device = createPhoneDevice(serverUrl);
 
+runNowAndThen(() => syncInBackground(device));
 registerRootComponent(() => createElement(App, { device }));

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Controls } from './Controls';
 import { device } from './device';
 import { Toast } from './Toast';
+import { Tray } from './Tray';
 
 /** The real app on a simulated phone, with that phone's controls below it. */
 export function DevApp(): ReactNode {
@@ -14,6 +15,7 @@ export function DevApp(): ReactNode {
         <App device={device} />
         <Toast />
       </View>
+      <Tray />
       <Controls />
     </SafeAreaProvider>
   );

@@ -5,6 +5,9 @@ import { files } from '@clicker/phone/src/device/files';
 import { pictures } from '@clicker/phone/src/device/pictures/pictures';
 import { secrets } from '@clicker/phone/src/device/secrets';
 import { sharing } from '@clicker/phone/src/device/sharing';
+import { speech } from '@clicker/phone/src/device/speech';
+import { ClipPlayer } from '@clicker/phone/src/device/views/ClipPlayer';
+import { DateTimePicker } from '@clicker/phone/src/device/views/DateTimePicker';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
@@ -14,10 +17,13 @@ import { browserFiles } from '../stand-ins/browser-files';
 import { browserPictures } from '../stand-ins/browser-pictures';
 import { browserSecrets } from '../stand-ins/browser-secrets';
 import { browserSharing } from '../stand-ins/browser-sharing';
+import { BrowserDateTimePicker, YouTubeLink } from '../stand-ins/browser-views';
+import { SimulatedAlerts } from '../stand-ins/simulated-alerts';
 import { SimulatedRadio } from '../stand-ins/simulated-radio';
 
 const inBrowser = Platform.OS === 'web';
 
+export const alerts = new SimulatedAlerts();
 export const radio = new SimulatedRadio();
 export const airplaneMode = createStore<boolean>(() => false);
 export const toast = createStore<{ message: string | null }>(() => ({ message: null }));
@@ -33,6 +39,7 @@ function showToast(message: string): void {
 }
 
 export const device: Device = {
+  alerts,
   bluetooth: radio,
   databases: inBrowser ? browserDatabases : databases,
   display,
@@ -41,7 +48,13 @@ export const device: Device = {
   pictures: inBrowser ? browserPictures : pictures,
   secrets: inBrowser ? browserSecrets : secrets,
   sharing: inBrowser ? browserSharing(showToast) : sharing,
+  speech,
   toasts: { done: showToast, error: showToast },
+  views: {
+    ClipPlayer,
+    DateTimePicker: inBrowser ? BrowserDateTimePicker : DateTimePicker,
+    YouTubePlayer: YouTubeLink,
+  },
   now: Date.now,
   newId: randomUUID,
 };

@@ -6,9 +6,11 @@ import { AppState } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Device } from './device/device';
-import { DeviceContext } from './device/useDevice';
+import { DeviceContext, useDevice } from './device/useDevice';
 import { Accounts } from './features/accounts/accounts';
+import { giveUp, takeOver } from './features/accounts/accounts-in-use';
 import { AccountProvider, AccountsContext, useAccounts } from './features/accounts/useAccounts';
+import { TappedAlerts } from './features/inbox/tapped-alerts';
 import { i18n } from './i18n/i18n';
 import { ThemedNavigation } from './navigation/navigators';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
@@ -32,9 +34,9 @@ export function App({ device }: { device: Device }): ReactNode {
     });
     return () => {
       appState.remove();
-      void accounts.close();
+      void giveUp(device, accounts);
     };
-  }, [accounts]);
+  }, [accounts, device]);
 
   return (
     <DeviceContext value={device}>
@@ -55,10 +57,11 @@ export function App({ device }: { device: Device }): ReactNode {
 }
 
 function Root(): ReactNode {
+  const device = useDevice();
   const accounts = useAccounts();
   const restored = useQuery({
     queryKey: ['restored'],
-    queryFn: () => accounts.restore().then(() => true),
+    queryFn: () => takeOver(device, accounts).then(() => true),
     staleTime: 'static',
   });
   const { current } = useStore(accounts.state);
@@ -71,14 +74,16 @@ function Root(): ReactNode {
     );
   }
   return (
-    <ThemedNavigation key={current?.id}>
-      {current ? (
-        <AccountProvider account={current}>
-          <SignedInNavigator />
-        </AccountProvider>
-      ) : (
-        <SignedOutNavigator />
-      )}
-    </ThemedNavigation>
+    <TappedAlerts>
+      <ThemedNavigation key={current?.id}>
+        {current ? (
+          <AccountProvider account={current}>
+            <SignedInNavigator />
+          </AccountProvider>
+        ) : (
+          <SignedOutNavigator />
+        )}
+      </ThemedNavigation>
+    </TappedAlerts>
   );
 }

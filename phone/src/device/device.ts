@@ -1,7 +1,9 @@
-import type { Bluetooth } from './bluetooth/bluetooth';
+import type { ComponentType } from 'react';
+import type { Bluetooth, Permission } from './bluetooth/bluetooth';
 
 /** Everything the app needs from the phone it runs on. The entry point hands one to `<App>`. */
 export interface Device {
+  alerts: Alerts;
   bluetooth: Bluetooth;
   databases: Databases;
   display: Display;
@@ -10,11 +12,28 @@ export interface Device {
   pictures: Pictures;
   secrets: Secrets;
   sharing: Sharing;
+  speech: Speech;
   toasts: Toasts;
+  views: Views;
   /** The phone's clock in epoch milliseconds. It may be wrong. */
   now: () => number;
   /** A random UUID. */
   newId: () => string;
+}
+
+export interface AlertTarget {
+  userId: string;
+  assignmentId: string;
+}
+
+/** The system's notifications. The phone raises them itself, with no push service. */
+export interface Alerts {
+  permission: () => Promise<Permission>;
+  requestPermission: () => Promise<Permission>;
+  openSettings: () => Promise<void>;
+  show: (alert: { title: string; body: string; target: AlertTarget }) => Promise<void>;
+  /** Also reports a tap that launched the app. Returns a function that stops it. */
+  onTap: (listener: (target: AlertTarget) => void) => () => void;
 }
 
 export type SqlValue = string | number | null;
@@ -89,7 +108,33 @@ export interface Sharing {
   eraseFiles: () => void;
 }
 
+export interface Speech {
+  say: (text: string, language: string) => Promise<'done' | 'stopped' | 'failed'>;
+  stop: () => void;
+}
+
 export interface Toasts {
   done: (message: string) => void;
   error: (message: string) => void;
+}
+
+export interface DateTimePickerProps {
+  /** The other half of the value stays as it is. */
+  mode: 'date' | 'time';
+  value: number;
+  onPick: (value: number) => void;
+  onClose: () => void;
+}
+
+export interface PlayerProps {
+  /** A clip's address, or a YouTube video's id. */
+  source: string;
+  onError: () => void;
+}
+
+/** Views that only a phone can draw. */
+export interface Views {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  ClipPlayer: ComponentType<PlayerProps>;
+  YouTubePlayer: ComponentType<PlayerProps>;
 }

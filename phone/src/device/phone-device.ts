@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { createAlerts } from './alerts';
 import { createBluetooth } from './bluetooth/ble-plx';
 import { databases } from './databases';
 import type { Device } from './device';
@@ -8,10 +9,15 @@ import { createNetwork } from './network';
 import { pictures } from './pictures/pictures';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
+import { speech } from './speech';
 import { toasts } from './toasts';
+import { ClipPlayer } from './views/ClipPlayer';
+import { DateTimePicker } from './views/DateTimePicker';
+import { YouTubePlayer } from './views/YouTubePlayer';
 
 export function createPhoneDevice(serverUrl: string): Device {
   return {
+    alerts: createAlerts(),
     bluetooth: createBluetooth(),
     databases,
     display,
@@ -20,7 +26,9 @@ export function createPhoneDevice(serverUrl: string): Device {
     pictures,
     secrets,
     sharing,
+    speech,
     toasts,
+    views: { ClipPlayer, DateTimePicker, YouTubePlayer },
     now: Date.now,
     newId: randomUUID,
   };

@@ -5,16 +5,16 @@ import { StaffScreen } from '../features/school/StaffScreen';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { Ellipsis, School, Users } from '../ui/icons';
 import { commonScreens } from './common-screens';
-import { Stack, STACK_OPTIONS, Tab, TabNavigator, tabOptions } from './navigators';
+import { Stack, StackNavigator, Tab, TabNavigator, tabOptions } from './navigators';
 import { staffScreens } from './staff-screens';
 
 export function PrincipalNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <StackNavigator>
       <Stack.Screen name="Tabs" component={PrincipalTabs} />
       {staffScreens}
       {commonScreens}
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }
 

@@ -10,16 +10,13 @@ import {
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { SignUpScreen } from '../features/sign-in/SignUpScreen';
 import { UseSlipScreen } from '../features/sign-in/UseSlipScreen';
-import { Stack, STACK_OPTIONS } from './navigators';
+import { Stack, StackNavigator } from './navigators';
 
 /** For when no account is open, whether or not any is signed in. */
 export function SignedOutNavigator(): ReactNode {
   const { all } = useStore(useAccounts().state);
   return (
-    <Stack.Navigator
-      screenOptions={STACK_OPTIONS}
-      initialRouteName={all.length > 0 ? 'ChooseAccount' : 'SignIn'}
-    >
+    <StackNavigator initialRouteName={all.length > 0 ? 'ChooseAccount' : 'SignIn'}>
       <Stack.Screen name="ChooseAccount" component={ChooseAccountScreen} />
       <Stack.Screen name="EnterPin" component={EnterPinScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -27,6 +24,6 @@ export function SignedOutNavigator(): ReactNode {
       <Stack.Screen name="UseSlip" component={UseSlipScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }

@@ -1,5 +1,8 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AssignmentActionsScreen } from '../features/assignments/AssignmentActionsScreen';
+import { AssignmentScreen } from '../features/assignments/AssignmentScreen';
+import { PupilsWorkScreen } from '../features/assignments/PupilsWorkScreen';
 import { ClassesScreen } from '../features/classes/ClassesScreen';
 import { ClassScreen } from '../features/classes/ClassScreen';
 import { EditClassScreen } from '../features/classes/EditClassScreen';
@@ -29,12 +32,15 @@ import { MoreScreen } from '../features/settings/MoreScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Ellipsis, Library, Users } from '../ui/icons';
 import { commonScreens } from './common-screens';
-import { Stack, STACK_OPTIONS, Tab, TabNavigator, tabOptions } from './navigators';
+import { Stack, StackNavigator, Tab, TabNavigator, tabOptions } from './navigators';
 import { staffScreens } from './staff-screens';
+
+// It imports the question bank, which is too large to load while the app starts.
+const AssignScreen = lazy(() => import('../features/assign/AssignScreen'));
 
 export function TeacherNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <StackNavigator>
       <Stack.Screen name="Tabs" component={TeacherTabs} />
       <Stack.Screen name="NewClass" component={NewClassScreen} />
       <Stack.Screen name="Class" component={ClassScreen} />
@@ -59,10 +65,14 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="QuickPoll" component={QuickPollScreen} />
       <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Summary" component={SummaryScreen} />
+      <Stack.Screen name="Assign" component={AssignScreen} />
+      <Stack.Screen name="Assignment" component={AssignmentScreen} />
+      <Stack.Screen name="AssignmentActions" component={AssignmentActionsScreen} />
+      <Stack.Screen name="PupilsWork" component={PupilsWorkScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       {staffScreens}
       {commonScreens}
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }
 

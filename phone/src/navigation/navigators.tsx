@@ -4,11 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, Suspense } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../ui/Icon';
 import type { IconShape } from '../ui/icons';
+import { Spinner } from '../ui/Loading';
 import { radius, space } from '../ui/theme';
 import { useColors } from '../ui/useColors';
 import { USUAL_ORIENTATION } from './orientation';
@@ -20,7 +21,7 @@ export const Stack = createNativeStackNavigator<Routes>();
 export const Tab = createBottomTabNavigator<Routes>();
 
 /** Each screen draws its own `TopBar`. */
-export const STACK_OPTIONS = { headerShown: false, orientation: USUAL_ORIENTATION } as const;
+const STACK_OPTIONS = { headerShown: false, orientation: USUAL_ORIENTATION } as const;
 
 export function ThemedNavigation({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
@@ -39,7 +40,21 @@ export function ThemedNavigation({ children }: { children: ReactNode }): ReactNo
   return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
 }
 
-/** Holds `Tab.Screen`s. */
+/** Holds `Stack.Screen`s, which may be lazy. */
+export function StackNavigator(props: {
+  initialRouteName?: keyof Routes;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Stack.Navigator
+      screenOptions={STACK_OPTIONS}
+      screenLayout={({ children }) => <Suspense fallback={<Spinner />}>{children}</Suspense>}
+      {...props}
+    />
+  );
+}
+
+/** Holds `Tab.Screen`s, which may be lazy. */
 export function TabNavigator({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -49,6 +64,7 @@ export function TabNavigator({ children }: { children: ReactNode }): ReactNode {
     tabBarInactiveTintColor: colors.quietText,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
+    tabBarBadgeStyle: { color: colors.onAccent },
     tabBarAllowFontScaling: false,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: space.tiny },
   };
@@ -56,7 +72,11 @@ export function TabNavigator({ children }: { children: ReactNode }): ReactNode {
     <Tab.Navigator
       screenOptions={options}
       // Measured again inside the tab, where the tab bar already covers the home bar.
-      screenLayout={(screen) => <SafeAreaProvider>{screen.children}</SafeAreaProvider>}
+      screenLayout={(screen) => (
+        <SafeAreaProvider>
+          <Suspense fallback={<Spinner />}>{screen.children}</Suspense>
+        </SafeAreaProvider>
+      )}
     >
       {children}
     </Tab.Navigator>

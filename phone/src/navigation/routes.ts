@@ -1,4 +1,6 @@
 import type { OutlineItem } from '@clicker/core/curriculum/outline';
+import type { Purpose } from '@clicker/core/homework/attempt';
+import type { Course } from '@clicker/core/rows/course';
 import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
 import { useNavigation } from '@react-navigation/native';
 import type {
@@ -6,6 +8,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { QuestionForm } from '../features/editor/question-form';
+import type { Draw } from '../features/practice/draw';
 
 /** Why the question bank was opened. With neither, it makes a quiz for the library. */
 export interface BankUse {
@@ -18,6 +21,18 @@ export interface BankUse {
 interface NamedPlace {
   path: CurriculumPath;
   name: string;
+}
+
+interface PracticePlace {
+  course: Course;
+  name: string;
+  /** Set when a parent is choosing what to practise with this child. */
+  childName?: string;
+}
+
+interface RoundChoice extends Pick<Draw, 'topicIds' | 'difficulty' | 'language'> {
+  course: Course;
+  title: string;
 }
 
 /** Every screen and its parameters. Each navigator registers those that its user may open. */
@@ -34,7 +49,11 @@ export type Routes = {
   Classes: undefined;
   Library: undefined;
   Home: undefined;
+  Practice: undefined;
+  Homework: undefined;
+  Progress: undefined;
   Children: undefined;
+  Inbox: undefined;
   School: undefined;
   Staff: undefined;
   More: undefined;
@@ -75,7 +94,25 @@ export type Routes = {
   Live: { onTv: boolean };
   Summary: { sessionId: string; mirrored?: boolean };
 
+  Assign: { classId: string };
+  Assignment: { assignmentId: string };
+  AssignmentActions: { assignmentId: string };
+  PupilsWork: { assignmentId: string; enrollmentId: string };
+  Work: { assignmentId: string; studentId?: string };
+  Attempt: { attemptId: string; kind: Purpose['kind'] };
+
+  PracticeSubject: PracticePlace;
+  PracticeChapter: PracticePlace & { chapterKey: string };
+  Round: RoundChoice;
+  ChooseTogether: { studentId: string };
+  Together: RoundChoice & { childName: string };
+  Flashcards: undefined;
+  MockTest: Omit<Course, 'subject'>;
+  MockResult: { sheetId: string };
+  Mastery: { course: Course; subjectName: string };
+
   Invite: undefined;
+  MyClasses: undefined;
   JoinClass: undefined;
   Parents: undefined;
   AddChild: undefined;

@@ -1,8 +1,7 @@
-import { lazy, Suspense } from 'react';
+import { lazy } from 'react';
 import { EditItemScreen } from '../features/curriculum/EditItemScreen';
 import { OwnBoardsScreen } from '../features/curriculum/OwnBoardsScreen';
 import { InviteScreen } from '../features/school/InviteScreen';
-import { Spinner } from '../ui/Loading';
 import { Stack } from './navigators';
 
 // These import the question bank, which is too large to load while the app starts.
@@ -14,9 +13,7 @@ const AddItemScreen = lazy(() => import('../features/curriculum/AddItemScreen'))
 
 /** The screens that teachers and principals both have. */
 export const staffScreens = (
-  <Stack.Group
-    screenLayout={({ children }) => <Suspense fallback={<Spinner />}>{children}</Suspense>}
-  >
+  <>
     <Stack.Screen name="Bank" component={BankScreen} />
     <Stack.Screen name="BankSubject" component={BankSubjectScreen} />
     <Stack.Screen name="BankChapter" component={BankChapterScreen} />
@@ -25,5 +22,5 @@ export const staffScreens = (
     <Stack.Screen name="EditItem" component={EditItemScreen} />
     <Stack.Screen name="OwnBoards" component={OwnBoardsScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />
-  </Stack.Group>
+  </>
 );

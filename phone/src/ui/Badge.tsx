@@ -20,11 +20,12 @@ export function NumberBadge({ number }: { number: number | null }): ReactNode {
   );
 }
 
-export function IconBadge({ icon }: { icon: IconShape }): ReactNode {
+/** `lit` is for something that has been won. */
+export function IconBadge({ icon, lit }: { icon: IconShape; lit?: boolean }): ReactNode {
   const colors = useColors();
   return (
-    <View style={[styles.badge, { backgroundColor: colors.raised }]}>
-      <Icon shape={icon} color="accent" size={22} />
+    <View style={[styles.badge, { backgroundColor: lit ? colors.gold : colors.raised }]}>
+      <Icon shape={icon} color={lit ? 'onGold' : 'accent'} size={22} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { IconBadge } from './Badge';
-import type { IconShape } from './icons';
+import { Icon } from './Icon';
+import { type IconShape, Square, SquareCheck } from './icons';
 import { Fill } from './layout';
 import { Text } from './Text';
 import { space, touchHeight } from './theme';
@@ -68,6 +69,16 @@ export function SwitchRow({ title, detail, on, onChange }: SwitchRowProps): Reac
   );
 }
 
+/** One of a list in which several can be ticked. */
+export function CheckRow({ title, detail, on, onChange }: SwitchRowProps): ReactNode {
+  return (
+    <Touchable role="checkbox" on={on} onPress={() => onChange(!on)} style={styles.row}>
+      <Icon shape={on ? SquareCheck : Square} color={on ? 'accent' : 'outline'} />
+      <RowWords title={title} detail={detail} />
+    </Touchable>
+  );
+}
+
 function RowWords({ title, detail }: Words): ReactNode {
   return (
     <Fill>
@@ -91,6 +102,16 @@ export function ListHeading({ title }: { title: string }): ReactNode {
   );
 }
 
+export function ListNote({ children }: { children: string }): ReactNode {
+  return (
+    <View style={styles.note}>
+      <Text variant="caption" color="quietText">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -101,5 +122,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.small,
   },
   heading: { paddingHorizontal: space.page, paddingTop: space.page },
+  note: { paddingHorizontal: space.page, paddingVertical: space.small },
   untouchable: { pointerEvents: 'none' },
 });

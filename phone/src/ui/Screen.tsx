@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { PullToRefresh } from './List';
 import { MAX_CONTENT_WIDTH, space } from './theme';
 import { useColors } from './useColors';
 
@@ -14,6 +15,9 @@ interface Props {
   scrolls?: boolean;
   /** Each change of it scrolls back to the top. */
   scrollKey?: string;
+  /** Scrolls to whatever is added at the end. */
+  keepsEndInSight?: boolean;
+  pullToRefresh?: PullToRefresh;
   /** Uses the whole width of a tablet or TV. */
   wide?: boolean;
 }
@@ -25,6 +29,8 @@ export function Screen({
   footer,
   scrolls = true,
   scrollKey,
+  keepsEndInSight,
+  pullToRefresh,
   wide,
 }: Props): ReactNode {
   const colors = useColors();
@@ -34,6 +40,10 @@ export function Screen({
 
   const scroller = useRef<ScrollView>(null);
   useEffect(() => scroller.current?.scrollTo({ y: 0 }), [scrollKey]);
+
+  function followEnd(): void {
+    if (keepsEndInSight) scroller.current?.scrollToEnd();
+  }
 
   return (
     <View style={[styles.fill, { paddingBottom: insets.bottom, backgroundColor: colors.ground }]}>
@@ -45,6 +55,9 @@ export function Screen({
         {scrolls ? (
           <ScrollView
             ref={scroller}
+            onLayout={followEnd}
+            onContentSizeChange={followEnd}
+            refreshControl={pullToRefresh && <RefreshControl {...pullToRefresh} />}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, width]}
           >

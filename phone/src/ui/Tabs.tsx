@@ -38,5 +38,5 @@ export function Tabs<Value extends string>({ options, value, onChange }: Props<V
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, justifyContent: 'center', borderBottomWidth: 3 },
+  tab: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', borderBottomWidth: 3 },
 });

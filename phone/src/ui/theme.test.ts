@@ -21,6 +21,7 @@ const TEXT_ON_GROUND = [
   ]),
   ['onAccent', 'accent'],
   ['onTint', 'tint'],
+  ['onGold', 'gold'],
 ];
 
 describe.each([

@@ -8,11 +8,13 @@ import type { Device } from '../../device/device';
 import { Store } from '../../store/store';
 import { users } from '../../store/tables';
 import { Syncer } from '../../sync/syncer';
+import { handInExpired } from '../attempts/attempts';
+import { checkInbox } from '../inbox/inbox';
 import { saveInterruptedSession } from '../live/end-session';
 
 export type AccountDevice = Pick<
   Device,
-  'databases' | 'network' | 'secrets' | 'sharing' | 'now' | 'newId'
+  'alerts' | 'databases' | 'network' | 'secrets' | 'sharing' | 'now' | 'newId'
 >;
 
 /** One signed-in person's data on this phone, and what keeps it in step with the server. */
@@ -58,16 +60,22 @@ async function accountOn(
   role: Role,
   { device, api, turns, onRowsChanged }: Surroundings,
 ): Promise<Account> {
-  const { secrets, network } = device;
+  const { alerts, secrets, network } = device;
   const { userId } = store;
   await endLeftSession(store);
   store.onEdit(onRowsChanged);
+
+  async function afterPull(server: AuthorizedApi): Promise<void> {
+    // A sibling may be using the phone when this student's test runs out.
+    if (role === 'student') await handInExpired(store);
+    if (role === 'parent') await checkInbox(store, server, alerts).finally(onRowsChanged);
+  }
 
   return {
     id: userId,
     role,
     store,
-    syncer: new Syncer({ store, api, secrets, network, turns, onRowsChanged }),
+    syncer: new Syncer({ store, api, secrets, network, turns, afterPull, onRowsChanged }),
     server: authorize({ api, secrets, userId }),
   };
 }

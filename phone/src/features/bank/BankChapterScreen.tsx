@@ -14,7 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
 import { useAccount } from '../accounts/useAccounts';
-import { readChapterStock, readQuestions } from './bank';
+import { languageAmong, readChapterStock, readQuestions } from './bank';
 import { ConceptCards } from './ConceptCards';
 import { DownloadRow } from './DownloadRow';
 import { type Choices, DrawChoices } from './DrawChoices';
@@ -36,7 +36,7 @@ export default function BankChapterScreen({ route }: ScreenProps<'BankChapter'>)
   const choices: Choices = {
     difficulty: null,
     count: 10,
-    language: stock.data?.languages[0] ?? 'en',
+    language: languageAmong(stock.data?.languages ?? []),
     ...chosen,
   };
   const questions = useRead(readQuestions, { ...choices, topicIds }, seed);

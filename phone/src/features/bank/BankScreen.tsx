@@ -1,16 +1,14 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { Plus } from '../../ui/icons';
 import { IconRow } from '../../ui/ListRow';
 import { Spinner } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
-import { useAccount } from '../accounts/useAccounts';
 import { BoardAndGradeFields, useUsualBoardAndGrade } from './BoardAndGrade';
-import { downloadChapters } from './downloads';
 import { EditOutlineButton, OutlineList } from './OutlineList';
+import { useLatestChapters } from './useLatestChapters';
 
 export default function BankScreen({ route, navigation }: ScreenProps<'Bank'>): ReactNode {
   const { t } = useTranslation();
@@ -56,18 +54,4 @@ export default function BankScreen({ route, navigation }: ScreenProps<'Bank'>): 
       </OutlineList>
     </Screen>
   );
-}
-
-/** Looks for a newer list of the board's chapters on opening, and on getting a connection. */
-function useLatestChapters(board: string | undefined): void {
-  const account = useAccount();
-  const { network } = useDevice();
-
-  useEffect(() => {
-    if (board === undefined) return undefined;
-    // Offline, the last list that was downloaded serves.
-    const look = (): void => void downloadChapters(account, board).catch(() => undefined);
-    look();
-    return network.onConnected(look);
-  }, [account, board, network]);
 }

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { languageName } from '../../i18n/language-names';
 import { Banner } from '../../ui/Banner';
 import { Chips } from '../../ui/Chips';
-import { IconButton } from '../../ui/IconButton';
-import { Info, Minus, Plus } from '../../ui/icons';
+import { Info } from '../../ui/icons';
 import { Column, Grow, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Stepper } from '../../ui/Stepper';
 
 /** Each count up to ten, and then in fives. */
 const COUNTS = Array.from({ length: MAX_QUESTIONS }, (_empty, index) => index + 1).filter(
@@ -21,58 +20,72 @@ export type Choices = Omit<Wanted, 'topicIds'>;
 interface Props {
   choices: Choices;
   languages: string[];
-  /** How many questions fit the choices. */
-  found: number;
+  /** How many questions fit the choices, where that is known. */
+  found?: number;
   onChange: (change: Partial<Choices>) => void;
 }
 
-export function DrawChoices({ choices, languages, found, onChange }: Props): ReactNode {
+export function DrawChoices({ choices, languages, found = 0, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { count } = choices;
-
   return (
     <>
       <Column padded gap="small">
-        <Chips
-          label={t('bank.difficulty')}
-          options={[null, ...DIFFICULTIES].map((value) => ({
-            value,
-            label: t(`difficulties.${value ?? 'mixed'}`),
-          }))}
+        <DifficultyChips
           value={choices.difficulty}
           onChange={(difficulty) => onChange({ difficulty })}
         />
         <Row wraps gap="none">
           <Grow>
-            <Row gap="none">
-              <IconButton
-                icon={Minus}
-                label={t('bank.fewer')}
-                onPress={() =>
-                  onChange({ count: COUNTS.findLast((each) => each < count) ?? count })
-                }
-              />
-              <Text variant="label">{t('quiz.questionCount', { count })}</Text>
-              <IconButton
-                icon={Plus}
-                label={t('bank.more')}
-                onPress={() => onChange({ count: COUNTS.find((each) => each > count) ?? count })}
-              />
-            </Row>
+            <CountStepper value={choices.count} onChange={(count) => onChange({ count })} />
           </Grow>
-          {languages.length > 1 && (
-            <Chips
-              label={t('bank.language')}
-              options={languages.map((value) => ({ value, label: languageName(value) }))}
-              value={choices.language}
-              onChange={(language) => onChange({ language })}
-            />
-          )}
+          <LanguageChips
+            languages={languages}
+            value={choices.language}
+            onChange={(language) => onChange({ language })}
+          />
         </Row>
       </Column>
-      {found > 0 && found < count && (
+      {found > 0 && found < choices.count && (
         <Banner icon={Info} message={t('bank.onlyFound', { count: found })} />
       )}
     </>
   );
+}
+
+interface Control<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function DifficultyChips(control: Control<Choices['difficulty']>): ReactNode {
+  const { t } = useTranslation();
+  const options = [null, ...DIFFICULTIES].map((value) => ({
+    value,
+    label: t(`difficulties.${value ?? 'mixed'}`),
+  }));
+  return <Chips label={t('bank.difficulty')} options={options} {...control} />;
+}
+
+export function CountStepper(control: Control<number>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stepper
+      label={t('quiz.questionCount', { count: control.value })}
+      lessLabel={t('bank.fewer')}
+      moreLabel={t('bank.more')}
+      steps={COUNTS}
+      {...control}
+    />
+  );
+}
+
+/** It is not shown where there is no choice. */
+export function LanguageChips({
+  languages,
+  ...control
+}: Control<string> & { languages: string[] }): ReactNode {
+  const { t } = useTranslation();
+  if (languages.length < 2) return null;
+  const options = languages.map((value) => ({ value, label: languageName(value) }));
+  return <Chips label={t('bank.language')} options={options} {...control} />;
 }

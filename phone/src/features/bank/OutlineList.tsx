@@ -18,12 +18,14 @@ interface Props {
   parent: CurriculumPath;
   onPick: (item: OutlineItem) => void;
   footer?: ReactElement;
+  /** What to do about an empty list, for those who cannot add to it. */
+  emptyDetail?: string;
   /** Scrolls above the list. */
   children?: ReactNode;
 }
 
 /** A grade's subjects or a subject's chapters, without those that the school has hidden. */
-export function OutlineList({ parent, onPick, footer, children }: Props): ReactNode {
+export function OutlineList({ parent, onPick, footer, emptyDetail, children }: Props): ReactNode {
   const { t } = useTranslation();
   const outline = useRead(readOutline, parent);
   const level = levelUnder(parent);
@@ -65,7 +67,10 @@ export function OutlineList({ parent, onPick, footer, children }: Props): ReactN
       footer={footer}
       empty={
         outline.data ? (
-          <EmptyState title={t(`curriculum.${level}.empty`)} detail={t('bank.addWithPencil')} />
+          <EmptyState
+            title={t(`curriculum.${level}.empty`)}
+            detail={emptyDetail ?? t('bank.addWithPencil')}
+          />
         ) : (
           <Loading query={outline} />
         )

@@ -1,18 +1,18 @@
-import type { BankQuestion } from '@clicker/core/bank/bank-question';
 import { choicesOf } from '@clicker/core/results/marking';
+import type { ShownQuestion } from '@clicker/core/rows/question';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Divider } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { ChoiceBars } from '../results/ChoiceBars';
 import { Stem } from '../results/Stem';
-import { SolutionButton } from './SolutionButton';
+import { SolutionButton } from '../solutions/SolutionButton';
 
 export function QuestionPreview({
   question,
   number,
 }: {
-  question: BankQuestion;
+  question: ShownQuestion;
   number: number;
 }): ReactNode {
   const { t } = useTranslation();
@@ -20,9 +20,11 @@ export function QuestionPreview({
     <>
       <Divider />
       <Column padded gap="tiny">
-        <Text variant="label" color="quietText">
-          {t(`difficulties.${question.difficulty}`)}
-        </Text>
+        {question.difficulty && (
+          <Text variant="label" color="quietText">
+            {t(`difficulties.${question.difficulty}`)}
+          </Text>
+        )}
         <Stem question={question} number={number} />
         <ChoiceBars
           question={question}

@@ -4,7 +4,8 @@ import { type Random, randomBelow, seededRandom } from '@clicker/core/bank/rando
 import type { OutlineItem } from '@clicker/core/curriculum/outline';
 import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
 import { DIFFICULTIES } from '@clicker/core/rows/question-details';
-import { and, count, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
+import { i18n } from '../../i18n/i18n';
 import { downloadedQuestions } from '../../store/content-tables';
 import type { Database } from '../../store/store';
 import { readOutline } from '../curriculum/curriculum';
@@ -20,19 +21,25 @@ export interface ChapterStock {
 export async function readChapterStock(db: Database, path: CurriculumPath): Promise<ChapterStock> {
   const topics = (await readOutline(db, path)).items.filter(({ hidden }) => !hidden);
   const topicIds = topics.map(({ key }) => key);
-  const downloaded = await db
-    .select({ language: downloadedQuestions.language, count: count() })
-    .from(downloadedQuestions)
-    .where(inArray(downloadedQuestions.topicId, topicIds))
-    .groupBy(downloadedQuestions.language);
-
+  const isOnTopic = inArray(downloadedQuestions.topicId, topicIds);
   return {
     topics,
-    languages: [
-      ...new Set([...languagesOn(topicIds), ...downloaded.map(({ language }) => language)]),
-    ],
-    downloadedCount: downloaded.reduce((total, each) => total + each.count, 0),
+    languages: await readLanguages(db, topicIds),
+    downloadedCount: await db.$count(downloadedQuestions, isOnTopic),
   };
+}
+
+export async function readLanguages(db: Database, topicIds: string[]): Promise<string[]> {
+  const downloaded = await db
+    .selectDistinct({ language: downloadedQuestions.language })
+    .from(downloadedQuestions)
+    .where(inArray(downloadedQuestions.topicId, topicIds));
+  return [...new Set([...languagesOn(topicIds), ...downloaded.map(({ language }) => language)])];
+}
+
+/** The wanted language if the questions come in it, and otherwise the first that they do. */
+export function languageAmong(languages: string[], wanted = i18n.language): string {
+  return languages.includes(wanted) ? wanted : (languages[0] ?? wanted);
 }
 
 /** Easy ones first. The same seed gives the same questions, so a sync does not reshuffle a preview. */
@@ -42,8 +49,11 @@ export async function readQuestions(
   seed: string,
 ): Promise<BankQuestion[]> {
   const random = seededRandom(seed);
-  const drawn = drawQuestions(wanted, await readSomeDownloaded(db, wanted, random), random);
-  return drawn.sort(
+  return easiestFirst(drawQuestions(wanted, await readSomeDownloaded(db, wanted, random), random));
+}
+
+export function easiestFirst<Question extends BankQuestion>(questions: Question[]): Question[] {
+  return [...questions].sort(
     (a, b) => DIFFICULTIES.indexOf(a.difficulty) - DIFFICULTIES.indexOf(b.difficulty),
   );
 }

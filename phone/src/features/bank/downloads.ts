@@ -12,7 +12,7 @@ export async function downloadChapters(
   board: string,
 ): Promise<void> {
   const list = { id: board, ...(await server.call(contentEndpoints.chapters, { board })) };
-  await store.edit(({ db }) => upsert(db, boardChapters, [list]));
+  await store.editLocally((db) => upsert(db, boardChapters, [list]));
 }
 
 /**
@@ -44,6 +44,6 @@ export async function downloadQuestions(
     inArray(downloadedQuestions.topicId, topicIds),
     ne(downloadedQuestions.downloadId, downloadId),
   );
-  await store.edit(({ db }) => db.delete(downloadedQuestions).where(isWithdrawn));
+  await store.editLocally((db) => db.delete(downloadedQuestions).where(isWithdrawn));
   return count;
 }

@@ -5,19 +5,20 @@ import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { ArchiveRestore, ChartColumn, Pencil, Play, UserPlus } from '../../ui/icons';
+import { ArchiveRestore, ChartColumn, NotebookPen, Pencil, Play, UserPlus } from '../../ui/icons';
 import { Grow, Row } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
+import { AssignmentList } from '../assignments/AssignmentList';
 import { readPairedPupils } from '../clickers/pairings';
 import { UnfinishedQuizzes } from '../live/UnfinishedQuizzes';
 import { SessionList } from '../results/SessionList';
 import { RosterList } from '../roster/RosterList';
 import { readClass, restoreClass } from './classes';
 
-type View = 'sessions' | 'pupils';
+type View = 'sessions' | 'assignments' | 'pupils';
 
 export function ClassScreen({ route, navigation }: ScreenProps<'Class'>): ReactNode {
   const { classId } = route.params;
@@ -49,6 +50,7 @@ export function ClassScreen({ route, navigation }: ScreenProps<'Class'>): ReactN
           <Tabs
             options={[
               { value: 'sessions', label: t('classes.sessions') },
+              { value: 'assignments', label: t('classes.assignments') },
               { value: 'pupils', label: t('classes.pupils') },
             ]}
             value={view}
@@ -57,18 +59,24 @@ export function ClassScreen({ route, navigation }: ScreenProps<'Class'>): ReactN
         </>
       }
       scrolls={false}
-      footer={<NextStep taught={taught.data} hasPupils={hasPupils} />}
+      footer={<NextStep taught={taught.data} hasPupils={hasPupils} view={view} />}
     >
-      {view === 'sessions' ? (
+      {view === 'sessions' && (
         <SessionList classId={classId} header={<UnfinishedQuizzes classId={classId} />} />
-      ) : (
-        <RosterList taught={taught.data} pupils={pupils.data} />
       )}
+      {view === 'assignments' && <AssignmentList classId={classId} />}
+      {view === 'pupils' && <RosterList taught={taught.data} pupils={pupils.data} />}
     </Screen>
   );
 }
 
-function NextStep({ taught, hasPupils }: { taught: Class; hasPupils: boolean }): ReactNode {
+interface NextStepProps {
+  taught: Class;
+  hasPupils: boolean;
+  view: View;
+}
+
+function NextStep({ taught, hasPupils, view }: NextStepProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const restore = useWrite(restoreClass);
@@ -89,6 +97,15 @@ function NextStep({ taught, hasPupils }: { taught: Class; hasPupils: boolean }):
         icon={UserPlus}
         label={t('roster.add')}
         onPress={() => navigation.navigate('AddPupils', { classId })}
+      />
+    );
+  }
+  if (view === 'assignments') {
+    return (
+      <Button
+        icon={NotebookPen}
+        label={t('assign.open')}
+        onPress={() => navigation.navigate('Assign', { classId })}
       />
     );
   }

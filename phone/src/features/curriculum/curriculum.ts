@@ -24,7 +24,7 @@ export async function readOutline(db: Database, parent: CurriculumPath): Promise
   return { source, items: outlineUnder(parent, chapters, entries) };
 }
 
-async function readChapters(
+export async function readChapters(
   db: Database,
   [board = '', grade, subject = '']: CurriculumPath,
   ownBoards: string[],

@@ -2,7 +2,6 @@ import { schoolEndpoints } from '@clicker/core/api/school';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
-import { useRead } from '../../store/hooks';
 import { NumberBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -10,13 +9,10 @@ import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Plus } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
-import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
-import { BackBar } from '../../ui/TopBar';
 import { RequestScreen } from '../accounts/RequestScreen';
 import { useRequest } from '../accounts/useRequest';
-import { readProfile } from '../settings/user';
-import { WorkList } from '../student/WorkList';
+import { AlertsBanner } from '../inbox/AlertsBanner';
 import { TabTop } from '../accounts/TabTop';
 import { RelativeList } from './RelativeList';
 
@@ -38,6 +34,7 @@ export function ChildrenScreen(): ReactNode {
       }
     >
       <RelativeList
+        header={<AlertsBanner />}
         renderRelative={({ userId, name, grade, schoolName }) => (
           <ListRow
             start={<NumberBadge number={grade} />}
@@ -47,30 +44,6 @@ export function ChildrenScreen(): ReactNode {
           />
         )}
         empty={<EmptyState title={t('family.noChildren')} detail={t('family.whereIsCode')} />}
-      />
-    </Screen>
-  );
-}
-
-export function ChildScreen({ route }: ScreenProps<'Child'>): ReactNode {
-  const { studentId } = route.params;
-  const { t } = useTranslation();
-  const child = useRead(readProfile, studentId);
-  if (!child.data) return <LoadingScreen query={child} />;
-
-  return (
-    <Screen
-      top={<BackBar title={child.data.user.name} detail={child.data.school?.name} />}
-      scrolls={false}
-    >
-      <WorkList
-        studentId={studentId}
-        noClass={
-          <EmptyState
-            title={t('family.childInNoClass')}
-            detail={t('family.childInNoClassDetail')}
-          />
-        }
       />
     </Screen>
   );

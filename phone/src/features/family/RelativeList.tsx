@@ -15,11 +15,12 @@ import { readRelatives, type Relative } from './family';
 
 interface Props {
   renderRelative: (relative: Relative) => ReactElement;
+  header?: ReactElement;
   empty: ReactElement;
 }
 
 /** The people linked to this account. Either side can end a link. */
-export function RelativeList({ renderRelative, empty }: Props): ReactNode {
+export function RelativeList({ renderRelative, header, empty }: Props): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { id, role } = useAccount();
@@ -39,6 +40,7 @@ export function RelativeList({ renderRelative, empty }: Props): ReactNode {
 
   return (
     <List
+      header={header}
       items={relatives.data}
       keyOf={({ linkId }) => linkId}
       renderItem={(relative) => (

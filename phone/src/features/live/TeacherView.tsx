@@ -12,7 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { TopBar } from '../../ui/TopBar';
-import { SolutionButton } from '../bank/SolutionButton';
+import { SolutionButton } from '../solutions/SolutionButton';
 import { ChoiceBars } from '../results/ChoiceBars';
 import { Illustration } from '../results/Illustration';
 import { AnsweredCount } from './AnsweredCount';

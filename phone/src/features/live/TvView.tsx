@@ -11,7 +11,7 @@ import { RichText } from '../../ui/RichText';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { SolutionButton } from '../bank/SolutionButton';
+import { SolutionButton } from '../solutions/SolutionButton';
 import { ChoiceBars } from '../results/ChoiceBars';
 import { Illustration } from '../results/Illustration';
 import { AnsweredCount } from './AnsweredCount';

@@ -3,8 +3,8 @@ import type { LivePlan } from '@clicker/core/live/plan';
 import type { Round } from '@clicker/core/live/round';
 import { type Classroom, hear, type LiveState, startingState } from '@clicker/core/live/state';
 import { Mutex } from 'async-mutex';
-import dayjs from 'dayjs';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { localDateOf } from '../../device/local-date';
 import { liveAnswers, livePlans } from '../../store/live-tables';
 import type { Store } from '../../store/store';
 import { upsert } from '../../store/upsert';
@@ -102,7 +102,7 @@ function changedAnswers(before: LiveState, after: LiveState): AnswerRow[] {
       questionId,
       enrollmentId,
       choice: is?.choice ?? null,
-      localDate: dayjs(answer.answeredAt).format('YYYY-MM-DD'),
+      localDate: localDateOf(answer.answeredAt),
     });
   }
   return rows;

@@ -1,6 +1,6 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import { useDevice } from '../../device/useDevice';
+import { useTime } from '../../device/useTime';
 import type { Scanner } from '../clickers/scanner';
 import type { LiveSession, ShownState } from './live-session';
 
@@ -27,11 +27,5 @@ export function useLive(): Live & { state: ShownState; choicesShown: boolean } {
 
 /** The time, often enough for a countdown. */
 export function useTickingTime(): number {
-  const { now } = useDevice();
-  const [time, setTime] = useState(now);
-  useEffect(() => {
-    const timer = setInterval(() => setTime(now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, [now]);
-  return time;
+  return useTime(TICK_MS);
 }

@@ -4,6 +4,7 @@ import type { Api } from '../../api/api';
 import { hasProblem } from '../../api/api-error';
 import type { Sharing } from '../../device/device';
 import { quizDrafts } from '../../store/draft-tables';
+import { attempts, inbox } from '../../store/homework-tables';
 import { unfinishedQuizzes } from '../../store/live-tables';
 import { pictureBytes } from '../../store/picture-tables';
 import type { Store } from '../../store/store';
@@ -11,7 +12,14 @@ import { syncedTables } from '../../store/tables';
 import { findMissingPictures } from '../../sync/pictures/queue';
 import type { Account } from '../accounts/account';
 
-const EXPORTED = { ...syncedTables, quizDrafts, unfinishedQuizzes, pictures: pictureBytes };
+const EXPORTED = {
+  ...syncedTables,
+  quizDrafts,
+  unfinishedQuizzes,
+  attempts,
+  inbox,
+  pictures: pictureBytes,
+};
 
 /** Years of sheets and pictures would not fit in a phone's memory as one string. */
 const ROWS_PER_PAGE = 50;

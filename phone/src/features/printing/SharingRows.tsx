@@ -4,13 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
-import { readPicture } from '../../store/pictures';
 import { KeyRound, Printer, Share2 } from '../../ui/icons';
-import { ExplainedError } from '../accounts/RequestError';
 import { RequestRow } from '../accounts/RequestRow';
 import type { WholeQuiz } from '../library/quizzes';
-
-const MAX_FILE_NAME_LETTERS = 40;
+import { fileNameOf } from './file-name';
+import { readPrintedPictures } from './printed-pictures';
 
 /** The ways in which a quiz leaves the app, each through the share sheet. */
 export function SharingRows({ quiz }: { quiz: WholeQuiz }): ReactNode {
@@ -19,21 +17,12 @@ export function SharingRows({ quiz }: { quiz: WholeQuiz }): ReactNode {
   const store = useAccountStore();
   const name = fileNameOf(quiz.title);
 
-  async function readPictures(): Promise<Map<string, string>> {
-    const pictures = new Map<string, string>();
-    for (const id of quiz.questions.flatMap(({ pictureId }) => pictureId ?? [])) {
-      const uri = await store.read((db) => readPicture(db, id));
-      if (uri === null) throw new ExplainedError(t('paper.pictureMissing'));
-      pictures.set(id, uri);
-    }
-    return pictures;
-  }
-
   // The pages draw formulas, and MathJax is loaded only when it is needed.
   const paper = useMutation({
     async mutationFn() {
       const { paperPage } = await import('./pages');
-      await sharing.sharePdf(`${name}.pdf`, paperPage(quiz, await readPictures(), t));
+      const pictures = await readPrintedPictures(store, quiz.questions, t);
+      await sharing.sharePdf(`${name}.pdf`, paperPage(quiz, pictures, t));
     },
   });
   const key = useMutation({
@@ -74,10 +63,4 @@ export function SharingRows({ quiz }: { quiz: WholeQuiz }): ReactNode {
       />
     </>
   );
-}
-
-/** Keeps only letters and digits, of any script, so that a title cannot be taken for a path. */
-function fileNameOf(title: string): string {
-  const words = title.match(/[\p{L}\p{M}\p{Nd}]+/gu) ?? ['quiz'];
-  return Array.from(words.join('-')).slice(0, MAX_FILE_NAME_LETTERS).join('');
 }

@@ -1,4 +1,5 @@
 import { accuracyOf, type Tally } from '@clicker/core/results/tally';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../ui/Text';
@@ -10,10 +11,10 @@ interface Props {
 
 export function Accuracy({ tally, variant = 'heading' }: Props): ReactNode {
   const { t } = useTranslation();
+  return <Text variant={variant}>{accuracyText(tally, t)}</Text>;
+}
+
+export function accuracyText(tally: Tally, t: TFunction): string {
   const percent = accuracyOf(tally);
-  return (
-    <Text variant={variant}>
-      {percent === null ? t('common.noFigure') : t('common.percent', { percent })}
-    </Text>
-  );
+  return percent === null ? t('common.noFigure') : t('common.percent', { percent });
 }

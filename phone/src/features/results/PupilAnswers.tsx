@@ -2,7 +2,7 @@ import { buttonOf } from '@clicker/core/live/choice';
 import type { SessionResults } from '@clicker/core/results/session-results';
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import type { Answer } from '@clicker/core/rows/sheet';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui/Icon';
 import { CircleCheck, CircleX } from '../../ui/icons';
@@ -11,7 +11,7 @@ import { List } from '../../ui/List';
 import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
-import { SolutionButton } from '../bank/SolutionButton';
+import { SolutionButton } from '../solutions/SolutionButton';
 import { choiceText } from './choice-text';
 import { Stem } from './Stem';
 
@@ -27,25 +27,40 @@ export function PupilAnswers({ title, results, enrollmentId, onClose }: Props): 
   const answers = results.pupils.get(enrollmentId)?.answers ?? [];
   return (
     <Picker title={title} onClose={onClose}>
-      <List
-        items={results.questions}
-        keyOf={({ question }) => question.id}
-        renderItem={({ question }, index) => (
-          <AnswerRow
-            number={index + 1}
-            question={question}
-            answer={answers.find((answer) => answer.questionId === question.id)}
-          />
-        )}
-      />
+      <AnswerList questions={results.questions.map(({ question }) => question)} answers={answers} />
     </Picker>
+  );
+}
+
+type MarkedChoice = Pick<Answer, 'questionId' | 'choice' | 'correct'>;
+
+interface ListProps {
+  questions: AskedQuestion[];
+  answers: MarkedChoice[];
+  header?: ReactElement;
+}
+
+export function AnswerList({ questions, answers, header }: ListProps): ReactNode {
+  return (
+    <List
+      header={header}
+      items={questions}
+      keyOf={({ id }) => id}
+      renderItem={(question, index) => (
+        <AnswerRow
+          number={index + 1}
+          question={question}
+          answer={answers.find((answer) => answer.questionId === question.id)}
+        />
+      )}
+    />
   );
 }
 
 interface AnswerProps {
   number: number;
   question: AskedQuestion;
-  answer: Answer | undefined;
+  answer: MarkedChoice | undefined;
 }
 
 function AnswerRow({ number, question, answer }: AnswerProps): ReactNode {

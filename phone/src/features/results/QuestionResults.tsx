@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Fill, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
-import { SolutionButton } from '../bank/SolutionButton';
+import { SolutionButton } from '../solutions/SolutionButton';
 import { Accuracy } from './Accuracy';
 import { ChoiceBars } from './ChoiceBars';
 import type { Summary } from './sessions';

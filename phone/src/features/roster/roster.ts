@@ -48,6 +48,7 @@ export function addPupils(
         studentId: null,
         mergedIntoId: null,
         clickerId: null,
+        joinedAt: store.now(),
         deletedAt: null,
       })),
     );

@@ -1,27 +1,26 @@
-import { youtubeLink } from '@clicker/core/import/youtube';
-import { buttonOf } from '@clicker/core/live/choice';
 import type { ShownQuestion } from '@clicker/core/rows/question';
-import { type ReactNode, useState } from 'react';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { useDevice } from '../../device/useDevice';
-import { NumberBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { ChoiceMark } from '../../ui/ChoiceMark';
-import { Lightbulb, Play } from '../../ui/icons';
-import { Column, Fill, Row } from '../../ui/layout';
+import { Lightbulb } from '../../ui/icons';
+import { Column } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
-import { Text } from '../../ui/Text';
+import { ReportForm } from '../bank/ReportForm';
 import { Illustration } from '../results/Illustration';
-import { ReportForm } from './ReportForm';
+import { Mistakes } from './Mistakes';
+import { Steps } from './Steps';
+import { Videos } from './Videos';
+
+// It imports the bank's topics, which are too many to load while the app starts.
+const ConceptCard = lazy(() => import('./ConceptCard'));
 
 /** Opens whatever explains a question. It is not shown for one that has nothing of the kind. */
 export function SolutionButton({ question }: { question: ShownQuestion }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const { stem, solution = [], flashcard, bankId, youtubeId } = question;
+  const { stem, solution = [], flashcard, bankId, youtubeId, topicId, language } = question;
   if (solution.length === 0 && !flashcard && !bankId && !youtubeId) return null;
 
   return (
@@ -37,12 +36,8 @@ export function SolutionButton({ question }: { question: ShownQuestion }): React
           <Column padded>
             <RichText variant="strong">{stem}</RichText>
             <Illustration question={question} />
-            {solution.map((step, index) => (
-              <Row key={index} gap="medium">
-                <NumberBadge number={index + 1} />
-                <RichText>{step}</RichText>
-              </Row>
-            ))}
+            {solution.length > 0 && <Steps steps={solution} language={language} />}
+            <Videos question={question} />
             <Mistakes question={question} />
             {flashcard && (
               <Card title={t('solution.flashcard')}>
@@ -50,47 +45,15 @@ export function SolutionButton({ question }: { question: ShownQuestion }): React
                 <RichText>{flashcard.back}</RichText>
               </Card>
             )}
-            {youtubeId ? <VideoButton youtubeId={youtubeId} /> : null}
+            {topicId ? (
+              <Suspense>
+                <ConceptCard topicId={topicId} language={language ?? ''} />
+              </Suspense>
+            ) : null}
             {bankId ? <ReportForm bankId={bankId} /> : null}
           </Column>
         </Picker>
       )}
-    </>
-  );
-}
-
-function VideoButton({ youtubeId }: { youtubeId: string }): ReactNode {
-  const { t } = useTranslation();
-  const { toasts } = useDevice();
-  const open = (): void =>
-    void Linking.openURL(youtubeLink(youtubeId)).catch(() => toasts.error(t('errors.cannotOpen')));
-  return <Button kind="plain" icon={Play} label={t('solution.video')} onPress={open} />;
-}
-
-function Mistakes({
-  question: { options, mistakes = [] },
-}: {
-  question: ShownQuestion;
-}): ReactNode {
-  const { t } = useTranslation();
-  if (mistakes.length === 0) return null;
-
-  return (
-    <>
-      <Text variant="label" color="accent" role="heading">
-        {t('solution.mistakes')}
-      </Text>
-      {[...mistakes]
-        .sort((a, b) => a.option - b.option)
-        .map(({ option, text }) => (
-          <Row key={option} gap="medium">
-            <ChoiceMark button={buttonOf(option)} />
-            <Fill>
-              <RichText variant="strong">{options[option] ?? ''}</RichText>
-              <RichText color="quietText">{text}</RichText>
-            </Fill>
-          </Row>
-        ))}
     </>
   );
 }

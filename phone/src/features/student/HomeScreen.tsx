@@ -1,37 +1,62 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { Plus } from '../../ui/icons';
+import { useReadInSight } from '../../store/hooks';
+import { Plus, Users } from '../../ui/icons';
+import { IconRow } from '../../ui/ListRow';
+import { Spinner } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
-import { useAccount } from '../accounts/useAccounts';
-import { useProfile } from '../settings/useProfile';
 import { TabTop } from '../accounts/TabTop';
-import { WorkList } from './WorkList';
+import { useAccount } from '../accounts/useAccounts';
+import { DueWork } from '../homework/DueWork';
+import { RunningMockTests } from '../mock-tests/RunningMockTests';
+import { Badges } from '../rewards/Badges';
+import { Missions } from '../rewards/Missions';
+import { StreakCard } from '../rewards/StreakCard';
+import { useRewards } from '../rewards/useRewards';
+import { useProfile } from '../settings/useProfile';
+import { usePullToSync } from '../sync/useSync';
+import { readOwnClasses } from './student-work';
+
+// It imports the bank's topics, and the rest of Home need not wait for those.
+const Recommendations = lazy(() => import('../practice/Recommendations'));
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id } = useAccount();
   const name = useProfile().data?.user.name ?? '';
+  const rewards = useRewards(id);
+  const classes = useReadInSight(readOwnClasses, id).data;
+  const pullToSync = usePullToSync();
 
   return (
-    <Screen
-      top={<TabTop title={t('student.hello', { name })} />}
-      scrolls={false}
-      footer={
-        <Button
-          kind="tonal"
+    <Screen top={<TabTop title={t('student.hello', { name })} />} pullToRefresh={pullToSync}>
+      <RunningMockTests />
+      {rewards ? <StreakCard {...rewards} /> : <Spinner />}
+      {classes?.length === 0 && (
+        <IconRow
           icon={Plus}
-          label={t('student.join')}
+          title={t('student.join')}
+          detail={t('student.noClassDetail')}
           onPress={() => navigation.navigate('JoinClass')}
         />
-      }
-    >
-      <WorkList
-        studentId={id}
-        noClass={<EmptyState title={t('student.noClass')} detail={t('student.noClassDetail')} />}
+      )}
+      <DueWork studentId={id} />
+      {rewards && (
+        <>
+          <Missions missions={rewards.missions} onPress={() => navigation.navigate('Practice')} />
+          <Suspense>
+            <Recommendations studentId={id} />
+          </Suspense>
+          <Badges {...rewards} />
+        </>
+      )}
+      <IconRow
+        icon={Users}
+        title={t('student.classes')}
+        detail={classes?.map(({ subject }) => subject).join(', ')}
+        onPress={() => navigation.navigate('MyClasses')}
       />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { ListHeading, ListRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
+import { WorkRow } from '../homework/WorkRow';
 import { PupilAnswers } from '../results/PupilAnswers';
 import { Score } from '../results/Score';
 import { readSummary } from '../results/sessions';
@@ -16,20 +17,23 @@ interface Props {
   studentId: string;
   /** Shown when the student is in no class and has no results. */
   noClass: ReactElement;
+  /** Scrolls above the list. */
+  children?: ReactNode;
 }
 
 /** One student's classes and results, as the student or a parent sees them. */
-export function WorkList({ studentId, noClass }: Props): ReactNode {
+export function WorkList({ studentId, noClass, children }: Props): ReactNode {
   const { t } = useTranslation();
   const work = useRead(readStudentWork, studentId);
   const pullToSync = usePullToSync();
   if (!work.data) return <Loading query={work} />;
 
-  const { classes, attended } = work.data;
+  const { classes, results } = work.data;
   return (
     <List
       header={
         <>
+          {children}
           {classes.length > 0 && <ListHeading title={t('classes.title')} />}
           {classes.map(({ id, grade, subject, name }) => (
             <ListRow
@@ -39,12 +43,18 @@ export function WorkList({ studentId, noClass }: Props): ReactNode {
               detail={name}
             />
           ))}
-          {attended.length > 0 && <ListHeading title={t('student.results')} />}
+          {results.length > 0 && <ListHeading title={t('student.results')} />}
         </>
       }
-      items={attended}
-      keyOf={({ sessionId }) => sessionId}
-      renderItem={(attendance) => <ResultRow {...attendance} />}
+      items={results}
+      keyOf={({ id }) => id}
+      renderItem={(result) =>
+        'work' in result ? (
+          <WorkRow work={result.work} studentId={studentId} />
+        ) : (
+          <ResultRow {...result} />
+        )
+      }
       empty={
         classes.length === 0 ? (
           noClass

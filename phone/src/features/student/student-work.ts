@@ -1,7 +1,8 @@
 import type { Class } from '@clicker/core/rows/class';
-import { and, desc, eq, getTableColumns, isNull, min, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../store/store';
 import { classes, enrollments, sessions, sheets, users } from '../../store/tables';
+import { type AssignedWork, readAssignedWork } from '../homework/assigned-work';
 import { isOnRoster } from '../roster/roster';
 
 /** A session that a student has a sheet in. */
@@ -11,36 +12,47 @@ export interface Attendance {
   enrollmentId: string;
 }
 
+export type Result = { id: string; at: number } & (Attendance | { work: AssignedWork });
+
 export interface StudentWork {
-  /** Those that the student is in now. */
   classes: Class[];
   /** Newest first, in any class that they have ever been in. */
-  attended: Attendance[];
+  results: Result[];
 }
 
 export async function readStudentWork(db: Database, studentId: string): Promise<StudentWork> {
-  const isTheirs = eq(enrollments.studentId, studentId);
+  const handedIn = (await readAssignedWork(db, studentId)).flatMap((work) =>
+    work.submittedAt === null ? [] : { id: work.assignment.id, at: work.submittedAt, work },
+  );
+  const results = [...handedIn, ...(await readAttended(db, studentId))];
+  return {
+    classes: await readOwnClasses(db, studentId),
+    results: results.sort((a, b) => b.at - a.at),
+  };
+}
+
+/** Those that the student is in now. */
+export function readOwnClasses(db: Database, studentId: string): Promise<Class[]> {
+  return db
+    .select(getTableColumns(classes))
+    .from(enrollments)
+    .innerJoin(users, eq(users.id, enrollments.studentId))
+    .innerJoin(
+      classes,
+      and(eq(classes.id, enrollments.classId), eq(classes.schoolId, users.schoolId)),
+    )
+    .where(and(eq(enrollments.studentId, studentId), isOnRoster, isNull(classes.archivedAt)))
+    .orderBy(classes.subject);
+}
+
+function readAttended(db: Database, studentId: string): Promise<Result[]> {
   const sessionId = sql<string>`coalesce(${sessions.firstSessionId}, ${sessions.id})`;
   const enrollmentId = sql<string>`coalesce(${enrollments.mergedIntoId}, ${enrollments.id})`;
-
-  return {
-    classes: await db
-      .select(getTableColumns(classes))
-      .from(enrollments)
-      .innerJoin(users, eq(users.id, enrollments.studentId))
-      .innerJoin(
-        classes,
-        and(eq(classes.id, enrollments.classId), eq(classes.schoolId, users.schoolId)),
-      )
-      .where(and(isTheirs, isOnRoster, isNull(classes.archivedAt)))
-      .orderBy(classes.subject),
-    attended: await db
-      .select({ sessionId, enrollmentId })
-      .from(enrollments)
-      .innerJoin(sheets, eq(sheets.enrollmentId, enrollments.id))
-      .innerJoin(sessions, eq(sessions.id, sheets.activityId))
-      .where(and(isTheirs, isNull(sessions.deletedAt)))
-      .groupBy(sessionId)
-      .orderBy(desc(min(sessions.startedAt))),
-  };
+  return db
+    .select({ id: sessionId, at: sql<number>`min(${sessions.startedAt})`, sessionId, enrollmentId })
+    .from(enrollments)
+    .innerJoin(sheets, eq(sheets.enrollmentId, enrollments.id))
+    .innerJoin(sessions, eq(sessions.id, sheets.activityId))
+    .where(and(eq(enrollments.studentId, studentId), isNull(sessions.deletedAt)))
+    .groupBy(sessionId);
 }

@@ -50,11 +50,19 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
       return row.stem;
     case 'quizzes':
     case 'sessions':
+    case 'assignments':
+    case 'practiceSheets':
       return row.title;
     case 'curriculumEntries':
       return row.name ?? row.path.slice(0, 2).join(' ');
     case 'questionReports':
       return t(`report.reasons.${row.reason}`);
+    case 'flashcards':
+      return row.front;
+    case 'certificates':
+      return row.subjectName;
+    case 'assignmentItems':
+    case 'assignmentStarts':
     case 'parentLinks':
     case 'placements':
       return t('common.dateTime', { at: row.updatedAt });

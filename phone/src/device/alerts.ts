@@ -1,0 +1,71 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { z } from 'zod';
+import { i18n } from '../i18n/i18n';
+import type { Permission } from './bluetooth/bluetooth';
+import type { Alerts } from './device';
+
+const CHANNEL_ID = 'assignments';
+
+const targetSchema = z.object({ userId: z.string(), assignmentId: z.string() });
+
+export function createAlerts(): Alerts {
+  // Without a handler, an alert that is raised while the app is open is not shown.
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
+  return {
+    permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      await createChannel();
+      return permissionOf(await Notifications.requestPermissionsAsync());
+    },
+
+    openSettings: () => Linking.openSettings(),
+
+    async show({ title, body, target }) {
+      await createChannel();
+      await Notifications.scheduleNotificationAsync({
+        content: { title, body, data: { ...target }, sound: true },
+        trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+      });
+    },
+
+    onTap(listener) {
+      function report(response: Notifications.NotificationResponse | null): void {
+        const { data: target } = targetSchema.safeParse(
+          response?.notification.request.content.data,
+        );
+        if (!target) return;
+        Notifications.clearLastNotificationResponse();
+        listener(target);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(report);
+      report(Notifications.getLastNotificationResponse());
+      return () => subscription.remove();
+    },
+  };
+}
+
+/** Android 13 shows no permission prompt until the app has a channel. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('inbox.channel'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+function permissionOf(status: Notifications.NotificationPermissionsStatus): Permission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'denied' : 'blocked';
+}

@@ -1,0 +1,110 @@
+import { canBeDueAt } from '@clicker/core/homework/status';
+import type { Class } from '@clicker/core/rows/class';
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
+import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+import { useRead, useWrite } from '../../store/hooks';
+import type { Store } from '../../store/store';
+import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/form/Field';
+import { Column } from '../../ui/layout';
+import { LoadingScreen } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { Tabs } from '../../ui/Tabs';
+import { BackBar } from '../../ui/TopBar';
+import { readClass } from '../classes/classes';
+import { readSyllabuses, type Syllabus } from '../curriculum/syllabus';
+import { ChapterFields, useChapterOrder } from './ChapterFields';
+import { DueField, dueInDays } from './DueField';
+import { KindField } from './KindField';
+import { type Plan, planFromChapter, planFromQuiz, type Terms } from './plan';
+import { Preview } from './Preview';
+import { QuizField } from './QuizField';
+
+export default function AssignScreen({ route }: ScreenProps<'Assign'>): ReactNode {
+  const taught = useRead(readClass, route.params.classId);
+  return taught.data ? <WithSyllabuses taught={taught.data} /> : <LoadingScreen query={taught} />;
+}
+
+function WithSyllabuses({ taught }: { taught: Class }): ReactNode {
+  const syllabuses = useRead(readSyllabuses, { board: taught.board, grade: taught.grade });
+  if (!syllabuses.data) return <LoadingScreen query={syllabuses} />;
+  return <AssignForm taught={taught} syllabuses={syllabuses.data} />;
+}
+
+function AssignForm({ taught, syllabuses }: { taught: Class; syllabuses: Syllabus[] }): ReactNode {
+  const { t } = useTranslation();
+  const { now } = useDevice();
+  const navigation = useAppNavigation();
+  const [source, setSource] = useState<'chapter' | 'quiz'>('chapter');
+  const chapterForm = useChapterOrder(taught, syllabuses);
+  const [quizId, setQuizId] = useState<string>();
+  const [terms, setTerms] = useState<Terms>(() => ({
+    classId: taught.id,
+    durationMin: null,
+    dueAt: dueInDays(1, now()),
+  }));
+  const [problem, setProblem] = useState<string>();
+  const planning = useWrite((store, plan: (store: Store) => Promise<Plan>) => plan(store));
+
+  // From the preview, Back returns to the form.
+  usePreventRemove(planning.isSuccess, ({ data: { action } }) =>
+    action.type === 'REPLACE' ? navigation.dispatch(action) : planning.reset(),
+  );
+
+  function preview(): void {
+    const { order } = chapterForm;
+    setProblem(undefined);
+    if (!canBeDueAt(terms.dueAt, now())) setProblem(t('assign.dueInPast'));
+    else if (source === 'quiz' && quizId) planning.mutate((store) => planFromQuiz(store, quizId));
+    else if (source === 'chapter' && order) {
+      planning.mutate((store) => planFromChapter(store, taught.id, order));
+    } else setProblem(t(`assign.choose.${source}`));
+  }
+
+  if (planning.data) return <Preview plan={planning.data} terms={terms} />;
+  return (
+    <Screen
+      top={
+        <>
+          <BackBar title={t('assign.title')} detail={taught.name} />
+          <Tabs
+            options={[
+              { value: 'chapter', label: t('assign.fromChapter') },
+              { value: 'quiz', label: t('assign.fromQuiz') },
+            ]}
+            value={source}
+            onChange={setSource}
+          />
+        </>
+      }
+      footer={
+        <>
+          <FieldError message={problem} />
+          <Button label={t('assign.preview')} busy={planning.isPending} onPress={preview} />
+        </>
+      }
+    >
+      {source === 'chapter' ? (
+        <ChapterFields form={chapterForm} />
+      ) : (
+        <QuizField
+          quizId={quizId}
+          onChange={({ id, exam }) => {
+            setQuizId(id);
+            setTerms({ ...terms, durationMin: exam?.durationMin ?? terms.durationMin });
+          }}
+        />
+      )}
+      <Column padded>
+        <KindField
+          durationMin={terms.durationMin}
+          onChange={(durationMin) => setTerms({ ...terms, durationMin })}
+        />
+        <DueField value={terms.dueAt} onChange={(dueAt) => setTerms({ ...terms, dueAt })} />
+      </Column>
+    </Screen>
+  );
+}

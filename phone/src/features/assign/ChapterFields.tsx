@@ -1,0 +1,98 @@
+import type { Class } from '@clicker/core/rows/class';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '../../store/hooks';
+import { ListField } from '../../ui/form/ListField';
+import { Column } from '../../ui/layout';
+import { SwitchRow } from '../../ui/ListRow';
+import { languageAmong, readLanguages } from '../bank/bank';
+import { DrawChoices } from '../bank/DrawChoices';
+import { type Syllabus, syllabusOfClass } from '../curriculum/syllabus';
+import type { ChapterOrder } from './plan';
+
+interface Chosen extends Omit<ChapterOrder, 'chapter' | 'language'> {
+  subject?: string;
+  chapterKey?: string;
+  language?: string;
+}
+
+interface ChapterForm {
+  syllabuses: Syllabus[];
+  chosen: Chosen & { language: string };
+  languages: string[];
+  /** Null until a chapter is chosen. */
+  order: ChapterOrder | null;
+  change: (change: Partial<Chosen>) => void;
+}
+
+export function useChapterOrder(taught: Class, syllabuses: Syllabus[]): ChapterForm {
+  const [typed, setTyped] = useState<Chosen>({
+    subject: syllabusOfClass(taught, syllabuses)?.course.subject,
+    topicId: null,
+    difficulty: null,
+    count: 10,
+    personalised: false,
+  });
+  const chapter = syllabuses
+    .flatMap(({ chapters }) => chapters)
+    .find(({ key }) => key === typed.chapterKey);
+  const languages = useRead(readLanguages, chapter?.topics.map(({ id }) => id) ?? []).data ?? [];
+  const chosen = { ...typed, language: languageAmong(languages, typed.language) };
+
+  return {
+    syllabuses,
+    chosen,
+    languages,
+    order: chapter ? { ...chosen, chapter } : null,
+    change: (change) => setTyped({ ...typed, ...change }),
+  };
+}
+
+export function ChapterFields({ form }: { form: ChapterForm }): ReactNode {
+  const { syllabuses, chosen, languages, order, change } = form;
+  const { t } = useTranslation();
+  const chapters =
+    syllabuses.find(({ course }) => course.subject === chosen.subject)?.chapters ?? [];
+
+  return (
+    <>
+      <Column padded gap="medium">
+        <ListField
+          label={t('classes.subject')}
+          options={syllabuses.map((each) => ({
+            value: each.course.subject,
+            label: each.subjectName,
+          }))}
+          emptyTitle={t('curriculum.subjects.empty')}
+          value={chosen.subject}
+          onChange={(subject) => change({ subject, chapterKey: undefined })}
+        />
+        <ListField
+          label={t('assign.chapter')}
+          options={chapters.map(({ key, name }) => ({ value: key, label: name }))}
+          emptyTitle={t('curriculum.chapters.empty')}
+          value={chosen.chapterKey}
+          onChange={(chapterKey) => change({ chapterKey, topicId: null })}
+        />
+        {order && (
+          <ListField
+            label={t('assign.topic')}
+            options={[
+              { value: null, label: t('assign.wholeChapter') },
+              ...order.chapter.topics.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={chosen.topicId}
+            onChange={(topicId) => change({ topicId })}
+          />
+        )}
+      </Column>
+      <DrawChoices choices={chosen} languages={languages} onChange={change} />
+      <SwitchRow
+        title={t('assign.personalised')}
+        detail={t('assign.personalisedDetail')}
+        on={chosen.personalised}
+        onChange={(personalised) => change({ personalised })}
+      />
+    </>
+  );
+}

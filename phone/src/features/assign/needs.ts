@@ -1,0 +1,60 @@
+import { groupedBy } from '@clicker/core/grouped';
+import { type Needs, RESTED_FOR } from '@clicker/core/homework/question-set';
+import type { Enrollment } from '@clicker/core/rows/enrollment';
+import { inArray } from 'drizzle-orm';
+import type { Database } from '../../store/store';
+import { enrollments } from '../../store/tables';
+import { readRecentAnswers } from '../homework/recent-answers';
+import { readRecentPractice } from '../practice/practice-sheets';
+import { readTopicRecords } from '../progress/history';
+
+export interface PupilsNeeds extends Needs {
+  pupil: Enrollment;
+}
+
+/** From each pupil's class work and their own practice, as far as this phone has them. */
+export async function readNeeds(
+  db: Database,
+  pupils: Enrollment[],
+  topicIds: string[],
+  now: number,
+): Promise<PupilsNeeds[]> {
+  const knownBy = await readKnownQuestions(db, pupils, now - RESTED_FOR);
+  const needs: PupilsNeeds[] = [];
+  for (const pupil of pupils) {
+    const pupilIds = pupil.studentId ? [pupil.id, pupil.studentId] : [pupil.id];
+    const records = await readTopicRecords(db, pupilIds, topicIds);
+    const weakTopicIds = topicIds.filter((id) => records.get(id)?.level === 'weak');
+    const known = pupilIds.flatMap((id) => knownBy.get(id) ?? []);
+    needs.push({ pupil, weakTopicIds, knownIds: new Set(known.map(({ bankId }) => bankId)) });
+  }
+  return needs;
+}
+
+/** The bank's questions that were answered correctly, by roster entry or student. */
+async function readKnownQuestions(
+  db: Database,
+  pupils: Enrollment[],
+  since: number,
+): Promise<Map<string, { bankId: string }[]>> {
+  const entryIds = pupils.map(({ id }) => id);
+  const studentIds = pupils.flatMap(({ studentId }) => studentId ?? []);
+  const merged = await db
+    .select()
+    .from(enrollments)
+    .where(inArray(enrollments.mergedIntoId, entryIds));
+  const mergedInto = new Map(merged.map(({ id, mergedIntoId }) => [id, mergedIntoId]));
+
+  const known: { pupilId: string; bankId: string }[] = [];
+  const inClass = await readRecentAnswers(db, [...entryIds, ...mergedInto.keys()], since);
+  for (const { enrollmentId, question, answer } of inClass) {
+    const pupilId = mergedInto.get(enrollmentId) ?? enrollmentId;
+    if (answer.correct && question.bankId) known.push({ pupilId, bankId: question.bankId });
+  }
+  for (const { studentId, answers } of await readRecentPractice(db, studentIds, since)) {
+    for (const { correct, answeredAt, bankId } of answers) {
+      if (correct && answeredAt >= since) known.push({ pupilId: studentId, bankId });
+    }
+  }
+  return groupedBy(known, ({ pupilId }) => pupilId);
+}

@@ -1,0 +1,134 @@
+import type { BankQuestion } from '@clicker/core/bank/bank-question';
+import { seededRandom } from '@clicker/core/bank/random';
+import { chooseSet, type Needs, NO_NEEDS, type Order } from '@clicker/core/homework/question-set';
+import type { Assignment } from '@clicker/core/rows/assignment';
+import type { Enrollment } from '@clicker/core/rows/enrollment';
+import { type AskedQuestion, askedQuestionSchema } from '@clicker/core/rows/question';
+import { NO_DETAILS } from '@clicker/core/rows/question-details';
+import { classSheetId } from '@clicker/core/rows/sheet';
+import type { Database, Store } from '../../store/store';
+import { easiestFirst, readQuestions } from '../bank/bank';
+import type { SyllabusChapter } from '../curriculum/syllabus';
+import { readQuiz } from '../library/quizzes';
+import { readPupils } from '../roster/roster';
+import { readNeeds } from './needs';
+
+/** Enough that neighbours get different questions, and few enough to generate at once. */
+const STOCK_PER_TOPIC = 80;
+
+export interface ChapterOrder extends Order {
+  chapter: SyllabusChapter;
+  language: string;
+  personalised: boolean;
+}
+
+export interface PupilsSet {
+  pupil: Enrollment;
+  weakTopicIds: readonly string[];
+  questions: AskedQuestion[];
+}
+
+/** The questions of an assignment that the teacher has yet to confirm. */
+export interface Plan extends Pick<Assignment, 'title' | 'quizId' | 'marks' | 'questions'> {
+  wantedCount: number;
+  /** Null unless it is personalised. */
+  sets: PupilsSet[] | null;
+}
+
+export type Terms = Pick<Assignment, 'classId' | 'durationMin' | 'dueAt'>;
+
+export async function planFromQuiz(store: Store, quizId: string): Promise<Plan> {
+  const { title, exam, questions } = await store.read((db) => readQuiz(db, quizId));
+  return {
+    title,
+    quizId,
+    marks: exam?.marks ?? null,
+    questions: questions.map((question) => askedQuestionSchema.parse(question)),
+    wantedCount: questions.length,
+    sets: null,
+  };
+}
+
+export function planFromChapter(store: Store, classId: string, order: ChapterOrder): Promise<Plan> {
+  const { chapter, topicId, count, personalised } = order;
+  return store.read(async (db) => {
+    const random = seededRandom(store.newId());
+    const stock = await readStock(db, order, store.newId);
+    const choose = (needs: Needs): AskedQuestion[] =>
+      easiestFirst(chooseSet(stock, order, needs, random));
+
+    const pupils = personalised ? await readPupils(db, classId) : [];
+    const needs = await readNeeds(db, pupils, [...stock.keys()], store.now());
+    return {
+      title: chapter.topics.find(({ id }) => id === topicId)?.name ?? chapter.name,
+      quizId: null,
+      marks: null,
+      questions: choose(NO_NEEDS),
+      wantedCount: count,
+      sets: personalised ? needs.map((own) => ({ ...own, questions: choose(own) })) : null,
+    };
+  });
+}
+
+type Stocked = AskedQuestion & BankQuestion;
+
+async function readStock(
+  db: Database,
+  { chapter, language, difficulty }: ChapterOrder,
+  newId: () => string,
+): Promise<Map<string, Stocked[]>> {
+  const stock = new Map<string, Stocked[]>();
+  for (const topic of chapter.topics) {
+    const wanted = { topicIds: [topic.id], language, difficulty, count: STOCK_PER_TOPIC };
+    const drawn = await readQuestions(db, wanted, newId());
+    if (difficulty !== null && drawn.length < STOCK_PER_TOPIC) {
+      const mixed = await readQuestions(db, { ...wanted, difficulty: null }, newId());
+      drawn.push(...mixed.filter((question) => question.difficulty !== difficulty));
+    }
+    const filing = { chapterName: chapter.name, topicName: topic.name };
+    stock.set(
+      topic.id,
+      drawn.map((question) => ({ ...NO_DETAILS, ...question, ...filing, id: newId() })),
+    );
+  }
+  return stock;
+}
+
+/** A pupil for whom the chapter has nothing left gets no item, and so the class's questions. */
+export function assign(
+  store: Store,
+  { plan, terms }: { plan: Plan; terms: Terms },
+): Promise<string> {
+  const { title, quizId, marks, questions, sets } = plan;
+  const assignmentId = store.newId();
+  const items = (sets ?? [])
+    .filter((set) => set.questions.length > 0)
+    .map((set) => ({
+      id: classSheetId(assignmentId, set.pupil.id),
+      assignmentId,
+      classId: terms.classId,
+      enrollmentId: set.pupil.id,
+      questions: set.questions,
+      deletedAt: null,
+    }));
+
+  return store.edit(async ({ save }) => {
+    await save('assignmentItems', items);
+    await save('assignments', [
+      {
+        ...terms,
+        id: assignmentId,
+        teacherId: store.userId,
+        title,
+        quizId,
+        marks,
+        questions,
+        personalised: sets !== null,
+        assignedAt: store.now(),
+        withdrawnAt: null,
+        deletedAt: null,
+      },
+    ]);
+    return assignmentId;
+  });
+}

@@ -1,0 +1,94 @@
+import { MINUTE } from '@clicker/core/durations';
+import { type Status, statusOf } from '@clicker/core/homework/status';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTime } from '../../device/useTime';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../../store/hooks';
+import { NumberBadge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
+import { IconButton } from '../../ui/IconButton';
+import { EllipsisVertical, Info } from '../../ui/icons';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { ListNote, ListRow } from '../../ui/ListRow';
+import { LoadingScreen } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { Stats } from '../../ui/Stats';
+import { Text } from '../../ui/Text';
+import { BackBar } from '../../ui/TopBar';
+import { factsOf } from '../homework/facts';
+import { StatusMark } from '../homework/StatusMark';
+import { SyncLine } from '../sync/SyncLine';
+import { usePullToSync } from '../sync/useSync';
+import { readFollowUp } from './assignments';
+import { ShareMessageButton } from './ShareMessageButton';
+
+export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'>): ReactNode {
+  const { assignmentId } = route.params;
+  const { t } = useTranslation();
+  const now = useTime(MINUTE);
+  const followUp = useRead(readFollowUp, assignmentId);
+  const pullToSync = usePullToSync();
+  if (!followUp.data) return <LoadingScreen query={followUp} />;
+
+  const { assignment } = followUp.data;
+  const { title, dueAt, marks, withdrawnAt } = assignment;
+  const pupils = followUp.data.pupils
+    .filter(({ sheet }) => withdrawnAt === null || sheet)
+    .map((work) => ({ ...work, status: statusOf(dueAt, work, now) }));
+  const countOf = (...statuses: Status[]): number =>
+    pupils.filter(({ status }) => statuses.includes(status)).length;
+
+  return (
+    <Screen
+      top={
+        <>
+          <BackBar title={title} detail={t('homework.due', { at: dueAt })}>
+            <IconButton
+              icon={EllipsisVertical}
+              label={t('assignment.actions')}
+              onPress={() => navigation.navigate('AssignmentActions', { assignmentId })}
+            />
+          </BackBar>
+          <SyncLine />
+        </>
+      }
+      scrolls={false}
+      footer={withdrawnAt === null && <ShareMessageButton assignment={assignment} />}
+    >
+      <List
+        header={
+          <>
+            {withdrawnAt !== null && <Banner icon={Info} message={t('assignment.isWithdrawn')} />}
+            <Column padded gap="small">
+              <Text variant="strong">{factsOf(assignment, t)}</Text>
+              <Stats
+                stats={[
+                  { label: t('homework.statuses.assigned'), value: countOf('assigned') },
+                  { label: t('homework.statuses.started'), value: countOf('started') },
+                  { label: t('homework.statuses.submitted'), value: countOf('submitted') },
+                  { label: t('assignment.late'), value: countOf('overdue', 'submittedLate') },
+                ]}
+              />
+            </Column>
+            <ListNote>{t('assignment.tapPupil')}</ListNote>
+          </>
+        }
+        items={pupils}
+        keyOf={({ pupil }) => pupil.id}
+        renderItem={({ pupil, status, tally }) => (
+          <ListRow
+            start={<NumberBadge number={pupil.rollNumber} />}
+            title={pupil.rosterName}
+            end={<StatusMark status={status} tally={tally} marks={marks} />}
+            onPress={() =>
+              navigation.navigate('PupilsWork', { assignmentId, enrollmentId: pupil.id })
+            }
+          />
+        )}
+        pullToRefresh={pullToSync}
+      />
+    </Screen>
+  );
+}

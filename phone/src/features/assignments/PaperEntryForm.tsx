@@ -1,0 +1,147 @@
+import { buttonOf } from '@clicker/core/live/choice';
+import type { Assignment } from '@clicker/core/rows/assignment';
+import type { AskedQuestion } from '@clicker/core/rows/question';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../device/useDevice';
+import { useAppNavigation } from '../../navigation/routes';
+import { useWrite } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { ChoiceMark } from '../../ui/ChoiceMark';
+import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
+import { List } from '../../ui/List';
+import { ListNote, SwitchRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { radius, space } from '../../ui/theme';
+import { BackBar } from '../../ui/TopBar';
+import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/useColors';
+import { pupilName } from '../roster/pupil-name';
+import { enterFromPaper, type PupilsWork } from './assignments';
+
+interface Props {
+  assignment: Assignment;
+  work: PupilsWork;
+  questions: AskedQuestion[];
+  /** The next pupil on the roster who has handed nothing in. */
+  nextId: string | undefined;
+}
+
+/** One tap for each answer on a pupil's worksheet. */
+export function PaperEntryForm({ assignment, work, questions, nextId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { now } = useDevice();
+  const navigation = useAppNavigation();
+  const [stored] = useState(
+    () => new Map(work.sheet?.answers.map(({ questionId, choice }) => [questionId, choice])),
+  );
+  const [choices, setChoices] = useState(stored);
+  const [wasLate, setWasLate] = useState(false);
+  const { close } = useDiscardGuard(choices !== stored);
+  const moveOn = nextId ? () => navigation.setParams({ enrollmentId: nextId }) : close;
+  const save = useWrite(enterFromPaper, moveOn);
+
+  function toggle(questionId: string, choice: number): void {
+    const changed = new Map(choices);
+    if (choices.get(questionId) === choice) changed.delete(questionId);
+    else changed.set(questionId, choice);
+    setChoices(changed);
+  }
+
+  return (
+    <Screen
+      top={<BackBar title={pupilName(work.pupil, t)} detail={assignment.title} />}
+      scrolls={false}
+      footer={
+        choices.size === 0 && nextId ? (
+          <Button kind="tonal" label={t('paperEntry.skip')} onPress={moveOn} />
+        ) : (
+          <Button
+            label={nextId ? t('paperEntry.saveAndNext') : t('common.save')}
+            disabled={choices.size === 0}
+            busy={save.isPending}
+            onPress={() => save.mutate({ assignmentId: assignment.id, work, choices, wasLate })}
+          />
+        )
+      }
+    >
+      <List
+        header={
+          <>
+            <ListNote>{t('paperEntry.hint')}</ListNote>
+            {!work.sheet && now() > assignment.dueAt && (
+              <SwitchRow title={t('paperEntry.late')} on={wasLate} onChange={setWasLate} />
+            )}
+          </>
+        }
+        items={questions}
+        keyOf={({ id }) => id}
+        renderItem={({ id, options }, index) => (
+          <EntryRow
+            number={index + 1}
+            optionCount={options.length}
+            chosen={choices.get(id)}
+            onPress={(choice) => toggle(id, choice)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+interface RowProps {
+  number: number;
+  optionCount: number;
+  chosen: number | undefined;
+  onPress: (choice: number) => void;
+}
+
+function EntryRow({ number, optionCount, chosen, onPress }: RowProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const letters = Array.from({ length: optionCount }, (_empty, choice) => buttonOf(choice));
+
+  return (
+    <View role="radiogroup" style={styles.row}>
+      <View style={styles.number}>
+        <Text variant="strong">{number}</Text>
+      </View>
+      {letters.map((letter, choice) => (
+        <Touchable
+          key={letter}
+          role="radio"
+          on={choice === chosen}
+          label={t('paperEntry.choice', { number, letter })}
+          onPress={() => onPress(choice)}
+          style={[styles.choice, { backgroundColor: colors.raised }]}
+        >
+          {choice === chosen ? (
+            <ChoiceMark button={letter} />
+          ) : (
+            <Text color="quietText">{letter}</Text>
+          )}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    paddingHorizontal: space.page,
+    paddingVertical: space.tiny,
+  },
+  number: { minWidth: '10%' },
+  choice: {
+    flexBasis: '20%',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.field,
+  },
+});

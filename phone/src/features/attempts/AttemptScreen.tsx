@@ -1,0 +1,97 @@
+import type { Attempt } from '@clicker/core/homework/attempt';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead, useWrite } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { useConfirm } from '../../ui/Confirm';
+import { Grow, Row } from '../../ui/layout';
+import { LoadingScreen } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { BackBar } from '../../ui/TopBar';
+import { handIn, readAttempt, saveChoice } from './attempts';
+import { QuestionCard } from './QuestionCard';
+import { QuestionNumbers } from './QuestionNumbers';
+import { TimeLeft } from './TimeLeft';
+
+/** Each answer is saved as it is given, so Back, a call or a kill loses nothing. */
+export function AttemptScreen({ route, navigation }: ScreenProps<'Attempt'>): ReactNode {
+  const { attemptId, kind } = route.params;
+  const attempt = useRead(readAttempt, attemptId);
+  const isHandedIn = attempt.data === null;
+
+  useEffect(() => {
+    if (!isHandedIn) return;
+    if (kind === 'mockTest') navigation.replace('MockResult', { sheetId: attemptId });
+    else navigation.goBack();
+  }, [attemptId, isHandedIn, kind, navigation]);
+
+  return attempt.data ? <Paper attempt={attempt.data} /> : <LoadingScreen query={attempt} />;
+}
+
+function Paper({ attempt }: { attempt: Attempt }): ReactNode {
+  const { id: attemptId, title, questions, answers } = attempt;
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const choices = questions.map(
+    ({ id }) => answers.find(({ questionId }) => questionId === id)?.choice ?? null,
+  );
+  const [index, setIndex] = useState(Math.max(choices.indexOf(null), 0));
+  const choose = useWrite(saveChoice);
+  const submit = useWrite(handIn);
+  const question = questions[index];
+  const isLast = index === questions.length - 1;
+
+  function confirmHandIn(): void {
+    confirm({
+      title: t('attempt.handInTitle'),
+      message: t('attempt.unanswered', { count: questions.length - answers.length }),
+      confirmLabel: t('attempt.handInConfirm'),
+      onConfirm: () => submit.mutate(attemptId),
+    });
+  }
+
+  return (
+    <Screen
+      top={
+        <>
+          <BackBar
+            title={title}
+            detail={t('attempt.progress', { number: index + 1, total: questions.length })}
+          >
+            {attempt.durationMin !== null && <TimeLeft attempt={attempt} />}
+          </BackBar>
+          <QuestionNumbers choices={choices} index={index} onChange={setIndex} />
+        </>
+      }
+      scrollKey={question?.id}
+      footer={
+        <Row wraps>
+          <Grow>
+            <Button
+              kind={isLast ? 'main' : 'plain'}
+              label={t('attempt.handIn')}
+              busy={submit.isPending}
+              onPress={confirmHandIn}
+            />
+          </Grow>
+          {!isLast && (
+            <Grow>
+              <Button label={t('attempt.next')} onPress={() => setIndex(index + 1)} />
+            </Grow>
+          )}
+        </Row>
+      }
+    >
+      {question && (
+        <QuestionCard
+          key={question.id}
+          question={question}
+          choice={choices[index] ?? null}
+          keyShown={false}
+          onChoose={(choice) => choose.mutate({ attemptId, questionId: question.id, choice })}
+        />
+      )}
+    </Screen>
+  );
+}

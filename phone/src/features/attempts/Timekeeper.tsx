@@ -1,0 +1,24 @@
+import { SECOND } from '@clicker/core/durations';
+import { deadlineOf } from '@clicker/core/homework/attempt';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
+import { useTime } from '../../device/useTime';
+import { useRead, useWrite } from '../../store/hooks';
+import { handInExpired, readAttemptHeadings } from './attempts';
+
+/** Hands a test in at zero, whichever of the student's screens is open. */
+export function Timekeeper(): null {
+  const { t } = useTranslation();
+  const { toasts } = useDevice();
+  const now = useTime(SECOND);
+  const attempts = useRead(readAttemptHeadings).data ?? [];
+  const { mutate: handIn } = useWrite(handInExpired, () => toasts.done(t('attempt.timeUp')));
+  const isTimeUp = attempts.some((attempt) => deadlineOf(attempt) <= now);
+
+  useEffect(() => {
+    if (isTimeUp) handIn();
+  }, [handIn, isTimeUp]);
+
+  return null;
+}

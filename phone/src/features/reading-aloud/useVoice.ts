@@ -1,0 +1,52 @@
+import { plainText } from '@clicker/core/bank/formulas';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useDevice } from '../../device/useDevice';
+
+interface Voice {
+  isSpeaking: boolean;
+  /** Cuts off whatever is being said. Resolves to whether the text was read to its end. */
+  say: (text: string, language?: string | null) => Promise<boolean>;
+  stop: () => void;
+}
+
+/** Reads aloud, and falls silent when its screen closes or the app leaves the screen. */
+export function useVoice(): Voice {
+  const { t, i18n } = useTranslation();
+  const { speech, toasts } = useDevice();
+  const [isSpeaking, setSpeaking] = useState(false);
+  const underWay = useRef<Promise<unknown> | null>(null);
+
+  const stop = useCallback(() => {
+    if (underWay.current) speech.stop();
+    underWay.current = null;
+    setSpeaking(false);
+  }, [speech]);
+
+  useEffect(() => {
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'background') stop();
+    });
+    return () => {
+      appState.remove();
+      stop();
+    };
+  }, [stop]);
+
+  async function say(text: string, language?: string | null): Promise<boolean> {
+    speech.stop();
+    const saying = speech.say(plainText(text), language ?? i18n.language);
+    underWay.current = saying;
+    setSpeaking(true);
+
+    const outcome = await saying;
+    if (underWay.current !== saying) return false;
+    underWay.current = null;
+    setSpeaking(false);
+    if (outcome === 'failed') toasts.error(t('voice.failed'));
+    return outcome === 'done';
+  }
+
+  return { isSpeaking, say, stop };
+}
