@@ -7,6 +7,8 @@ const UNCOMPILED = [
   'expo',
   '@expo',
   'lucide-react-native',
+  'd3-',
+  'internmap',
   'ky',
   'uuid',
 ];

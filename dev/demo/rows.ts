@@ -7,6 +7,7 @@ import { NO_DETAILS } from '@clicker/core/rows/question-details';
 import type { Quiz } from '@clicker/core/rows/quiz';
 import type { Rows, Unstamped } from '@clicker/core/rows/tables';
 import dayjs from 'dayjs';
+import { openAssignments } from './homework';
 import { DEMO_KIT } from './kit';
 import { demoNames } from './pupils';
 import QUIZZES from './quizzes.json';
@@ -18,7 +19,14 @@ const CLASSES = [
 ];
 
 type DemoTable =
-  'kits' | 'questions' | 'quizzes' | 'classes' | 'enrollments' | 'sessions' | 'sheets';
+  | 'kits'
+  | 'questions'
+  | 'quizzes'
+  | 'classes'
+  | 'enrollments'
+  | 'sessions'
+  | 'assignments'
+  | 'sheets';
 
 export type DemoRows = {
   [Table in DemoTable]: Unstamped<Rows[Table]>[];
@@ -34,6 +42,7 @@ export function demoRows(teacherId: string, schoolId: string): DemoRows {
     classes: [],
     enrollments: [],
     sessions: [],
+    assignments: [],
     sheets: [],
   };
 
@@ -50,6 +59,7 @@ export function demoRows(teacherId: string, schoolId: string): DemoRows {
     const roster = demoRoster(taught.id, index);
     rows.classes.push(taught);
     rows.enrollments.push(...roster);
+    rows.assignments.push(...openAssignments(taught));
 
     const asked = library.find(({ quiz }) => quiz.title === pastQuiz);
     if (!asked) continue;

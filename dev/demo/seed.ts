@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 import { authEndpoints } from '@clicker/core/api/auth';
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { type Api, createApi } from '@clicker/phone/src/api/api';
 import { hasProblem } from '@clicker/phone/src/api/api-error';
 import { firstRow } from '@clicker/phone/src/store/first-row';
 import { issueCodes } from '@clicker/server/codes/codes';
+import { attachClip } from '@clicker/server/content-team/attach-clip';
+import { withFile } from '@clicker/server/content-team/open-file';
+import type { Storage } from '@clicker/server/content-team/storage';
 import type { Database } from '@clicker/server/database/connect';
 import { type DemoRows, demoRows } from './rows';
 
@@ -17,10 +21,14 @@ export const DEMO_LOGINS = {
   parent: 'parent@demo.example',
 };
 
+const CLIP = fileURLToPath(new URL('number-sequences.mp4', import.meta.url));
+const CLIP_TOPIC = 'maths-6-number-sequences';
+
 /** Makes the demo school through the server's own routes, unless it is there already. */
-export async function seedDemoSchool(serverUrl: string, db: Database): Promise<void> {
+export async function seedDemoSchool(serverUrl: string, storage: Storage): Promise<void> {
   try {
-    await createDemoSchool(createApi({ serverUrl, fetch }), db);
+    await createDemoSchool(createApi({ serverUrl, fetch }), storage.db);
+    await withFile(CLIP, (file) => attachClip(storage, file, { topicId: CLIP_TOPIC }));
   } catch (error) {
     if (!hasProblem(error, 'emailTaken')) throw error;
   }

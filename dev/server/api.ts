@@ -26,11 +26,12 @@ export interface DevApi {
 /** The real server, with the demo school in it. */
 export async function startDevApi({ databaseUrl, host, port }: Options): Promise<DevApi> {
   const { db, close } = await connect(databaseUrl);
+  const files = folderFiles(FILES_FOLDER);
   // A new secret at each start only makes signed-in apps refresh their tokens.
   const server = buildServer({
     db,
     mailer: printingMailer,
-    files: folderFiles(FILES_FOLDER),
+    files,
     clock: Date.now,
     jwtSecret: randomBytes(32).toString('base64'),
   });
@@ -38,6 +39,6 @@ export async function startDevApi({ databaseUrl, host, port }: Options): Promise
   server.addHook('onClose', close);
 
   const url = await server.listen({ host, port });
-  await seedDemoSchool(url, db);
+  await seedDemoSchool(url, { db, files });
   return { url, stop: () => server.close() };
 }

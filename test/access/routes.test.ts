@@ -63,6 +63,7 @@ const MATRIX = {
   },
 
   'GET /changes': { allowed: SIGNED_IN },
+  'GET /inbox': { allowed: PARENTS },
   'POST /sync': { allowed: SIGNED_IN, body: () => ({ writerId: crypto.randomUUID(), rows: {} }) },
 
   // pictures.test.ts shows who sees which picture.

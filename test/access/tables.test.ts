@@ -4,7 +4,23 @@ import { rulesByTable } from '@clicker/server/sync/rules-by-table';
 import { sql } from 'drizzle-orm';
 import { toCamelCase } from 'drizzle-orm/casing';
 import { afterAll, describe, expect, test } from 'vitest';
-import { aCurriculumEntry, aFolder, aPlacement, aLesson, aReport, edited } from '../support/rows';
+import {
+  aCertificate,
+  aFlashcard,
+  anAssignment,
+  anItem,
+  aPracticeSheet,
+  aStart,
+} from '../support/homework';
+import {
+  aCurriculumEntry,
+  aFolder,
+  aPlacement,
+  aLesson,
+  aReport,
+  aSheet,
+  edited,
+} from '../support/rows';
 import { outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpParent } from '../support/server-client';
@@ -25,6 +41,13 @@ const folder = aFolder(people.teacher.user);
 await people.teacher.pushOne('folders', folder);
 const placement = aPlacement(people.teacher.user);
 await people.teacher.pushOne('placements', placement);
+const assignment = await pushedBy('teacher', 'assignments', anAssignment(schoolClass));
+const item = await pushedBy('teacher', 'assignmentItems', anItem(assignment, entry));
+const start = await pushedBy('student', 'assignmentStarts', aStart(assignment, entry));
+const handedIn = await pushedBy('classmate', 'sheets', aSheet(assignment, classmatesEntry));
+const practice = await pushedBy('student', 'practiceSheets', aPracticeSheet(people.student.user));
+const card = await pushedBy('student', 'flashcards', aFlashcard(people.student.user));
+const certificate = await pushedBy('student', 'certificates', aCertificate(people.student.user));
 
 // prettier-ignore
 const MATRIX = [
@@ -55,6 +78,13 @@ const MATRIX = [
   ['sheets',            "the student's",       sheets[0].id,                ['teacher', 'student', 'parent'],                           ['teacher']],
   ['sheets',            "the classmate's",     sheets[1].id,                ['teacher', 'classmate'],                                   ['teacher']],
   ['sheets',            'one with no account', lesson.sheets[1].id,         ['teacher'],                                                ['teacher']],
+  ['sheets',            'handed-in homework',  handedIn.id,                 ['teacher', 'classmate'],                                   ['teacher']],
+  ['assignments',       "the class's",         assignment.id,               ['teacher', 'student', 'classmate', 'parent'],              ['teacher']],
+  ['assignmentItems',   "the student's",       item.id,                     ['teacher', 'student', 'parent'],                           []],
+  ['assignmentStarts',  "the student's",       start.id,                    ['teacher', 'student', 'parent'],                           []],
+  ['practiceSheets',    "the student's",       practice.id,                 ['teacher', 'student', 'parent'],                           ['student']],
+  ['flashcards',        "the student's",       card.id,                     ['student'],                                                ['student']],
+  ['certificates',      "the student's",       certificate.id,              ['student', 'parent'],                                      []],
 ];
 
 /** Sync neither reads nor writes these, for anyone. */
@@ -66,6 +96,7 @@ const SERVER_ONLY = [
   'importedChapters',
   'importedQuestions',
   'inheritingEntries',
+  'notifications',
   'pictures',
   'recentLinkCodes',
   'refreshTokens',
@@ -75,6 +106,11 @@ const SERVER_ONLY = [
 
 function idOf(who) {
   return people[who].user.id;
+}
+
+async function pushedBy(who, table, row) {
+  await people[who].pushOne(table, row);
+  return row;
 }
 
 async function reportBy(who) {
@@ -141,6 +177,19 @@ test.each([
   const seesCode = async (who) => JSON.stringify(await ask(people[who])).includes(`"${cast.code}"`);
 
   expect(await whoOf(SIGNED_IN, seesCode)).toEqual(['teacher', 'principal']);
+});
+
+test.each([
+  ['assignmentItems', anItem, ['teacher']],
+  ['assignmentStarts', aStart, ['student']],
+  ['sheets', aSheet, ['teacher', 'student']],
+])("who adds to a pupil's homework in %s", async (table, make, writers) => {
+  async function adds(who) {
+    const fresh = await pushedBy('teacher', 'assignments', anAssignment(schoolClass));
+    return (await people[who].pushOne(table, make(fresh, entry))).outcome === 'saved';
+  }
+
+  expect(await whoOf(SIGNED_IN, adds)).toEqual(writers);
 });
 
 describe('new rows in their own name', () => {

@@ -33,6 +33,7 @@ describe('a pupil who joined by code', () => {
     const student = await mergeIntoAsha();
 
     await aPhoneSignedIn(student.credentials);
+    await tap('My classes and results');
 
     expect(await text('100%')).toBeOnTheScreen();
   });
@@ -116,6 +117,7 @@ test('a removed pupil keeps their results, without the class', async () => {
   await text('Up to date');
 
   await aPhoneSignedIn(asha.credentials);
+  await tap('My classes and results');
 
   expect(await text('100%')).toBeOnTheScreen();
   expect(screen.queryByText('6 A')).toBeNull();
@@ -130,6 +132,7 @@ test('a slip ties an existing account to its roster name', async () => {
   await tap('Join');
   await text('Are you Asha Rao?');
   await tap('Yes, join');
+  await tap('My classes and results');
 
   expect(await text('100%')).toBeOnTheScreen();
 });

@@ -72,6 +72,7 @@ describe('a student', () => {
 
   test('with a class code is in the class at once', async () => {
     await signUpWith((await aClassWithResults()).classCode);
+    await tap('My classes and results');
 
     expect(await text('6 A')).toBeOnTheScreen();
   });
@@ -79,7 +80,7 @@ describe('a student', () => {
   test('can skip the class code', async () => {
     await signUpWith('');
 
-    expect(await text("You aren't in a class yet")).toBeOnTheScreen();
+    expect(await text('Join a class')).toBeOnTheScreen();
   });
 
   test('is told when the code matches no class', async () => {
@@ -96,6 +97,7 @@ describe('a student', () => {
     await type('Username', randomUUID().slice(0, 20));
     await type('Password', 'mango tree');
     await tap('Create account');
+    await tap('My classes and results');
 
     expect(await text('100%')).toBeOnTheScreen();
   });

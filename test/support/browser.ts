@@ -23,9 +23,13 @@ function chromiumPath() {
   );
 }
 
+export function launchChromium() {
+  return chromium.launch({ executablePath: chromiumPath() });
+}
+
 /** What `npm run dev` starts, on free ports and a fresh database, with a browser to open it in. */
 export async function startDevApp() {
-  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  const browser = await launchChromium();
   const database = await createTestDatabase();
   const api = await startDevApi({ databaseUrl: database.url, host: '127.0.0.1', port: 0 });
   const port = await freePort();

@@ -18,7 +18,7 @@ import type { User } from '@clicker/core/rows/user';
 const LESSON_DATE = '2025-07-01';
 const LESSON_TIME = Date.parse(`${LESSON_DATE}T09:00:00Z`);
 
-function newRow() {
+export function newRow() {
   return { id: randomUUID(), updatedAt: LESSON_TIME, deletedAt: null };
 }
 

@@ -18,7 +18,7 @@ export interface Miss extends CardSides {
   missedAt: number;
 }
 
-export interface DueCard extends CardSides {
+export interface DueCard extends Miss {
   /** Null before its first review. */
   schedule: Schedule | null;
 }
@@ -42,18 +42,24 @@ export function dueCards(
     miss.missedAt > (schedules.get(cardKey(miss))?.reviewedAt ?? 0);
 
   const due = new Map<string, DueCard>();
-  const scheduled = reviewed.filter(({ dueAt }) => dueAt <= endOfToday);
-  for (const { front, back } of [...scheduled, ...misses.filter(isSinceReview)]) {
-    const key = cardKey({ front, back });
-    due.set(key, { front, back, schedule: schedules.get(key) ?? null });
+  for (const card of reviewed.filter(({ dueAt }) => dueAt <= endOfToday)) {
+    due.set(cardKey(card), { front: card.front, back: card.back, missedAt: 0, schedule: card });
+  }
+  for (const miss of misses.filter(isSinceReview).sort((a, b) => a.missedAt - b.missedAt)) {
+    due.set(cardKey(miss), { ...miss, schedule: schedules.get(cardKey(miss)) ?? null });
   }
   return [...due.values()];
 }
 
-export function nextSchedule(schedule: Schedule | null, recall: Recall, now: number): Schedule {
+export function nextSchedule(
+  { schedule, missedAt }: DueCard,
+  recall: Recall,
+  now: number,
+): Schedule {
   const { card } = scheduler.next(schedulerCardOf(schedule, now), now, RATINGS[recall]);
   const { stability, difficulty, due } = card;
-  return { stability, difficulty, reviewedAt: now, dueAt: due.getTime() };
+  // A miss in class is dated by the teacher's phone, which may be ahead of this one.
+  return { stability, difficulty, reviewedAt: Math.max(now, missedAt), dueAt: due.getTime() };
 }
 
 function schedulerCardOf(schedule: Schedule | null, now: number): Card {

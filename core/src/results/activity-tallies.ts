@@ -1,8 +1,10 @@
 import { groupedBy } from '../grouped';
+import type { Attempt } from '../homework/attempt';
 import type { Assignment, AssignmentItem } from '../rows/assignment';
 import type { AskedQuestion } from '../rows/question';
 import type { Session } from '../rows/session';
 import type { Answer, Sheet } from '../rows/sheet';
+import { markAnswers } from './marking';
 import { poolSheets } from './session-results';
 import { type Tally, tallyOf } from './tally';
 
@@ -34,7 +36,7 @@ export function sessionTallies(parts: readonly Session[], sheets: readonly Sheet
   });
 }
 
-/** `sheets` are the counted ones. Work that has not been handed in counts in no tally. */
+/** `sheets` are the counted ones. A pupil who has handed nothing in gets no tally. */
 export function assignmentTallies(
   assignment: Pick<Assignment, 'questions'>,
   items: readonly Pick<AssignmentItem, 'id' | 'questions'>[],
@@ -47,6 +49,12 @@ export function assignmentTallies(
     const skipped = questions.filter((question) => !answeredIds.has(question.id));
     return pupilTallies(enrollmentId, answers, skipped);
   });
+}
+
+/** Unfinished work keeps a streak going. It has no marks yet, or a coin would give the key away. */
+export function attemptTallies(studentId: string, { answers, questions }: Attempt): TopicTally[] {
+  const unmarked = markAnswers(answers, questions).map((answer) => ({ ...answer, correct: null }));
+  return pupilTallies(studentId, unmarked, []);
 }
 
 export function pupilTallies(

@@ -34,6 +34,8 @@ export function createAlerts(): Alerts {
     async show({ title, body, target }) {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
+        // Should the app be killed before it notes an alert, the repeat takes the first one's place.
+        identifier: `${target.userId}.${target.assignmentId}`,
         content: { title, body, data: { ...target }, sound: true },
         trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
       });

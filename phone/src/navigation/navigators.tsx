@@ -97,7 +97,8 @@ function TabIcon({ icon, focused }: { icon: IconShape; focused: boolean }): Reac
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 13, lineHeight: 22, fontWeight: '600' },
+  // Five labels fit a small phone only if they use the padding of their tabs.
+  label: { fontSize: 12, lineHeight: 22, fontWeight: '600', marginHorizontal: -5, maxWidth: 200 },
   pill: {
     width: 60,
     height: 30,

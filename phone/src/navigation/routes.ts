@@ -30,8 +30,7 @@ interface PracticePlace {
   childName?: string;
 }
 
-interface RoundChoice extends Pick<Draw, 'topicIds' | 'difficulty' | 'language'> {
-  course: Course;
+interface RoundChoice extends Pick<Draw, 'course' | 'topicIds' | 'difficulty' | 'language'> {
   title: string;
 }
 

@@ -36,7 +36,7 @@ export const assignmentStarts = sqliteTable('assignmentStarts', {
   startedAt: integer().notNull(),
 });
 
-/** Work that has not been handed in. It never syncs. */
+/** Work that has not been handed in. It never syncs, and a trigger ends it if its sheet arrives. */
 export const attempts = sqliteTable('attempts', {
   id: text().primaryKey(),
   purpose: text({ mode: 'json' }).$type<Attempt['purpose']>().notNull(),

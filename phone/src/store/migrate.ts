@@ -9,7 +9,7 @@ import { homework } from './migrations/007-homework';
 import { tallies } from './migrations/008-tallies';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
-const MIGRATIONS = [rows, sync, live, content, drafts, pictures, homework, tallies];
+export const MIGRATIONS = [rows, sync, live, content, drafts, pictures, homework, tallies];
 
 export async function migrate(connection: SqlConnection): Promise<void> {
   const result = await connection.query('PRAGMA user_version', []);

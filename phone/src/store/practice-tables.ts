@@ -38,3 +38,9 @@ export const certificates = sqliteTable('certificates', {
   subjectName: text().notNull(),
   issuedAt: integer().notNull(),
 });
+
+/** When each of the bank's questions was last drawn for practice on this phone. It never syncs. */
+export const lastDrawn = sqliteTable('lastDrawn', {
+  id: text().primaryKey(),
+  at: integer().notNull(),
+});

@@ -1,13 +1,14 @@
 import { groupedBy } from '@clicker/core/grouped';
 import {
   assignmentTallies,
+  attemptTallies,
   pupilTallies,
   sessionTallies,
 } from '@clicker/core/results/activity-tallies';
 import { countedSheets } from '@clicker/core/results/merged-sheets';
 import type { Sheet } from '@clicker/core/rows/sheet';
 import { and, inArray, isNotNull, isNull, or } from 'drizzle-orm';
-import { assignmentItems, assignments } from './homework-tables';
+import { assignmentItems, assignments, attempts } from './homework-tables';
 import { practiceSheets } from './practice-tables';
 import type { Database } from './store';
 import { enrollments, sessions, sheets } from './tables';
@@ -20,7 +21,7 @@ const ACTIVITIES_PER_PAGE = 25;
 type TallyRow = typeof tallies.$inferSelect;
 
 /** Counts each changed activity again, whole. No tally is ever raised or lowered. */
-export async function recountChangedActivities(db: Database): Promise<void> {
+export async function recountChangedActivities(db: Database, userId: string): Promise<void> {
   const changed = await db.select().from(changedActivities);
   for (const page of inPages(changed, ACTIVITIES_PER_PAGE)) {
     const ids = await withFirstSessions(db, page.map(idOf));
@@ -30,6 +31,7 @@ export async function recountChangedActivities(db: Database): Promise<void> {
       ...(await countSessions(db, ids)),
       ...(await countAssignments(db, ids)),
       ...(await countPractice(db, ids)),
+      ...(await countAttempts(db, ids, userId)),
     ]);
   }
 }
@@ -82,6 +84,18 @@ async function countPractice(db: Database, ids: string[]): Promise<TallyRow[]> {
   return found.flatMap(({ id: activityId, kind, submittedAt: heldAt, studentId, answers }) =>
     pupilTallies(studentId, answers, []).map((tally) => ({ ...tally, activityId, kind, heldAt })),
   );
+}
+
+async function countAttempts(db: Database, ids: string[], studentId: string): Promise<TallyRow[]> {
+  const found = await db.select().from(attempts).where(inArray(attempts.id, ids));
+  return found.flatMap((attempt) => {
+    const activity = {
+      activityId: attempt.id,
+      kind: 'attempt' as const,
+      heldAt: attempt.startedAt,
+    };
+    return attemptTallies(studentId, attempt).map((tally) => ({ ...tally, ...activity }));
+  });
 }
 
 async function loadCountedSheets(

@@ -72,7 +72,7 @@ export class Store {
     return this.mutex.runExclusive(() =>
       this.db.transaction(async (db) => {
         const result = await work(db);
-        await recountChangedActivities(db);
+        await recountChangedActivities(db, this.userId);
         return result;
       }),
     );

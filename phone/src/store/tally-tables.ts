@@ -6,7 +6,7 @@ import { integer, type SQLiteColumn, sqliteTable, text } from 'drizzle-orm/sqlit
 export const tallies = sqliteTable('tallies', {
   /** For a session that continued another, the first one. */
   activityId: text().notNull(),
-  kind: text({ enum: ['session', 'assignment', ...PRACTICE_KINDS] }).notNull(),
+  kind: text({ enum: ['session', 'assignment', 'attempt', ...PRACTICE_KINDS] }).notNull(),
   heldAt: integer().notNull(),
   pupilId: text().notNull(),
   topicId: text(),

@@ -1,27 +1,51 @@
-import { TABLE_NAMES } from '@clicker/core/rows/tables';
-import { sql } from 'drizzle-orm';
+import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
+import { and, eq, inArray, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { assignmentStarts } from '../store/homework-tables';
+import { practiceSheets } from '../store/practice-tables';
 import type { Database } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
-import { syncedTables } from '../store/tables';
+import { enrollments, sheets, syncedTables } from '../store/tables';
 
 /**
  * Records the server's epoch. A new one means that the server was restored from a backup, and that
  * this phone may hold the only copy of some rows.
  */
-export async function adoptEpoch(db: Database, epoch: string): Promise<void> {
+export async function adoptEpoch(db: Database, userId: string, epoch: string): Promise<void> {
   const [state] = await db.select().from(syncState);
   if (state?.epoch === epoch) return;
 
-  if (state?.epoch) await queueEverything(db);
+  if (state?.epoch) await queueEverything(db, userId);
   await db.update(syncState).set({ epoch });
 }
 
 /** Rows keep their stamps, so the newest copy wins whichever phone sends first. */
-async function queueEverything(db: Database): Promise<void> {
+async function queueEverything(db: Database, userId: string): Promise<void> {
+  const ownEntries = db
+    .select({ id: enrollments.id })
+    .from(enrollments)
+    .where(eq(enrollments.studentId, userId));
+  const ownHomework = db
+    .select({ id: assignmentStarts.id })
+    .from(assignmentStarts)
+    .where(inArray(assignmentStarts.enrollmentId, ownEntries));
+
+  // The server would refuse a pupil's sheets from sessions, and anyone else's practice.
+  const offered: Partial<Record<TableName, SQL>> = {
+    sheets: or(notInArray(sheets.enrollmentId, ownEntries), inArray(sheets.id, ownHomework)),
+    practiceSheets: eq(practiceSheets.studentId, userId),
+  };
   for (const tableName of TABLE_NAMES) {
     await db.run(sql`
       INSERT OR IGNORE INTO ${pendingSync} (tableName, rowId, afterRestore)
       SELECT ${tableName}, id, TRUE FROM ${syncedTables[tableName]}
+      WHERE ${offered[tableName] ?? sql`TRUE`}
     `);
   }
+
+  // The restore may have untied the pupil from the class. Their homework must outlast that refusal.
+  const isHomework = inArray(pendingSync.tableName, ['assignmentStarts', 'sheets']);
+  await db
+    .update(pendingSync)
+    .set({ afterRestore: false })
+    .where(and(isHomework, inArray(pendingSync.rowId, ownHomework)));
 }

@@ -1,7 +1,7 @@
-import { and, isNotNull, isNull, ne, notInArray } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, notInArray } from 'drizzle-orm';
 import { practiceSheets } from '../store/practice-tables';
 import type { Database } from '../store/store';
-import { enrollments, users } from '../store/tables';
+import { classes, enrollments, users } from '../store/tables';
 
 /**
  * A teacher's pull does not restart when a pupil leaves, so nothing else would take that pupil's
@@ -12,6 +12,7 @@ export async function forgetFormerPupils(db: Database, userId: string): Promise<
   const pupils = db
     .select({ studentId })
     .from(enrollments)
+    .innerJoin(classes, and(eq(classes.id, enrollments.classId), isNull(classes.archivedAt)))
     .where(and(isNotNull(studentId), isNull(deletedAt), isNull(mergedIntoId)));
   const family = db.select({ id: users.id }).from(users);
   await db

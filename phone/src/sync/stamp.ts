@@ -1,4 +1,6 @@
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { assignmentStarts } from '../store/homework-tables';
 import type { Database } from '../store/store';
 import { pendingSync } from '../store/sync-tables';
 import { enrollments, sheets, syncedTables } from '../store/tables';
@@ -28,9 +30,10 @@ export async function stampEdits(
     .selectDistinct({ tableName: pendingSync.tableName })
     .from(pendingSync)
     .where(isUnstamped);
+  if (edited.length === 0) return;
 
+  await correctHomeworkTimes(db, userId, clocks);
   for (const { tableName } of edited) {
-    if (tableName === 'sheets') await correctHandInTimes(db, userId, clocks);
     const table = syncedTables[tableName];
     await db
       .update(table)
@@ -41,8 +44,8 @@ export async function stampEdits(
   await db.update(pendingSync).set({ editedAt: null }).where(isUnstamped);
 }
 
-/** So that a wrong clock does not make a pupil's work late, or on time. */
-async function correctHandInTimes(
+/** So that a wrong clock neither makes a pupil's work late nor ends a test on their other phone. */
+async function correctHomeworkTimes(
   db: Database,
   studentId: string,
   { serverNow, phoneNow }: ClockReading,
@@ -51,9 +54,17 @@ async function correctHandInTimes(
     .select({ id: enrollments.id })
     .from(enrollments)
     .where(eq(enrollments.studentId, studentId));
-  const corrected = sql`min(${sheets.submittedAt} + ${serverNow - phoneNow}, ${serverNow})`;
+  const corrected = (time: SQLiteColumn): SQL =>
+    sql`max(min(${time} + ${serverNow - phoneNow}, ${serverNow}), 0)`;
+  const isOwnAndNew = (table: typeof sheets | typeof assignmentStarts): SQL | undefined =>
+    and(inArray(table.enrollmentId, ownEntries), eq(table.updatedAt, 0));
+
+  await db
+    .update(assignmentStarts)
+    .set({ startedAt: corrected(assignmentStarts.startedAt) })
+    .where(isOwnAndNew(assignmentStarts));
   await db
     .update(sheets)
-    .set({ submittedAt: sql`max(${corrected}, 0)` })
-    .where(and(inArray(sheets.enrollmentId, ownEntries), eq(sheets.updatedAt, 0)));
+    .set({ submittedAt: corrected(sheets.submittedAt) })
+    .where(isOwnAndNew(sheets));
 }

@@ -141,7 +141,7 @@ export class Syncer {
 
     const { now, epoch } = await api.health(signal);
     const clocks = { serverNow: now, phoneNow: store.now() };
-    await store.write((db) => adoptEpoch(db, epoch));
+    await store.write((db) => adoptEpoch(db, store.userId, epoch));
     await upload({ ...transfer, size: this.uploadSize }, clocks);
     await download({ ...transfer, size: this.downloadSize }, epoch);
     await afterPull?.(transfer.server);

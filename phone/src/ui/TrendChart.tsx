@@ -77,8 +77,7 @@ export default function TrendChart({ points }: { points: TrendPoint[] }): ReactN
 
 const styles = StyleSheet.create({
   chart: { paddingHorizontal: space.page },
-  // Time runs from left to right in every language.
-  plot: { direction: 'ltr', flexDirection: 'row', gap: space.small },
+  plot: { flexDirection: 'row', gap: space.small },
   scale: { height: PLOT_HEIGHT, alignItems: 'flex-end', justifyContent: 'space-between' },
   line: { flex: 1, height: PLOT_HEIGHT + LABELS_HEIGHT },
   dates: {

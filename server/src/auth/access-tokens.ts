@@ -1,5 +1,5 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
 import { MINUTE } from '@clicker/core/durations';
+import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Services } from '../services';
 import type { OpenSignIn } from './refresh-tokens';
 

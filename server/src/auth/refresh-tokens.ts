@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { DAY } from '@clicker/core/durations';
 import { and, eq, gt } from 'drizzle-orm';
 import { digestOf } from '../database/digest';
-import { DAY } from '@clicker/core/durations';
 import type { Services } from '../services';
 import { refreshTokens } from '../tables/refresh-tokens';
 

@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { CODE_SHAPES, type CodeShape } from '@clicker/core/accounts/codes';
 import type { IssuedCode } from '@clicker/core/api/school';
+import { DAY, HOUR, MINUTE } from '@clicker/core/durations';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connect';
 import { digestOf } from '../database/digest';
-import { DAY, HOUR, MINUTE } from '@clicker/core/durations';
 import { HttpError } from '../http/errors';
 import { codes, type SingleUseKind } from '../tables/codes';
 

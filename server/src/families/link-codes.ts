@@ -1,10 +1,10 @@
 import assert from 'node:assert';
 import type { IssuedCode } from '@clicker/core/api/school';
+import { DAY } from '@clicker/core/durations';
 import { and, desc, eq, gt, inArray } from 'drizzle-orm';
 import { issueCodes, MAX_DRAWS, redeemCode } from '../codes/codes';
 import type { Database, Transaction } from '../database/connect';
 import { digestOf } from '../database/digest';
-import { DAY } from '@clicker/core/durations';
 import { HttpError } from '../http/errors';
 import { StaleCodeError } from '../limits/guessing';
 import { recentLinkCodes } from '../tables/recent-link-codes';

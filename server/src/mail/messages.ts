@@ -1,6 +1,6 @@
 import { spacedCode } from '@clicker/core/accounts/codes';
-import { CODE_LIVES_MS } from '../codes/codes';
 import { MINUTE } from '@clicker/core/durations';
+import { CODE_LIVES_MS } from '../codes/codes';
 import type { Mail } from './mailer';
 
 export const MAILED_KINDS = ['verification', 'passwordReset'] as const;

@@ -1,6 +1,6 @@
+import { DAY } from '@clicker/core/durations';
 import { and, eq, lte, not, or, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
-import { DAY } from '@clicker/core/durations';
 import { queueFileRemoval } from '../files/remove-files';
 import type { Services } from '../services';
 import { pictures } from '../tables/pictures';

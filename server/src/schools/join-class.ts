@@ -47,7 +47,9 @@ async function joinByClassCode(
   const { schoolClass } = roster;
   if (schoolClass.joinCode !== code || !takesPupils(schoolClass)) throw new HttpError('wrongCode');
 
-  if (!placeOf(roster, student.id)) {
+  const isInClass = placeOf(roster, student.id) !== undefined;
+  if (isInClass && student.schoolId === schoolClass.schoolId) return student;
+  if (!isInClass) {
     const entry: Enrollment = {
       id: randomUUID(),
       updatedAt: now,

@@ -24,7 +24,7 @@ export interface PushContext extends Reader, Pick<WrittenScopes, 'scopeOf'> {
 
 /** What to do with one pushed row. */
 export type Decision<Row> =
-  | { kind: 'write'; row: Row; isAsSent: boolean }
+  | { kind: 'write'; row: Row; stored: Row | undefined; isAsSent: boolean }
   | { kind: 'alreadyStored' }
   | { kind: 'stale'; id: string }
   | { kind: 'refuse'; id: string | null; reason: RefusalReason };
@@ -91,5 +91,5 @@ function decide<Row extends SyncedRow>(
   // A stamp in the future would beat every edit made until then.
   const isInFuture = verdict.updatedAt > now + MAX_STAMP_LEAD_MS;
   const row = isInFuture ? { ...verdict, updatedAt: now } : verdict;
-  return { kind: 'write', row, isAsSent: isEqual(sent, row) };
+  return { kind: 'write', row, stored: change.stored, isAsSent: isEqual(sent, row) };
 }

@@ -71,14 +71,14 @@ async function pushTable<Table extends TableName>(
 
   const writes = decisions
     .filter((decision) => decision.kind === 'write')
-    .map(({ row, isAsSent }) => ({ row, writerId: isAsSent ? writerId : null }));
+    .map((write) => ({ ...write, writerId: write.isAsSent ? writerId : null }));
   const writtenIds = new Set<string>();
   for (const [scopeId, inScope] of groupedBy(writes, ({ row }) => scopeOf(row))) {
     const ids = await writePushedRows(transaction, rules.table, scopeId, inScope);
     for (const id of ids) writtenIds.add(id);
   }
 
-  const written = writes.map(({ row }) => row).filter(({ id }) => writtenIds.has(id));
+  const written = writes.filter(({ row }) => writtenIds.has(row.id));
   if (written.length > 0) await consequences[tableName]?.(context, written);
 
   const serverRows = await readUnsavedRows(context, rules, decisions);

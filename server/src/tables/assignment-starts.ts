@@ -1,8 +1,10 @@
 import type { AssignmentStart } from '@clicker/core/rows/assignment';
 import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
+import { readRowsById } from '../sync/read-rows';
 import { syncedColumns } from '../sync/synced-table';
 import type { TableRules } from '../sync/table-rules';
+import { assignmentRules, assignments } from './assignments';
 import { loadPartRefusals, partColumns, readByTeacherAndPupil } from './pupils-parts';
 
 export const assignmentStarts = pgTable(
@@ -10,8 +12,9 @@ export const assignmentStarts = pgTable(
   {
     ...syncedColumns,
     ...partColumns,
-    /** Not a foreign key: after a restore, a pupil's phone may sync before the teacher's. */
-    assignmentId: uuid().notNull(),
+    assignmentId: uuid()
+      .notNull()
+      .references(() => assignments.id),
     startedAt: epochMilliseconds().notNull(),
   },
   (table) => [index().on(table.scopeId, table.version), index().on(table.enrollmentId)],
@@ -24,8 +27,16 @@ export const assignmentStartRules: TableRules<AssignmentStart> = {
   async writeCheck(actor, batch, db) {
     if (actor.role !== 'student') return () => 'forbidden';
     const refusalOf = await loadPartRefusals(actor, batch, db);
+    const assignmentIds = batch.map(({ pushed }) => pushed.assignmentId);
+    const assignmentsById = await readRowsById(db, assignmentRules, assignmentIds);
 
-    return ({ pushed, stored }) =>
-      refusalOf(pushed, pushed.assignmentId) ?? (stored ? 'storedStands' : pushed);
+    return ({ pushed, stored }) => {
+      const refusal = refusalOf(pushed, pushed.assignmentId);
+      if (refusal) return refusal;
+      const assignment = assignmentsById.get(pushed.assignmentId);
+      if (!assignment) return 'parentMissing';
+      if (assignment.classId !== pushed.classId) return 'forbidden';
+      return stored ? 'storedStands' : pushed;
+    };
   },
 };

@@ -53,7 +53,9 @@ export const enrollmentRules: TableRules<Enrollment> = {
       if (refusal) return refusal;
 
       const { studentId = null, mergedIntoId = null } = stored ?? {};
-      const entry = { ...pushed, studentId, mergedIntoId };
+      // The stamp is by the server's clock, and a fast phone must not date a joining after it.
+      const joinedAt = stored?.joinedAt ?? Math.min(pushed.joinedAt, pushed.updatedAt);
+      const entry = { ...pushed, studentId, mergedIntoId, joinedAt };
       if (!isNewest(change)) return entry;
 
       const size = (sizes.get(entry.classId) ?? 0) + placesTakenBy(entry) - placesTakenBy(stored);
@@ -64,14 +66,16 @@ export const enrollmentRules: TableRules<Enrollment> = {
   },
 };
 
-/** The read filter for a student's own rows that their teachers may see. */
+/** The read filter for a student's own rows that their present teachers may see. */
 export function isPupilOf(teacher: Actor, studentId: AnyPgColumn): SQL {
   const isTaught = and(
-    inClassTaughtBy(teacher, enrollments.classId),
+    eq(classes.id, enrollments.classId),
+    eq(classes.teacherId, teacher.id),
+    isNull(classes.archivedAt),
     isNull(enrollments.deletedAt),
     isNull(enrollments.mergedIntoId),
   );
-  return sql`${studentId} IN (SELECT ${enrollments.studentId} FROM ${enrollments} WHERE ${isTaught})`;
+  return sql`${studentId} IN (SELECT ${enrollments.studentId} FROM ${enrollments}, ${classes} WHERE ${isTaught})`;
 }
 
 /** Whether an entry stands for a pupil of its class: it is neither removed nor merged away. */

@@ -4,10 +4,8 @@ import { boolean, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import type { Actor } from '../auth/actor';
 import { epochMilliseconds } from '../database/columns';
 import { loadPapers, type Paper } from '../results/papers';
-import { readRowsById } from '../sync/read-rows';
 import { syncedColumns } from '../sync/synced-table';
 import { alters, type Change, type TableRules, type Verdict } from '../sync/table-rules';
-import { assignmentStartRules } from './assignment-starts';
 import { loadPartRefusals, partColumns, readByTeacherAndPupil } from './pupils-parts';
 
 export const sheets = pgTable(
@@ -25,24 +23,20 @@ export const sheets = pgTable(
 );
 
 /**
- * A class's teacher reads and writes its sheets, and a pupil hands in the assignments that they
- * have started. The server marks them again. Pupils and their parents read the pupil's own.
+ * A class's teacher reads and writes its sheets, and a pupil hands in their own assignments. The
+ * server marks them again. Pupils and their parents read the pupil's own.
  */
 export const sheetRules: TableRules<Sheet> = {
   table: sheets,
   readBy: readByTeacherAndPupil(sheets),
   async writeCheck(actor, batch, db) {
-    const isPupil = actor.role === 'student';
     const pushedSheets = batch.map(({ pushed }) => pushed);
     const refusalOf = await loadPartRefusals(actor, batch, db);
     const paperOf = await loadPapers(db, pushedSheets);
-    const handedInIds = isPupil ? pushedSheets.map(({ id }) => id) : [];
-    const starts = await readRowsById(db, assignmentStartRules, handedInIds);
 
     return (change) => {
       const { pushed } = change;
       if (alters(change, 'classId', 'activityId', 'enrollmentId')) return 'forbidden';
-      if (isPupil && !starts.has(pushed.id)) return 'forbidden';
       return refusalOf(pushed, pushed.activityId) ?? checkSheet(actor, change, paperOf(pushed));
     };
   },

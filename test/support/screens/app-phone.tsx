@@ -3,12 +3,14 @@ import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { App } from '@clicker/phone/src/App';
+import { syncInBackground } from '@clicker/phone/src/features/accounts/accounts-in-use';
 import { Store } from '@clicker/phone/src/store/store';
 import { syncedTables } from '@clicker/phone/src/store/tables';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, View } from 'react-native';
 import { nodeDatabases } from '../../../dev/node/databases';
 import { secretsInMemory } from '../../../dev/node/secrets';
+import { SimulatedAlerts } from '../../../dev/stand-ins/simulated-alerts';
 import { SimulatedClicker } from '../../../dev/stand-ins/simulated-clicker';
 import { SimulatedRadio } from '../../../dev/stand-ins/simulated-radio';
 import { TestNetwork } from '../phone-network';
@@ -37,11 +39,14 @@ const backListeners = listenersOf(BackHandler);
 
 /** A phone with the app freshly installed: real SQLite, real HTTP and a simulated radio. */
 export class AppPhone {
+  alerts = new SimulatedAlerts();
   radio = new SimulatedRadio();
   network = new TestNetwork(server.url);
   toasts: string[] = [];
   /** The content of whatever was put on the share sheet. */
   shared: string[] = [];
+  /** What has been read aloud. Each lasts until the test calls its `finish`. */
+  said = [];
   keptAwake = 0;
   // What the system's pickers will answer.
   nextFile = { outcome: 'cancelled' };
@@ -54,6 +59,7 @@ export class AppPhone {
   private skippedMs = 0;
 
   private device = {
+    alerts: this.alerts,
     bluetooth: this.radio,
     network: this.network,
     secrets: secretsInMemory(),
@@ -87,6 +93,15 @@ export class AppPhone {
         this.shared.push(parts.join(''));
       },
     },
+    speech: {
+      say: (text, language) => new Promise((finish) => this.said.push({ text, language, finish })),
+      stop: () => this.said.at(-1)?.finish('stopped'),
+    },
+    views: {
+      DateTimePicker: (props) => <View aria-label="Date picker" {...props} />,
+      ClipPlayer: (props) => <View aria-label="Clip player" {...props} />,
+      YouTubePlayer: (props) => <View aria-label="YouTube player" {...props} />,
+    },
     toasts: {
       done: (message) => this.toasts.push(message),
       error: (message) => this.toasts.push(message),
@@ -104,6 +119,14 @@ export class AppPhone {
     await cleanupAsync();
     this.connections = [];
     await renderAsync(<App device={this.device} />);
+  }
+
+  close() {
+    return cleanupAsync();
+  }
+
+  runBackgroundTask() {
+    return syncInBackground(this.device);
   }
 
   clicker(clickerId: string, options = {}) {

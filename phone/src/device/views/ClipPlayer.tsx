@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { PlayerProps } from '../device';
 
 export function ClipPlayer({ source, onError }: PlayerProps): ReactNode {
@@ -9,7 +9,14 @@ export function ClipPlayer({ source, onError }: PlayerProps): ReactNode {
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
-  return <VideoView player={player} style={styles.video} />;
+  // Android's full screen is another activity, which the app would take for being left.
+  return (
+    <VideoView
+      player={player}
+      fullscreenOptions={{ enable: Platform.OS !== 'android' }}
+      style={styles.video}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,23 +1,34 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '../device';
 
-const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
+export const DateTimePicker = Platform.OS === 'android' ? AndroidDialog : InlinePicker;
 
-/** On Android it is a dialog, which closes at the first pick. On iOS it stays in the page. */
-export function DateTimePicker({ mode, value, onPick, onClose }: DateTimePickerProps): ReactNode {
-  const isDialog = Platform.OS === 'android';
+/** It is opened once. The library's component would reset the dialog at each render. */
+function AndroidDialog({ mode, value, onPick, onClose }: DateTimePickerProps): ReactNode {
+  const open = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: new Date(value),
+      onValueChange(_event, picked) {
+        onClose();
+        onPick(picked.getTime());
+      },
+      onDismiss: onClose,
+    });
+  });
+  useEffect(() => open(), []);
+  return null;
+}
+
+function InlinePicker({ mode, value, onPick }: DateTimePickerProps): ReactNode {
   return (
     <NativePicker
       mode={mode}
-      display={isDialog ? 'default' : IOS_DISPLAYS[mode]}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       value={new Date(value)}
-      onValueChange={(_event, picked) => {
-        if (isDialog) onClose();
-        onPick(picked.getTime());
-      }}
-      onDismiss={onClose}
+      onValueChange={(_event, picked) => onPick(picked.getTime())}
     />
   );
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
-import type { Store } from '../../store/store';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';
 import { Column } from '../../ui/layout';
@@ -19,7 +18,7 @@ import { readSyllabuses, type Syllabus } from '../curriculum/syllabus';
 import { ChapterFields, useChapterOrder } from './ChapterFields';
 import { DueField, dueInDays } from './DueField';
 import { KindField } from './KindField';
-import { type Plan, planFromChapter, planFromQuiz, type Terms } from './plan';
+import { planFrom, type Terms } from './plan';
 import { Preview } from './Preview';
 import { QuizField } from './QuizField';
 
@@ -47,7 +46,7 @@ function AssignForm({ taught, syllabuses }: { taught: Class; syllabuses: Syllabu
     dueAt: dueInDays(1, now()),
   }));
   const [problem, setProblem] = useState<string>();
-  const planning = useWrite((store, plan: (store: Store) => Promise<Plan>) => plan(store));
+  const planning = useWrite(planFrom);
 
   // From the preview, Back returns to the form.
   usePreventRemove(planning.isSuccess, ({ data: { action } }) =>
@@ -58,10 +57,9 @@ function AssignForm({ taught, syllabuses }: { taught: Class; syllabuses: Syllabu
     const { order } = chapterForm;
     setProblem(undefined);
     if (!canBeDueAt(terms.dueAt, now())) setProblem(t('assign.dueInPast'));
-    else if (source === 'quiz' && quizId) planning.mutate((store) => planFromQuiz(store, quizId));
-    else if (source === 'chapter' && order) {
-      planning.mutate((store) => planFromChapter(store, taught.id, order));
-    } else setProblem(t(`assign.choose.${source}`));
+    else if (source === 'quiz' && quizId) planning.mutate({ quizId });
+    else if (source === 'chapter' && order) planning.mutate({ classId: taught.id, order });
+    else setProblem(t(`assign.choose.${source}`));
   }
 
   if (planning.data) return <Preview plan={planning.data} terms={terms} />;

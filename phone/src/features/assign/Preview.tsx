@@ -8,8 +8,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
 import { NumberBadge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { FollowUpButton } from '../../ui/FollowUpButton';
 import { Info } from '../../ui/icons';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
@@ -47,7 +47,7 @@ export function Preview({ plan, terms }: { plan: Plan; terms: Terms }): ReactNod
       top={<BackBar title={plan.title} detail={t('assign.preview')} />}
       scrolls={false}
       footer={
-        <Button
+        <FollowUpButton
           label={t('assign.confirm')}
           busy={save.isPending}
           disabled={plan.questions.length === 0 || save.isSuccess}
@@ -69,7 +69,7 @@ export function Preview({ plan, terms }: { plan: Plan; terms: Terms }): ReactNod
   );
 }
 
-function Shortfall({ questions, sets, wantedCount }: Plan): ReactNode {
+function Shortfall({ questions, sets, wantedCount, filledCount }: Plan): ReactNode {
   const { t } = useTranslation();
   const count = questions.length;
   const short = sets?.filter((set) => set.questions.length < count) ?? [];
@@ -77,6 +77,9 @@ function Shortfall({ questions, sets, wantedCount }: Plan): ReactNode {
     <>
       {count > 0 && count < wantedCount && (
         <Banner icon={Info} message={t('assign.shortChapter', { count })} />
+      )}
+      {filledCount > 0 && (
+        <Banner icon={Info} message={t('assign.filled', { count: filledCount })} />
       )}
       {short.length > 0 && (
         <Banner icon={Info} message={t('assign.shortSets', { count: short.length })} />

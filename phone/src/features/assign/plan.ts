@@ -31,13 +31,22 @@ export interface PupilsSet {
 /** The questions of an assignment that the teacher has yet to confirm. */
 export interface Plan extends Pick<Assignment, 'title' | 'quizId' | 'marks' | 'questions'> {
   wantedCount: number;
+  /** How many of the class's questions are on another topic, or of another difficulty, than wanted. */
+  filledCount: number;
   /** Null unless it is personalised. */
   sets: PupilsSet[] | null;
 }
 
+type Source = { quizId: string } | { classId: string; order: ChapterOrder };
+
 export type Terms = Pick<Assignment, 'classId' | 'durationMin' | 'dueAt'>;
 
-export async function planFromQuiz(store: Store, quizId: string): Promise<Plan> {
+export function planFrom(store: Store, source: Source): Promise<Plan> {
+  if ('quizId' in source) return planFromQuiz(store, source.quizId);
+  return planFromChapter(store, source.classId, source.order);
+}
+
+async function planFromQuiz(store: Store, quizId: string): Promise<Plan> {
   const { title, exam, questions } = await store.read((db) => readQuiz(db, quizId));
   return {
     title,
@@ -45,11 +54,12 @@ export async function planFromQuiz(store: Store, quizId: string): Promise<Plan> 
     marks: exam?.marks ?? null,
     questions: questions.map((question) => askedQuestionSchema.parse(question)),
     wantedCount: questions.length,
+    filledCount: 0,
     sets: null,
   };
 }
 
-export function planFromChapter(store: Store, classId: string, order: ChapterOrder): Promise<Plan> {
+function planFromChapter(store: Store, classId: string, order: ChapterOrder): Promise<Plan> {
   const { chapter, topicId, count, personalised } = order;
   return store.read(async (db) => {
     const random = seededRandom(store.newId());
@@ -57,17 +67,24 @@ export function planFromChapter(store: Store, classId: string, order: ChapterOrd
     const choose = (needs: Needs): AskedQuestion[] =>
       easiestFirst(chooseSet(stock, order, needs, random));
 
+    const questions = choose(NO_NEEDS);
     const pupils = personalised ? await readPupils(db, classId) : [];
     const needs = await readNeeds(db, pupils, [...stock.keys()], store.now());
     return {
       title: chapter.topics.find(({ id }) => id === topicId)?.name ?? chapter.name,
       quizId: null,
       marks: null,
-      questions: choose(NO_NEEDS),
+      questions,
       wantedCount: count,
+      filledCount: questions.filter((question) => !isAsOrdered(question, order)).length,
       sets: personalised ? needs.map((own) => ({ ...own, questions: choose(own) })) : null,
     };
   });
+}
+
+function isAsOrdered(question: AskedQuestion, { topicId, difficulty }: Order): boolean {
+  const isOnTopic = topicId === null || question.topicId === topicId;
+  return isOnTopic && (difficulty === null || question.difficulty === difficulty);
 }
 
 type Stocked = AskedQuestion & BankQuestion;

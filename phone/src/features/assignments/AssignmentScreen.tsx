@@ -67,9 +67,13 @@ export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'
                 stats={[
                   { label: t('homework.statuses.assigned'), value: countOf('assigned') },
                   { label: t('homework.statuses.started'), value: countOf('started') },
-                  { label: t('homework.statuses.submitted'), value: countOf('submitted') },
-                  { label: t('assignment.late'), value: countOf('overdue', 'submittedLate') },
-                ]}
+                  {
+                    label: t('homework.statuses.submitted'),
+                    value: countOf('submitted', 'submittedLate'),
+                  },
+                  { label: t('assignment.ofThoseLate'), value: countOf('submittedLate') },
+                  { label: t('homework.statuses.overdue'), value: countOf('overdue') },
+                ].filter(({ value }) => value > 0)}
               />
             </Column>
             <ListNote>{t('assignment.tapPupil')}</ListNote>

@@ -7,9 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/useDevice';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChoiceMark } from '../../ui/ChoiceMark';
+import { FollowUpButton } from '../../ui/FollowUpButton';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
+import { Smartphone } from '../../ui/icons';
 import { List } from '../../ui/List';
 import { ListNote, SwitchRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
@@ -25,14 +28,14 @@ interface Props {
   assignment: Assignment;
   work: PupilsWork;
   questions: AskedQuestion[];
-  /** The next pupil on the roster who has handed nothing in. */
+  /** The next pupil on the roster who has neither handed in nor begun on a phone. */
   nextId: string | undefined;
 }
 
 /** One tap for each answer on a pupil's worksheet. */
 export function PaperEntryForm({ assignment, work, questions, nextId }: Props): ReactNode {
   const { t } = useTranslation();
-  const { now } = useDevice();
+  const { now, toasts } = useDevice();
   const navigation = useAppNavigation();
   const [stored] = useState(
     () => new Map(work.sheet?.answers.map(({ questionId, choice }) => [questionId, choice])),
@@ -41,7 +44,10 @@ export function PaperEntryForm({ assignment, work, questions, nextId }: Props): 
   const [wasLate, setWasLate] = useState(false);
   const { close } = useDiscardGuard(choices !== stored);
   const moveOn = nextId ? () => navigation.setParams({ enrollmentId: nextId }) : close;
-  const save = useWrite(enterFromPaper, moveOn);
+  const save = useWrite(enterFromPaper, (isSaved) => {
+    if (!isSaved) toasts.error(t('paperEntry.cameSecond'));
+    moveOn();
+  });
 
   function toggle(questionId: string, choice: number): void {
     const changed = new Map(choices);
@@ -56,7 +62,7 @@ export function PaperEntryForm({ assignment, work, questions, nextId }: Props): 
       scrolls={false}
       footer={
         choices.size === 0 && nextId ? (
-          <Button kind="tonal" label={t('paperEntry.skip')} onPress={moveOn} />
+          <FollowUpButton kind="tonal" label={t('paperEntry.skip')} onPress={moveOn} />
         ) : (
           <Button
             label={nextId ? t('paperEntry.saveAndNext') : t('common.save')}
@@ -70,6 +76,9 @@ export function PaperEntryForm({ assignment, work, questions, nextId }: Props): 
       <List
         header={
           <>
+            {!work.sheet && work.startedAt !== null && (
+              <Banner icon={Smartphone} message={t('paperEntry.begunOnPhone')} />
+            )}
             <ListNote>{t('paperEntry.hint')}</ListNote>
             {!work.sheet && now() > assignment.dueAt && (
               <SwitchRow title={t('paperEntry.late')} on={wasLate} onChange={setWasLate} />

@@ -12,7 +12,7 @@ import { BackBar } from '../../ui/TopBar';
 import { readSetQuestions } from '../homework/whole-work';
 import { AnswerList } from '../results/PupilAnswers';
 import { pupilName } from '../roster/pupil-name';
-import { type PupilsWork, readFollowUp, sheetIdOf } from './assignments';
+import { isFromPaper, type PupilsWork, readFollowUp, sheetIdOf } from './assignments';
 import { PaperEntryForm } from './PaperEntryForm';
 
 /** One pupil's answers, to read once they are handed in, and until then to enter from paper. */
@@ -32,7 +32,9 @@ export function PupilsWorkScreen({ route }: ScreenProps<'PupilsWork'>): ReactNod
     );
   }
 
-  const next = pupils.slice(pupils.indexOf(work) + 1).find(({ sheet }) => !sheet);
+  const next = pupils
+    .slice(pupils.indexOf(work) + 1)
+    .find(({ sheet, startedAt }) => !sheet && startedAt === null);
   return <Answers key={enrollmentId} assignment={assignment} work={work} nextId={next?.pupil.id} />;
 }
 
@@ -61,13 +63,13 @@ function Answers({ assignment, work, nextId }: Props): ReactNode {
     );
   }
 
-  const isFromPaper = work.startedAt === null;
   return (
     <Screen
       top={<BackBar title={pupilName(work.pupil, t)} detail={assignment.title} />}
       scrolls={false}
       footer={
-        isFromPaper && (
+        work.sheet &&
+        isFromPaper(work.sheet) && (
           <Button
             kind="tonal"
             icon={Pencil}

@@ -105,14 +105,19 @@ export interface PaperEntry {
   wasLate: boolean;
 }
 
-export function enterFromPaper(store: Store, entry: PaperEntry): Promise<void> {
+/** An entry from paper dates all its answers to its handing in, which no phone does. */
+export function isFromPaper({ answers, submittedAt }: Sheet): boolean {
+  return answers.every(({ answeredAt }) => answeredAt === submittedAt);
+}
+
+/** Gives false if the pupil's own submission has arrived since the teacher began. */
+export function enterFromPaper(store: Store, entry: PaperEntry): Promise<boolean> {
   const { assignmentId: activityId, work, choices, wasLate } = entry;
   return store.edit(async ({ db, save }) => {
     const id = sheetIdOf(activityId, work);
     const { classId, dueAt } = await readAssignment(db, activityId);
     const [stored] = await db.select().from(sheets).where(eq(sheets.id, id));
-    // The pupil's own submission has arrived since the teacher began, and came first.
-    if (stored && !work.sheet) return;
+    if (stored && !work.sheet) return false;
 
     const submittedAt = wasLate ? store.now() : Math.min(store.now(), dueAt);
     const fresh = { id, activityId, classId, enrollmentId: work.pupil.id, submittedAt };
@@ -122,5 +127,6 @@ export function enterFromPaper(store: Store, entry: PaperEntry): Promise<void> {
     );
     const answers = markAnswers(given, await readSetQuestions(db, activityId, id));
     await save('sheets', [{ ...sheet, answers }]);
+    return true;
   });
 }

@@ -1,6 +1,7 @@
 import type { Attempt } from '@clicker/core/homework/attempt';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
@@ -32,6 +33,7 @@ export function AttemptScreen({ route, navigation }: ScreenProps<'Attempt'>): Re
 function Paper({ attempt }: { attempt: Attempt }): ReactNode {
   const { id: attemptId, title, questions, answers } = attempt;
   const { t } = useTranslation();
+  const { display } = useDevice();
   const confirm = useConfirm();
   const choices = questions.map(
     ({ id }) => answers.find(({ questionId }) => questionId === id)?.choice ?? null,
@@ -41,6 +43,10 @@ function Paper({ attempt }: { attempt: Attempt }): ReactNode {
   const submit = useWrite(handIn);
   const question = questions[index];
   const isLast = index === questions.length - 1;
+  const isTimed = attempt.durationMin !== null;
+
+  // The working is done on paper, and the clock should stay in sight meanwhile.
+  useEffect(() => (isTimed ? display.keepAwake() : undefined), [display, isTimed]);
 
   function confirmHandIn(): void {
     confirm({
@@ -59,7 +65,7 @@ function Paper({ attempt }: { attempt: Attempt }): ReactNode {
             title={title}
             detail={t('attempt.progress', { number: index + 1, total: questions.length })}
           >
-            {attempt.durationMin !== null && <TimeLeft attempt={attempt} />}
+            {isTimed && <TimeLeft attempt={attempt} />}
           </BackBar>
           <QuestionNumbers choices={choices} index={index} onChange={setIndex} />
         </>

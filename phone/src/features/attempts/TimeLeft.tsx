@@ -1,23 +1,20 @@
 import { SECOND } from '@clicker/core/durations';
-import { type Attempt, secondsLeft } from '@clicker/core/homework/attempt';
-import { type ReactNode, useEffect } from 'react';
+import { secondsLeft } from '@clicker/core/homework/attempt';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../device/useDevice';
 import { useTime } from '../../device/useTime';
 import { Icon } from '../../ui/Icon';
 import { Timer } from '../../ui/icons';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import type { AttemptHeading } from './attempts';
 
-/** A timed test's clock. The screen stays on while it shows, since the working is on paper. */
-export function TimeLeft({ attempt }: { attempt: Attempt }): ReactNode {
+export function TimeLeft({ attempt }: { attempt: AttemptHeading }): ReactNode {
   const { t } = useTranslation();
-  const { display } = useDevice();
   const left = secondsLeft(attempt, useTime(SECOND));
   const minutes = Math.floor(left / 60);
   const seconds = String(left % 60).padStart(2, '0');
-  useEffect(() => display.keepAwake(), [display]);
 
   return (
     <View

@@ -7,6 +7,9 @@ import { useTime } from '../../device/useTime';
 import { useRead, useWrite } from '../../store/hooks';
 import { handInExpired, readAttemptHeadings } from './attempts';
 
+/** For when the disk is full. */
+const RETRY_EVERY = 15 * SECOND;
+
 /** Hands a test in at zero, whichever of the student's screens is open. */
 export function Timekeeper(): null {
   const { t } = useTranslation();
@@ -17,7 +20,10 @@ export function Timekeeper(): null {
   const isTimeUp = attempts.some((attempt) => deadlineOf(attempt) <= now);
 
   useEffect(() => {
-    if (isTimeUp) handIn();
+    if (!isTimeUp) return undefined;
+    handIn();
+    const retry = setInterval(handIn, RETRY_EVERY);
+    return () => clearInterval(retry);
   }, [handIn, isTimeUp]);
 
   return null;

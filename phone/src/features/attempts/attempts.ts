@@ -5,7 +5,6 @@ import { eq } from 'drizzle-orm';
 import { localDateOf } from '../../device/local-date';
 import { attempts } from '../../store/homework-tables';
 import type { Database, Edit, Store } from '../../store/store';
-import { sheets } from '../../store/tables';
 
 export type AttemptHeading = Omit<Attempt, 'questions' | 'answers'>;
 
@@ -52,7 +51,7 @@ export async function handInExpired(store: Store): Promise<void> {
 }
 
 async function saveSheet(
-  { db, save }: Edit,
+  { save }: Edit,
   studentId: string,
   { id, purpose, title, questions, answers }: Attempt,
   submittedAt: number,
@@ -64,8 +63,6 @@ async function saveSheet(
     return;
   }
 
-  // A submission from another phone, or from paper, has come first.
-  if ((await db.$count(sheets, eq(sheets.id, id))) > 0) return;
   const { assignmentId: activityId, classId, enrollmentId } = purpose;
   const work = { absent: false, answers: markAnswers(answers, questions) };
   await save('sheets', [{ ...sheet, ...work, activityId, classId, enrollmentId }]);

@@ -6,6 +6,7 @@ import { useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { FollowUpButton } from '../../ui/FollowUpButton';
 import { Column, Grow, Row } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { RichText } from '../../ui/RichText';
@@ -35,7 +36,7 @@ function Review({ card, left }: { card: DueCard; left: number }): ReactNode {
 
   const ratings = RECALLS.map((recall) => (
     <Grow key={recall}>
-      <Button
+      <FollowUpButton
         kind={recall === 'knew' ? 'main' : 'tonal'}
         label={t(`flashcards.recalls.${recall}`)}
         disabled={review.isPending}

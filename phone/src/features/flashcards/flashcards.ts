@@ -43,10 +43,10 @@ export function reviewCard(
   store: Store,
   { card, recall }: { card: DueCard; recall: Recall },
 ): Promise<void> {
-  const { schedule, ...sides } = card;
+  const { front, back } = card;
   const studentId = store.userId;
-  const row = { ...sides, id: flashcardId(studentId, sides), studentId, deletedAt: null };
+  const row = { front, back, id: flashcardId(studentId, card), studentId, deletedAt: null };
   return store.edit(({ save }) =>
-    save('flashcards', [{ ...row, ...nextSchedule(schedule, recall, store.now()) }]),
+    save('flashcards', [{ ...row, ...nextSchedule(card, recall, store.now()) }]),
   );
 }

@@ -98,7 +98,8 @@ function Briefing({ work, isStudent }: { work: WholeWork; isStudent: boolean }):
   }
   if (work.isBegunElsewhere) return <Banner icon={Smartphone} message={t('homework.elsewhere')} />;
   if (work.assignment.durationMin !== null) {
-    return <Banner icon={Timer} message={t('homework.testBriefing')} />;
+    const message = work.startedAt === null ? t('homework.testBriefing') : t('homework.clockRuns');
+    return <Banner icon={Timer} message={message} />;
   }
   return <Banner icon={Smartphone} message={t('homework.briefing')} />;
 }

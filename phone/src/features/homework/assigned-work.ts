@@ -72,7 +72,8 @@ export async function readAssignedWork(
   const work = rows.flatMap((row) => {
     const place = places.get(row.enrollmentId);
     if (!place) return [];
-    const isSet = place.isCurrent && isSetFor(row.assignment, place.entry);
+    const { entry } = places.get(place.entry.mergedIntoId ?? '') ?? place;
+    const isSet = place.isCurrent && isSetFor(row.assignment, entry);
     if (!isSet && row.startedAt === null && row.submittedAt === null) return [];
     const tally = scores.get(row.assignment.id) ?? null;
     return { ...row, subject: place.subject, isToDo: isSet && row.submittedAt === null, tally };
@@ -113,7 +114,10 @@ async function readScores(db: Database, enrollmentIds: string[]): Promise<Map<st
 
 /** What can still be on time comes first, soonest first, so that old debts do not bury it. */
 export function stillToDo(work: readonly AssignedWork[], now: number): AssignedWork[] {
-  const toDo = work.filter(({ isToDo }) => isToDo);
-  const overdue = toDo.filter((each) => statusOf(each.assignment.dueAt, each, now) === 'overdue');
-  return [...toDo.slice(0, toDo.length - overdue.length).reverse(), ...overdue];
+  const isOverdue = (each: AssignedWork): boolean =>
+    statusOf(each.assignment.dueAt, each, now) === 'overdue';
+  const toDo = work
+    .filter(({ isToDo }) => isToDo)
+    .sort((a, b) => a.assignment.dueAt - b.assignment.dueAt);
+  return [...toDo.filter((each) => !isOverdue(each)), ...toDo.filter(isOverdue).reverse()];
 }

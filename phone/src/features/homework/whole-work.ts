@@ -61,6 +61,8 @@ export function beginWork(store: Store, assignmentId: string): Promise<string> {
     const { classId, title, durationMin } = work.assignment;
     const part = { assignmentId, classId, enrollmentId: work.enrollmentId };
     const id = classSheetId(assignmentId, work.enrollmentId);
+    if (work.submittedAt !== null) return id;
+
     const startedAt = work.startedAt ?? store.now();
     if (work.startedAt === null) {
       await save('assignmentStarts', [{ ...part, id, startedAt, deletedAt: null }]);

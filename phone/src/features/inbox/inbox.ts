@@ -34,13 +34,17 @@ export async function checkInbox(
   const { notifications } = await server.inbox();
   const isFirstLook = (await store.read((db) => db.$count(inbox))) === 0;
   const arrived = await store.write((db) => storeInbox(db, notifications));
-  if (arrived.length === 0 || (await alerts.permission()) !== 'granted') return;
+  const mayAlert = (await alerts.permission()) === 'granted';
 
   for (const notification of arrived) {
+    const { assignmentId, dueAt } = notification;
     // A parent who signs in on a new phone does not want last term's alerts.
-    if (isFirstLook && notification.dueAt < store.now()) continue;
-    const target = { userId: store.userId, assignmentId: notification.assignmentId };
-    await alerts.show({ ...wordsOf(notification), target });
+    const isOldNews = isFirstLook && dueAt < store.now();
+    const target = { userId: store.userId, assignmentId };
+    if (mayAlert && !isOldNews) await alerts.show({ ...wordsOf(notification), target });
+    await store.write((db) =>
+      db.update(inbox).set({ alerted: true }).where(eq(inbox.id, assignmentId)),
+    );
   }
 }
 
@@ -50,11 +54,11 @@ export function wordsOf({ kind, childNames, title, dueAt }: Notification): {
 } {
   return {
     title: i18n.t(`inbox.new.${kind}`, { names: childNames.join(', ') }),
-    body: `${title} · ${i18n.t('homework.due', { at: dueAt })}`,
+    body: `${title}\n${i18n.t('homework.due', { at: dueAt })}`,
   };
 }
 
-/** Gives those that have not been here before. */
+/** Gives those that have yet to raise an alert. */
 async function storeInbox(db: Database, notifications: Notification[]): Promise<Notification[]> {
   const rows = notifications.map((notification) => ({
     id: notification.assignmentId,
@@ -64,7 +68,6 @@ async function storeInbox(db: Database, notifications: Notification[]): Promise<
   await db.update(inbox).set({ listed: false }).where(eq(inbox.listed, true));
   await upsert(db, inbox, rows, { keep: ['alerted', 'opened'] });
 
-  const isNew = eq(inbox.alerted, false);
-  const arrived = await db.update(inbox).set({ alerted: true }).where(isNew).returning();
+  const arrived = await db.select().from(inbox).where(eq(inbox.alerted, false));
   return arrived.map(({ notification }) => notification);
 }

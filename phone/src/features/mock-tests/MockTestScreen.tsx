@@ -12,12 +12,12 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { MinutesStepper, USUAL_MINUTES } from '../attempts/MinutesStepper';
+import { RunningTests } from '../attempts/RunningTests';
 import { languageAmong, readLanguages } from '../bank/bank';
 import { CountStepper, LanguageChips } from '../bank/DrawChoices';
 import { readSyllabuses } from '../curriculum/syllabus';
 import { EarlierMockTests } from './EarlierMockTests';
 import { beginMockTest } from './mock-tests';
-import { RunningMockTests } from './RunningMockTests';
 
 export default function MockTestScreen({ route, navigation }: ScreenProps<'MockTest'>): ReactNode {
   const { t } = useTranslation();
@@ -67,7 +67,7 @@ export default function MockTestScreen({ route, navigation }: ScreenProps<'MockT
       <List
         header={
           <>
-            <RunningMockTests />
+            <RunningTests />
             <Column padded gap="small">
               <ListField
                 label={t('classes.subject')}

@@ -1,5 +1,4 @@
 import { builtInQuestion } from '@clicker/content/bank';
-import type { Course } from '@clicker/core/rows/course';
 import type { PracticeSheet } from '@clicker/core/rows/practice-sheet';
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import { NO_DETAILS } from '@clicker/core/rows/question-details';
@@ -14,7 +13,6 @@ import { type Draw, drawToAsk } from '../practice/draw';
 const LISTED_TESTS = 10;
 
 interface MockTest extends Draw {
-  course: Course;
   title: string;
   durationMin: number;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { FollowUpButton } from '../../ui/FollowUpButton';
 import { Column, Grow, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Stars } from '../../ui/Stars';
@@ -42,7 +43,7 @@ export function RoundEnd({ title, tally, onAnother, children }: Props): ReactNod
             <Button kind="plain" label={t('common.done')} onPress={() => navigation.goBack()} />
           </Grow>
           <Grow>
-            <Button label={t('practice.another')} onPress={onAnother} />
+            <FollowUpButton label={t('practice.another')} onPress={onAnother} />
           </Grow>
         </Row>
       }

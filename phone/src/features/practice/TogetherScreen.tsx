@@ -14,7 +14,7 @@ import { useRounds } from './useRounds';
 
 /** A parent and their child take turns. Nothing is saved: it earns no coins and moves no mastery. */
 export default function TogetherScreen({ route }: ScreenProps<'Together'>): ReactNode {
-  const { id, questions, beginAnother } = useRounds(route.params);
+  const { id, questions, beginAnother } = useRounds({ ...route.params, mayWiden: true });
   const profile = useProfile();
   if (!profile.data) return <LoadingScreen query={profile} />;
   if (!questions.data) return <LoadingScreen query={questions} />;

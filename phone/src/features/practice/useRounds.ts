@@ -5,7 +5,6 @@ import { useAccountStore } from '../../store/hooks';
 import { type Draw, drawToAsk } from './draw';
 
 const ROUND_LENGTH = 10;
-const REMEMBERED_QUESTIONS = 3 * ROUND_LENGTH;
 
 interface Rounds {
   id: string;
@@ -13,23 +12,15 @@ interface Rounds {
   beginAnother: () => void;
 }
 
-/** One round of questions after another, each with as few of the last rounds' as it can. */
-export function useRounds(draw: Omit<Draw, 'count' | 'seenIds'>): Rounds {
+/** One round of questions after another. */
+export function useRounds(draw: Omit<Draw, 'count'>): Rounds {
   const store = useAccountStore();
   const [id, setId] = useState(store.newId);
-  const [seenIds, setSeenIds] = useState<string[]>([]);
   const questions = useQuery({
     queryKey: ['round', id],
-    queryFn: () => drawToAsk(store, { ...draw, count: ROUND_LENGTH, seenIds }),
+    queryFn: () => drawToAsk(store, { ...draw, count: ROUND_LENGTH }),
     // A sync must not change the questions on the screen.
     staleTime: 'static',
   });
-
-  function beginAnother(): void {
-    const asked = questions.data?.flatMap(({ bankId }) => bankId ?? []) ?? [];
-    setSeenIds([...seenIds, ...asked].slice(-REMEMBERED_QUESTIONS));
-    setId(store.newId());
-  }
-
-  return { id, questions, beginAnother };
+  return { id, questions, beginAnother: () => setId(store.newId()) };
 }

@@ -43,7 +43,10 @@ function Figures({ days, subjects, syllabuses, records, certificates }: Progress
   }
 
   const total = sumOf(days);
-  const strong = [...records.values()].filter(({ level }) => level === 'strong');
+  const { strong } = courseProgressOf(
+    syllabuses.flatMap(({ topics }) => topics),
+    records,
+  );
   return (
     <>
       <Column padded>
@@ -51,7 +54,7 @@ function Figures({ days, subjects, syllabuses, records, certificates }: Progress
           stats={[
             { label: t('progress.answered'), value: total.answered },
             { label: t('results.accuracy'), value: accuracyText(total, t) },
-            { label: t('progress.strongTopics'), value: strong.length },
+            { label: t('progress.strongTopics'), value: strong },
           ]}
         />
       </Column>

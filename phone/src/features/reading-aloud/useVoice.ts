@@ -1,8 +1,8 @@
 import { plainText } from '@clicker/core/bank/formulas';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useDevice } from '../../device/useDevice';
+import { useOnLeavingApp } from '../../device/useOnLeavingApp';
 
 interface Voice {
   isSpeaking: boolean;
@@ -24,15 +24,8 @@ export function useVoice(): Voice {
     setSpeaking(false);
   }, [speech]);
 
-  useEffect(() => {
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'background') stop();
-    });
-    return () => {
-      appState.remove();
-      stop();
-    };
-  }, [stop]);
+  useOnLeavingApp(stop);
+  useEffect(() => stop, [stop]);
 
   async function say(text: string, language?: string | null): Promise<boolean> {
     speech.stop();

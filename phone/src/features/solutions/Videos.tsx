@@ -3,10 +3,10 @@ import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlayerProps } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
+import { useOnLeavingApp } from '../../device/useOnLeavingApp';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';
 import { Play } from '../../ui/icons';
-import { useAccounts } from '../accounts/useAccounts';
 import { useClipUrl } from './useClipUrl';
 
 /** The server's clip and the teacher's YouTube link, where the question has them. */
@@ -34,19 +34,14 @@ interface Props {
 /** It loads nothing until it is asked to, since data costs money. */
 function Video({ label, Player, source }: Props): ReactNode {
   const { t } = useTranslation();
-  const { api } = useAccounts();
   const [state, setState] = useState<'waiting' | 'playing' | 'failed'>('waiting');
-
-  function play(): void {
-    setState('playing');
-    // Offline, YouTube's player stays blank and reports nothing.
-    api.health().catch(() => setState('failed'));
-  }
+  // Android would let YouTube play on in the background.
+  useOnLeavingApp(() => setState('waiting'));
 
   if (state === 'playing') return <Player source={source} onError={() => setState('failed')} />;
   return (
     <>
-      <Button kind="tonal" icon={Play} label={label} onPress={play} />
+      <Button kind="tonal" icon={Play} label={label} onPress={() => setState('playing')} />
       <FieldError message={state === 'failed' ? t('solution.cannotPlay') : undefined} />
     </>
   );

@@ -8,8 +8,8 @@ import { Spinner } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { TabTop } from '../accounts/TabTop';
 import { useAccount } from '../accounts/useAccounts';
+import { RunningTests } from '../attempts/RunningTests';
 import { DueWork } from '../homework/DueWork';
-import { RunningMockTests } from '../mock-tests/RunningMockTests';
 import { Badges } from '../rewards/Badges';
 import { Missions } from '../rewards/Missions';
 import { StreakCard } from '../rewards/StreakCard';
@@ -32,7 +32,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen top={<TabTop title={t('student.hello', { name })} />} pullToRefresh={pullToSync}>
-      <RunningMockTests />
+      <RunningTests />
       {rewards ? <StreakCard {...rewards} /> : <Spinner />}
       {classes?.length === 0 && (
         <IconRow

@@ -75,6 +75,11 @@ export const homework = `
     questions TEXT NOT NULL
   ) STRICT;
 
+  CREATE TRIGGER submissionBeatsDraft AFTER INSERT ON sheets
+  BEGIN DELETE FROM attempts WHERE id = NEW.id; END;
+
+  CREATE TABLE lastDrawn (id TEXT PRIMARY KEY NOT NULL, at INTEGER NOT NULL) STRICT, WITHOUT ROWID;
+
   CREATE TABLE inbox (
     id TEXT PRIMARY KEY NOT NULL,
     listed INTEGER NOT NULL,

@@ -1,10 +1,12 @@
 /** Triggers that note a row's activity whenever the row comes, goes or changes in these columns. */
-function watch(table: string, columns: string, activityOf: (row: string) => string): string {
+function watch(table: string, columns: string[], activityOf: (row: string) => string): string {
   const note = (row: string): string =>
     `BEGIN INSERT INTO changedActivities VALUES (${activityOf(row)}) ON CONFLICT DO NOTHING; END;`;
+  const differs = columns.map((column) => `NEW.${column} IS NOT OLD.${column}`).join(' OR ');
   return `
     CREATE TRIGGER ${table}Added AFTER INSERT ON ${table} ${note('NEW')}
-    CREATE TRIGGER ${table}Changed AFTER UPDATE OF ${columns} ON ${table} ${note('NEW')}
+    CREATE TRIGGER ${table}Changed AFTER UPDATE OF ${columns.join()} ON ${table}
+    WHEN ${differs} ${note('NEW')}
     CREATE TRIGGER ${table}Removed AFTER DELETE ON ${table} ${note('OLD')}
   `;
 }
@@ -38,11 +40,12 @@ export const tallies = `
   CREATE TABLE changedActivities (id TEXT PRIMARY KEY NOT NULL) STRICT, WITHOUT ROWID;
   INSERT INTO changedActivities SELECT id FROM sessions;
 
-  ${watch('sessions', 'deletedAt', (row) => `coalesce(${row}.firstSessionId, ${row}.id)`)}
-  ${watch('assignments', 'questions', (row) => `${row}.id`)}
-  ${watch('assignmentItems', 'questions', (row) => `${row}.assignmentId`)}
-  ${watch('sheets', 'answers, deletedAt', (row) => `${row}.activityId`)}
-  ${watch('practiceSheets', 'answers, deletedAt', (row) => `${row}.id`)}
+  ${watch('sessions', ['deletedAt'], (row) => `coalesce(${row}.firstSessionId, ${row}.id)`)}
+  ${watch('assignments', ['questions'], (row) => `${row}.id`)}
+  ${watch('assignmentItems', ['questions'], (row) => `${row}.assignmentId`)}
+  ${watch('sheets', ['answers', 'deletedAt'], (row) => `${row}.activityId`)}
+  ${watch('practiceSheets', ['answers', 'deletedAt'], (row) => `${row}.id`)}
+  ${watch('attempts', ['answers'], (row) => `${row}.id`)}
 
   CREATE TRIGGER mergedEntryAdded AFTER INSERT ON enrollments
   WHEN NEW.mergedIntoId IS NOT NULL ${noteActivitiesOfEntry}
