@@ -13,8 +13,6 @@ export function runExpo(args: string[], apiUrl: string, stdio: StdioOptions): Ch
     env: {
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
-      // One bundle, as on a phone. Otherwise each lazy screen is bundled when it is first opened.
-      EXPO_NO_METRO_LAZY: '1',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',

@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import { optionsWithText } from '../import/answer-key';
 import { solutionText } from '../import/detail-cells';
 import type { QuizColumn } from '../import/quiz-columns';
@@ -6,10 +5,7 @@ import { youtubeLink } from '../import/youtube';
 import type { Question } from '../rows/question';
 import type { QuizHeading } from '../rows/quiz';
 import { appDataOf } from './app-data';
-import { exportedCell } from './exported-cell';
-
-/** Without it, Excel does not read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\uFEFF';
+import { csvOf } from './csv';
 
 /** Only the first row is given the heading. */
 type CellOf = (question: Question, heading: QuizHeading | null) => string | null | undefined;
@@ -36,11 +32,9 @@ const COLUMNS: [QuizColumn, CellOf][] = [
 export function quizCsv({ title, exam }: QuizHeading, questions: Question[]): string {
   const header = COLUMNS.map(([title]) => title);
   const rows = questions.map((question, index) =>
-    COLUMNS.map(([, textOf]) =>
-      exportedCell(textOf(question, index === 0 ? { title, exam } : null) ?? ''),
-    ),
+    COLUMNS.map(([, textOf]) => textOf(question, index === 0 ? { title, exam } : null) ?? ''),
   );
-  return `${BYTE_ORDER_MARK}${Papa.unparse([header, ...rows])}\r\n`;
+  return csvOf([header, ...rows]);
 }
 
 /** The key's letter, written in a way that is not also the text of one of the three other options. */

@@ -1,19 +1,17 @@
 import { groupedBy } from '../grouped';
 import type { Attempt } from '../homework/attempt';
-import type { Assignment, AssignmentItem } from '../rows/assignment';
-import type { AskedQuestion } from '../rows/question';
-import type { Session } from '../rows/session';
-import type { Answer, Sheet } from '../rows/sheet';
-import { markAnswers } from './marking';
-import { poolSheets } from './session-results';
-import { type Tally, tallyOf } from './tally';
+import type { ClassTally } from '../rows/class-tally';
+import type { Answer } from '../rows/sheet';
+import type { Activity, Paper } from './activity';
+import { type Attendance, attendanceSumOf, sumOf, type Tally, tallyOf } from './tally';
+import { topicsOf } from './topics';
 
 /** One pupil's counts on one topic of one activity, on one day. */
-export interface TopicTally extends Tally {
+export interface TopicTally extends Tally, Attendance {
   /** A roster entry for class work, and a student for practice. */
   pupilId: string;
   topicId: string | null;
-  /** These three are null on the tally of the questions that were left unanswered. */
+  /** These three are null on a tally that holds no answer. */
   localDate: string | null;
   firstAt: number | null;
   lastAt: number | null;
@@ -21,56 +19,79 @@ export interface TopicTally extends Tally {
   marks: string;
 }
 
-type Given = Pick<Answer, 'correct' | 'topicId' | 'answeredAt' | 'localDate'>;
-type Asked = Pick<AskedQuestion, 'id' | 'topicId'>;
+type Given = Pick<Answer, 'correct' | 'answeredAt' | 'localDate'>;
 
-/** `sheets` are the counted ones. An absent pupil gets one tally, with nothing asked. */
-export function sessionTallies(parts: readonly Session[], sheets: readonly Sheet[]): TopicTally[] {
-  const byId = new Map(parts.flatMap((part) => part.questions).map((each) => [each.id, each]));
-  const questions = [...byId.values()];
+export function activityTallies(activity: Activity): TopicTally[] {
+  const topics = topicsOf(activity);
+  const topicIdOf = (questionId: string): string | null => topics.get(questionId)?.id ?? null;
 
-  return [...poolSheets(parts, sheets)].flatMap(([pupilId, { asked, answers }]) => {
-    if (asked.size === 0) return topicTally(pupilId, null, 0, []);
-    const skipped = questions.filter(({ id }) => asked.has(id) && !answers.has(id));
-    return pupilTallies(pupilId, [...answers.values()], skipped);
+  return activity.papers.flatMap((paper) => {
+    const [first = topicTally(paper.pupilId, null, 0, []), ...rest] = paperTallies(
+      paper,
+      topicIdOf,
+    );
+    if (activity.kind !== 'session') return [first, ...rest];
+    // Attendance goes on one of the pupil's tallies, so that adding them up counts it once.
+    return [{ ...first, present: Number(!paper.absent), absent: Number(paper.absent) }, ...rest];
   });
 }
 
-/** `sheets` are the counted ones. A pupil who has handed nothing in gets no tally. */
-export function assignmentTallies(
-  assignment: Pick<Assignment, 'questions'>,
-  items: readonly Pick<AssignmentItem, 'id' | 'questions'>[],
-  sheets: readonly Sheet[],
+/** The same counts for the class as a whole, with nothing about any pupil. */
+export function classTopicTallies(activity: Activity): ClassTally['topics'] {
+  const names = new Map<string | null, string>(
+    [...topicsOf(activity).values()].map(({ id, name }) => [id, name]),
+  );
+  return Array.from(
+    groupedBy(activityTallies(activity), ({ topicId }) => topicId),
+    ([topicId, own]) => ({
+      topicId,
+      name: names.get(topicId) ?? null,
+      ...sumOf(own),
+      ...attendanceSumOf(own),
+    }),
+  );
+}
+
+export function practiceTallies(
+  studentId: string,
+  answers: readonly (Given & Pick<Answer, 'topicId'>)[],
 ): TopicTally[] {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
-  return sheets.flatMap(({ id, enrollmentId, answers }) => {
-    const { questions } = itemsById.get(id) ?? assignment;
-    const answeredIds = new Set(answers.map(({ questionId }) => questionId));
-    const skipped = questions.filter((question) => !answeredIds.has(question.id));
-    return pupilTallies(enrollmentId, answers, skipped);
-  });
+  return answerTallies(studentId, answers, ({ topicId }) => topicId);
 }
 
 /** Unfinished work keeps a streak going. It has no marks yet, or a coin would give the key away. */
-export function attemptTallies(studentId: string, { answers, questions }: Attempt): TopicTally[] {
-  const unmarked = markAnswers(answers, questions).map((answer) => ({ ...answer, correct: null }));
-  return pupilTallies(studentId, unmarked, []);
+export function attemptTallies(studentId: string, attempt: Attempt): TopicTally[] {
+  const topics = topicsOf(attempt);
+  const unmarked = attempt.answers.map((answer) => ({ ...answer, correct: null }));
+  return answerTallies(studentId, unmarked, ({ questionId }) => topics.get(questionId)?.id ?? null);
 }
 
-export function pupilTallies(
+function paperTallies(
+  { pupilId, questionIds, answers }: Paper,
+  topicIdOf: (questionId: string) => string | null,
+): TopicTally[] {
+  const answeredIds = new Set(answers.map(({ questionId }) => questionId));
+  const skipped = groupedBy(
+    questionIds.filter((id) => !answeredIds.has(id)),
+    topicIdOf,
+  );
+  return [
+    ...answerTallies(pupilId, answers, ({ questionId }) => topicIdOf(questionId)),
+    ...Array.from(skipped, ([topicId, ids]) => topicTally(pupilId, topicId, ids.length, [])),
+  ];
+}
+
+function answerTallies<Each extends Given>(
   pupilId: string,
-  answers: readonly Given[],
-  skipped: readonly Asked[],
+  answers: readonly Each[],
+  topicIdOf: (answer: Each) => string | null,
 ): TopicTally[] {
   const tallies: TopicTally[] = [];
   const inOrder = [...answers].sort((a, b) => a.answeredAt - b.answeredAt);
-  for (const [topicId, onTopic] of groupedBy(inOrder, (answer) => answer.topicId)) {
+  for (const [topicId, onTopic] of groupedBy(inOrder, topicIdOf)) {
     for (const onDay of groupedBy(onTopic, (answer) => answer.localDate).values()) {
       tallies.push(topicTally(pupilId, topicId, onDay.length, onDay));
     }
-  }
-  for (const [topicId, onTopic] of groupedBy(skipped, (question) => question.topicId)) {
-    tallies.push(topicTally(pupilId, topicId, onTopic.length, []));
   }
   return tallies;
 }
@@ -83,6 +104,8 @@ function topicTally(
 ): TopicTally {
   return {
     ...tallyOf(asked, answers),
+    present: 0,
+    absent: 0,
     pupilId,
     topicId,
     localDate: answers[0]?.localDate ?? null,

@@ -33,7 +33,32 @@ export function sumOf(tallies: readonly Tally[]): Tally {
 
 /** A whole percentage. Null, never 0, when there is no answer to mark. */
 export function accuracyOf(tally: Pick<Tally, 'marked' | 'correct'>): number | null {
-  return tally.marked === 0 ? null : Math.round((100 * tally.correct) / tally.marked);
+  return percentOf(tally.correct, tally.marked);
+}
+
+export function participationOf({ answered, asked }: Tally): number | null {
+  return percentOf(answered, asked);
+}
+
+/** How many times pupils were at sessions, and missed them. */
+export interface Attendance {
+  present: number;
+  absent: number;
+}
+
+export function attendanceSumOf(counts: readonly Attendance[]): Attendance {
+  return {
+    present: counts.reduce((sum, { present }) => sum + present, 0),
+    absent: counts.reduce((sum, { absent }) => sum + absent, 0),
+  };
+}
+
+export function attendanceOf({ present, absent }: Attendance): number | null {
+  return percentOf(present, present + absent);
+}
+
+function percentOf(part: number, whole: number): number | null {
+  return whole === 0 ? null : Math.round((100 * part) / whole);
 }
 
 /** How many chose each choice. */

@@ -9,6 +9,8 @@ import {
 } from './assignment';
 import { type Certificate, certificateSchema } from './certificate';
 import { type Class, classSchema } from './class';
+import { type ClassTally, classTallySchema, type SyncTime, syncTimeSchema } from './class-tally';
+import { type Correction, correctionSchema } from './correction';
 import { type CurriculumEntry, curriculumEntrySchema } from './curriculum-entry';
 import { type Enrollment, enrollmentSchema } from './enrollment';
 import { type Flashcard, flashcardRowSchema } from './flashcard';
@@ -44,7 +46,10 @@ export const TABLE_NAMES = [
   'assignmentItems',
   'assignments',
   'assignmentStarts',
+  'corrections',
   'sheets',
+  'classTallies',
+  'syncTimes',
   'practiceSheets',
   'flashcards',
   'certificates',
@@ -69,7 +74,10 @@ export interface Rows {
   assignmentItems: AssignmentItem;
   assignments: Assignment;
   assignmentStarts: AssignmentStart;
+  corrections: Correction;
   sheets: Sheet;
+  classTallies: ClassTally;
+  syncTimes: SyncTime;
   practiceSheets: PracticeSheet;
   flashcards: Flashcard;
   certificates: Certificate;
@@ -95,7 +103,10 @@ export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   assignmentItems: assignmentItemSchema,
   assignments: assignmentSchema,
   assignmentStarts: assignmentStartSchema,
+  corrections: correctionSchema,
   sheets: sheetSchema,
+  classTallies: classTallySchema,
+  syncTimes: syncTimeSchema,
   practiceSheets: practiceSheetSchema,
   flashcards: flashcardRowSchema,
   certificates: certificateSchema,

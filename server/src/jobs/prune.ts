@@ -1,12 +1,19 @@
-import { sql } from 'drizzle-orm';
+import { DAY } from '@clicker/core/durations';
+import { lt, sql } from 'drizzle-orm';
 import type { Services } from '../services';
 import { attempts } from '../tables/attempts';
+import { formerTeachers } from '../tables/classes';
 import { codes } from '../tables/codes';
 import { recentLinkCodes } from '../tables/recent-link-codes';
 import { refreshTokens } from '../tables/refresh-tokens';
 
-/** Only frees space: whatever reads these rows checks their expiry itself. */
+/** How long a class's former teacher has to upload what they did before the handover. */
+const UPLOAD_GRACE = 90 * DAY;
+
 export async function prune({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<void> {
+  await db.delete(formerTeachers).where(lt(formerTeachers.until, clock() - UPLOAD_GRACE));
+
+  // This only frees space: whatever reads these rows checks their expiry itself.
   for (const table of [attempts, codes, recentLinkCodes, refreshTokens]) {
     // Waiting for a row that a request holds could deadlock with that request.
     await db.execute(sql`

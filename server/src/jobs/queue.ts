@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 
-export type TaskName = 'mailCode' | 'prune' | 'removeFiles' | 'removeUnusedPictures';
+export type TaskName = 'mailCode' | 'prune' | 'recount' | 'removeFiles' | 'removeUnusedPictures';
 
 /** The waits between attempts grow from three seconds, and come to about three and a half hours. */
 const MAX_ATTEMPTS = 10;

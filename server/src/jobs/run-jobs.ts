@@ -5,6 +5,7 @@ import { removeFiles } from '../files/remove-files';
 import { describeError } from '../http/logging';
 import { mailCode } from '../mail/code-mail';
 import { removeUnusedPictures } from '../pictures/remove-pictures';
+import { recountEverySchool } from '../results/recount';
 import type { Services } from '../services';
 import { keepRunning } from './keep-running';
 import { prune } from './prune';
@@ -12,7 +13,11 @@ import type { TaskName } from './queue';
 
 const CONCURRENT_JOBS = 4;
 
-const CRONTAB = ['0 * * * * prune', '30 * * * * removeUnusedPictures'].join('\n');
+const CRONTAB = [
+  '* * * * * recount ?jobKey=recount',
+  '0 * * * * prune',
+  '30 * * * * removeUnusedPictures',
+].join('\n');
 
 /** Works the queue for as long as the server is up. Every process takes its share. */
 export function runJobs(
@@ -22,6 +27,7 @@ export function runJobs(
   const taskList: Record<TaskName, Task> = {
     mailCode: withSafeErrors((payload) => mailCode(services, payload)),
     prune: withSafeErrors(() => prune(services)),
+    recount: withSafeErrors(() => recountEverySchool(services)),
     removeFiles: withSafeErrors((payload) => removeFiles(services, payload)),
     removeUnusedPictures: withSafeErrors(() => removeUnusedPictures(services)),
   };

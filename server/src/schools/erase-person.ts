@@ -10,21 +10,13 @@ import { lockAccounts, lockScopes } from '../sync/locks';
 import { readRow, readRows } from '../sync/read-rows';
 import { homeScopeOf } from '../sync/scopes';
 import { writeRows } from '../sync/write-rows';
-import { certificates } from '../tables/certificates';
 import { classes, classRules } from '../tables/classes';
 import { enrollments } from '../tables/enrollments';
-import { flashcards } from '../tables/flashcards';
-import { folders } from '../tables/folders';
-import { kits } from '../tables/kits';
 import { notifications } from '../tables/notifications';
 import { isLinkOf, parentLinks } from '../tables/parent-links';
-import { placements } from '../tables/placements';
-import { practiceSheets } from '../tables/practice-sheets';
-import { questionReports } from '../tables/question-reports';
-import { questions } from '../tables/questions';
-import { quizzes } from '../tables/quizzes';
 import { userRules, users } from '../tables/users';
 import { findSchoolsOf } from './move-to-school';
+import { OWN_ROWS } from './own-rows';
 
 /** The row itself stays, since classes and sessions name it, and has to remain a valid user. */
 const NO_DETAILS = {
@@ -51,15 +43,8 @@ export async function eraseRowsOf(
 
   // No tombstones: rows leave a relative's phone with its reach, and a teacher's with the roster.
   await transaction.delete(parentLinks).where(isLinkOf(userId));
-  await transaction.delete(kits).where(eq(kits.id, userId));
-  await transaction.delete(folders).where(eq(folders.ownerId, userId));
-  await transaction.delete(quizzes).where(eq(quizzes.ownerId, userId));
-  await transaction.delete(placements).where(eq(placements.ownerId, userId));
-  await transaction.delete(questions).where(eq(questions.ownerId, userId));
-  await transaction.delete(questionReports).where(eq(questionReports.reporterId, userId));
-  await transaction.delete(practiceSheets).where(eq(practiceSheets.studentId, userId));
-  await transaction.delete(flashcards).where(eq(flashcards.studentId, userId));
-  await transaction.delete(certificates).where(eq(certificates.studentId, userId));
+  for (const { table, ownerId } of OWN_ROWS)
+    await transaction.delete(table).where(eq(ownerId, userId));
   await transaction.delete(notifications).where(eq(notifications.parentId, userId));
   await erasePicturesOf(transaction, userId);
 

@@ -3,37 +3,36 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
 import { homeScopeOf, takeVersions } from '../sync/scopes';
 import { moveRows } from '../sync/write-rows';
-import { certificates } from '../tables/certificates';
 import { enrollments } from '../tables/enrollments';
-import { flashcards } from '../tables/flashcards';
 import { practiceSheets } from '../tables/practice-sheets';
-import { questionReports } from '../tables/question-reports';
 import { users } from '../tables/users';
+import { OWN_ROWS } from './own-rows';
 
 /**
- * A student has one school at a time, and their own rows are in its scope. The one that they leave
+ * A person has one school at a time, and their own rows are in its scope. The one that they leave
  * needs no lock: it gets no new version, and the caller's lock on the account keeps pushes out.
  */
 export async function moveToSchool(
   transaction: Transaction,
-  student: User,
+  user: User,
   schoolId: User['schoolId'],
 ): Promise<User> {
-  const { id } = student;
-  const moved = { ...student, schoolId };
+  const { id } = user;
+  const moved = { ...user, schoolId };
   const scopeId = homeScopeOf(moved);
-  // Even within one school: new versions are what bring practice to the teacher of a new class.
-  await moveRows(transaction, practiceSheets, eq(practiceSheets.studentId, id), scopeId);
-  if (student.schoolId === schoolId) return student;
+  if (user.schoolId === schoolId) {
+    // New versions are what bring a student's practice to the teacher of a further class.
+    await moveRows(transaction, practiceSheets, eq(practiceSheets.studentId, id), scopeId);
+    return user;
+  }
 
   const version = await takeVersions(transaction, scopeId, 1);
   await transaction
     .update(users)
     .set({ schoolId, scopeId, version, writerId: null })
     .where(eq(users.id, id));
-  await moveRows(transaction, questionReports, eq(questionReports.reporterId, id), scopeId);
-  await moveRows(transaction, flashcards, eq(flashcards.studentId, id), scopeId);
-  await moveRows(transaction, certificates, eq(certificates.studentId, id), scopeId);
+  for (const { table, ownerId } of OWN_ROWS)
+    await moveRows(transaction, table, eq(ownerId, id), scopeId);
   return moved;
 }
 

@@ -4,6 +4,7 @@ import { type Enrollment, MAX_ROSTER_SIZE } from '@clicker/core/rows/enrollment'
 import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connect';
 import { HttpError } from '../http/errors';
+import { noteActivitiesOfPupils } from '../results/changed-activities';
 import { lockScopes } from '../sync/locks';
 import { readRow, readRows } from '../sync/read-rows';
 import { writeRows } from '../sync/write-rows';
@@ -46,6 +47,15 @@ export async function writeEntries(
 
   const inheriting = await passAccountsOn(transaction, changed, unchanged);
   await writeRows(transaction, enrollments, schoolClass.schoolId, [...changed, ...inheriting]);
+
+  const mergedBefore = new Map(entries.map(({ id, mergedIntoId }) => [id, mergedIntoId]));
+  const remerged = changed.filter(
+    ({ id, mergedIntoId }) => mergedIntoId !== (mergedBefore.get(id) ?? null),
+  );
+  await noteActivitiesOfPupils(
+    transaction,
+    remerged.map(({ id }) => id),
+  );
 }
 
 export function entryOf(entries: Enrollment[], enrollmentId: string): Enrollment {

@@ -1,10 +1,12 @@
 import { schoolEndpoints } from '@clicker/core/api/school';
+import { staffEndpoints } from '@clicker/core/api/staff';
 import type { FastifyInstance } from 'fastify';
 import { requireSignIn } from '../auth/require-sign-in';
 import { serveSignedIn } from '../http/serve';
 import { limitGuessing } from '../limits/guessing';
 import { limitRate } from '../limits/rate';
 import type { Services } from '../services';
+import { handOver } from './hand-over';
 import { invite } from './invitations';
 import { joinClass, kindOfJoinCode } from './join-class';
 import { lookUpCode } from './look-up-code';
@@ -12,6 +14,7 @@ import { changeClassCode, changeRoster } from './manage-class';
 import { merge, undoMerge } from './merges';
 import { resetPupilPassword } from './pupil-password';
 import { issueSlips } from './slips';
+import { joinStaff, removeFromStaff } from './staff';
 import { untieAccount } from './untie-account';
 
 export function schoolRoutes(server: FastifyInstance, services: Services): void {
@@ -21,6 +24,23 @@ export function schoolRoutes(server: FastifyInstance, services: Services): void 
   serveSignedIn(server, services, schoolEndpoints.invite, async ({ actor, body }) => {
     await limitRate(services, { kind: 'issuing', subject: actor.id });
     return invite(services, actor, body.role);
+  });
+
+  serveSignedIn(server, services, staffEndpoints.join, async ({ actor, body, address }) => {
+    await limitGuessing(services, { kind: 'invitation', address, subject: actor.id }, () =>
+      joinStaff(services, actor, body.code),
+    );
+    return {};
+  });
+
+  serveSignedIn(server, services, staffEndpoints.remove, async ({ actor, body }) => {
+    await removeFromStaff(services, actor, body.userId);
+    return {};
+  });
+
+  serveSignedIn(server, services, staffEndpoints.handOver, async ({ actor, body }) => {
+    await handOver(services, actor, body);
+    return {};
   });
 
   serveSignedIn(server, services, schoolEndpoints.lookUpCode, ({ actor, body, address }) => {

@@ -7,12 +7,16 @@ import {
   type SyncedRow,
 } from '@clicker/core/sync/protocol';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import { loadActor } from '../auth/actor';
+import type { Database } from '../database/connect';
+import { recountPage } from '../results/recount';
 import type { Services } from '../services';
 import { encodeCursor, resumeCursor, startingCursor } from './cursor';
 import { readEpoch } from './epoch';
 import { accessDigestOf, loadReader, scopeIdsReadBy } from './reader';
 import { readScopePage } from './scope-page';
 import { readScopes } from './scopes';
+import { noteSync, publishSyncTimes } from './sync-times';
 
 /** Access, counters and rows must all be of one moment, or the cursor could pass over a row. */
 const ONE_SNAPSHOT: PgTransactionConfig = {
@@ -21,8 +25,26 @@ const ONE_SNAPSHOT: PgTransactionConfig = {
 };
 
 /** The next page of what the user may read and the cursor has not covered. */
-export function pull(
-  { db }: Services,
+export async function pull(
+  services: Services,
+  userId: string,
+  protocolVersion: number,
+  request: PullRequest,
+): Promise<PullReply> {
+  const { role, schoolId } = await loadActor(services.db, userId);
+  if (role === 'teacher') await noteSync(services, userId);
+  if (role !== 'principal' || !schoolId)
+    return readPage(services.db, userId, protocolVersion, request);
+
+  // A job keeps the tallies nearly current. The rest is counted now, so that they are exact.
+  const isStillCounting = await recountPage(services, schoolId);
+  await publishSyncTimes(services.db, schoolId);
+  const page = await readPage(services.db, userId, protocolVersion, request);
+  return { ...page, hasMore: page.hasMore || isStillCounting };
+}
+
+function readPage(
+  db: Database,
   userId: string,
   protocolVersion: number,
   { since, limit, writerId }: PullRequest,

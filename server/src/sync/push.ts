@@ -76,10 +76,9 @@ async function pushTable<Table extends TableName>(
   for (const [scopeId, inScope] of groupedBy(writes, ({ row }) => scopeOf(row))) {
     const ids = await writePushedRows(transaction, rules.table, scopeId, inScope);
     for (const id of ids) writtenIds.add(id);
+    const written = inScope.filter(({ row }) => ids.has(row.id));
+    if (written.length > 0) await consequences[tableName]?.({ ...context, scopeId }, written);
   }
-
-  const written = writes.filter(({ row }) => writtenIds.has(row.id));
-  if (written.length > 0) await consequences[tableName]?.(context, written);
 
   const serverRows = await readUnsavedRows(context, rules, decisions);
   return decisions.map((decision) => resultOf(decision, writtenIds, serverRows));

@@ -3,7 +3,9 @@ import { assignmentItemRules } from '../tables/assignment-items';
 import { assignmentStartRules } from '../tables/assignment-starts';
 import { assignmentRules } from '../tables/assignments';
 import { certificateRules } from '../tables/certificates';
+import { classTallyRules } from '../tables/class-tallies';
 import { classRules } from '../tables/classes';
+import { correctionRules } from '../tables/corrections';
 import { curriculumEntryRules } from '../tables/curriculum-entries';
 import { enrollmentRules } from '../tables/enrollments';
 import { flashcardRules } from '../tables/flashcards';
@@ -18,6 +20,7 @@ import { quizRules } from '../tables/quizzes';
 import { schoolRules } from '../tables/schools';
 import { sessionRules } from '../tables/sessions';
 import { sheetRules } from '../tables/sheets';
+import { syncTimeRules } from '../tables/sync-times';
 import { userRules } from '../tables/users';
 import type { TableRules } from './table-rules';
 
@@ -38,7 +41,10 @@ export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
   assignmentItems: assignmentItemRules,
   assignments: assignmentRules,
   assignmentStarts: assignmentStartRules,
+  corrections: correctionRules,
   sheets: sheetRules,
+  classTallies: classTallyRules,
+  syncTimes: syncTimeRules,
   practiceSheets: practiceSheetRules,
   flashcards: flashcardRules,
   certificates: certificateRules,

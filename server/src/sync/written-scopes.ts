@@ -1,7 +1,8 @@
 import type { SyncedRow } from '@clicker/core/sync/protocol';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/connect';
+import { classes, formerTeachers } from '../tables/classes';
 import { enrollments } from '../tables/enrollments';
 import { homeScopeOf } from './scopes';
 
@@ -11,13 +12,22 @@ export interface WrittenScopes {
   scopeOf: (row: SyncedRow) => string;
 }
 
-/** Class work goes to its class's school, which a student may have left since they did it. */
+/** Class work goes to its class's school, which its pupil or teacher may have left since. */
 export async function loadWrittenScopes(db: Database, actor: Actor): Promise<WrittenScopes> {
-  const home = homeScopeOf(actor);
-  if (actor.role !== 'student') return { ids: [home], scopeOf: () => home };
+  const classIds =
+    actor.role === 'student'
+      ? db
+          .select({ id: enrollments.classId })
+          .from(enrollments)
+          .where(eq(enrollments.studentId, actor.id))
+      : db
+          .select({ id: formerTeachers.classId })
+          .from(formerTeachers)
+          .where(eq(formerTeachers.teacherId, actor.id));
+  const known = await db.select().from(classes).where(inArray(classes.id, classIds));
 
-  const entries = await db.select().from(enrollments).where(eq(enrollments.studentId, actor.id));
-  const schoolsByClass = new Map(entries.map(({ classId, scopeId }) => [classId, scopeId]));
+  const home = homeScopeOf(actor);
+  const schoolsByClass = new Map(known.map(({ id, schoolId }) => [id, schoolId]));
   return {
     ids: [home, ...schoolsByClass.values()],
     scopeOf: (row) => ('classId' in row ? schoolsByClass.get(row.classId) : undefined) ?? home,

@@ -19,6 +19,8 @@ export const accounts = pgTable(
     slipSchoolId: uuid().references(() => schools.id),
     /** Raise it when the user gains or loses rows that already exist: it restarts their pull. */
     accessVersion: integer().notNull().default(0),
+    /** A teacher's last pull, to within a minute. Zero for anyone else. */
+    syncedAt: epochMilliseconds().notNull().default(0),
   },
   ({ email, username }) => [
     check('accounts_email_or_username', sql`${email} IS NOT NULL OR ${username} IS NOT NULL`),

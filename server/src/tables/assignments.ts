@@ -37,7 +37,7 @@ export const assignments = pgTable(
 );
 
 /**
- * A class's teacher reads its assignments, and writes them in their own name. Its pupils and their
+ * A class's teacher reads and changes its assignments, and adds them in their own name. Its pupils and their
  * parents read them, and after a removal keep those that the pupil had begun.
  */
 export const assignmentRules: TableRules<Assignment> = {
@@ -50,9 +50,10 @@ export const assignmentRules: TableRules<Assignment> = {
     const refusalIn = await loadClassRefusals(actor, batch, db);
 
     return (change) => {
-      if (change.pushed.teacherId !== actor.id) return 'forbidden';
+      const { pushed, stored } = change;
+      if (!stored && pushed.teacherId !== actor.id) return 'forbidden';
       if (alters(change, 'classId', 'teacherId')) return 'forbidden';
-      return refusalIn(change.pushed.classId) ?? keepWhatWasSet(change);
+      return refusalIn(pushed.classId, pushed.updatedAt) ?? keepWhatWasSet(change);
     };
   },
 };

@@ -1,12 +1,20 @@
 import type { Class } from '@clicker/core/rows/class';
 import type { RefusalReason } from '@clicker/core/sync/protocol';
-import { eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { index, integer, type PgColumn, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  type PgColumn,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { Actor } from '../auth/actor';
 import { epochMilliseconds } from '../database/columns';
 import type { Database } from '../database/connect';
 import { drawJoinCodes } from '../schools/join-codes';
-import { readRows, readRowsById } from '../sync/read-rows';
+import { readRows } from '../sync/read-rows';
 import { homeScopeOf } from '../sync/scopes';
 import { syncedColumns } from '../sync/synced-table';
 import { alters, type Change, type TableRules } from '../sync/table-rules';
@@ -32,6 +40,21 @@ export const classes = pgTable(
     archivedAt: epochMilliseconds(),
   },
   (table) => [index().on(table.scopeId, table.version), index().on(table.teacherId)],
+);
+
+/** Who has taught a class before its present teacher, and until when. Never synced. */
+export const formerTeachers = pgTable(
+  'former_teachers',
+  {
+    teacherId: uuid()
+      .notNull()
+      .references(() => users.id),
+    classId: uuid()
+      .notNull()
+      .references(() => classes.id),
+    until: epochMilliseconds().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.teacherId, table.classId] })],
 );
 
 /**
@@ -71,20 +94,32 @@ export function inClassTaughtBy(actor: Actor, classId: PgColumn): SQL {
   return sql`${classId} IN (SELECT ${classes.id} FROM ${classes} WHERE ${eq(classes.teacherId, actor.id)})`;
 }
 
-/** Looks up a batch's classes. The result says why the actor may not write in one, or gives null. */
+/**
+ * Looks up a batch's classes. The result says why the actor may not write in one, or gives null.
+ * A class's former teacher may still upload what they began before it was handed on.
+ */
 export async function loadClassRefusals(
   actor: Actor,
   batch: Change<{ classId: string }>[],
   db: Database,
-): Promise<(classId: string) => RefusalReason | null> {
+): Promise<(classId: string, begunAt: number) => RefusalReason | null> {
   if (actor.role !== 'teacher') return () => 'forbidden';
 
-  const classIds = batch.map(({ pushed }) => pushed.classId);
-  const classesById = await readRowsById(db, classRules, classIds);
+  const classIds = new Set(batch.map(({ pushed }) => pushed.classId));
+  const wasTheirs = and(
+    eq(formerTeachers.classId, classes.id),
+    eq(formerTeachers.teacherId, actor.id),
+  );
+  const found = await db
+    .select({ id: classes.id, teacherId: classes.teacherId, until: formerTeachers.until })
+    .from(classes)
+    .leftJoin(formerTeachers, wasTheirs)
+    .where(inArray(classes.id, [...classIds]));
 
-  return (classId) => {
-    const found = classesById.get(classId);
-    if (!found) return 'parentMissing';
-    return found.teacherId === actor.id ? null : 'forbidden';
+  return (classId, begunAt) => {
+    const taught = found.find(({ id }) => id === classId);
+    if (!taught) return 'parentMissing';
+    const isFromBefore = taught.until !== null && begunAt <= taught.until;
+    return taught.teacherId === actor.id || isFromBefore ? null : 'forbidden';
   };
 }

@@ -49,7 +49,9 @@ export const enrollmentRules: TableRules<Enrollment> = {
 
     return (change) => {
       const { pushed, stored } = change;
-      const refusal = alters(change, 'classId') ? 'forbidden' : refusalIn(pushed.classId);
+      const refusal = alters(change, 'classId')
+        ? 'forbidden'
+        : refusalIn(pushed.classId, pushed.updatedAt);
       if (refusal) return refusal;
 
       const { studentId = null, mergedIntoId = null } = stored ?? {};

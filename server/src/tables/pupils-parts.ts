@@ -12,7 +12,7 @@ import { enrollmentRules, enrollments } from './enrollments';
 
 // What sheets, assignment items and starts share: each is one pupil's part in one activity.
 
-type Part = Pick<PupilsPart, 'id' | 'classId' | 'enrollmentId'>;
+type Part = Pick<PupilsPart, 'id' | 'updatedAt' | 'classId' | 'enrollmentId'>;
 
 export const partColumns = {
   classId: uuid()
@@ -40,14 +40,14 @@ export async function loadPartRefusals(
   actor: Actor,
   batch: Change<Part>[],
   db: Database,
-): Promise<(part: Part, activityId: string) => RefusalReason | null> {
+): Promise<(part: Part, activityId: string, begunAt?: number) => RefusalReason | null> {
   const enrollmentIds = batch.map(({ pushed }) => pushed.enrollmentId);
   const refusalIn = await loadClassRefusals(actor, batch, db);
   const entriesById = await readRowsById(db, enrollmentRules, enrollmentIds);
 
-  return ({ id, classId, enrollmentId }, activityId) => {
+  return ({ id, updatedAt, classId, enrollmentId }, activityId, begunAt = updatedAt) => {
     const entry = entriesById.get(enrollmentId);
-    const refusal = entry?.studentId === actor.id ? null : refusalIn(classId);
+    const refusal = entry?.studentId === actor.id ? null : refusalIn(classId, begunAt);
     if (refusal) return refusal;
     if (!entry) return 'parentMissing';
     if (entry.classId !== classId) return 'forbidden';

@@ -52,7 +52,7 @@ export function isActivityIn(
 }
 
 /**
- * A class's teacher reads its sessions, and writes them in their own name. Its pupils and their
+ * A class's teacher reads and changes its sessions, and adds them in their own name. Its pupils and their
  * parents read them, and after a removal keep those that the pupil has a sheet in.
  */
 export const sessionRules: TableRules<Session> = {
@@ -65,15 +65,22 @@ export const sessionRules: TableRules<Session> = {
     const refusalIn = await loadClassRefusals(actor, batch, db);
 
     return (change) => {
-      if (change.pushed.teacherId !== actor.id) return 'forbidden';
+      const { pushed, stored } = change;
+      if (!stored && pushed.teacherId !== actor.id) return 'forbidden';
       if (alters(change, 'classId', 'teacherId')) return 'forbidden';
-      return refusalIn(change.pushed.classId) ?? keepWhatWasAsked(change);
+      const begunAt = stored ? pushed.updatedAt : startOf(pushed);
+      return refusalIn(pushed.classId, begunAt) ?? keepWhatWasAsked(change);
     };
   },
 };
 
+/** `startedAt` is by the phone's clock, which may be fast. The stamp is by the server's. */
+export function startOf({ startedAt, endedAt, updatedAt }: Session): number {
+  return Math.min(startedAt, updatedAt - (endedAt - startedAt));
+}
+
 /** Stored sheets were checked and marked against these fields. */
 function keepWhatWasAsked({ pushed, stored }: Change<Session>): Session {
-  const { questions, exam, secondResponse, showIdk } = stored ?? pushed;
-  return { ...pushed, questions, exam, secondResponse, showIdk };
+  const { questions, exam, secondResponse, showIdk, firstSessionId } = stored ?? pushed;
+  return { ...pushed, questions, exam, secondResponse, showIdk, firstSessionId };
 }

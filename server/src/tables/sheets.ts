@@ -1,12 +1,14 @@
-import { choicesOf, markAnswers } from '@clicker/core/results/marking';
+import { choicesOf } from '@clicker/core/results/marking';
+import type { Session } from '@clicker/core/rows/session';
 import type { Answer, Sheet } from '@clicker/core/rows/sheet';
 import { boolean, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import type { Actor } from '../auth/actor';
 import { epochMilliseconds } from '../database/columns';
-import { loadPapers, type Paper } from '../results/papers';
+import { loadMarkingSchemes, markedBy, type MarkingScheme } from '../results/marking-schemes';
 import { syncedColumns } from '../sync/synced-table';
 import { alters, type Change, type TableRules, type Verdict } from '../sync/table-rules';
 import { loadPartRefusals, partColumns, readByTeacherAndPupil } from './pupils-parts';
+import { startOf } from './sessions';
 
 export const sheets = pgTable(
   'sheets',
@@ -19,7 +21,11 @@ export const sheets = pgTable(
     answers: json().$type<Answer[]>().notNull(),
     submittedAt: epochMilliseconds().notNull(),
   },
-  (table) => [index().on(table.scopeId, table.version), index().on(table.enrollmentId)],
+  (table) => [
+    index().on(table.scopeId, table.version),
+    index().on(table.enrollmentId),
+    index().on(table.activityId),
+  ],
 );
 
 /**
@@ -32,31 +38,49 @@ export const sheetRules: TableRules<Sheet> = {
   async writeCheck(actor, batch, db) {
     const pushedSheets = batch.map(({ pushed }) => pushed);
     const refusalOf = await loadPartRefusals(actor, batch, db);
-    const paperOf = await loadPapers(db, pushedSheets);
+    const schemeOf = await loadMarkingSchemes(db, pushedSheets);
 
     return (change) => {
       const { pushed } = change;
       if (alters(change, 'classId', 'activityId', 'enrollmentId')) return 'forbidden';
-      return refusalOf(pushed, pushed.activityId) ?? checkSheet(actor, change, paperOf(pushed));
+      const scheme = schemeOf(pushed);
+      const refusal = refusalOf(pushed, pushed.activityId, beginningOf(change, scheme));
+      return refusal ?? checkSheet(actor, change, scheme);
     };
   },
 };
 
-function checkSheet(actor: Actor, change: Change<Sheet>, paper: Paper | undefined): Verdict<Sheet> {
-  const { pushed, stored } = change;
-  if (!paper) return 'parentMissing';
-  if (paper.classId !== pushed.classId) return 'forbidden';
-  if (!pushed.answers.every((answer) => couldBeGiven(answer, paper))) return 'invalid';
+/** A lesson's sheets are saved at its end, but were begun with it. */
+function beginningOf({ pushed, stored }: Change<Sheet>, scheme: MarkingScheme | undefined): number {
+  return !stored && scheme && isSession(scheme.activity)
+    ? startOf(scheme.activity)
+    : pushed.updatedAt;
+}
 
-  const marked = { ...pushed, answers: markAnswers(pushed.answers, paper.questions) };
-  if (paper.activity === 'session') return actor.role === 'teacher' ? marked : 'forbidden';
+function checkSheet(
+  actor: Actor,
+  change: Change<Sheet>,
+  scheme: MarkingScheme | undefined,
+): Verdict<Sheet> {
+  const { pushed, stored } = change;
+  if (!scheme) return 'parentMissing';
+  if (scheme.activity.classId !== pushed.classId) return 'forbidden';
+  if (!pushed.answers.every((answer) => couldBeGiven(answer, scheme))) return 'invalid';
+
+  const marked = markedBy(scheme, pushed);
+  if (isSession(scheme.activity)) return actor.role === 'teacher' ? marked : 'forbidden';
 
   // The first submission stands. A teacher can still mend a slip in copying it from paper.
   const isMended = actor.role === 'teacher' && !alters(change, 'submittedAt');
   return stored && !isMended ? 'storedStands' : { ...marked, absent: false, deletedAt: null };
 }
 
-function couldBeGiven(answer: Answer, paper: Paper): boolean {
-  const question = paper.questions.find(({ id }) => id === answer.questionId);
-  return question !== undefined && choicesOf(question, paper).includes(answer.choice);
+function couldBeGiven(answer: Answer, { activity, asked }: MarkingScheme): boolean {
+  const question = asked.find(({ id }) => id === answer.questionId);
+  const showIdk = isSession(activity) && activity.showIdk;
+  return question !== undefined && choicesOf(question, { showIdk }).includes(answer.choice);
+}
+
+function isSession(activity: MarkingScheme['activity']): activity is Session {
+  return 'endedAt' in activity;
 }

@@ -1,0 +1,22 @@
+import type { AskedQuestion } from '../rows/question';
+import type { Activity } from './activity';
+
+export interface Topic {
+  id: string;
+  name: string;
+}
+
+type Asked = Pick<Activity, 'title' | 'questions'>;
+
+/**
+ * What each question is reported under, by its id. One that was filed under no topic of the
+ * curriculum goes by the nearest name that it has. A poll's question goes under none.
+ */
+export function topicsOf({ title, questions }: Asked): Map<string, Topic> {
+  function topicOf({ topicId, topicName, chapterName }: AskedQuestion): Topic {
+    const name = topicName ?? chapterName ?? title;
+    return { id: topicId ?? name, name };
+  }
+  const marked = questions.filter(({ correctIndex }) => correctIndex !== null);
+  return new Map(marked.map((question) => [question.id, topicOf(question)]));
+}

@@ -1,0 +1,1 @@
+INSERT INTO "changed_activities" SELECT "scope_id", "id" FROM "sessions";

@@ -1,0 +1,69 @@
+import { STAFF_ROLES } from '@clicker/core/rows/user';
+import { and, eq } from 'drizzle-orm';
+import { type Actor, loadActor } from '../auth/actor';
+import { restartPulls } from '../auth/restart-pulls';
+import { redeemCode, revokeCodes } from '../codes/codes';
+import { HttpError } from '../http/errors';
+import type { Services } from '../services';
+import { lockAccounts, lockScopes } from '../sync/locks';
+import { readRow, readRows } from '../sync/read-rows';
+import { classes, classRules } from '../tables/classes';
+import { syncTimes } from '../tables/sync-times';
+import { userRules, users } from '../tables/users';
+import { giveClass } from './hand-over';
+import { redrawJoinCodes } from './manage-class';
+import { moveToSchool } from './move-to-school';
+
+/** They keep their account and their library. The principal holds their classes until a handover. */
+export function removeFromStaff(
+  { db, clock }: Services,
+  principal: Actor,
+  userId: string,
+): Promise<void> {
+  const { schoolId } = principal;
+  if (schoolId === null || userId === principal.id) throw new HttpError('forbidden');
+
+  return db.transaction(async (transaction) => {
+    // They may hold an open invitation. This comes first, as whoever redeems one locks it first.
+    await revokeCodes(transaction, [schoolId], 'invitation');
+    // Each principal's phone holds the row of the person who is leaving.
+    const isPrincipal = and(eq(users.scopeId, schoolId), eq(users.role, 'principal'));
+    const principals = await readRows(transaction, userRules, isPrincipal);
+    const affectedIds = [userId, ...principals.map(({ id }) => id)];
+    await lockAccounts(transaction, affectedIds);
+    await lockScopes(transaction, [schoolId, userId]);
+
+    const member = await readRow(transaction, userRules, userId);
+    const isColleague =
+      member?.schoolId === schoolId && STAFF_ROLES.some((role) => role === member.role);
+    // Of two principals who remove each other at once, one stays.
+    const isStillPrincipal = (await loadActor(transaction, principal.id)).schoolId === schoolId;
+    if (!isColleague || !isStillPrincipal) throw new HttpError('forbidden');
+
+    for (const taught of await readRows(transaction, classRules, eq(classes.teacherId, userId))) {
+      const held = await giveClass(transaction, clock(), taught, principal.id);
+      await redrawJoinCodes(transaction, schoolId, [held]);
+    }
+    await transaction.delete(syncTimes).where(eq(syncTimes.id, userId));
+    await moveToSchool(transaction, member, null);
+    await restartPulls(transaction, affectedIds);
+  });
+}
+
+export function joinStaff({ db, clock }: Services, { id }: Actor, code: string): Promise<void> {
+  return db.transaction(async (transaction) => {
+    const { subjectId: schoolId, role } = await redeemCode(
+      transaction,
+      clock(),
+      'invitation',
+      code,
+    );
+    await lockAccounts(transaction, [id]);
+    const user = await readRow(transaction, userRules, id);
+    if (user?.schoolId !== null) throw new HttpError('forbidden');
+    if (user.role !== role) throw new HttpError('wrongCode');
+
+    await moveToSchool(transaction, user, schoolId);
+    await restartPulls(transaction, [id]);
+  });
+}
