@@ -2,15 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { authEndpoints } from '@clicker/core/api/auth';
 import { schoolEndpoints } from '@clicker/core/api/school';
+import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
+import { maxPushedRowsOf } from '@clicker/core/sync/limits';
 import { type Api, createApi } from '@clicker/phone/src/api/api';
 import { hasProblem } from '@clicker/phone/src/api/api-error';
 import { firstRow } from '@clicker/phone/src/store/first-row';
+import { inPages } from '@clicker/phone/src/store/upsert';
 import { issueCodes } from '@clicker/server/codes/codes';
 import { attachClip } from '@clicker/server/content-team/attach-clip';
 import { withFile } from '@clicker/server/content-team/open-file';
 import type { Storage } from '@clicker/server/content-team/storage';
 import type { Database } from '@clicker/server/database/connect';
-import { type DemoRows, demoRows } from './rows';
+import { type DemoClass, type DemoRows, demoRows } from './rows';
 
 export const DEMO_PASSWORD = 'demo-password';
 
@@ -20,6 +23,16 @@ export const DEMO_LOGINS = {
   student: 'student',
   parent: 'parent@demo.example',
 };
+
+const TEACHERS_CLASSES: DemoClass[] = [
+  { name: '6 A', grade: 6, subject: 'Mathematics' },
+  { name: '6 B', grade: 6, subject: 'Science' },
+  { name: '7 A', grade: 7, subject: 'Hindi' },
+];
+const COLLEAGUES_CLASSES: DemoClass[] = [
+  { name: '7 B', grade: 7, subject: 'Mathematics' },
+  { name: '8 A', grade: 8, subject: 'Science' },
+];
 
 const CLIP = fileURLToPath(new URL('number-sequences.mp4', import.meta.url));
 const CLIP_TOPIC = 'maths-6-number-sequences';
@@ -44,25 +57,40 @@ async function createDemoSchool(api: Api, db: Database): Promise<void> {
   });
   if (!user.schoolId) throw new Error('The demo teacher was given no school.');
 
-  const rows = demoRows(user.id, user.schoolId);
+  const rows = demoRows(user.id, user.schoolId, TEACHERS_CLASSES);
   await upload(api, accessToken, rows);
+  await addColleague(api, accessToken, user.schoolId);
   await addPrincipal(api, db, user.schoolId);
   await addFamily(api, accessToken, firstRow(rows.enrollments));
 }
 
 async function upload(api: Api, accessToken: string, unstamped: DemoRows): Promise<void> {
-  const updatedAt = Date.now();
-  const rows = Object.fromEntries(
-    Object.entries(unstamped).map(([table, list]) => [
-      table,
-      list.map((row) => ({ ...row, updatedAt })),
-    ]),
-  );
-  const { results } = await api.push(accessToken, { writerId: randomUUID(), rows });
-  const unsaved = Object.values(results)
-    .flat()
-    .find((result) => result.outcome !== 'saved');
-  if (unsaved) throw new Error(`The server did not take a demo row: ${JSON.stringify(unsaved)}`);
+  const byTable: Partial<Record<TableName, object[]>> = unstamped;
+  for (const table of TABLE_NAMES) {
+    for (const page of inPages(byTable[table] ?? [], maxPushedRowsOf(table))) {
+      const rows = { [table]: page.map((row) => ({ ...row, updatedAt: Date.now() })) };
+      const { results } = await api.push(accessToken, { writerId: randomUUID(), rows });
+      const unsaved = results[table]?.find((result) => result.outcome !== 'saved');
+      if (unsaved)
+        throw new Error(`The server did not take a demo row: ${JSON.stringify(unsaved)}`);
+    }
+  }
+}
+
+/** So that the principal has teachers to compare. */
+async function addColleague(api: Api, teacherToken: string, schoolId: string): Promise<void> {
+  const { code } = await api.callSignedIn(teacherToken, schoolEndpoints.invite, {
+    role: 'teacher',
+  });
+  const { user, accessToken } = await api.call(authEndpoints.signUp, {
+    email: 'colleague@demo.example',
+    password: DEMO_PASSWORD,
+    name: 'Demo Colleague',
+    role: 'teacher',
+    invitationCode: code,
+  });
+  await upload(api, accessToken, demoRows(user.id, schoolId, COLLEAGUES_CLASSES));
+  await api.pull(accessToken, { limit: 1 });
 }
 
 /** Only an operator can invite a school's first principal, so this one step has no route. */

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SchoolScreen } from '../features/school/SchoolScreen';
+import { DashboardScreen } from '../features/dashboard/DashboardScreen';
+import { SchoolClassScreen } from '../features/dashboard/SchoolClassScreen';
+import { SchoolReportsScreen } from '../features/dashboard/SchoolReportsScreen';
 import { StaffScreen } from '../features/school/StaffScreen';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { Ellipsis, School, Users } from '../ui/icons';
@@ -12,6 +14,8 @@ export function PrincipalNavigator(): ReactNode {
   return (
     <StackNavigator>
       <Stack.Screen name="Tabs" component={PrincipalTabs} />
+      <Stack.Screen name="SchoolClass" component={SchoolClassScreen} />
+      <Stack.Screen name="SchoolReports" component={SchoolReportsScreen} />
       {staffScreens}
       {commonScreens}
     </StackNavigator>
@@ -24,7 +28,7 @@ function PrincipalTabs(): ReactNode {
     <TabNavigator>
       <Tab.Screen
         name="School"
-        component={SchoolScreen}
+        component={DashboardScreen}
         options={tabOptions(t('school.title'), School)}
       />
       <Tab.Screen

@@ -12,6 +12,7 @@ import { NumberKitScreen } from '../features/clickers/NumberKitScreen';
 import { ScanClickersScreen } from '../features/clickers/ScanClickersScreen';
 import { EditQuizScreen } from '../features/editor/EditQuizScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
+import { InsightsScreen } from '../features/insights/InsightsScreen';
 import { EditFolderScreen } from '../features/library/EditFolderScreen';
 import { FolderScreen } from '../features/library/FolderScreen';
 import { FoldersScreen } from '../features/library/FoldersScreen';
@@ -30,8 +31,9 @@ import { AddPupilsScreen } from '../features/roster/AddPupilsScreen';
 import { PupilScreen } from '../features/roster/PupilScreen';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
-import { Ellipsis, Library, Users } from '../ui/icons';
+import { ChartLine, Ellipsis, Library, Users } from '../ui/icons';
 import { commonScreens } from './common-screens';
+import { insightScreens } from './insight-screens';
 import { Stack, StackNavigator, Tab, TabNavigator, tabOptions } from './navigators';
 import { staffScreens } from './staff-screens';
 
@@ -70,6 +72,7 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="AssignmentActions" component={AssignmentActionsScreen} />
       <Stack.Screen name="PupilsWork" component={PupilsWorkScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      {insightScreens}
       {staffScreens}
       {commonScreens}
     </StackNavigator>
@@ -89,6 +92,11 @@ function TeacherTabs(): ReactNode {
         name="Library"
         component={LibraryScreen}
         options={tabOptions(t('library.title'), Library)}
+      />
+      <Tab.Screen
+        name="Insights"
+        component={InsightsScreen}
+        options={tabOptions(t('insights.title'), ChartLine)}
       />
       <Tab.Screen
         name="More"

@@ -7,7 +7,10 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ChapterOrder } from '../features/assign/plan';
+import type { Filter } from '../features/dashboard/dashboard';
 import type { QuestionForm } from '../features/editor/question-form';
+import type { Period } from '../features/insights/period';
 import type { Draw } from '../features/practice/draw';
 
 /** Why the question bank was opened. With neither, it makes a quiz for the library. */
@@ -47,6 +50,7 @@ export type Routes = {
   Tabs: undefined;
   Classes: undefined;
   Library: undefined;
+  Insights: undefined;
   Home: undefined;
   Practice: undefined;
   Homework: undefined;
@@ -93,7 +97,16 @@ export type Routes = {
   Live: { onTv: boolean };
   Summary: { sessionId: string; mirrored?: boolean };
 
-  Assign: { classId: string };
+  ClassInsights: { classId: string };
+  TopicInsights: { classId: string; topicId: string; period: Period };
+  PupilInsights: { enrollmentId: string; period: Period };
+  Review: { activityId: string; mirrored?: boolean };
+  Question: { activityId: string; questionId: string };
+  Reports: { classId: string; period: Period };
+  SchoolClass: { classId: string; period: Period };
+  SchoolReports: Filter;
+
+  Assign: { classId: string; focus?: ChapterOrder['chapter'] };
   Assignment: { assignmentId: string };
   AssignmentActions: { assignmentId: string };
   PupilsWork: { assignmentId: string; enrollmentId: string };
@@ -111,6 +124,7 @@ export type Routes = {
   Mastery: { course: Course; subjectName: string };
 
   Invite: undefined;
+  JoinSchool: undefined;
   MyClasses: undefined;
   JoinClass: undefined;
   Parents: undefined;

@@ -2,6 +2,7 @@ import { lazy } from 'react';
 import { EditItemScreen } from '../features/curriculum/EditItemScreen';
 import { OwnBoardsScreen } from '../features/curriculum/OwnBoardsScreen';
 import { InviteScreen } from '../features/school/InviteScreen';
+import { JoinSchoolScreen } from '../features/school/JoinSchoolScreen';
 import { Stack } from './navigators';
 
 // These import the question bank, which is too large to load while the app starts.
@@ -22,5 +23,6 @@ export const staffScreens = (
     <Stack.Screen name="EditItem" component={EditItemScreen} />
     <Stack.Screen name="OwnBoards" component={OwnBoardsScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />
+    <Stack.Screen name="JoinSchool" component={JoinSchoolScreen} />
   </>
 );

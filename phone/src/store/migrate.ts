@@ -7,9 +7,20 @@ import { drafts } from './migrations/005-drafts';
 import { pictures } from './migrations/006-pictures';
 import { homework } from './migrations/007-homework';
 import { tallies } from './migrations/008-tallies';
+import { insights } from './migrations/009-insights';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
-export const MIGRATIONS = [rows, sync, live, content, drafts, pictures, homework, tallies];
+export const MIGRATIONS = [
+  rows,
+  sync,
+  live,
+  content,
+  drafts,
+  pictures,
+  homework,
+  tallies,
+  insights,
+];
 
 export async function migrate(connection: SqlConnection): Promise<void> {
   const result = await connection.query('PRAGMA user_version', []);

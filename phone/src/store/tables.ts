@@ -10,6 +10,7 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { assignmentItems, assignments, assignmentStarts } from './homework-tables';
 import { certificates, flashcards, practiceSheets } from './practice-tables';
 import { syncedColumns } from './synced-columns';
+import { classTallies, syncTimes } from './tally-tables';
 
 export const schools = sqliteTable('schools', {
   ...syncedColumns,
@@ -152,6 +153,14 @@ export const sheets = sqliteTable('sheets', {
   answers: text({ mode: 'json' }).$type<Answer[]>().notNull(),
 });
 
+export const corrections = sqliteTable('corrections', {
+  ...syncedColumns,
+  classId: text().notNull(),
+  activityId: text().notNull(),
+  questionId: text().notNull(),
+  correctIndex: integer(),
+});
+
 export const syncedTables = {
   schools,
   users,
@@ -169,7 +178,10 @@ export const syncedTables = {
   assignmentItems,
   assignments,
   assignmentStarts,
+  corrections,
   sheets,
+  classTallies,
+  syncTimes,
   practiceSheets,
   flashcards,
   certificates,

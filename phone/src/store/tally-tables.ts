@@ -1,13 +1,35 @@
+import { ACTIVITY_KINDS, type ClassTally } from '@clicker/core/rows/class-tally';
 import { PRACTICE_KINDS } from '@clicker/core/rows/practice-sheet';
 import { sql, type SQL } from 'drizzle-orm';
 import { integer, type SQLiteColumn, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { syncedColumns } from './synced-columns';
+
+export const classTallies = sqliteTable('classTallies', {
+  ...syncedColumns,
+  classId: text().notNull(),
+  kind: text({ enum: ACTIVITY_KINDS }).notNull(),
+  heldAt: integer().notNull(),
+  topics: text({ mode: 'json' }).$type<ClassTally['topics']>().notNull(),
+});
+
+export const syncTimes = sqliteTable('syncTimes', {
+  ...syncedColumns,
+  syncedAt: integer().notNull(),
+});
+
+/** What the topics in `tallies` were called when they were asked. It never syncs. */
+export const topicNames = sqliteTable('topicNames', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+});
 
 /** Counts made from sheets, so that no screen has to read a year of answers. They never sync. */
 export const tallies = sqliteTable('tallies', {
   /** For a session that continued another, the first one. */
   activityId: text().notNull(),
-  kind: text({ enum: ['session', 'assignment', 'attempt', ...PRACTICE_KINDS] }).notNull(),
+  kind: text({ enum: [...ACTIVITY_KINDS, ...PRACTICE_KINDS, 'attempt'] }).notNull(),
   heldAt: integer().notNull(),
+  /** A principal's phone has no pupil's results, and there it is a class. */
   pupilId: text().notNull(),
   topicId: text(),
   localDate: text(),
@@ -17,6 +39,8 @@ export const tallies = sqliteTable('tallies', {
   answered: integer().notNull(),
   marked: integer().notNull(),
   correct: integer().notNull(),
+  present: integer().notNull(),
+  absent: integer().notNull(),
   marks: text().notNull(),
 });
 
@@ -30,6 +54,8 @@ export const summedTally = {
   marked: total(tallies.marked),
   correct: total(tallies.correct),
 };
+
+export const summedAttendance = { present: total(tallies.present), absent: total(tallies.absent) };
 
 function total(column: SQLiteColumn): SQL<number> {
   return sql`coalesce(sum(${column}), 0)`;

@@ -1,10 +1,10 @@
 import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
-import { and, eq, inArray, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { assignmentStarts } from '../store/homework-tables';
 import { practiceSheets } from '../store/practice-tables';
 import type { Database } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
-import { enrollments, sheets, syncedTables } from '../store/tables';
+import { enrollments, sessions, sheets, syncedTables } from '../store/tables';
 
 /**
  * Records the server's epoch. A new one means that the server was restored from a backup, and that
@@ -42,10 +42,22 @@ async function queueEverything(db: Database, userId: string): Promise<void> {
     `);
   }
 
-  // The restore may have untied the pupil from the class. Their homework must outlast that refusal.
-  const isHomework = inArray(pendingSync.tableName, ['assignmentStarts', 'sheets']);
+  const ownLessons = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.teacherId, userId));
+  const theirSheets = db
+    .select({ id: sheets.id })
+    .from(sheets)
+    .where(inArray(sheets.activityId, ownLessons));
+  for (const ids of [ownHomework, ownLessons, theirSheets]) await keepIfRefused(db, ids);
+}
+
+/** The restore may have undone a pupil's joining or a handover. Work since then must outlast that. */
+async function keepIfRefused(db: Database, rowIds: SQLWrapper): Promise<void> {
+  const isWork = inArray(pendingSync.tableName, ['sessions', 'assignmentStarts', 'sheets']);
   await db
     .update(pendingSync)
     .set({ afterRestore: false })
-    .where(and(isHomework, inArray(pendingSync.rowId, ownHomework)));
+    .where(and(isWork, inArray(pendingSync.rowId, rowIds)));
 }

@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { radius, space } from './theme';
 import { useColors } from './useColors';
 
-const TONES = {
+export const TONES = {
   quiet: { ground: 'raised', text: 'quietText' },
   warm: { ground: 'tint', text: 'onTint' },
   loud: { ground: 'accent', text: 'onAccent' },

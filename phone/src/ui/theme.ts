@@ -63,6 +63,8 @@ export const touchHeight = { least: 48, mainButton: 56, row: 64 };
 export const MAX_CONTENT_WIDTH = 720;
 
 export const textVariants = {
+  /** Only for the heading of a narrow column. */
+  fine: { fontSize: 12, fontWeight: '500' },
   caption: { fontSize: 14, fontWeight: '400' },
   label: { fontSize: 14, fontWeight: '600' },
   body: { fontSize: 17, fontWeight: '400' },

@@ -4,7 +4,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
-import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+import { type Routes, type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';
@@ -24,21 +24,29 @@ import { QuizField } from './QuizField';
 
 export default function AssignScreen({ route }: ScreenProps<'Assign'>): ReactNode {
   const taught = useRead(readClass, route.params.classId);
-  return taught.data ? <WithSyllabuses taught={taught.data} /> : <LoadingScreen query={taught} />;
+  return taught.data ? (
+    <WithSyllabuses taught={taught.data} focus={route.params.focus} />
+  ) : (
+    <LoadingScreen query={taught} />
+  );
 }
 
-function WithSyllabuses({ taught }: { taught: Class }): ReactNode {
+interface Props extends Pick<Routes['Assign'], 'focus'> {
+  taught: Class;
+}
+
+function WithSyllabuses({ taught, focus }: Props): ReactNode {
   const syllabuses = useRead(readSyllabuses, { board: taught.board, grade: taught.grade });
   if (!syllabuses.data) return <LoadingScreen query={syllabuses} />;
-  return <AssignForm taught={taught} syllabuses={syllabuses.data} />;
+  return <AssignForm taught={taught} focus={focus} syllabuses={syllabuses.data} />;
 }
 
-function AssignForm({ taught, syllabuses }: { taught: Class; syllabuses: Syllabus[] }): ReactNode {
+function AssignForm({ taught, focus, syllabuses }: Props & { syllabuses: Syllabus[] }): ReactNode {
   const { t } = useTranslation();
   const { now } = useDevice();
   const navigation = useAppNavigation();
   const [source, setSource] = useState<'chapter' | 'quiz'>('chapter');
-  const chapterForm = useChapterOrder(taught, syllabuses);
+  const chapterForm = useChapterOrder(taught, syllabuses, focus);
   const [quizId, setQuizId] = useState<string>();
   const [terms, setTerms] = useState<Terms>(() => ({
     classId: taught.id,

@@ -17,7 +17,8 @@ interface Chosen extends Omit<ChapterOrder, 'chapter' | 'language'> {
 }
 
 interface ChapterForm {
-  syllabuses: Syllabus[];
+  /** Null when the topics are given, and there is no chapter to choose. */
+  syllabuses: Syllabus[] | null;
   chosen: Chosen & { language: string };
   languages: string[];
   /** Null until a chapter is chosen. */
@@ -25,22 +26,26 @@ interface ChapterForm {
   change: (change: Partial<Chosen>) => void;
 }
 
-export function useChapterOrder(taught: Class, syllabuses: Syllabus[]): ChapterForm {
+export function useChapterOrder(
+  taught: Class,
+  syllabuses: Syllabus[],
+  focus: ChapterOrder['chapter'] | undefined,
+): ChapterForm {
   const [typed, setTyped] = useState<Chosen>({
     subject: syllabusOfClass(taught, syllabuses)?.course.subject,
     topicId: null,
     difficulty: null,
     count: 10,
-    personalised: false,
+    personalised: focus !== undefined,
   });
-  const chapter = syllabuses
-    .flatMap(({ chapters }) => chapters)
-    .find(({ key }) => key === typed.chapterKey);
+  const chapter =
+    focus ??
+    syllabuses.flatMap(({ chapters }) => chapters).find(({ key }) => key === typed.chapterKey);
   const languages = useRead(readLanguages, chapter?.topics.map(({ id }) => id) ?? []).data ?? [];
   const chosen = { ...typed, language: languageAmong(languages, typed.language) };
 
   return {
-    syllabuses,
+    syllabuses: focus ? null : syllabuses,
     chosen,
     languages,
     order: chapter ? { ...chosen, chapter } : null,
@@ -52,33 +57,37 @@ export function ChapterFields({ form }: { form: ChapterForm }): ReactNode {
   const { syllabuses, chosen, languages, order, change } = form;
   const { t } = useTranslation();
   const chapters =
-    syllabuses.find(({ course }) => course.subject === chosen.subject)?.chapters ?? [];
+    syllabuses?.find(({ course }) => course.subject === chosen.subject)?.chapters ?? [];
 
   return (
     <>
       <Column padded gap="medium">
-        <ListField
-          label={t('classes.subject')}
-          options={syllabuses.map((each) => ({
-            value: each.course.subject,
-            label: each.subjectName,
-          }))}
-          emptyTitle={t('curriculum.subjects.empty')}
-          value={chosen.subject}
-          onChange={(subject) => change({ subject, chapterKey: undefined })}
-        />
-        <ListField
-          label={t('assign.chapter')}
-          options={chapters.map(({ key, name }) => ({ value: key, label: name }))}
-          emptyTitle={t('curriculum.chapters.empty')}
-          value={chosen.chapterKey}
-          onChange={(chapterKey) => change({ chapterKey, topicId: null })}
-        />
+        {syllabuses && (
+          <>
+            <ListField
+              label={t('classes.subject')}
+              options={syllabuses.map((each) => ({
+                value: each.course.subject,
+                label: each.subjectName,
+              }))}
+              emptyTitle={t('curriculum.subjects.empty')}
+              value={chosen.subject}
+              onChange={(subject) => change({ subject, chapterKey: undefined })}
+            />
+            <ListField
+              label={t('assign.chapter')}
+              options={chapters.map(({ key, name }) => ({ value: key, label: name }))}
+              emptyTitle={t('curriculum.chapters.empty')}
+              value={chosen.chapterKey}
+              onChange={(chapterKey) => change({ chapterKey, topicId: null })}
+            />
+          </>
+        )}
         {order && (
           <ListField
             label={t('assign.topic')}
             options={[
-              { value: null, label: t('assign.wholeChapter') },
+              { value: null, label: syllabuses ? t('assign.wholeChapter') : order.chapter.name },
               ...order.chapter.topics.map(({ id, name }) => ({ value: id, label: name })),
             ]}
             value={chosen.topicId}

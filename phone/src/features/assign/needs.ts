@@ -6,7 +6,7 @@ import type { Database } from '../../store/store';
 import { enrollments } from '../../store/tables';
 import { readRecentAnswers } from '../homework/recent-answers';
 import { readRecentPractice } from '../practice/practice-sheets';
-import { readTopicRecords } from '../progress/history';
+import { historyIdsOf, readTopicRecords } from '../progress/history';
 
 export interface PupilsNeeds extends Needs {
   pupil: Enrollment;
@@ -22,7 +22,7 @@ export async function readNeeds(
   const knownBy = await readKnownQuestions(db, pupils, now - RESTED_FOR);
   const needs: PupilsNeeds[] = [];
   for (const pupil of pupils) {
-    const pupilIds = pupil.studentId ? [pupil.id, pupil.studentId] : [pupil.id];
+    const pupilIds = historyIdsOf(pupil);
     const records = await readTopicRecords(db, pupilIds, topicIds);
     const weakTopicIds = topicIds.filter((id) => records.get(id)?.level === 'weak');
     const known = pupilIds.flatMap((id) => knownBy.get(id) ?? []);

@@ -1,6 +1,7 @@
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
 import { seededRandom } from '@clicker/core/bank/random';
 import { chooseSet, type Needs, NO_NEEDS, type Order } from '@clicker/core/homework/question-set';
+import type { Topic } from '@clicker/core/results/topics';
 import type { Assignment } from '@clicker/core/rows/assignment';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import { type AskedQuestion, askedQuestionSchema } from '@clicker/core/rows/question';
@@ -8,7 +9,6 @@ import { NO_DETAILS } from '@clicker/core/rows/question-details';
 import { classSheetId } from '@clicker/core/rows/sheet';
 import type { Database, Store } from '../../store/store';
 import { easiestFirst, readQuestions } from '../bank/bank';
-import type { SyllabusChapter } from '../curriculum/syllabus';
 import { readQuiz } from '../library/quizzes';
 import { readPupils } from '../roster/roster';
 import { readNeeds } from './needs';
@@ -17,7 +17,8 @@ import { readNeeds } from './needs';
 const STOCK_PER_TOPIC = 80;
 
 export interface ChapterOrder extends Order {
-  chapter: SyllabusChapter;
+  /** A chapter of the syllabus, or the topics that are being followed up. */
+  chapter: { name: string; topics: Topic[] };
   language: string;
   personalised: boolean;
 }

@@ -8,10 +8,10 @@ import { useRead } from '../../store/hooks';
 import { NumberBadge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/IconButton';
-import { EllipsisVertical, Info } from '../../ui/icons';
+import { EllipsisVertical, Info, Lightbulb } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
-import { ListNote, ListRow } from '../../ui/ListRow';
+import { IconRow, ListNote, ListRow } from '../../ui/ListRow';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Stats } from '../../ui/Stats';
@@ -76,6 +76,14 @@ export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'
                 ].filter(({ value }) => value > 0)}
               />
             </Column>
+            {pupils.some(({ sheet }) => sheet) && (
+              <IconRow
+                icon={Lightbulb}
+                title={t('review.open')}
+                detail={t('review.openDetail')}
+                onPress={() => navigation.navigate('Review', { activityId: assignmentId })}
+              />
+            )}
             <ListNote>{t('assignment.tapPupil')}</ListNote>
           </>
         }

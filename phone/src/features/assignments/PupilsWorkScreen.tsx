@@ -9,7 +9,7 @@ import { Pencil } from '../../ui/icons';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
-import { readSetQuestions } from '../homework/whole-work';
+import { readMarkedWork, readSetQuestions } from '../homework/whole-work';
 import { AnswerList } from '../results/PupilAnswers';
 import { pupilName } from '../roster/pupil-name';
 import { isFromPaper, type PupilsWork, readFollowUp, sheetIdOf } from './assignments';
@@ -47,6 +47,7 @@ interface Props {
 function Answers({ assignment, work, nextId }: Props): ReactNode {
   const { t } = useTranslation();
   const questions = useRead(readSetQuestions, assignment.id, sheetIdOf(assignment.id, work));
+  const marked = useRead(readMarkedWork, assignment.id, sheetIdOf(assignment.id, work)).data;
   const [mending, setMending] = useState(false);
   // Decided once, so that a sheet which is saved or arrives does not close the form mid-way.
   const [wasHandedIn] = useState(work.sheet !== null);
@@ -79,7 +80,7 @@ function Answers({ assignment, work, nextId }: Props): ReactNode {
         )
       }
     >
-      <AnswerList questions={questions.data} answers={work.sheet?.answers ?? []} />
+      {marked && <AnswerList {...marked} />}
     </Screen>
   );
 }

@@ -15,12 +15,12 @@ export interface BoardAndGrade {
 /** Those of the given class, or else of the first one. Null while they are being read. */
 export function useUsualBoardAndGrade(classId?: string): BoardAndGrade | null {
   const classes = useRead(readClasses).data;
-  const school = useProfile().data?.school;
+  const profile = useProfile().data;
   const taught = classes?.find(({ id, archivedAt }) =>
     classId ? id === classId : archivedAt === null,
   );
   if (taught) return { board: taught.board, grade: taught.grade };
-  return classes && school ? { board: school.board, grade: 1 } : null;
+  return classes && profile ? { board: profile.school?.board ?? '', grade: 1 } : null;
 }
 
 interface Props {

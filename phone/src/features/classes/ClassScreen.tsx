@@ -5,7 +5,15 @@ import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { ArchiveRestore, ChartColumn, NotebookPen, Pencil, Play, UserPlus } from '../../ui/icons';
+import {
+  ArchiveRestore,
+  ChartColumn,
+  ChartLine,
+  NotebookPen,
+  Pencil,
+  Play,
+  UserPlus,
+} from '../../ui/icons';
 import { Grow, Row } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
@@ -41,6 +49,11 @@ export function ClassScreen({ route, navigation }: ScreenProps<'Class'>): ReactN
       top={
         <>
           <BackBar title={taught.data.name} detail={t('classes.details', { ...taught.data })}>
+            <IconButton
+              icon={ChartLine}
+              label={t('insights.ofClass')}
+              onPress={() => navigation.navigate('ClassInsights', { classId })}
+            />
             <IconButton
               icon={Pencil}
               label={t('classes.edit')}

@@ -11,6 +11,8 @@ import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { UnfinishedQuizzes } from '../live/UnfinishedQuizzes';
 import { TabTop } from '../accounts/TabTop';
+import { NoSchoolBanner } from '../school/NoSchoolBanner';
+import { useProfile } from '../settings/useProfile';
 import { usePullToSync } from '../sync/useSync';
 import { readClasses } from './classes';
 import { ClassRow } from './ClassRow';
@@ -19,6 +21,7 @@ export function ClassesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const classes = useRead(readClasses);
+  const hasNoSchool = useProfile().data?.user.schoolId === null;
   const pullToSync = usePullToSync();
   const current = classes.data?.filter((each) => each.archivedAt === null) ?? [];
   const archived = classes.data?.filter((each) => each.archivedAt !== null) ?? [];
@@ -31,6 +34,7 @@ export function ClassesScreen(): ReactNode {
         <Button
           kind={current.length === 0 ? 'main' : 'tonal'}
           icon={Plus}
+          disabled={hasNoSchool}
           label={t('classes.new')}
           onPress={() => navigation.navigate('NewClass')}
         />
@@ -39,7 +43,12 @@ export function ClassesScreen(): ReactNode {
       <List
         items={[...current, ...archived]}
         keyOf={(each) => each.id}
-        header={<UnfinishedQuizzes />}
+        header={
+          <>
+            <NoSchoolBanner />
+            <UnfinishedQuizzes />
+          </>
+        }
         renderItem={(each) => (
           <>
             {each === archived[0] && <ListHeading title={t('classes.archived')} />}

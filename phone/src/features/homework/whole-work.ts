@@ -1,18 +1,23 @@
+import { correctedQuestions, markerOf } from '@clicker/core/results/corrections';
 import type { Assignment } from '@clicker/core/rows/assignment';
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import { type Answer, classSheetId } from '@clicker/core/rows/sheet';
 import { eq } from 'drizzle-orm';
+import { readCorrections } from '../../store/activities';
 import { firstRow } from '../../store/first-row';
 import { assignmentItems, assignments, attempts } from '../../store/homework-tables';
 import type { Database, Store } from '../../store/store';
 import { sheets, users } from '../../store/tables';
 import { type AssignedWork, readAssignedWork } from './assigned-work';
 
-export interface WholeWork extends AssignedWork {
-  studentId: string;
-  studentName: string;
+interface MarkedWork {
   questions: AskedQuestion[];
   answers: Answer[];
+}
+
+export interface WholeWork extends AssignedWork, MarkedWork {
+  studentId: string;
+  studentName: string;
   /** Its answers so far, if any, are on another phone. */
   isBegunElsewhere: boolean;
 }
@@ -25,22 +30,35 @@ export async function readWholeWork(db: Database, assignmentId: string): Promise
     const [work] = await readAssignedWork(db, studentId, assignmentId);
     if (!work) continue;
     const sheetId = classSheetId(assignmentId, work.enrollmentId);
-    const [sheet] = await db.select().from(sheets).where(eq(sheets.id, sheetId));
-    const questions = await readSetQuestions(db, assignmentId, sheetId);
     const isHere = (await db.$count(attempts, eq(attempts.id, sheetId))) > 0;
     found.push({
       ...work,
       studentId,
       studentName,
-      questions,
-      answers: sheet?.answers ?? [],
+      ...(await readMarkedWork(db, assignmentId, sheetId)),
       isBegunElsewhere: work.startedAt !== null && !isHere,
     });
   }
   return found;
 }
 
-/** The questions that the sheet with this id answers, or will. */
+/** One pupil's questions and answers, with the teacher's corrections made. */
+export async function readMarkedWork(
+  db: Database,
+  assignmentId: string,
+  sheetId: string,
+): Promise<MarkedWork> {
+  const [sheet] = await db.select().from(sheets).where(eq(sheets.id, sheetId));
+  const asSet = await readSetQuestions(db, assignmentId, sheetId);
+  const questions = correctedQuestions(
+    assignmentId,
+    asSet,
+    await readCorrections(db, [assignmentId]),
+  );
+  return { questions, answers: markerOf(questions)(sheet?.answers ?? []) };
+}
+
+/** The questions that the sheet with this id answers, or will, as they were set and printed. */
 export async function readSetQuestions(
   db: Database,
   assignmentId: string,

@@ -16,7 +16,7 @@ import { Stats } from '../../ui/Stats';
 import { TabTop } from '../accounts/TabTop';
 import { useAccount } from '../accounts/useAccounts';
 import { CertificateRow } from '../certificates/CertificateRow';
-import { accuracyText } from '../results/Accuracy';
+import { accuracyText } from '../results/percent-text';
 import { type Progress, readProgress } from './progress';
 import { Trend } from './Trend';
 import { trendOf } from './trend-points';

@@ -1,10 +1,16 @@
 import { type Mastery, type MasteryLevel, restsOnFewAnswers } from '@clicker/core/results/mastery';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/ListRow';
 import { Tag, type Tone } from '../../ui/Tag';
 
-const TONES: Record<MasteryLevel, Tone> = { weak: 'quiet', developing: 'warm', strong: 'loud' };
+/** The loudest is what needs attention. */
+export const MASTERY_TONES: Record<MasteryLevel, Tone> = {
+  weak: 'loud',
+  developing: 'warm',
+  strong: 'quiet',
+};
 
 interface Props {
   name: string;
@@ -14,15 +20,21 @@ interface Props {
 
 export function TopicRow({ name, mastery, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  if (!mastery) return <ListRow title={name} detail={t('mastery.untried')} onPress={onPress} />;
-
-  const detail = restsOnFewAnswers(mastery) ? 'mastery.fewAnswers' : 'mastery.latest';
   return (
     <ListRow
       title={name}
-      detail={t(detail, { ...mastery })}
-      end={<Tag label={t(`mastery.levels.${mastery.level}`)} tone={TONES[mastery.level]} />}
+      detail={masteryText(mastery, t)}
+      end={
+        mastery && (
+          <Tag label={t(`mastery.levels.${mastery.level}`)} tone={MASTERY_TONES[mastery.level]} />
+        )
+      }
       onPress={onPress}
     />
   );
+}
+
+export function masteryText(mastery: Mastery | undefined, t: TFunction): string {
+  if (!mastery) return t('mastery.untried');
+  return t(restsOnFewAnswers(mastery) ? 'mastery.fewAnswers' : 'mastery.latest', { ...mastery });
 }

@@ -1,6 +1,7 @@
 import type { TopicRecord } from '@clicker/core/practice/recommendations';
 import { masteryOf } from '@clicker/core/results/mastery';
 import type { DayOfWork } from '@clicker/core/rewards/days';
+import type { Enrollment } from '@clicker/core/rows/enrollment';
 import { and, countDistinct, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../../store/store';
 import { enrollments } from '../../store/tables';
@@ -13,6 +14,11 @@ export async function readPupilIds(db: Database, studentId: string): Promise<str
     .from(enrollments)
     .where(eq(enrollments.studentId, studentId));
   return [studentId, ...entries.map(({ id }) => id)];
+}
+
+/** What a teacher has of a pupil's history: their work in this class, and their practice. */
+export function historyIdsOf({ id, studentId }: Enrollment): string[] {
+  return studentId ? [id, studentId] : [id];
 }
 
 /** One pupil's mastery of each topic that they have met, or only of the given ones. */

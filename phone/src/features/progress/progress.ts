@@ -2,7 +2,7 @@ import { groupedBy } from '@clicker/core/grouped';
 import { sumOf, type Tally } from '@clicker/core/results/tally';
 import type { DayOfWork } from '@clicker/core/rewards/days';
 import type { Certificate } from '@clicker/core/rows/certificate';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { eq, gt, inArray } from 'drizzle-orm';
 import type { Database } from '../../store/store';
 import { classes, enrollments } from '../../store/tables';
 import { summedTally, tallies } from '../../store/tally-tables';

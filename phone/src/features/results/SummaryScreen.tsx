@@ -2,10 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
+import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { CloudCheck, Smartphone, Trash } from '../../ui/icons';
+import { CloudCheck, Lightbulb, Smartphone, Trash } from '../../ui/icons';
 import { Column, Fill, Row } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
@@ -65,6 +66,15 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
         </>
       }
       scrolls={false}
+      footer={
+        session.quizId !== null && (
+          <Button
+            icon={Lightbulb}
+            label={t('review.open')}
+            onPress={() => navigation.navigate('Review', { activityId: sessionId, mirrored })}
+          />
+        )
+      }
     >
       {view === 'questions' ? (
         <QuestionResults summary={summary.data} header={header} />

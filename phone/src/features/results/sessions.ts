@@ -1,3 +1,4 @@
+import { correctedQuestions, markerOf } from '@clicker/core/results/corrections';
 import { countedSheets } from '@clicker/core/results/merged-sheets';
 import { type SessionResults, sessionResults } from '@clicker/core/results/session-results';
 import { inRollOrder } from '@clicker/core/roster/order';
@@ -5,6 +6,7 @@ import type { Enrollment } from '@clicker/core/rows/enrollment';
 import type { Session } from '@clicker/core/rows/session';
 import type { Sheet } from '@clicker/core/rows/sheet';
 import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm';
+import { readCorrections } from '../../store/activities';
 import { firstRow } from '../../store/first-row';
 import { unfinishedQuizzes } from '../../store/live-tables';
 import type { Database, Store } from '../../store/store';
@@ -55,7 +57,17 @@ export async function readSummary(db: Database, sessionId: string): Promise<Summ
     .select()
     .from(enrollments)
     .where(eq(enrollments.classId, session.classId));
-  const results = sessionResults(rows.parts, countedSheets(rows.sheets, everyone));
+  const corrections = await readCorrections(db, [sessionId]);
+  const parts = rows.parts.map((part) => ({
+    ...part,
+    questions: correctedQuestions(sessionId, part.questions, corrections),
+  }));
+  const mark = markerOf(parts.flatMap(({ questions }) => questions));
+  const marked = countedSheets(rows.sheets, everyone).map((sheet) => ({
+    ...sheet,
+    answers: mark(sheet.answers),
+  }));
+  const results = sessionResults(parts, marked);
   return {
     ...results,
     session,

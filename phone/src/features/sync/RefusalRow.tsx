@@ -63,6 +63,9 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
       return row.subjectName;
     case 'assignmentItems':
     case 'assignmentStarts':
+    case 'classTallies':
+    case 'corrections':
+    case 'syncTimes':
     case 'parentLinks':
     case 'placements':
       return t('common.dateTime', { at: row.updatedAt });

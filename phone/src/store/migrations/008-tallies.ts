@@ -1,5 +1,9 @@
 /** Triggers that note a row's activity whenever the row comes, goes or changes in these columns. */
-function watch(table: string, columns: string[], activityOf: (row: string) => string): string {
+export function watch(
+  table: string,
+  columns: string[],
+  activityOf: (row: string) => string,
+): string {
   const note = (row: string): string =>
     `BEGIN INSERT INTO changedActivities VALUES (${activityOf(row)}) ON CONFLICT DO NOTHING; END;`;
   const differs = columns.map((column) => `NEW.${column} IS NOT OLD.${column}`).join(' OR ');
@@ -32,6 +36,8 @@ export const tallies = `
     answered INTEGER NOT NULL,
     marked INTEGER NOT NULL,
     correct INTEGER NOT NULL,
+    present INTEGER NOT NULL,
+    absent INTEGER NOT NULL,
     marks TEXT NOT NULL
   ) STRICT;
   CREATE INDEX talliesByActivity ON tallies (activityId);

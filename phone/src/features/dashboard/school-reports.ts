@@ -1,0 +1,78 @@
+import { type Cell, csvOf } from '@clicker/core/export/csv';
+import { weakestFirst } from '@clicker/core/insights/next-steps';
+import type { TFunction } from 'i18next';
+import type { Database } from '../../store/store';
+import { schools } from '../../store/tables';
+import { periodText } from '../insights/period';
+import { headerOf } from '../printing/document';
+import { countCells, countHeadings } from '../reports/columns';
+import type { Report } from '../reports/report';
+import { figuresHtml, pdfOf, tableHtml, topicsHtml } from '../reports/report-html';
+import { syncedText, teacherText } from './class-words';
+import { type ClassCounts, type Filter, pooledBy, readDashboard } from './dashboard';
+
+const WEAKEST_TOPICS = 10;
+
+export async function schoolCsv(db: Database, filter: Filter, t: TFunction): Promise<Report> {
+  const { classes } = await readDashboard(db, filter);
+  const headings = [
+    t('sync.tables.classes'),
+    t('classes.grade'),
+    t('classes.subject'),
+    t('roles.teacher'),
+    ...countHeadings(t),
+    t('sync.title'),
+  ];
+  const rows = classes.map((each): Cell[] => [
+    each.name,
+    each.grade,
+    each.subject,
+    teacherText(each, t),
+    ...countCells(each.counts),
+    syncedText(each, t),
+  ]);
+  return { title: await readSchoolName(db), format: 'csv', content: csvOf([headings, ...rows]) };
+}
+
+export async function schoolReport(db: Database, filter: Filter, t: TFunction): Promise<Report> {
+  const dashboard = await readDashboard(db, filter);
+  const { classes, allClasses, topics } = dashboard;
+  const title = await readSchoolName(db);
+  const table = (
+    heading: string,
+    rows: ClassCounts[],
+    nameOf: (row: ClassCounts) => string,
+  ): string =>
+    tableHtml(
+      heading,
+      [t('reports.name'), ...countHeadings(t)],
+      rows.map((row) => [nameOf(row), ...countCells(row.counts)]),
+    );
+
+  return pdfOf(title, [
+    headerOf(title, [
+      periodText(filter.period, t),
+      t('dashboard.covered', { number: classes.length, total: allClasses.length }),
+    ]),
+    figuresHtml(dashboard, t),
+    topicsHtml(t('dashboard.weakest'), weakestFirst(topics).slice(0, WEAKEST_TOPICS), t),
+    table(
+      t('dashboard.compare.classId'),
+      classes,
+      (row) => `${row.name} · ${row.subject} (${syncedText(row, t)})`,
+    ),
+    table(t('dashboard.compare.teacherId'), pooledBy('teacherId', classes), (row) =>
+      teacherText(row, t),
+    ),
+    table(
+      t('dashboard.compare.subjectKey'),
+      pooledBy('subjectKey', classes),
+      ({ subject }) => subject,
+    ),
+  ]);
+}
+
+async function readSchoolName(db: Database): Promise<string> {
+  const [school] = await db.select().from(schools);
+  return school?.name ?? '';
+}

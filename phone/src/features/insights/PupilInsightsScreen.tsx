@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../../store/hooks';
+import { FileText } from '../../ui/icons';
+import { List } from '../../ui/List';
+import { ListHeading, ListRow } from '../../ui/ListRow';
+import { LoadingScreen } from '../../ui/Loading';
+import { Picker } from '../../ui/Picker';
+import { Screen } from '../../ui/Screen';
+import { BackBar } from '../../ui/TopBar';
+import { pupilReports } from '../reports/class-reports';
+import { ReportRow } from '../reports/ReportRow';
+import { Trend } from '../progress/Trend';
+import { Accuracy } from '../results/Accuracy';
+import { AnswerList } from '../results/PupilAnswers';
+import { readReview } from '../review/review';
+import { pupilName } from '../roster/pupil-name';
+import { Headline, TopicRows } from './FigureViews';
+import { periodText } from './period';
+import { type ActivityResult, readPupilInsights } from './pupil-insights';
+
+export function PupilInsightsScreen({ route }: ScreenProps<'PupilInsights'>): ReactNode {
+  const { enrollmentId, period } = route.params;
+  const { t } = useTranslation();
+  const insights = useRead(readPupilInsights, enrollmentId, period);
+  const [opened, setOpened] = useState<ActivityResult | null>(null);
+  if (!insights.data) return <LoadingScreen query={insights} />;
+
+  const { pupil, total, topics, trend, results } = insights.data;
+  return (
+    <Screen
+      top={<BackBar title={pupilName(pupil, t)} detail={periodText(period, t)} />}
+      scrolls={false}
+    >
+      <List
+        header={
+          <>
+            <Headline total={total} />
+            <ReportRow
+              icon={FileText}
+              title={t('reports.onePupil')}
+              detail={t('reports.onePupilDetail')}
+              make={(db) => pupilReports(db, { classId: pupil.classId, period, enrollmentId }, t)}
+            />
+            <Trend points={trend} />
+            {topics.length > 0 && <ListHeading title={t('insights.byTopic')} />}
+            <TopicRows topics={topics} />
+            {results.length > 0 && <ListHeading title={t('student.results')} />}
+          </>
+        }
+        items={results}
+        keyOf={({ activityId }) => activityId}
+        renderItem={(result) => <ResultRow result={result} onPress={() => setOpened(result)} />}
+      />
+      {opened && (
+        <Picker title={opened.title} onClose={() => setOpened(null)}>
+          <Answers activityId={opened.activityId} enrollmentId={enrollmentId} />
+        </Picker>
+      )}
+    </Screen>
+  );
+}
+
+function ResultRow({
+  result,
+  onPress,
+}: {
+  result: ActivityResult;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const when = t('common.date', { at: result.heldAt });
+  if (result.absent > 0)
+    return <ListRow title={result.title} detail={`${when} · ${t('attendance.absent')}`} />;
+  return (
+    <ListRow
+      title={result.title}
+      detail={`${when} · ${t('results.answered', { ...result })}`}
+      end={<Accuracy tally={result} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function Answers({
+  activityId,
+  enrollmentId,
+}: {
+  activityId: string;
+  enrollmentId: string;
+}): ReactNode {
+  const activity = useRead(readReview, activityId).data?.activity;
+  const paper = activity?.papers.find(({ pupilId }) => pupilId === enrollmentId);
+  if (!activity || !paper) return null;
+
+  const questions = paper.questionIds.flatMap(
+    (id) => activity.questions.find((each) => each.id === id) ?? [],
+  );
+  return <AnswerList questions={questions} answers={paper.answers} />;
+}

@@ -1,0 +1,53 @@
+import type { Enrollment } from '@clicker/core/rows/enrollment';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { assignments } from '../../store/homework-tables';
+import type { Database } from '../../store/store';
+import { sessions } from '../../store/tables';
+import { summedAttendance, summedTally, tallies } from '../../store/tally-tables';
+import { readPupil } from '../roster/roster';
+import { type Counts, type Figures, isCounted, readFigures } from './figures';
+import type { Period } from './period';
+
+export interface ActivityResult extends Counts {
+  activityId: string;
+  title: string;
+  heldAt: number;
+}
+
+export interface PupilInsights extends Figures {
+  pupil: Enrollment;
+  results: ActivityResult[];
+}
+
+export async function readPupilInsights(
+  db: Database,
+  enrollmentId: string,
+  period: Period,
+): Promise<PupilInsights> {
+  return {
+    ...(await readFigures(db, [enrollmentId], period)),
+    pupil: await readPupil(db, enrollmentId),
+    results: await readActivityResults(db, [enrollmentId], period),
+  };
+}
+
+/** How these pupils did in each activity, on one topic or on all. Newest first. */
+export function readActivityResults(
+  db: Database,
+  enrollmentIds: string[],
+  period: Period,
+  topicId?: string,
+): Promise<ActivityResult[]> {
+  const { activityId, heldAt } = tallies;
+  const title = sql<string>`coalesce(${sessions.title}, ${assignments.title}, '')`;
+  return db
+    .select({ ...summedTally, ...summedAttendance, activityId, heldAt, title })
+    .from(tallies)
+    .leftJoin(sessions, eq(sessions.id, activityId))
+    .leftJoin(assignments, eq(assignments.id, activityId))
+    .where(
+      and(isCounted(enrollmentIds, period), topicId ? eq(tallies.topicId, topicId) : undefined),
+    )
+    .groupBy(activityId)
+    .orderBy(desc(heldAt));
+}

@@ -1,0 +1,56 @@
+import type { Activity } from '@clicker/core/results/activity';
+import { correctedActivity } from '@clicker/core/results/corrections';
+import { type Correction, correctionId } from '@clicker/core/rows/correction';
+import type { Enrollment } from '@clicker/core/rows/enrollment';
+import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { Unstamped } from '@clicker/core/rows/tables';
+import { eq } from 'drizzle-orm';
+import { readActivities, readCorrections } from '../../store/activities';
+import { firstRow } from '../../store/first-row';
+import type { Database, Store } from '../../store/store';
+import { enrollments } from '../../store/tables';
+
+export interface Review {
+  /** With its corrections made. */
+  activity: Activity;
+  asAsked: Activity;
+  corrections: Correction[];
+  /** Everyone who has been in the class, by id. */
+  pupils: Map<string, Enrollment>;
+}
+
+export async function readReview(db: Database, activityId: string): Promise<Review> {
+  const asAsked = firstRow(await readActivities(db, [activityId]));
+  const corrections = await readCorrections(db, [activityId]);
+  const entries = await db
+    .select()
+    .from(enrollments)
+    .where(eq(enrollments.classId, asAsked.classId));
+  return {
+    activity: correctedActivity(asAsked, corrections),
+    asAsked,
+    corrections,
+    pupils: new Map(entries.map((entry) => [entry.id, entry])),
+  };
+}
+
+/** Giving a question the key that it was asked with undoes its correction. Null drops it. */
+export function correctionOf(
+  { id: activityId, classId }: Activity,
+  asked: AskedQuestion,
+  correctIndex: number | null,
+  now: number,
+): Unstamped<Correction> {
+  return {
+    id: correctionId(activityId, asked.id),
+    classId,
+    activityId,
+    questionId: asked.id,
+    correctIndex,
+    deletedAt: correctIndex === asked.correctIndex ? now : null,
+  };
+}
+
+export function saveCorrection(store: Store, correction: Unstamped<Correction>): Promise<void> {
+  return store.edit(({ save }) => save('corrections', [correction]));
+}
