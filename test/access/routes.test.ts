@@ -1,3 +1,4 @@
+import { CODE_SHAPES } from '@clicker/core/accounts/codes';
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@clicker/core/sync/protocol';
 import { afterAll, expect, test } from 'vitest';
@@ -91,6 +92,21 @@ const MATRIX = {
   'POST /account/delete': { allowed: SIGNED_IN, body: ownPassword, spoilsCast: true },
 
   'POST /invitations': { allowed: STAFF, body: () => ({ role: 'teacher' }) },
+  'POST /classes/hand-over': {
+    allowed: ['principal'],
+    body: (cast) => ({ ...theClass(cast), teacherId: cast.colleague.user.id }),
+    spoilsCast: true,
+  },
+  'POST /staff/remove': {
+    allowed: ['principal'],
+    body: ({ colleague }) => ({ userId: colleague.user.id }),
+    spoilsCast: true,
+  },
+  'POST /staff/join': {
+    allowed: STAFF,
+    body: () => ({ code: 'A'.repeat(CODE_SHAPES.invitation.length) }),
+    outcome: 'wrongCode',
+  },
   'POST /classes/look-up': { allowed: STUDENTS, body: ({ code }) => ({ code }) },
   'POST /classes/join': { allowed: STUDENTS, body: ({ code }) => ({ code }), spoilsCast: true },
   'POST /classes/change-code': { allowed: ['teacher'], body: theClass, spoilsCast: true },

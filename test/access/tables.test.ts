@@ -1,4 +1,5 @@
 import { TABLE_NAMES } from '@clicker/core/rows/tables';
+import { correctionOf } from '@clicker/phone/src/features/review/review';
 import { readRow } from '@clicker/server/sync/read-rows';
 import { rulesByTable } from '@clicker/server/sync/rules-by-table';
 import { sql } from 'drizzle-orm';
@@ -48,6 +49,8 @@ const handedIn = await pushedBy('classmate', 'sheets', aSheet(assignment, classm
 const practice = await pushedBy('student', 'practiceSheets', aPracticeSheet(people.student.user));
 const card = await pushedBy('student', 'flashcards', aFlashcard(people.student.user));
 const certificate = await pushedBy('student', 'certificates', aCertificate(people.student.user));
+const correction = { ...correctionOf(session, session.questions[0], 0, 0), updatedAt: 1 };
+await people.teacher.pushOne('corrections', correction);
 
 // prettier-ignore
 const MATRIX = [
@@ -85,14 +88,19 @@ const MATRIX = [
   ['practiceSheets',    "the student's",       practice.id,                 ['teacher', 'student', 'parent'],                           ['student']],
   ['flashcards',        "the student's",       card.id,                     ['student'],                                                ['student']],
   ['certificates',      "the student's",       certificate.id,              ['student', 'parent'],                                      []],
+  ['corrections',       "the class's",         correction.id,               ['teacher', 'student', 'classmate', 'parent'],              ['teacher']],
+  ['classTallies',      "the class's",         session.id,                  ['principal'],                                              []],
+  ['syncTimes',         "the teacher's",       idOf('teacher'),             ['principal'],                                              []],
 ];
 
 /** Sync neither reads nor writes these, for anyone. */
 const SERVER_ONLY = [
   'accounts',
   'attempts',
+  'changedActivities',
   'clips',
   'codes',
+  'formerTeachers',
   'importedChapters',
   'importedQuestions',
   'inheritingEntries',

@@ -13,7 +13,7 @@ export interface NextSteps {
   reteach: TopicResult[];
   /** The one that the most pupils made, where the questions name their mistakes. */
   mistake: { text: string; pupilCount: number } | null;
-  /** Those who got less than half right, the lowest first. */
+  /** Those who got less than half of their questions right, the lowest first. */
   needHelp: (Tally & { pupilId: string })[];
 }
 
@@ -28,7 +28,9 @@ export function nextStepsAfter(activity: Activity): NextSteps {
   return {
     reteach: toReteach(topics),
     mistake: commonestMistake(activity),
-    needHelp: weakestFirst(pupils, 'weak'),
+    needHelp: pupils
+      .filter(({ correct, asked }) => correct < asked / 2)
+      .sort((a, b) => a.correct / a.asked - b.correct / b.asked),
   };
 }
 
@@ -36,6 +38,11 @@ export function nextStepsAfter(activity: Activity): NextSteps {
 export function toReteach<Result extends Tally>(topics: readonly Result[]): Result[] {
   const weak = weakestFirst(topics, 'weak').slice(0, MAX_TO_RETEACH);
   return weak.length > 0 ? weak : weakestFirst(topics, 'developing').slice(0, 1);
+}
+
+/** Those with no accuracy come last. */
+export function lowestFirst<Result extends Tally>(results: readonly Result[]): Result[] {
+  return [...weakestFirst(results), ...results.filter(({ marked }) => marked === 0)];
 }
 
 /** Those with an accuracy, at one level or at any. */

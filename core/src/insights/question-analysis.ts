@@ -15,6 +15,12 @@ const TOO_HARD_BELOW = 30;
 const STRONGEST_SHARE = 0.27;
 const OTHER_QUESTIONS_TO_RANK = 4;
 
+/** In a small class, a smaller lead of an option over the key is often chance. */
+const LEAD_TO_DOUBT = 7;
+
+/** Where pupils cannot be ranked, this share of the whole class has to agree. */
+const CLASS_SHARE_TO_DOUBT = 0.8;
+
 export type Finding =
   { kind: 'tooEasy' | 'tooHard' } | { kind: 'checkKey' | 'unpicked'; option: number };
 
@@ -71,18 +77,23 @@ function findingsOn(question: AskedQuestion, responses: Response[], tally: Tally
   return accuracy < TOO_HARD_BELOW ? [{ kind: 'tooHard' }, ...unpicked] : unpicked;
 }
 
-/** An option that most of the strongest pupils chose, and at least twice as many as chose the key. */
+/** An option that most of the strongest pupils chose, and far more than chose the key. */
 function rivalToKey(question: AskedQuestion, responses: Response[]): number | undefined {
   const strengths = responses.flatMap(({ strength }) => strength ?? []).sort((a, b) => b - a);
   const cut = strengths[Math.ceil(strengths.length * STRONGEST_SHARE) - 1];
-  if (!cut || strengths.length < ANSWERS_TO_JUDGE) return undefined;
+  if (!cut || strengths.length < ANSWERS_TO_JUDGE) {
+    const all = countChoices(responses);
+    return wrongOptionsOf(question).find(
+      (option) => (all.get(option) ?? 0) >= CLASS_SHARE_TO_DOUBT * responses.length,
+    );
+  }
 
   const strongest = responses.filter(({ strength }) => strength !== null && strength >= cut);
   const counts = countChoices(strongest);
   const forKey = strongest.filter(({ correct }) => correct).length;
   return wrongOptionsOf(question).find((option) => {
     const count = counts.get(option) ?? 0;
-    return count > strongest.length / 2 && count >= 2 * forKey;
+    return count > strongest.length / 2 && count >= Math.max(2 * forKey, forKey + LEAD_TO_DOUBT);
   });
 }
 

@@ -67,8 +67,8 @@ export function effectOf(correction: Ruling, asked: Activity, earlier: readonly 
     tally?.asked ? tally.correct / tally.asked : 0;
 
   const before = talliesWith(earlier);
-  // The first correction to a question is the one that counts.
-  const after = talliesWith([correction, ...earlier]);
+  const others = earlier.filter(({ questionId }) => questionId !== correction.questionId);
+  const after = talliesWith([...others, correction]);
   const changes = after.map((tally, pupil) => shareOf(tally) - shareOf(before[pupil]));
   return {
     before: sumOf(before),

@@ -101,12 +101,12 @@ export type Routes = {
   TopicInsights: { classId: string; topicId: string; period: Period };
   PupilInsights: { enrollmentId: string; period: Period };
   Review: { activityId: string; mirrored?: boolean };
-  Question: { activityId: string; questionId: string };
+  Question: { activityId: string; questionId: string; mirrored?: boolean };
   Reports: { classId: string; period: Period };
   SchoolClass: { classId: string; period: Period };
   SchoolReports: Filter;
 
-  Assign: { classId: string; focus?: ChapterOrder['chapter'] };
+  Assign: { classId: string; quizId?: string; focus?: ChapterOrder['chapter'] };
   Assignment: { assignmentId: string };
   AssignmentActions: { assignmentId: string };
   PupilsWork: { assignmentId: string; enrollmentId: string };

@@ -1,10 +1,10 @@
 import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
-import { and, eq, inArray, notInArray, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, inArray, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { assignmentStarts } from '../store/homework-tables';
 import { practiceSheets } from '../store/practice-tables';
 import type { Database } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
-import { enrollments, sessions, sheets, syncedTables } from '../store/tables';
+import { classes, enrollments, sheets, syncedTables } from '../store/tables';
 
 /**
  * Records the server's epoch. A new one means that the server was restored from a backup, and that
@@ -34,30 +34,26 @@ async function queueEverything(db: Database, userId: string): Promise<void> {
     sheets: or(notInArray(sheets.enrollmentId, ownEntries), inArray(sheets.id, ownHomework)),
     practiceSheets: eq(practiceSheets.studentId, userId),
   };
+  const isOwnHomework: Partial<Record<TableName, SQL>> = {
+    assignmentStarts: inArray(assignmentStarts.id, ownHomework),
+    sheets: inArray(sheets.id, ownHomework),
+  };
+  const ownClasses = db
+    .select({ id: classes.id })
+    .from(classes)
+    .where(eq(classes.teacherId, userId));
+
   for (const tableName of TABLE_NAMES) {
+    const table = syncedTables[tableName];
+    // The restore may have undone a pupil's joining or a handover. Work since must outlast a refusal.
+    const isOwnWork =
+      'classId' in table
+        ? or(inArray(table.classId, ownClasses), isOwnHomework[tableName])
+        : sql`FALSE`;
     await db.run(sql`
       INSERT OR IGNORE INTO ${pendingSync} (tableName, rowId, afterRestore)
-      SELECT ${tableName}, id, TRUE FROM ${syncedTables[tableName]}
+      SELECT ${tableName}, id, NOT (${isOwnWork}) FROM ${table}
       WHERE ${offered[tableName] ?? sql`TRUE`}
     `);
   }
-
-  const ownLessons = db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(eq(sessions.teacherId, userId));
-  const theirSheets = db
-    .select({ id: sheets.id })
-    .from(sheets)
-    .where(inArray(sheets.activityId, ownLessons));
-  for (const ids of [ownHomework, ownLessons, theirSheets]) await keepIfRefused(db, ids);
-}
-
-/** The restore may have undone a pupil's joining or a handover. Work since then must outlast that. */
-async function keepIfRefused(db: Database, rowIds: SQLWrapper): Promise<void> {
-  const isWork = inArray(pendingSync.tableName, ['sessions', 'assignmentStarts', 'sheets']);
-  await db
-    .update(pendingSync)
-    .set({ afterRestore: false })
-    .where(and(isWork, inArray(pendingSync.rowId, rowIds)));
 }

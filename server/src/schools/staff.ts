@@ -3,11 +3,13 @@ import { and, eq } from 'drizzle-orm';
 import { type Actor, loadActor } from '../auth/actor';
 import { restartPulls } from '../auth/restart-pulls';
 import { redeemCode, revokeCodes } from '../codes/codes';
+import type { Transaction } from '../database/connect';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { lockAccounts, lockScopes } from '../sync/locks';
 import { readRow, readRows } from '../sync/read-rows';
 import { classes, classRules } from '../tables/classes';
+import { enrollments } from '../tables/enrollments';
 import { syncTimes } from '../tables/sync-times';
 import { userRules, users } from '../tables/users';
 import { giveClass } from './hand-over';
@@ -24,8 +26,8 @@ export function removeFromStaff(
   if (schoolId === null || userId === principal.id) throw new HttpError('forbidden');
 
   return db.transaction(async (transaction) => {
-    // They may hold an open invitation. This comes first, as whoever redeems one locks it first.
-    await revokeCodes(transaction, [schoolId], 'invitation');
+    // Before any lock, because whoever is redeeming a code will want those next.
+    await revokeCodesKnownTo(transaction, schoolId, userId);
     // Each principal's phone holds the row of the person who is leaving.
     const isPrincipal = and(eq(users.scopeId, schoolId), eq(users.role, 'principal'));
     const principals = await readRows(transaction, userRules, isPrincipal);
@@ -48,6 +50,24 @@ export function removeFromStaff(
     await moveToSchool(transaction, member, null);
     await restartPulls(transaction, affectedIds);
   });
+}
+
+async function revokeCodesKnownTo(
+  transaction: Transaction,
+  schoolId: string,
+  userId: string,
+): Promise<void> {
+  const entries = await transaction
+    .select({ id: enrollments.id })
+    .from(enrollments)
+    .innerJoin(classes, eq(classes.id, enrollments.classId))
+    .where(and(eq(classes.teacherId, userId), eq(classes.schoolId, schoolId)));
+  await revokeCodes(
+    transaction,
+    entries.map(({ id }) => id),
+    'slip',
+  );
+  await revokeCodes(transaction, [schoolId], 'invitation');
 }
 
 export function joinStaff({ db, clock }: Services, { id }: Actor, code: string): Promise<void> {

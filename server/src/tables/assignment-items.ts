@@ -25,7 +25,8 @@ export const assignmentItemRules: TableRules<AssignmentItem> = {
     if (actor.role !== 'teacher') return () => 'forbidden';
     const refusalOf = await loadPartRefusals(actor, batch, db);
 
-    return ({ pushed, stored }) =>
-      refusalOf(pushed, pushed.assignmentId) ?? (stored ? 'storedStands' : pushed);
+    return (change) =>
+      refusalOf(change, change.pushed.assignmentId) ??
+      (change.stored ? 'storedStands' : change.pushed);
   },
 };

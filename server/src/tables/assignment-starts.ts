@@ -30,8 +30,9 @@ export const assignmentStartRules: TableRules<AssignmentStart> = {
     const assignmentIds = batch.map(({ pushed }) => pushed.assignmentId);
     const assignmentsById = await readRowsById(db, assignmentRules, assignmentIds);
 
-    return ({ pushed, stored }) => {
-      const refusal = refusalOf(pushed, pushed.assignmentId);
+    return (change) => {
+      const { pushed, stored } = change;
+      const refusal = refusalOf(change, pushed.assignmentId);
       if (refusal) return refusal;
       const assignment = assignmentsById.get(pushed.assignmentId);
       if (!assignment) return 'parentMissing';

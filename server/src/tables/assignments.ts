@@ -48,12 +48,13 @@ export const assignmentRules: TableRules<Assignment> = {
   },
   async writeCheck(actor, batch, db) {
     const refusalIn = await loadClassRefusals(actor, batch, db);
+    const mayBeAuthor = await loadAuthorCheck(actor, batch, db);
 
     return (change) => {
       const { pushed, stored } = change;
-      if (!stored && pushed.teacherId !== actor.id) return 'forbidden';
+      if (!stored && !mayBeAuthor(pushed)) return 'forbidden';
       if (alters(change, 'classId', 'teacherId')) return 'forbidden';
-      return refusalIn(pushed.classId, pushed.updatedAt) ?? keepWhatWasSet(change);
+      return refusalIn(change) ?? keepWhatWasSet(change);
     };
   },
 };

@@ -94,15 +94,21 @@ export function inClassTaughtBy(actor: Actor, classId: PgColumn): SQL {
   return sql`${classId} IN (SELECT ${classes.id} FROM ${classes} WHERE ${eq(classes.teacherId, actor.id)})`;
 }
 
+interface ClassRow {
+  classId: string;
+  updatedAt: number;
+}
+
 /**
  * Looks up a batch's classes. The result says why the actor may not write in one, or gives null.
- * A class's former teacher may still upload what they began before it was handed on.
+ * A class's former teacher may still add what they began before it was handed on, and send it again.
+ * They may change nothing, since a clock that is set back would let them do so long afterwards.
  */
 export async function loadClassRefusals(
   actor: Actor,
-  batch: Change<{ classId: string }>[],
+  batch: Change<ClassRow>[],
   db: Database,
-): Promise<(classId: string, begunAt: number) => RefusalReason | null> {
+): Promise<(change: Change<ClassRow>, begunAt?: number) => RefusalReason | null> {
   if (actor.role !== 'teacher') return () => 'forbidden';
 
   const classIds = new Set(batch.map(({ pushed }) => pushed.classId));
@@ -116,10 +122,36 @@ export async function loadClassRefusals(
     .leftJoin(formerTeachers, wasTheirs)
     .where(inArray(classes.id, [...classIds]));
 
-  return (classId, begunAt) => {
-    const taught = found.find(({ id }) => id === classId);
+  return ({ pushed, stored }, begunAt = pushed.updatedAt) => {
+    const taught = found.find(({ id }) => id === pushed.classId);
     if (!taught) return 'parentMissing';
-    const isFromBefore = taught.until !== null && begunAt <= taught.until;
-    return taught.teacherId === actor.id || isFromBefore ? null : 'forbidden';
+    if (taught.teacherId === actor.id) return null;
+    if (taught.until === null) return 'forbidden';
+    const isFromBefore = stored ? pushed.updatedAt === stored.updatedAt : begunAt <= taught.until;
+    return isFromBefore ? null : 'forbidden';
   };
+}
+
+/**
+ * The result says whether the actor may add an activity in the name that it bears: their own, or
+ * that of a teacher whom they followed, whose work only they can give back after a restore.
+ */
+export async function loadAuthorCheck(
+  actor: Actor,
+  batch: Change<ClassRow & { teacherId: string }>[],
+  db: Database,
+): Promise<(activity: { classId: string; teacherId: string }) => boolean> {
+  const inherited = batch
+    .map(({ pushed }) => pushed)
+    .filter(({ teacherId }) => teacherId !== actor.id);
+  if (inherited.length === 0) return () => true;
+
+  const classIds = inherited.map(({ classId }) => classId);
+  const former = await db
+    .select()
+    .from(formerTeachers)
+    .where(inArray(formerTeachers.classId, classIds));
+  return ({ classId, teacherId }) =>
+    teacherId === actor.id ||
+    former.some((each) => each.classId === classId && each.teacherId === teacherId);
 }

@@ -35,9 +35,11 @@ export const correctionRules: TableRules<Correction> = {
     const sessions = await readRowsById(db, sessionRules, ids);
     const assignments = await readRowsById(db, assignmentRules, ids);
 
-    return ({ pushed }) => {
+    return (change) => {
+      const { pushed } = change;
       const { id, classId, activityId, questionId } = pushed;
-      const refusal = refusalIn(classId, pushed.updatedAt);
+      // It changes stored results, so a former teacher's never counts as begun in time.
+      const refusal = refusalIn(change, Infinity);
       if (refusal) return refusal;
       const activity = sessions.get(activityId) ?? assignments.get(activityId);
       if (!activity) return 'parentMissing';

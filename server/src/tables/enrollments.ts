@@ -49,9 +49,7 @@ export const enrollmentRules: TableRules<Enrollment> = {
 
     return (change) => {
       const { pushed, stored } = change;
-      const refusal = alters(change, 'classId')
-        ? 'forbidden'
-        : refusalIn(pushed.classId, pushed.updatedAt);
+      const refusal = alters(change, 'classId') ? 'forbidden' : refusalIn(change);
       if (refusal) return refusal;
 
       const { studentId = null, mergedIntoId = null } = stored ?? {};

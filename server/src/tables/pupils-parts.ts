@@ -40,14 +40,15 @@ export async function loadPartRefusals(
   actor: Actor,
   batch: Change<Part>[],
   db: Database,
-): Promise<(part: Part, activityId: string, begunAt?: number) => RefusalReason | null> {
+): Promise<(change: Change<Part>, activityId: string, begunAt?: number) => RefusalReason | null> {
   const enrollmentIds = batch.map(({ pushed }) => pushed.enrollmentId);
   const refusalIn = await loadClassRefusals(actor, batch, db);
   const entriesById = await readRowsById(db, enrollmentRules, enrollmentIds);
 
-  return ({ id, updatedAt, classId, enrollmentId }, activityId, begunAt = updatedAt) => {
+  return (change, activityId, begunAt) => {
+    const { id, classId, enrollmentId } = change.pushed;
     const entry = entriesById.get(enrollmentId);
-    const refusal = entry?.studentId === actor.id ? null : refusalIn(classId, begunAt);
+    const refusal = entry?.studentId === actor.id ? null : refusalIn(change, begunAt);
     if (refusal) return refusal;
     if (!entry) return 'parentMissing';
     if (entry.classId !== classId) return 'forbidden';

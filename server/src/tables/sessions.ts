@@ -63,13 +63,13 @@ export const sessionRules: TableRules<Session> = {
   },
   async writeCheck(actor, batch, db) {
     const refusalIn = await loadClassRefusals(actor, batch, db);
+    const mayBeAuthor = await loadAuthorCheck(actor, batch, db);
 
     return (change) => {
       const { pushed, stored } = change;
-      if (!stored && pushed.teacherId !== actor.id) return 'forbidden';
+      if (!stored && !mayBeAuthor(pushed)) return 'forbidden';
       if (alters(change, 'classId', 'teacherId')) return 'forbidden';
-      const begunAt = stored ? pushed.updatedAt : startOf(pushed);
-      return refusalIn(pushed.classId, begunAt) ?? keepWhatWasAsked(change);
+      return refusalIn(change, startOf(pushed)) ?? keepWhatWasAsked(change);
     };
   },
 };

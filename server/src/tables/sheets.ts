@@ -44,17 +44,15 @@ export const sheetRules: TableRules<Sheet> = {
       const { pushed } = change;
       if (alters(change, 'classId', 'activityId', 'enrollmentId')) return 'forbidden';
       const scheme = schemeOf(pushed);
-      const refusal = refusalOf(pushed, pushed.activityId, beginningOf(change, scheme));
+      const refusal = refusalOf(change, pushed.activityId, beginningOf(scheme));
       return refusal ?? checkSheet(actor, change, scheme);
     };
   },
 };
 
 /** A lesson's sheets are saved at its end, but were begun with it. */
-function beginningOf({ pushed, stored }: Change<Sheet>, scheme: MarkingScheme | undefined): number {
-  return !stored && scheme && isSession(scheme.activity)
-    ? startOf(scheme.activity)
-    : pushed.updatedAt;
+function beginningOf(scheme: MarkingScheme | undefined): number | undefined {
+  return scheme && isSession(scheme.activity) ? startOf(scheme.activity) : undefined;
 }
 
 function checkSheet(

@@ -25,29 +25,30 @@ import { QuizField } from './QuizField';
 export default function AssignScreen({ route }: ScreenProps<'Assign'>): ReactNode {
   const taught = useRead(readClass, route.params.classId);
   return taught.data ? (
-    <WithSyllabuses taught={taught.data} focus={route.params.focus} />
+    <WithSyllabuses taught={taught.data} given={route.params} />
   ) : (
     <LoadingScreen query={taught} />
   );
 }
 
-interface Props extends Pick<Routes['Assign'], 'focus'> {
+interface Props {
+  given: Routes['Assign'];
   taught: Class;
 }
 
-function WithSyllabuses({ taught, focus }: Props): ReactNode {
+function WithSyllabuses({ taught, given }: Props): ReactNode {
   const syllabuses = useRead(readSyllabuses, { board: taught.board, grade: taught.grade });
   if (!syllabuses.data) return <LoadingScreen query={syllabuses} />;
-  return <AssignForm taught={taught} focus={focus} syllabuses={syllabuses.data} />;
+  return <AssignForm taught={taught} given={given} syllabuses={syllabuses.data} />;
 }
 
-function AssignForm({ taught, focus, syllabuses }: Props & { syllabuses: Syllabus[] }): ReactNode {
+function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabus[] }): ReactNode {
   const { t } = useTranslation();
   const { now } = useDevice();
   const navigation = useAppNavigation();
-  const [source, setSource] = useState<'chapter' | 'quiz'>('chapter');
-  const chapterForm = useChapterOrder(taught, syllabuses, focus);
-  const [quizId, setQuizId] = useState<string>();
+  const [source, setSource] = useState<'chapter' | 'quiz'>(given.quizId ? 'quiz' : 'chapter');
+  const chapterForm = useChapterOrder(taught, syllabuses, given.focus);
+  const [quizId, setQuizId] = useState(given.quizId);
   const [terms, setTerms] = useState<Terms>(() => ({
     classId: taught.id,
     durationMin: null,

@@ -17,29 +17,27 @@ import { Trend } from '../progress/Trend';
 import { percentText } from '../results/percent-text';
 import { NoSchoolBanner } from '../school/NoSchoolBanner';
 import { usePullToSync } from '../sync/useSync';
-import { syncedText, teacherText } from './class-words';
-import { type ClassCounts, type Filter, NO_FILTER, pooledBy, readDashboard } from './dashboard';
+import { compare, COMPARISONS } from './comparisons';
+import { type Filter, NO_FILTER, readDashboard } from './dashboard';
 import { Filters } from './Filters';
 
 const WEAKEST_TOPICS = 5;
-const COMPARISONS = ['classId', 'teacherId', 'subjectKey'] as const;
-
-type Comparison = (typeof COMPARISONS)[number];
+const VIEWS = [...COMPARISONS, 'topics'] as const;
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState(NO_FILTER);
-  const [comparison, setComparison] = useState<Comparison>('classId');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('classId');
   const dashboard = useReadInSight(readDashboard, filter);
   const pullToSync = usePullToSync();
   const change = (changes: Partial<Filter>): void => setFilter({ ...filter, ...changes });
 
-  function open(row: ClassCounts): void {
-    if (comparison === 'classId')
-      navigation.navigate('SchoolClass', { classId: row.id, period: filter.period });
-    else change({ [comparison]: row[comparison] });
-    setComparison('classId');
+  function open(key: string): void {
+    if (view === 'classId')
+      navigation.navigate('SchoolClass', { classId: key, period: filter.period });
+    else change({ [view]: key });
+    setView('classId');
   }
 
   const top = (
@@ -77,49 +75,38 @@ export function DashboardScreen(): ReactNode {
               <Filters classes={allClasses} filter={filter} onChange={change} />
             </Headline>
             <Tabs
-              options={COMPARISONS.map((value) => ({
-                value,
-                label: t(`dashboard.compare.${value}`),
-              }))}
-              value={comparison}
-              onChange={setComparison}
+              options={VIEWS.map((value) => ({ value, label: t(`dashboard.compare.${value}`) }))}
+              value={view}
+              onChange={setView}
             />
           </>
         }
-        items={comparison === 'classId' ? classes : pooledBy(comparison, classes)}
-        keyOf={({ id }) => id}
-        renderItem={(row) => (
-          <ComparedRow row={row} comparison={comparison} onPress={() => open(row)} />
+        items={view === 'topics' ? [] : compare(classes, view, t)}
+        keyOf={({ key }) => key}
+        renderItem={({ key, name, notes, ...counts }) => (
+          <AccuracyRow
+            title={name}
+            tally={counts}
+            note={[
+              `${t('insights.participation')} ${percentText(participationOf(counts), t)}`,
+              ...notes,
+            ].join(' · ')}
+            onPress={() => open(key)}
+          />
         )}
-        empty={<EmptyState title={t('dashboard.noMatch')} detail={t('dashboard.noMatchDetail')} />}
         footer={
-          <>
-            {topics.length > 0 && <ListHeading title={t('dashboard.weakest')} />}
-            <TopicRows topics={topics} limit={WEAKEST_TOPICS} />
-            <Trend points={trend} />
-          </>
+          classes.length === 0 ? (
+            <EmptyState title={t('dashboard.noMatch')} detail={t('dashboard.noMatchDetail')} />
+          ) : (
+            <>
+              {view === 'topics' && <ListHeading title={t('dashboard.weakest')} />}
+              {view === 'topics' && <TopicRows topics={topics} limit={WEAKEST_TOPICS} />}
+              <Trend points={trend} />
+            </>
+          )
         }
         pullToRefresh={pullToSync}
       />
     </Screen>
   );
-}
-
-function ComparedRow(props: {
-  row: ClassCounts;
-  comparison: Comparison;
-  onPress: () => void;
-}): ReactNode {
-  const { row, comparison, onPress } = props;
-  const { t } = useTranslation();
-  const participation = `${t('insights.participation')} ${percentText(participationOf(row.counts), t)}`;
-  const words = {
-    classId: {
-      title: `${row.name} · ${row.subject}`,
-      note: `${participation} · ${teacherText(row, t)}\n${syncedText(row, t)}`,
-    },
-    teacherId: { title: teacherText(row, t), note: `${participation}\n${syncedText(row, t)}` },
-    subjectKey: { title: row.subject, note: participation },
-  };
-  return <AccuracyRow {...words[comparison]} tally={row.counts} onPress={onPress} />;
 }

@@ -1,4 +1,3 @@
-import { groupedBy } from '@clicker/core/grouped';
 import type { Database } from '../../store/store';
 import { syncTimes } from '../../store/tally-tables';
 import type { ListedClass } from '../classes/classes';
@@ -37,7 +36,7 @@ export interface ClassCounts extends SchoolClass {
 
 export interface Dashboard extends Figures {
   allClasses: SchoolClass[];
-  /** Those that pass the filter. */
+  /** Those that pass the filter. An archived one is left out unless it has work in the period. */
   classes: ClassCounts[];
 }
 
@@ -53,7 +52,9 @@ export async function readDashboard(db: Database, filter: Filter): Promise<Dashb
     ...each,
     counts: figures.counts.get(each.id) ?? countsSumOf([]),
   }));
-  return { ...figures, allClasses, classes };
+  const isOfNote = (each: ClassCounts): boolean =>
+    each.archivedAt === null || each.counts.asked > 0;
+  return { ...figures, allClasses, classes: classes.filter(isOfNote) };
 }
 
 async function readSchoolClasses(db: Database): Promise<SchoolClass[]> {
@@ -74,14 +75,5 @@ function passes({ id, grade, subjectKey, teacherId }: SchoolClass, filter: Filte
     (filter.grade ?? grade) === grade &&
     (filter.subjectKey ?? subjectKey) === subjectKey &&
     (filter.teacherId ?? teacherId) === teacherId
-  );
-}
-
-/** The first class of each teacher or subject, with the counts of all its classes pooled. */
-export function pooledBy(field: 'teacherId' | 'subjectKey', classes: ClassCounts[]): ClassCounts[] {
-  return [...groupedBy(classes, (each) => each[field]).values()].flatMap((group) =>
-    group
-      .slice(0, 1)
-      .map((first) => ({ ...first, counts: countsSumOf(group.map(({ counts }) => counts)) })),
   );
 }

@@ -9,7 +9,8 @@ import { countCells, countHeadings } from '../reports/columns';
 import type { Report } from '../reports/report';
 import { figuresHtml, pdfOf, tableHtml, topicsHtml } from '../reports/report-html';
 import { syncedText, teacherText } from './class-words';
-import { type ClassCounts, type Filter, pooledBy, readDashboard } from './dashboard';
+import { compare, COMPARISONS } from './comparisons';
+import { type Filter, readDashboard } from './dashboard';
 
 const WEAKEST_TOPICS = 10;
 
@@ -38,16 +39,17 @@ export async function schoolReport(db: Database, filter: Filter, t: TFunction): 
   const dashboard = await readDashboard(db, filter);
   const { classes, allClasses, topics } = dashboard;
   const title = await readSchoolName(db);
-  const table = (
-    heading: string,
-    rows: ClassCounts[],
-    nameOf: (row: ClassCounts) => string,
-  ): string =>
-    tableHtml(
-      heading,
+  const tables = COMPARISONS.map((comparison) => {
+    const rows = compare(classes, comparison, t).map((row) => [
+      [row.name, ...row.notes].join(' · '),
+      ...countCells(row),
+    ]);
+    return tableHtml(
+      t(`dashboard.compare.${comparison}`),
       [t('reports.name'), ...countHeadings(t)],
-      rows.map((row) => [nameOf(row), ...countCells(row.counts)]),
+      rows,
     );
+  });
 
   return pdfOf(title, [
     headerOf(title, [
@@ -56,19 +58,7 @@ export async function schoolReport(db: Database, filter: Filter, t: TFunction): 
     ]),
     figuresHtml(dashboard, t),
     topicsHtml(t('dashboard.weakest'), weakestFirst(topics).slice(0, WEAKEST_TOPICS), t),
-    table(
-      t('dashboard.compare.classId'),
-      classes,
-      (row) => `${row.name} · ${row.subject} (${syncedText(row, t)})`,
-    ),
-    table(t('dashboard.compare.teacherId'), pooledBy('teacherId', classes), (row) =>
-      teacherText(row, t),
-    ),
-    table(
-      t('dashboard.compare.subjectKey'),
-      pooledBy('subjectKey', classes),
-      ({ subject }) => subject,
-    ),
+    ...tables,
   ]);
 }
 

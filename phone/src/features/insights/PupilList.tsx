@@ -1,4 +1,4 @@
-import { weakestFirst } from '@clicker/core/insights/next-steps';
+import { lowestFirst } from '@clicker/core/insights/next-steps';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
@@ -25,7 +25,7 @@ export function PupilList({
   const byRoll = insights.pupils.map(({ pupil, counts }) => ({ ...counts, pupil }));
   const inOrder = {
     roll: byRoll,
-    accuracy: [...weakestFirst(byRoll), ...byRoll.filter(({ marked }) => marked === 0)],
+    accuracy: lowestFirst(byRoll),
     absence: [...byRoll].sort((a, b) => b.absent - a.absent),
   };
 

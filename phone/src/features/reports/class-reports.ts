@@ -1,5 +1,6 @@
 import { type Cell, csvOf } from '@clicker/core/export/csv';
 import { toReteach, weakestFirst } from '@clicker/core/insights/next-steps';
+import { restsOnFewAnswers } from '@clicker/core/results/mastery';
 import { accuracyOf } from '@clicker/core/results/tally';
 import type { Topic } from '@clicker/core/results/topics';
 import type { Class } from '@clicker/core/rows/class';
@@ -90,18 +91,22 @@ export async function pupilReports(
       `<section>${header}${pupilHtml(await readFigures(db, [pupil.id], period), t)}</section>`,
     );
   }
-  return pdfOf(only?.rosterName ?? `${titleOf(taught)} ${t('classes.pupils')}`, pages);
+  return pdfOf(
+    [taught.name, only?.rollNumber, only?.rosterName ?? t('classes.pupils')].join(' '),
+    pages,
+  );
 }
 
 function pupilHtml(figures: Figures, t: TFunction): string {
   const { topics } = figures;
-  const strongest = weakestFirst(topics, 'strong').slice(-3);
+  const sure = topics.filter((topic) => !restsOnFewAnswers(topic));
+  const strongest = weakestFirst(sure, 'strong').slice(-3);
   const title =
     topics.length > TOPICS_PER_PUPIL ? t('reports.latestTopics') : t('insights.byTopic');
   return [
     figuresHtml(figures, t),
     noteHtml(t('reports.doingWell'), namesOf(strongest)),
-    noteHtml(t('reports.toPractise'), namesOf(toReteach(topics))),
+    noteHtml(t('reports.toPractise'), namesOf(toReteach(sure))),
     topicsHtml(title, topics.slice(-TOPICS_PER_PUPIL), t),
   ].join('');
 }

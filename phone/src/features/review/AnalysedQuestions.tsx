@@ -17,7 +17,11 @@ import type { Review } from './review';
 /** The usual floor for a classroom test. */
 const RELIABLE_FROM = 0.7;
 
-export function AnalysedQuestions({ activity, asAsked }: Review): ReactNode {
+export function AnalysedQuestions({
+  activity,
+  asAsked,
+  mirrored,
+}: Review & { mirrored: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const analyses = useMemo(
@@ -35,7 +39,7 @@ export function AnalysedQuestions({ activity, asAsked }: Review): ReactNode {
         const analysis = analyses.get(questionId);
         const title = t('results.numberedStem', { number: index + 1, stem: plainText(stem) });
         const open = (): void =>
-          navigation.navigate('Question', { activityId: activity.id, questionId });
+          navigation.navigate('Question', { activityId: activity.id, questionId, mirrored });
         if (!analysis)
           return (
             <ListRow

@@ -26,7 +26,7 @@ import { findingText } from './finding-text';
 import { readReview, type Review } from './review';
 
 export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactNode {
-  const { activityId, questionId } = route.params;
+  const { activityId, questionId, mirrored = false } = route.params;
   const { t } = useTranslation();
   const review = useRead(readReview, activityId);
   const [correcting, setCorrecting] = useState(false);
@@ -51,7 +51,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactNode {
         <RichText variant="strong">{asked.stem}</RichText>
         <Illustration question={asked} />
       </Column>
-      <Answers {...review.data} questionId={questionId} />
+      <Answers {...review.data} questionId={questionId} mirrored={mirrored} />
       {correcting && (
         <CorrectionForm review={review.data} asked={asked} onClose={() => setCorrecting(false)} />
       )}
@@ -59,7 +59,12 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactNode {
   );
 }
 
-function Answers({ activity, pupils, questionId }: Review & { questionId: string }): ReactNode {
+function Answers({
+  activity,
+  pupils,
+  questionId,
+  mirrored,
+}: Review & { questionId: string; mirrored: boolean }): ReactNode {
   const { t } = useTranslation();
   const analysis = analyseQuestions(activity).find(({ question }) => question.id === questionId);
   if (!analysis) return <Banner icon={Info} message={t('correction.isDropped')} />;
@@ -84,7 +89,7 @@ function Answers({ activity, pupils, questionId }: Review & { questionId: string
         <SolutionButton question={question} />
       </Column>
       {choices
-        .filter((choice) => counts.has(choice))
+        .filter((choice) => counts.has(choice) && !mirrored)
         .map((choice) => (
           <ListRow
             key={choice}

@@ -50,7 +50,7 @@ export default function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNod
       {view === 'steps' ? (
         <Steps {...review.data} mirrored={mirrored} onCheckKeys={() => setView('questions')} />
       ) : (
-        <AnalysedQuestions {...review.data} />
+        <AnalysedQuestions {...review.data} mirrored={mirrored} />
       )}
     </Screen>
   );
@@ -65,7 +65,6 @@ interface StepsProps extends Review {
 function Steps({ activity, pupils, mirrored, onCheckKeys }: StepsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [namesHidden, setNamesHidden] = useState(mirrored);
   const { reteach, mistake, needHelp } = useMemo(() => nextStepsAfter(activity), [activity]);
   const findings = useMemo(
     () => analyseQuestions(activity).flatMap((each) => each.findings),
@@ -75,6 +74,9 @@ function Steps({ activity, pupils, mirrored, onCheckKeys }: StepsProps): ReactNo
 
   const header = (
     <>
+      {activity.kind === 'assignment' && (
+        <ListNote>{t('review.handedIn', { count: activity.papers.length })}</ListNote>
+      )}
       {doubtedKeys > 0 && (
         <Banner icon={KeyRound} message={t('review.doubtedKeys', { count: doubtedKeys })}>
           <Button kind="plain" label={t('review.seeQuestions')} onPress={onCheckKeys} />
@@ -95,15 +97,19 @@ function Steps({ activity, pupils, mirrored, onCheckKeys }: StepsProps): ReactNo
         </Column>
       )}
       <ListHeading title={t('review.needHelp', { count: needHelp.length })} />
-      {namesHidden && needHelp.length > 0 && (
-        <Button kind="plain" label={t('review.showNames')} onPress={() => setNamesHidden(false)} />
+      {mirrored && needHelp.length > 0 && (
+        <Button
+          kind="plain"
+          label={t('review.showNames')}
+          onPress={() => navigation.setParams({ mirrored: false })}
+        />
       )}
     </>
   );
   return (
     <List
       header={header}
-      items={namesHidden ? [] : needHelp}
+      items={mirrored ? [] : needHelp}
       keyOf={({ pupilId }) => pupilId}
       renderItem={({ pupilId, ...tally }) => (
         <AccuracyRow

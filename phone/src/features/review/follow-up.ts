@@ -1,12 +1,14 @@
 import { seededRandom, shuffled } from '@clicker/core/bank/random';
-import { weakestFirst } from '@clicker/core/insights/next-steps';
+import { groupedBy } from '@clicker/core/grouped';
 import { analyseQuestions } from '@clicker/core/insights/question-analysis';
 import { correctedActivity } from '@clicker/core/results/corrections';
+import { accuracyOf } from '@clicker/core/results/tally';
 import { type Topic, topicsOf } from '@clicker/core/results/topics';
 import type { AskedQuestion, OwnQuestion } from '@clicker/core/rows/question';
 import { NO_DETAILS } from '@clicker/core/rows/question-details';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import { readActivities, readCorrections } from '../../store/activities';
+import { firstRow } from '../../store/first-row';
 import type { Database, Store } from '../../store/store';
 import { enrollments } from '../../store/tables';
 import { tallies } from '../../store/tally-tables';
@@ -18,6 +20,8 @@ const CANDIDATES = 20;
 const ACTIVITIES_LOOKED_AT = 3;
 
 interface Wanted {
+  /** The quiz's. Making it again replaces it. */
+  id: string;
   classId: string;
   topics: Topic[];
   title: string;
@@ -28,9 +32,8 @@ interface Wanted {
  * just seen from the bank, and makes up the number with those that the class got most wrong.
  */
 export function makeFollowUpQuiz(store: Store, wanted: Wanted): Promise<string> {
-  const { topics, title } = wanted;
+  const { id, topics, title } = wanted;
   const topicIds = topics.map(({ id }) => id);
-  const id = store.newId();
 
   return store.edit(async (edit) => {
     const missed = await readLatelyAsked(edit.db, wanted);
@@ -82,8 +85,15 @@ async function readLatelyAsked(db: Database, { classId, topics }: Wanted): Promi
       return isWanted ? { ...tally, question: { ...question, topicName: topic.name } } : [];
     });
   });
-  const ranked = [...weakestFirst(results), ...results];
-  return [...new Map(ranked.map(({ question }) => [question.stem, question])).values()];
+  const ranked = results.sort((a, b) => (accuracyOf(a) ?? 0) - (accuracyOf(b) ?? 0));
+  const wordingOf = ({ stem, options, pictureId, figure }: OwnQuestion): string =>
+    JSON.stringify([stem, options, pictureId, figure]);
+  return [
+    ...groupedBy(
+      ranked.map(({ question }) => question),
+      wordingOf,
+    ).values(),
+  ].map(firstRow);
 }
 
 function hasKey(question: AskedQuestion): question is OwnQuestion {

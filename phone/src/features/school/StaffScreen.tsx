@@ -42,7 +42,10 @@ export function StaffScreen(): ReactNode {
   function detailOf({ id, role }: User): string {
     if (role !== 'teacher') return t(`roles.${role}`);
     return t('staff.teaches', {
-      count: school.data?.classes.filter(({ teacherId }) => teacherId === id).length ?? 0,
+      count:
+        school.data?.classes.filter(
+          ({ teacherId, archivedAt }) => teacherId === id && archivedAt === null,
+        ).length ?? 0,
     });
   }
 

@@ -6,7 +6,6 @@ import { type ListedClass, readClasses } from '../classes/classes';
 
 export interface SchoolOverview {
   staff: User[];
-  /** Not the archived ones. */
   classes: ListedClass[];
 }
 
@@ -16,6 +15,5 @@ export async function readSchool(db: Database): Promise<SchoolOverview> {
     .from(users)
     .where(and(inArray(users.role, STAFF_ROLES), isNull(users.deletedAt)))
     .orderBy(users.role, users.name);
-  const classes = await readClasses(db);
-  return { staff, classes: classes.filter((each) => each.archivedAt === null) };
+  return { staff, classes: await readClasses(db) };
 }

@@ -1,0 +1,191 @@
+import { schoolEndpoints } from '@clicker/core/api/school';
+import { SEQUENCES } from '../support/homework';
+import { aClass, anAskedQuestion, anEnrollment, aSession, aSheet } from '../support/rows';
+import { server } from '../support/screens/app-phone';
+import { aPhoneSignedIn } from '../support/screens/teacher';
+import { spoken, tap, text, waitFor } from '../support/screens/user';
+import { signUpParent, signUpWithSlip } from '../support/server-client';
+import { aStaff } from '../support/staff';
+
+/** Long ago, "Times tables" had the key A. Asha and Bala pressed B, and Chitra A. */
+async function openAClassThatDidBadly(questionDetails = [{}]) {
+  const { teacher, principal } = await aStaff(server);
+  const taught = aClass(teacher.user);
+  const enrollments = ['Asha', 'Bala', 'Chitra'].map((rosterName, index) =>
+    anEnrollment(taught, { rosterName, rollNumber: index + 1 }),
+  );
+  const questions = questionDetails.map((details) => ({
+    ...anAskedQuestion(),
+    correctIndex: 0,
+    ...details,
+  }));
+  const session = aSession(taught, { quizId: taught.id, questions });
+  const sheets = [1, 1, 0].map((choice, index) => aSheet(session, enrollments[index], choice));
+  await teacher.push({ classes: [taught], enrollments, sessions: [session], sheets });
+
+  const phone = await aPhoneSignedIn(teacher.credentials);
+  await tap('6 A');
+  return { teacher, principal, phone, asha: enrollments[0] };
+}
+
+async function openNextSteps(questionDetails) {
+  const school = await openAClassThatDidBadly(questionDetails);
+  await tap('Times tables');
+  await tap('What to teach next');
+  return school;
+}
+
+async function chooseCorrection(choice) {
+  await tap('Questions', 'tab');
+  await tap(/^1\. What is/);
+  await tap('Correct or drop');
+  await tap(choice, 'radio');
+}
+
+describe('when a key is corrected from A to B', () => {
+  async function correctTheKey() {
+    const school = await openNextSteps();
+    await chooseCorrection('B');
+    await tap('Change every score');
+    await waitFor(async () => expect(await school.teacher.rows('corrections')).toHaveLength(1));
+    for (let screens = 0; screens < 3; screens++) await tap('Back');
+    return school;
+  }
+
+  test('the preview says what will change', async () => {
+    await openNextSteps();
+
+    await chooseCorrection('B');
+
+    expect(await text('Class accuracy goes from 33% to 67%.')).toBeOnTheScreen();
+  });
+
+  test('insights show 67%', async () => {
+    await correctTheKey();
+
+    await tap('Class insights');
+
+    expect(await spoken('Accuracy: 67%')).toBeOnTheScreen();
+  });
+
+  test('the CSV follows', async () => {
+    const { phone } = await correctTheKey();
+
+    await tap('Class insights');
+    await tap('Export');
+    await tap('Spreadsheet (CSV)');
+
+    await waitFor(() => expect(phone.shared[0]).toMatch(/Asha,100.*Bala,100.*Chitra,0/s));
+  });
+
+  test('the principal sees 67%', async () => {
+    const { principal } = await correctTheKey();
+
+    await aPhoneSignedIn(principal.credentials);
+
+    expect(await spoken('Accuracy: 67%')).toBeOnTheScreen();
+  });
+
+  test("Asha's parent sees that she was right", async () => {
+    const { teacher, asha } = await correctTheKey();
+    const { slips } = await teacher.call(schoolEndpoints.issueSlips, {
+      classId: asha.classId,
+      enrollmentId: asha.id,
+    });
+    const parent = await signUpParent(server, await signUpWithSlip(server, slips[0].code));
+
+    await aPhoneSignedIn(parent.credentials);
+    await tap('Asha');
+
+    expect(await text('100%')).toBeOnTheScreen();
+  });
+
+  test("the marks on the server's sheets follow", async () => {
+    const { teacher } = await correctTheKey();
+
+    const answers = (await teacher.rows('sheets')).flatMap((sheet) => sheet.answers);
+
+    expect(answers.filter(({ correct }) => correct)).toHaveLength(2);
+  });
+});
+
+test("a dropped question leaves the session's summary", async () => {
+  await openNextSteps([{}, { correctIndex: 1 }]);
+  await chooseCorrection('Drop the question');
+
+  await tap('Change every score');
+  await text(/This question is dropped/);
+  for (let screens = 0; screens < 3; screens++) await tap('Back');
+
+  expect(await text(/3 of 3 answered/)).toBeOnTheScreen();
+});
+
+describe('next steps', () => {
+  const onSequences = [{ topicId: SEQUENCES, topicName: 'Number sequences' }];
+
+  test('name the commonest mistake', async () => {
+    await openNextSteps([{ mistakes: [{ option: 1, id: 'added', text: 'Added the numbers.' }] }]);
+
+    expect(await text('Added the numbers.')).toBeOnTheScreen();
+  });
+
+  test('lead to a pupil who needs help', async () => {
+    await openNextSteps();
+
+    await tap(/^Bala, 0%/);
+
+    expect(await text('Bala, roll 2')).toBeOnTheScreen();
+  });
+
+  test("make a follow-up quiz of fresh questions on a bank's topic", async () => {
+    const { phone, teacher } = await openNextSteps(onSequences);
+
+    await tap('Follow-up quiz');
+
+    await text('Follow-up: Number sequences');
+    expect(await phone.storedRows(teacher.user, 'questions')).toMatchObject(
+      Array(5).fill({ topicId: SEQUENCES }),
+    );
+  });
+
+  test("ask the teacher's own questions again where the bank has none", async () => {
+    const { phone, teacher } = await openNextSteps();
+
+    await tap('Follow-up quiz');
+
+    await text('Follow-up: Times tables');
+    expect(await phone.storedRows(teacher.user, 'questions')).toMatchObject([
+      { stem: 'What is 7 × 8?' },
+    ]);
+  });
+
+  test('lead to personalised homework on the same topic', async () => {
+    await openNextSteps(onSequences);
+
+    await tap('Set homework');
+    await tap('Preview');
+
+    expect(await text('10 × Number sequences')).toBeOnTheScreen();
+  });
+});
+
+describe('class insights', () => {
+  test('say when mastery rests on too few answers', async () => {
+    await openAClassThatDidBadly();
+    await tap('Class insights');
+
+    await tap('Mastery', 'tab');
+
+    expect(await spoken(/^Chitra.*1 of 1 right · too few answers to be sure/)).toBeOnTheScreen();
+  });
+
+  test('leave out what is outside the chosen dates', async () => {
+    await openAClassThatDidBadly();
+    await tap('Class insights');
+
+    await tap('Dates: All time');
+    await tap('Last 7 days');
+
+    expect(await text('No results yet')).toBeOnTheScreen();
+  });
+});
