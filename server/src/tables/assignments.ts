@@ -4,7 +4,7 @@ import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm
 import { epochMilliseconds } from '../database/columns';
 import { syncedColumns } from '../sync/synced-table';
 import { alters, type Change, type TableRules } from '../sync/table-rules';
-import { classes, inClassTaughtBy, loadClassRefusals } from './classes';
+import { classes, inClassTaughtBy, loadAuthorCheck, loadClassRefusals } from './classes';
 import { isActivityIn, pictureIdsIn } from './sessions';
 import { users } from './users';
 

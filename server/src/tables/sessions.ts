@@ -7,7 +7,7 @@ import { epochMilliseconds } from '../database/columns';
 import type { Reach } from '../families/reach';
 import { syncedColumns } from '../sync/synced-table';
 import { alters, type Change, type TableRules } from '../sync/table-rules';
-import { classes, inClassTaughtBy, loadClassRefusals } from './classes';
+import { classes, inClassTaughtBy, loadAuthorCheck, loadClassRefusals } from './classes';
 import { users } from './users';
 
 export const sessions = pgTable(
