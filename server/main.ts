@@ -1,3 +1,4 @@
+import { aiConfigSchema, configuredAi } from './src/ai/config';
 import { buildServer } from './src/build-server';
 import { configSchema, readEnvironment } from './src/config';
 import { connect } from './src/database/connect';
@@ -5,9 +6,11 @@ import { folderFiles } from './src/files/folder-files';
 import { smtpMailer } from './src/mail/smtp-mailer';
 
 const config = readEnvironment(configSchema);
+const ai = configuredAi(readEnvironment(aiConfigSchema));
 const { db, close } = await connect(config.DATABASE_URL);
 const server = buildServer({
   db,
+  ai,
   mailer: smtpMailer(config.SMTP_URL, config.MAIL_FROM),
   files: folderFiles(config.FILES_FOLDER),
   clock: Date.now,

@@ -5,6 +5,7 @@ import { connect } from '@clicker/server/database/connect';
 import { folderFiles } from '@clicker/server/files/folder-files';
 import cors from '@fastify/cors';
 import { seedDemoSchool } from '../demo/seed';
+import { cannedAi } from './canned-ai';
 import { printingMailer } from './printing-mailer';
 
 /** The browser preview calls the API from another port, which a phone never does. */
@@ -30,6 +31,7 @@ export async function startDevApi({ databaseUrl, host, port }: Options): Promise
   // A new secret at each start only makes signed-in apps refresh their tokens.
   const server = buildServer({
     db,
+    ai: cannedAi,
     mailer: printingMailer,
     files,
     clock: Date.now,

@@ -2,6 +2,7 @@ import { databases } from '@clicker/phone/src/device/databases';
 import type { Device } from '@clicker/phone/src/device/device';
 import { display } from '@clicker/phone/src/device/display';
 import { files } from '@clicker/phone/src/device/files';
+import { listening } from '@clicker/phone/src/device/listening';
 import { pictures } from '@clicker/phone/src/device/pictures/pictures';
 import { secrets } from '@clicker/phone/src/device/secrets';
 import { sharing } from '@clicker/phone/src/device/sharing';
@@ -44,6 +45,7 @@ export const device: Device = {
   databases: inBrowser ? browserDatabases : databases,
   display,
   files: inBrowser ? browserFiles : files,
+  listening,
   network: networkBehind(airplaneMode, String(process.env.EXPO_PUBLIC_API_URL)),
   pictures: inBrowser ? browserPictures : pictures,
   secrets: inBrowser ? browserSecrets : secrets,

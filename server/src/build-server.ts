@@ -2,6 +2,7 @@ import { PICTURE_TIMEOUT_MS } from '@clicker/core/pictures/limits';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes, exportRoute } from './account/routes';
+import { aiRoutes } from './ai/routes';
 import { authRoutes } from './auth/routes';
 import { clipRoute } from './content/clip-route';
 import { contentRoutes } from './content/routes';
@@ -77,6 +78,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   server.register(pictureRoutes, services);
   server.register(contentRoutes, services);
   server.register(clipRoute, services);
+  server.register(aiRoutes, services);
   server.register(runJobs, { services, pool: services.db.$client });
 
   return server;

@@ -1,3 +1,4 @@
+import type { Ai } from './ai/provider';
 import type { Database } from './database/connect';
 import type { Files } from './files/files';
 import type { Mailer } from './mail/mailer';
@@ -7,6 +8,8 @@ export interface Services {
   db: Database;
   mailer: Mailer;
   files: Files;
+  /** Without it, the app says that AI is not set up. */
+  ai?: Ai;
   /** The time in epoch milliseconds. */
   clock: () => number;
   /** Signs access tokens. Every process that serves one database needs the same. */

@@ -2,6 +2,7 @@ import { CODE_SHAPES } from '@clicker/core/accounts/codes';
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@clicker/core/sync/protocol';
 import { afterAll, expect, test } from 'vitest';
+import { aDoubt } from '../support/ai';
 import { aJpeg } from '../support/pictures';
 import { aSignUp } from '../support/rows';
 import { startServer } from '../support/server';
@@ -19,6 +20,7 @@ const WITH_EMAIL = [...STAFF, ...PARENTS, ...inBothSchools('classmate')];
 
 const password = 'a new password';
 const nothing = () => ({});
+const someJob = () => ({ jobId: crypto.randomUUID() });
 const theClass = ({ schoolClass }) => ({ classId: schoolClass.id });
 const theEntry = ({ entry }) => ({ enrollmentId: entry.id });
 const teachersEmail = ({ teacher }) => ({ email: teacher.credentials.email });
@@ -76,6 +78,14 @@ const MATRIX = {
   'POST /content/questions': { allowed: SIGNED_IN, body: () => ({ topicIds: [], after: null }) },
   'POST /content/clips': { allowed: SIGNED_IN, body: () => ({ topicIds: [] }) },
   'GET /clips/:id': { allowed: EVERYONE, outcome: 'notFound' },
+
+  'POST /ai/status': { allowed: [...TEACHERS, ...STUDENTS], body: nothing },
+  'POST /ai/start': {
+    allowed: STUDENTS,
+    body: () => ({ ...someJob(), request: { task: 'tutorSteps', input: aDoubt() } }),
+  },
+  'POST /ai/job': { allowed: [...TEACHERS, ...STUDENTS], body: someJob, outcome: 'notFound' },
+  'POST /ai/remove': { allowed: [...TEACHERS, ...STUDENTS], body: someJob },
 
   'POST /account/details': { allowed: SIGNED_IN, body: nothing },
   'POST /account/send-verification': { allowed: WITH_EMAIL, body: nothing },

@@ -17,6 +17,8 @@ import {
   aCurriculumEntry,
   aFolder,
   aPlacement,
+  aPlan,
+  aTutorTurn,
   aLesson,
   aReport,
   aSheet,
@@ -49,6 +51,8 @@ const handedIn = await pushedBy('classmate', 'sheets', aSheet(assignment, classm
 const practice = await pushedBy('student', 'practiceSheets', aPracticeSheet(people.student.user));
 const card = await pushedBy('student', 'flashcards', aFlashcard(people.student.user));
 const certificate = await pushedBy('student', 'certificates', aCertificate(people.student.user));
+const turn = await pushedBy('student', 'tutorTurns', aTutorTurn(people.student.user));
+const plan = await pushedBy('teacher', 'lessonPlans', aPlan(people.teacher.user));
 const correction = { ...correctionOf(session, session.questions[0], 0, 0), updatedAt: 1 };
 await people.teacher.pushOne('corrections', correction);
 
@@ -88,6 +92,8 @@ const MATRIX = [
   ['practiceSheets',    "the student's",       practice.id,                 ['teacher', 'student', 'parent'],                           ['student']],
   ['flashcards',        "the student's",       card.id,                     ['student'],                                                ['student']],
   ['certificates',      "the student's",       certificate.id,              ['student', 'parent'],                                      []],
+  ['tutorTurns',        "the student's",       turn.id,                     ['student'],                                                ['student']],
+  ['lessonPlans',       "the teacher's",       plan.id,                     ['teacher'],                                                ['teacher']],
   ['corrections',       "the class's",         correction.id,               ['teacher', 'student', 'classmate', 'parent'],              ['teacher']],
   ['classTallies',      "the class's",         session.id,                  ['principal'],                                              []],
   ['syncTimes',         "the teacher's",       idOf('teacher'),             ['principal'],                                              []],
@@ -96,6 +102,7 @@ const MATRIX = [
 /** Sync neither reads nor writes these, for anyone. */
 const SERVER_ONLY = [
   'accounts',
+  'aiJobs',
   'attempts',
   'changedActivities',
   'clips',

@@ -112,6 +112,36 @@ export function aFolder(owner: User, changes: Partial<Folder> = {}): Folder {
   return { ...newRow(), ownerId: owner.id, name: 'Term 1', ...changes };
 }
 
+export function aPlan(owner: User, changes = {}) {
+  const body = { objectives: ['Add'], steps: ['Show'], activity: ['Pairs'], check: ['Ask'] };
+  return {
+    ...newRow(),
+    ownerId: owner.id,
+    topic: 'Adding fractions',
+    grade: 6,
+    language: 'en',
+    body,
+    ...changes,
+  };
+}
+
+export function aTutorTurn(student: User, changes = {}) {
+  return {
+    ...newRow(),
+    studentId: student.id,
+    conversationId: randomUUID(),
+    createdAt: 1,
+    language: 'en',
+    question: 'What is 2 + 2?',
+    material: null,
+    audio: false,
+    kind: 'schoolwork',
+    steps: ['It is 4.'],
+    complaint: null,
+    ...changes,
+  };
+}
+
 export function aPlacement(owner: User): Placement {
   return { ...newRow(), ownerId: owner.id, folderId: null, position: 0 };
 }

@@ -5,13 +5,14 @@ import { join } from 'node:path';
 import { buildServer, type ServerOptions } from '@clicker/server/build-server';
 import { connect } from '@clicker/server/database/connect';
 import { folderFiles } from '@clicker/server/files/folder-files';
+import { cannedAi } from '../../dev/server/canned-ai';
 import { createTestDatabase } from './database';
 import { TestClock } from './server-clock';
 import { Mailbox } from './server-mailbox';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
-type Options = Partial<Pick<ServerOptions, 'log' | 'mailer' | 'trustedProxies'>>;
+type Options = Partial<Pick<ServerOptions, 'ai' | 'log' | 'mailer' | 'trustedProxies'>>;
 
 /** The real server, on a free loopback port and a fresh database. */
 export async function startServer(options: Options = {}) {
@@ -22,7 +23,7 @@ export async function startServer(options: Options = {}) {
   const mailbox = new Mailbox(db);
   const filesFolder = await mkdtemp(join(tmpdir(), 'clicker-files-'));
   const files = folderFiles(filesFolder);
-  const services = { db, mailer: mailbox, files, clock: clock.now, jwtSecret };
+  const services = { db, ai: cannedAi, mailer: mailbox, files, clock: clock.now, jwtSecret };
   const server = buildServer({ ...services, ...options });
 
   /** Every route that is served, such as "POST /sync". */
@@ -40,5 +41,15 @@ export async function startServer(options: Options = {}) {
     await rm(filesFolder, { recursive: true });
   }
 
-  return { url, databaseUrl: database.url, filesFolder, db, clock, mailbox, routes, stop };
+  return {
+    url,
+    databaseUrl: database.url,
+    filesFolder,
+    db,
+    clock,
+    mailbox,
+    services,
+    routes,
+    stop,
+  };
 }

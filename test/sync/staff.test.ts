@@ -115,6 +115,7 @@ describe('after a handover', () => {
     await phone.sync();
 
     await restore();
+    await phone.signIn();
     await phone.sync();
     await handOver(schoolClass, colleague);
     await retryRefusals(phone.store);

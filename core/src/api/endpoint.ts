@@ -8,6 +8,9 @@ export interface Endpoint<Body, Reply> {
   summary: string;
   body: z.ZodType<Body>;
   reply: z.ZodType<Reply>;
+  /** Both are only for what is larger than a form. */
+  maxBodyBytes?: number;
+  timeoutMs?: number;
 }
 
 /** An endpoint that needs an access token. */

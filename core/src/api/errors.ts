@@ -20,6 +20,9 @@ export const errorReplySchema = z.object({
     'tooLarge',
     'updateNeeded',
     'tooManyAttempts',
+    'aiNotSetUp',
+    'aiBusy',
+    'testRunning',
     'serverError',
   ]),
   /** In English. The app shows its own translation of the code. */

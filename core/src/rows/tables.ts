@@ -16,6 +16,7 @@ import { type Enrollment, enrollmentSchema } from './enrollment';
 import { type Flashcard, flashcardRowSchema } from './flashcard';
 import { type Folder, folderSchema } from './folder';
 import { type Kit, kitSchema } from './kit';
+import { type LessonPlan, lessonPlanSchema } from './lesson-plan';
 import { type ParentLink, parentLinkSchema } from './parent-link';
 import { type Placement, placementSchema } from './placement';
 import { type PracticeSheet, practiceSheetSchema } from './practice-sheet';
@@ -25,6 +26,7 @@ import { type Quiz, quizSchema } from './quiz';
 import { type School, schoolSchema } from './school';
 import { type Session, sessionSchema } from './session';
 import { type Sheet, sheetSchema } from './sheet';
+import { type TutorTurn, tutorTurnSchema } from './tutor-turn';
 import { type User, userSchema } from './user';
 
 /** The tables that sync, parents before children. */
@@ -53,6 +55,8 @@ export const TABLE_NAMES = [
   'practiceSheets',
   'flashcards',
   'certificates',
+  'tutorTurns',
+  'lessonPlans',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];
@@ -81,6 +85,8 @@ export interface Rows {
   practiceSheets: PracticeSheet;
   flashcards: Flashcard;
   certificates: Certificate;
+  tutorTurns: TutorTurn;
+  lessonPlans: LessonPlan;
 }
 
 /** A row as the app writes it. Sync adds `updatedAt` once it knows the server's time. */
@@ -110,4 +116,6 @@ export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   practiceSheets: practiceSheetSchema,
   flashcards: flashcardRowSchema,
   certificates: certificateSchema,
+  tutorTurns: tutorTurnSchema,
+  lessonPlans: lessonPlanSchema,
 };

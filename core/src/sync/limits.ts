@@ -3,8 +3,14 @@ import type { TableName } from '../rows/tables';
 /** Rows in one push, or in one page of a pull. */
 export const MAX_BATCH_ROWS = 500;
 
-/** Each row of these holds a set of questions, and can be fifty times the size of any other. */
-export const BULKY_TABLES: TableName[] = ['sessions', 'assignments', 'assignmentItems'];
+/** A row of these can be fifty times the size of any other. */
+export const BULKY_TABLES: TableName[] = [
+  'sessions',
+  'assignments',
+  'assignmentItems',
+  'tutorTurns',
+  'lessonPlans',
+];
 
 export const MAX_BULKY_ROWS = 25;
 

@@ -52,9 +52,9 @@ export function createApi(network: Server): Api {
     call: ({ path, reply }, json, signal) =>
       request(network, path, reply, { method: 'post', json, signal }),
 
-    callSignedIn(accessToken, { path, reply }, json, signal) {
+    callSignedIn(accessToken, { path, reply, timeoutMs: timeout }, json, signal) {
       const headers = bearing(accessToken);
-      return request(network, path, reply, { method: 'post', json, headers, signal });
+      return request(network, path, reply, { method: 'post', json, headers, timeout, signal });
     },
 
     async push(accessToken, batch, signal) {

@@ -8,6 +8,7 @@ export interface Device {
   databases: Databases;
   display: Display;
   files: Files;
+  listening: Listening;
   network: Network;
   pictures: Pictures;
   secrets: Secrets;
@@ -63,6 +64,21 @@ export type FilePick =
 /** The system's file picker. It offers every kind of file, and the app keeps no copy. */
 export interface Files {
   pick: (maxBytes: number) => Promise<FilePick>;
+}
+
+/** `unavailable`: the phone has no recogniser for the language, or needs a connection for it. */
+export type Heard = { outcome: 'heard'; text: string } | { outcome: 'silence' | 'unavailable' };
+
+/** The system's speech recognition. The app never has the sound itself. */
+export interface Listening {
+  requestPermission: () => Promise<'granted' | 'denied' | 'blocked'>;
+  /** Ends when the speaker pauses, or `signal` fires. `onWords` gets all the words so far. */
+  listen: (
+    language: string,
+    onWords: (words: string) => void,
+    signal: AbortSignal,
+  ) => Promise<Heard>;
+  openSettings: () => Promise<void>;
 }
 
 export interface Network {

@@ -5,6 +5,7 @@ import { databases } from './databases';
 import type { Device } from './device';
 import { display } from './display';
 import { files } from './files';
+import { listening } from './listening';
 import { createNetwork } from './network';
 import { pictures } from './pictures/pictures';
 import { secrets } from './secrets';
@@ -22,6 +23,7 @@ export function createPhoneDevice(serverUrl: string): Device {
     databases,
     display,
     files,
+    listening,
     network: createNetwork(serverUrl),
     pictures,
     secrets,

@@ -9,7 +9,9 @@ import { MoreScreen } from '../features/settings/MoreScreen';
 import { HomeScreen } from '../features/student/HomeScreen';
 import { JoinClassScreen } from '../features/student/JoinClassScreen';
 import { MyClassesScreen } from '../features/student/MyClassesScreen';
-import { BookOpen, ChartLine, Ellipsis, House, NotebookPen } from '../ui/icons';
+import { ConversationScreen } from '../features/tutor/ConversationScreen';
+import { TutorScreen } from '../features/tutor/TutorScreen';
+import { BookOpen, ChartLine, House, MessageCircle, NotebookPen } from '../ui/icons';
 import { commonScreens } from './common-screens';
 import { familyScreens } from './family-screens';
 import { Stack, StackNavigator, Tab, TabNavigator, tabOptions } from './navigators';
@@ -34,6 +36,8 @@ export function StudentNavigator(): ReactNode {
         <Stack.Screen name="MockResult" component={MockResultScreen} />
         <Stack.Screen name="Attempt" component={AttemptScreen} />
         <Stack.Screen name="Mastery" component={MasteryScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="More" component={MoreScreen} />
         <Stack.Screen name="MyClasses" component={MyClassesScreen} />
         <Stack.Screen name="JoinClass" component={JoinClassScreen} />
         <Stack.Screen name="Parents" component={ParentsScreen} />
@@ -63,6 +67,11 @@ function StudentTabs(): ReactNode {
         options={tabOptions(t('practice.title'), BookOpen)}
       />
       <Tab.Screen
+        name="Tutor"
+        component={TutorScreen}
+        options={tabOptions(t('tutor.title'), MessageCircle)}
+      />
+      <Tab.Screen
         name="Homework"
         component={HomeworkScreen}
         options={tabOptions(t('homework.title'), NotebookPen)}
@@ -71,11 +80,6 @@ function StudentTabs(): ReactNode {
         name="Progress"
         component={ProgressScreen}
         options={tabOptions(t('progress.title'), ChartLine)}
-      />
-      <Tab.Screen
-        name="More"
-        component={MoreScreen}
-        options={tabOptions(t('more.title'), Ellipsis)}
       />
     </TabNavigator>
   );

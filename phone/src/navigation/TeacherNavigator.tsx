@@ -13,6 +13,9 @@ import { ScanClickersScreen } from '../features/clickers/ScanClickersScreen';
 import { EditQuizScreen } from '../features/editor/EditQuizScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
 import { InsightsScreen } from '../features/insights/InsightsScreen';
+import { EditPlanScreen } from '../features/lesson-plans/EditPlanScreen';
+import { NewPlanScreen } from '../features/lesson-plans/NewPlanScreen';
+import { PlansScreen } from '../features/lesson-plans/PlansScreen';
 import { EditFolderScreen } from '../features/library/EditFolderScreen';
 import { FolderScreen } from '../features/library/FolderScreen';
 import { FoldersScreen } from '../features/library/FoldersScreen';
@@ -26,19 +29,22 @@ import { ReadyScreen } from '../features/live/ReadyScreen';
 import { ClassAccessScreen } from '../features/pupil-accounts/ClassAccessScreen';
 import { MergeScreen } from '../features/pupil-accounts/MergeScreen';
 import { ResetPupilPasswordScreen } from '../features/pupil-accounts/ResetPupilPasswordScreen';
+import { QuizAssistantScreen } from '../features/quiz-assistant/QuizAssistantScreen';
 import { SummaryScreen } from '../features/results/SummaryScreen';
 import { AddPupilsScreen } from '../features/roster/AddPupilsScreen';
 import { PupilScreen } from '../features/roster/PupilScreen';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { AiSummaryScreen } from '../features/summaries/AiSummaryScreen';
 import { ChartLine, Ellipsis, Library, Users } from '../ui/icons';
 import { commonScreens } from './common-screens';
 import { insightScreens } from './insight-screens';
 import { Stack, StackNavigator, Tab, TabNavigator, tabOptions } from './navigators';
 import { staffScreens } from './staff-screens';
 
-// It imports the question bank, which is too large to load while the app starts.
+// These import the question bank or MathJax, which are too large to load while the app starts.
 const AssignScreen = lazy(() => import('../features/assign/AssignScreen'));
+const PlanScreen = lazy(() => import('../features/lesson-plans/PlanScreen'));
 
 export function TeacherNavigator(): ReactNode {
   return (
@@ -61,6 +67,12 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="SearchQuizzes" component={SearchQuizzesScreen} />
       <Stack.Screen name="QuizActions" component={QuizActionsScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="QuizAssistant" component={QuizAssistantScreen} />
+      <Stack.Screen name="Plans" component={PlansScreen} />
+      <Stack.Screen name="NewPlan" component={NewPlanScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="EditPlan" component={EditPlanScreen} />
+      <Stack.Screen name="AiSummary" component={AiSummaryScreen} />
       <Stack.Screen name="EditQuiz" component={EditQuizScreen} />
       <Stack.Screen name="ChooseQuiz" component={ChooseQuizScreen} />
       <Stack.Screen name="Ready" component={ReadyScreen} />

@@ -2,14 +2,15 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, Suspense } from 'react';
+import { type ReactNode, Suspense, use } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../ui/Icon';
 import type { IconShape } from '../ui/icons';
 import { Spinner } from '../ui/Loading';
+import { CoveredContext } from '../ui/Overlay';
 import { radius, space } from '../ui/theme';
 import { useColors } from '../ui/useColors';
 import { USUAL_ORIENTATION } from './orientation';
@@ -48,9 +49,19 @@ export function StackNavigator(props: {
   return (
     <Stack.Navigator
       screenOptions={STACK_OPTIONS}
-      screenLayout={({ children }) => <Suspense fallback={<Spinner />}>{children}</Suspense>}
+      screenLayout={({ children }) => <StackedScreen>{children}</StackedScreen>}
       {...props}
     />
+  );
+}
+
+/** A screen's open picker must not show through the screen that is pushed over it. */
+function StackedScreen({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <CoveredContext value={use(CoveredContext) || !isFocused}>
+      <Suspense fallback={<Spinner />}>{children}</Suspense>
+    </CoveredContext>
   );
 }
 

@@ -53,6 +53,7 @@ export type Routes = {
   Insights: undefined;
   Home: undefined;
   Practice: undefined;
+  Tutor: undefined;
   Homework: undefined;
   Progress: undefined;
   Children: undefined;
@@ -82,6 +83,12 @@ export type Routes = {
   Folders: undefined;
   EditFolder: { id?: string; name?: string };
   Import: { folderId?: string };
+  QuizAssistant: { folderId?: string };
+
+  Plans: undefined;
+  NewPlan: undefined;
+  Plan: { planId: string };
+  EditPlan: { planId: string };
 
   Bank: { use: BankUse; board?: string; grade?: number };
   BankSubject: NamedPlace & { use: BankUse };
@@ -100,6 +107,7 @@ export type Routes = {
   ClassInsights: { classId: string };
   TopicInsights: { classId: string; topicId: string; period: Period };
   PupilInsights: { enrollmentId: string; period: Period };
+  AiSummary: { classId: string; enrollmentId?: string; period: Period; name: string };
   Review: { activityId: string; mirrored?: boolean };
   Question: { activityId: string; questionId: string; mirrored?: boolean };
   Reports: { classId: string; period: Period };
@@ -121,6 +129,8 @@ export type Routes = {
   Flashcards: undefined;
   MockTest: Omit<Course, 'subject'>;
   MockResult: { sheetId: string };
+  /** For an id that is not yet a conversation's, it begins one. */
+  Conversation: { conversationId: string; material?: string };
   Mastery: { course: Course; subjectName: string };
 
   Invite: undefined;

@@ -8,6 +8,7 @@ import { pictures } from './migrations/006-pictures';
 import { homework } from './migrations/007-homework';
 import { tallies } from './migrations/008-tallies';
 import { insights } from './migrations/009-insights';
+import { ai } from './migrations/010-ai';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
 export const MIGRATIONS = [
@@ -20,6 +21,7 @@ export const MIGRATIONS = [
   homework,
   tallies,
   insights,
+  ai,
 ];
 
 export async function migrate(connection: SqlConnection): Promise<void> {

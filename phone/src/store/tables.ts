@@ -7,6 +7,7 @@ import type { Answer } from '@clicker/core/rows/sheet';
 import type { Rows, TableName } from '@clicker/core/rows/tables';
 import { ROLES } from '@clicker/core/rows/user';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { lessonPlans, tutorTurns } from './ai-tables';
 import { assignmentItems, assignments, assignmentStarts } from './homework-tables';
 import { certificates, flashcards, practiceSheets } from './practice-tables';
 import { syncedColumns } from './synced-columns';
@@ -185,4 +186,6 @@ export const syncedTables = {
   practiceSheets,
   flashcards,
   certificates,
+  tutorTurns,
+  lessonPlans,
 } satisfies { [Table in TableName]: { $inferSelect: Rows[Table] } };

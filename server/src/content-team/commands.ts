@@ -7,6 +7,7 @@ import { printTopics } from './known-topics';
 import { withFile } from './open-file';
 import { printMatches } from './search';
 import { withStorage } from './storage';
+import { printTutorReports } from './tutor-reports';
 import { withdraw } from './withdraw';
 
 const WRONG_USAGE = 2;
@@ -69,6 +70,11 @@ program
     const { printReports } = await import('./reports');
     await withStorage(({ db }) => printReports(db, json));
   });
+
+program
+  .command('tutor-reports')
+  .description("List the tutor's replies that pupils have reported")
+  .action(() => withStorage(({ db }) => printTutorReports(db)));
 
 program
   .command('withdraw <id>')

@@ -1,24 +1,17 @@
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
-import type { Complaint } from '@clicker/core/rows/question-report';
 import { desc, isNull } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { questionReports } from '../tables/question-reports';
 import { findQuestions } from '../content/find-questions';
+import { complaintLine, type DatedComplaint, dateOf } from './complaints';
 import { print } from './terminal';
-
-const REASONS: Record<Complaint['reason'], string> = {
-  wrongKey: 'Wrong answer',
-  unclear: 'Unclear',
-  unsuitable: 'Unsuitable',
-  other: 'Other',
-};
 
 interface ReportedQuestion {
   bankId: string;
   /** Null once it has left the bank. */
   question: BankQuestion | null;
   /** Newest first. Reporters are mostly children, so nothing says who they are. */
-  reports: (Complaint & { date: string })[];
+  reports: DatedComplaint[];
 }
 
 export async function printReports(db: Database, asJson: boolean): Promise<void> {
@@ -46,8 +39,7 @@ async function readReportedQuestions(db: Database): Promise<ReportedQuestion[]> 
       question: questions.get(bankId) ?? null,
       reports: [],
     };
-    const date = new Date(updatedAt).toISOString().slice(0, 'YYYY-MM-DD'.length);
-    reported.reports.push({ reason, note, date });
+    reported.reports.push({ reason, note, date: dateOf(updatedAt) });
     byId.set(bankId, reported);
   }
   const peopleBehind = ({ bankId }: ReportedQuestion): number => reporters.get(bankId)?.size ?? 0;
@@ -62,10 +54,7 @@ function linesOf({ bankId, question, reports }: ReportedQuestion): string[] {
   return [
     `${bankId}  ${question?.stem ?? '(not in the bank)'}`,
     ...(options ?? []),
-    ...reports.map(
-      ({ date, reason, note }) =>
-        `  ${date}  ${REASONS[reason]}${note === null ? '' : `: ${note}`}`,
-    ),
+    ...reports.map((report) => `  ${complaintLine(report)}`),
     '',
   ];
 }

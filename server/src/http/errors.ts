@@ -18,6 +18,9 @@ const ERRORS: Record<ErrorCode, { status: number; message: string }> = {
   tooLarge: { status: 413, message: 'The request is too large' },
   updateNeeded: { status: 426, message: 'Update the app' },
   tooManyAttempts: { status: 429, message: 'Too many attempts. Try again later' },
+  testRunning: { status: 409, message: 'The tutor is closed during a timed test' },
+  aiNotSetUp: { status: 501, message: 'AI is not set up on this server' },
+  aiBusy: { status: 503, message: 'Busy, try again' },
   serverError: { status: 500, message: 'Something went wrong on the server' },
 };
 

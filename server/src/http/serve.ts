@@ -1,5 +1,5 @@
 import type { Endpoint, SignedInEndpoint } from '@clicker/core/api/endpoint';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { type Actor, loadActor } from '../auth/actor';
 import type { Services } from '../services';
 import { HttpError } from './errors';
@@ -19,7 +19,7 @@ export function serve<Body, Reply>(
   endpoint: Endpoint<Body, Reply>,
   answer: (call: Call<Body>) => Promise<NoInfer<Reply>>,
 ): void {
-  server.post(endpoint.path, { schema: schemaOf(endpoint) }, (request) => answer(callOf(request)));
+  server.post(endpoint.path, optionsOf(endpoint), (request) => answer(callOf(request)));
 }
 
 /** For a plugin that has called `requireSignIn`. It refuses roles that the endpoint does not name. */
@@ -29,15 +29,16 @@ export function serveSignedIn<Body, Reply>(
   endpoint: SignedInEndpoint<Body, Reply>,
   answer: (call: SignedInCall<Body>) => Promise<NoInfer<Reply>>,
 ): void {
-  server.post(endpoint.path, { schema: schemaOf(endpoint) }, async (request) => {
+  server.post(endpoint.path, optionsOf(endpoint), async (request) => {
     const actor = await loadActor(db, request.userId);
     if (!endpoint.roles.includes(actor.role)) throw new HttpError('forbidden');
     return answer({ ...callOf(request), actor });
   });
 }
 
-function schemaOf({ summary, body, reply }: Endpoint<unknown, unknown>): FastifySchema {
-  return { summary, body, response: { 200: reply } };
+function optionsOf(endpoint: Endpoint<unknown, unknown>): RouteShorthandOptions {
+  const { summary, body, reply, maxBodyBytes } = endpoint;
+  return { schema: { summary, body, response: { 200: reply } }, bodyLimit: maxBodyBytes };
 }
 
 function callOf<Body>(request: FastifyRequest): Call<Body> {

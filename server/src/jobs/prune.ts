@@ -1,6 +1,7 @@
 import { DAY } from '@clicker/core/durations';
 import { lt, sql } from 'drizzle-orm';
 import type { Services } from '../services';
+import { aiJobs } from '../tables/ai-jobs';
 import { attempts } from '../tables/attempts';
 import { formerTeachers } from '../tables/classes';
 import { codes } from '../tables/codes';
@@ -13,8 +14,8 @@ const UPLOAD_GRACE = 90 * DAY;
 export async function prune({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<void> {
   await db.delete(formerTeachers).where(lt(formerTeachers.until, clock() - UPLOAD_GRACE));
 
-  // This only frees space: whatever reads these rows checks their expiry itself.
-  for (const table of [attempts, codes, recentLinkCodes, refreshTokens]) {
+  // Whatever reads a code, a counter or a token checks its expiry itself.
+  for (const table of [aiJobs, attempts, codes, recentLinkCodes, refreshTokens]) {
     // Waiting for a row that a request holds could deadlock with that request.
     await db.execute(sql`
       DELETE FROM ${table} WHERE ctid IN (

@@ -4,11 +4,13 @@ import { certificates } from '../tables/certificates';
 import { flashcards } from '../tables/flashcards';
 import { folders } from '../tables/folders';
 import { kits } from '../tables/kits';
+import { lessonPlans } from '../tables/lesson-plans';
 import { placements } from '../tables/placements';
 import { practiceSheets } from '../tables/practice-sheets';
 import { questionReports } from '../tables/question-reports';
 import { questions } from '../tables/questions';
 import { quizzes } from '../tables/quizzes';
+import { tutorTurns } from '../tables/tutor-turns';
 
 /** Rows that are a person's and not a school's. They move with their owner, and are erased with them. */
 export const OWN_ROWS: { table: SyncedTable<unknown>; ownerId: PgColumn }[] = [
@@ -21,4 +23,6 @@ export const OWN_ROWS: { table: SyncedTable<unknown>; ownerId: PgColumn }[] = [
   { table: practiceSheets, ownerId: practiceSheets.studentId },
   { table: flashcards, ownerId: flashcards.studentId },
   { table: certificates, ownerId: certificates.studentId },
+  { table: tutorTurns, ownerId: tutorTurns.studentId },
+  { table: lessonPlans, ownerId: lessonPlans.ownerId },
 ];

@@ -30,11 +30,13 @@ export function accessDigestOf({ actor, reach }: Reader): string {
   return createHash('sha256').update(access).digest('base64url');
 }
 
+export const NO_ROWS = sql`false`;
+
 export function readFilter(readBy: TableRules<unknown>['readBy'], { actor, reach }: Reader): SQL {
   if (actor.role === 'teacher' && readBy.teacher) return readBy.teacher(actor);
   if (actor.role === 'principal' && readBy.principal) return readBy.principal(actor);
   if (reach && readBy.family) return readBy.family(reach, actor);
-  return sql`false`;
+  return NO_ROWS;
 }
 
 /** Every row that sync sends to a phone comes through here. */

@@ -11,6 +11,7 @@ import { enrollmentRules } from '../tables/enrollments';
 import { flashcardRules } from '../tables/flashcards';
 import { folderRules } from '../tables/folders';
 import { kitRules } from '../tables/kits';
+import { lessonPlanRules } from '../tables/lesson-plans';
 import { parentLinkRules } from '../tables/parent-links';
 import { placementRules } from '../tables/placements';
 import { practiceSheetRules } from '../tables/practice-sheets';
@@ -21,6 +22,7 @@ import { schoolRules } from '../tables/schools';
 import { sessionRules } from '../tables/sessions';
 import { sheetRules } from '../tables/sheets';
 import { syncTimeRules } from '../tables/sync-times';
+import { tutorTurnRules } from '../tables/tutor-turns';
 import { userRules } from '../tables/users';
 import type { TableRules } from './table-rules';
 
@@ -48,4 +50,6 @@ export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
   practiceSheets: practiceSheetRules,
   flashcards: flashcardRules,
   certificates: certificateRules,
+  tutorTurns: tutorTurnRules,
+  lessonPlans: lessonPlanRules,
 };

@@ -3,7 +3,7 @@ import { BULKY_TABLES, MAX_BULKY_ROWS } from '@clicker/core/sync/limits';
 import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
-import { type Reader, readFilter, readVisibleRows } from './reader';
+import { NO_ROWS, type Reader, readFilter, readVisibleRows } from './reader';
 import { rulesByTable } from './rules-by-table';
 import type { Scope } from './scopes';
 
@@ -63,11 +63,13 @@ async function findVersions(
   range: VersionRange,
   limit: number,
 ): Promise<{ tableName: TableName; version: number }[]> {
-  const selects = TABLE_NAMES.map((tableName) => {
+  const selects = TABLE_NAMES.flatMap((tableName) => {
     const { table, readBy } = rulesByTable[tableName];
+    const isVisible = readFilter(readBy, puller);
+    if (isVisible === NO_ROWS) return [];
     return sql`(
       SELECT ${tableName} AS name, version FROM ${table}
-      WHERE ${and(wanted(tableName, puller, range), readFilter(readBy, puller))}
+      WHERE ${and(wanted(tableName, puller, range), isVisible)}
       ORDER BY version LIMIT ${limit}
     )`;
   });

@@ -47,6 +47,9 @@ export class AppPhone {
   shared: string[] = [];
   /** What has been read aloud. Each lasts until the test calls its `finish`. */
   said = [];
+  /** Each time the app listened. It lasts until the test calls its `hear`. */
+  listened = [];
+  microphone = 'granted';
   keptAwake = 0;
   // What the system's pickers will answer.
   nextFile = { outcome: 'cancelled' };
@@ -78,6 +81,18 @@ export class AppPhone {
       },
     },
     files: { pick: async () => this.nextFile },
+    listening: {
+      requestPermission: async () => this.microphone,
+      listen: (language, onWords, signal) =>
+        new Promise((resolve) => {
+          function hear(text) {
+            onWords(text);
+            resolve(text ? { outcome: 'heard', text } : { outcome: 'silence' });
+          }
+          this.listened.push({ language, signal, hear });
+        }),
+      openSettings: () => this.radio.openSettings('app'),
+    },
     pictures: {
       pick: async () => this.nextPicture,
       recover: async () => this.strandedPhoto,

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { PictureSource } from '../../device/device';
+import type { PicturePick, PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
 import { useWrite } from '../../store/hooks';
 import { savePicture } from '../../store/pictures';
@@ -9,11 +9,13 @@ interface Wanted {
   source: PictureSource;
 }
 
+export type PictureProblem = 'denied' | 'blocked' | 'tooLarge' | 'unreadable';
+
 export interface PicturePicker {
   pick: (wanted: Wanted) => void;
   /** Where a picture is coming from, until it has been shrunk and stored. */
   pending: PictureSource | undefined;
-  problem: 'denied' | 'blocked' | 'tooLarge' | 'unreadable' | undefined;
+  problem: PictureProblem | undefined;
 }
 
 /** Shrinking takes a while, and by then the teacher may have turned to another question. */
@@ -29,11 +31,18 @@ export function usePicturePicker(
       save.mutate(picked.base64, { onSuccess: (pictureId) => onPicked(questionId, pictureId) });
     },
   });
-  const outcome = picking.isError ? 'unreadable' : picking.data?.outcome;
 
   return {
     pick: picking.mutate,
     pending: picking.isPending || save.isPending ? picking.variables?.source : undefined,
-    problem: outcome === 'picked' || outcome === 'cancelled' ? undefined : outcome,
+    problem: pictureProblemOf(picking),
   };
+}
+
+export function pictureProblemOf(picking: {
+  isError: boolean;
+  data?: PicturePick;
+}): PictureProblem | undefined {
+  const outcome = picking.isError ? 'unreadable' : picking.data?.outcome;
+  return outcome === 'picked' || outcome === 'cancelled' ? undefined : outcome;
 }

@@ -18,15 +18,17 @@ import {
 import { QuestionFields } from '../editor/QuestionFields';
 import { ChoiceBars } from '../results/ChoiceBars';
 import { Stem } from '../results/Stem';
+import { SolutionButton } from '../solutions/SolutionButton';
 
 interface Props {
   number: number;
   form: QuestionForm;
+  warning: string | undefined;
   onChange: (form: QuestionForm) => void;
   onRemove: () => void;
 }
 
-export function DraftQuestion({ number, form, onChange, onRemove }: Props): ReactNode {
+export function DraftQuestion({ number, form, warning, onChange, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [editing, setEditing] = useState(false);
@@ -49,6 +51,7 @@ export function DraftQuestion({ number, form, onChange, onRemove }: Props): Reac
       <Column padded gap="tiny">
         <Stem question={question} number={number} />
         <ChoiceBars question={question} choices={choices} counts={null} keyShown size="summary" />
+        <FieldError message={warning} />
         {!data && (
           <FieldError
             message={form.correctIndex === null ? t('import.needsKey') : t('import.needsEditing')}
@@ -77,6 +80,7 @@ export function DraftQuestion({ number, form, onChange, onRemove }: Props): Reac
             spokenLabel={t('import.remove', { number })}
             onPress={confirmRemoval}
           />
+          {data && <SolutionButton question={data} />}
         </Row>
       </Column>
       {editing && (

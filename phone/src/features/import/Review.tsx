@@ -1,4 +1,5 @@
 import type { QuizReading } from '@clicker/core/import/quiz-reading';
+import type { ShownQuestion } from '@clicker/core/rows/question';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,10 @@ import { SkippedBanner } from './SkippedBanner';
 const FAULTS_NAMED = 5;
 
 interface Props {
-  reading: QuizReading;
+  reading: Omit<QuizReading, 'questions'> & { questions: ShownQuestion[] };
+  notice?: string;
+  /** Doubts about the keys, in the order of the questions. */
+  warnings?: (string | undefined)[];
   title: string;
   folderId: string | null;
   onStartOver: () => void;
@@ -36,7 +40,8 @@ interface Props {
 }
 
 /** Drafts for the teacher to look over and put right. Nothing is stored before Save. */
-export function Review({ reading, title, folderId, onStartOver, onSaved }: Props): ReactNode {
+export function Review(props: Props): ReactNode {
+  const { reading, notice, warnings = [], title, folderId, onStartOver, onSaved } = props;
   const { t, i18n } = useTranslation();
   const { newId } = useDevice();
   const confirm = useConfirm();
@@ -49,6 +54,7 @@ export function Review({ reading, title, folderId, onStartOver, onSaved }: Props
     exam: examFormOf(reading.heading?.exam ?? null),
     questions: reading.questions.map((question) => questionFormOf(newId(), question)),
   }));
+  const [original] = useState(form.questions);
   const [shuffle, setShuffle] = useState(false);
   const [errors, setErrors] = useState<Errors>({});
   const save = useWrite(saveImport, onSaved);
@@ -64,6 +70,14 @@ export function Review({ reading, title, folderId, onStartOver, onSaved }: Props
 
   function replace(question: QuestionForm, ...others: QuestionForm[]): void {
     change({ questions: questions.flatMap((each) => (each === question ? others : each)) });
+  }
+
+  /** It goes once the teacher has changed the key. */
+  function warningAbout({ id, correctIndex }: QuestionForm): string | undefined {
+    return warnings.find(
+      (_warning, index) =>
+        original[index]?.id === id && original[index].correctIndex === correctIndex,
+    );
   }
 
   function confirmStartOver(): void {
@@ -121,6 +135,7 @@ export function Review({ reading, title, folderId, onStartOver, onSaved }: Props
       <List
         header={
           <>
+            {notice ? <Banner icon={Info} message={notice} /> : null}
             <SkippedBanner skipped={reading.skipped} />
             {questions.length > MAX_QUESTIONS && (
               <Banner icon={Info} message={t('import.split', { limit: MAX_QUESTIONS })} />
@@ -155,6 +170,7 @@ export function Review({ reading, title, folderId, onStartOver, onSaved }: Props
           <DraftQuestion
             number={index + 1}
             form={question}
+            warning={warningAbout(question)}
             onChange={(changed) => replace(question, changed)}
             onRemove={() => replace(question)}
           />

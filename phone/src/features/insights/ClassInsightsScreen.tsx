@@ -14,6 +14,7 @@ import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
 import { Trend } from '../progress/Trend';
 import { FollowUp } from '../review/FollowUp';
+import { AiSummaryRow } from '../summaries/AiSummaryRow';
 import { type ClassInsights, readClassInsights } from './class-insights';
 import { Headline, TopicRows } from './FigureViews';
 import { MasteryGrid } from './MasteryGrid';
@@ -101,6 +102,7 @@ function Overview({
           <FollowUp classId={taught.id} topics={reteach} />
         </>
       )}
+      <AiSummaryRow classId={taught.id} period={period} name={taught.name} />
       <Trend points={trend} />
       <ListHeading title={t('insights.byTopic')} />
       <TopicRows topics={topics} onPress={open} />

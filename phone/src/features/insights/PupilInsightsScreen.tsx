@@ -16,6 +16,7 @@ import { Accuracy } from '../results/Accuracy';
 import { AnswerList } from '../results/PupilAnswers';
 import { readReview } from '../review/review';
 import { pupilName } from '../roster/pupil-name';
+import { AiSummaryRow } from '../summaries/AiSummaryRow';
 import { Headline, TopicRows } from './FigureViews';
 import { periodText } from './period';
 import { type ActivityResult, readPupilInsights } from './pupil-insights';
@@ -43,6 +44,14 @@ export function PupilInsightsScreen({ route }: ScreenProps<'PupilInsights'>): Re
               detail={t('reports.onePupilDetail')}
               make={(db) => pupilReports(db, { classId: pupil.classId, period, enrollmentId }, t)}
             />
+            {total.asked > 0 && (
+              <AiSummaryRow
+                classId={pupil.classId}
+                enrollmentId={enrollmentId}
+                period={period}
+                name={pupil.rosterName}
+              />
+            )}
             <Trend points={trend} />
             {topics.length > 0 && <ListHeading title={t('insights.byTopic')} />}
             <TopicRows topics={topics} />

@@ -4,7 +4,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../../store/hooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { ClipboardPaste } from '../../ui/icons';
+import { ClipboardPaste, Sparkles } from '../../ui/icons';
 import { List } from '../../ui/List';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
@@ -24,6 +24,11 @@ export function FolderScreen({ route, navigation }: ScreenProps<'Folder'>): Reac
     <Screen
       top={
         <BackBar title={folder?.name ?? ''}>
+          <IconButton
+            icon={Sparkles}
+            label={t('assistant.title')}
+            onPress={() => navigation.navigate('QuizAssistant', { folderId })}
+          />
           <IconButton
             icon={ClipboardPaste}
             label={t('import.title')}

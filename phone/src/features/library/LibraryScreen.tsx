@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { IconButton } from '../../ui/IconButton';
-import { ClipboardPaste, FolderPlus } from '../../ui/icons';
+import { ClipboardPaste, FolderPlus, NotebookText, Sparkles } from '../../ui/icons';
 import { IconRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { TabTop } from '../accounts/TabTop';
@@ -31,10 +31,21 @@ export function LibraryScreen(): ReactNode {
     >
       <LibraryList>
         <IconRow
+          icon={Sparkles}
+          title={t('assistant.title')}
+          detail={t('assistant.detail')}
+          onPress={() => navigation.navigate('QuizAssistant', {})}
+        />
+        <IconRow
           icon={ClipboardPaste}
           title={t('import.title')}
           detail={t('import.detail')}
           onPress={() => navigation.navigate('Import', {})}
+        />
+        <IconRow
+          icon={NotebookText}
+          title={t('plans.title')}
+          onPress={() => navigation.navigate('Plans')}
         />
       </LibraryList>
     </Screen>

@@ -3,6 +3,7 @@ import { gt } from 'drizzle-orm';
 import type { Api } from '../../api/api';
 import { hasProblem } from '../../api/api-error';
 import type { Sharing } from '../../device/device';
+import { aiJobs } from '../../store/ai-tables';
 import { quizDrafts } from '../../store/draft-tables';
 import { attempts, inbox } from '../../store/homework-tables';
 import { unfinishedQuizzes } from '../../store/live-tables';
@@ -18,6 +19,7 @@ const EXPORTED = {
   unfinishedQuizzes,
   attempts,
   inbox,
+  aiJobs,
   pictures: pictureBytes,
 };
 

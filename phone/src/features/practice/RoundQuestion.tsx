@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
 import { QuestionCard } from '../attempts/QuestionCard';
 import { SolutionButton } from '../solutions/SolutionButton';
+import { AskTutorButton } from '../tutor/AskTutorButton';
 
 interface Props {
   title: string;
@@ -91,6 +92,7 @@ function Verdict(props: Pick<Props, 'question' | 'praise'> & { choice: number })
           {t('practice.tempting', { letter: buttonOf(choice), mistake: mistake.text })}
         </RichText>
       )}
+      <AskTutorButton question={question} choice={choice} />
     </Column>
   );
 }

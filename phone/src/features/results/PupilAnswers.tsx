@@ -12,6 +12,7 @@ import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
 import { SolutionButton } from '../solutions/SolutionButton';
+import { AskTutorButton } from '../tutor/AskTutorButton';
 import { choiceText } from './choice-text';
 import { Stem } from './Stem';
 
@@ -89,7 +90,10 @@ function AnswerRow({ number, question, answer }: AnswerProps): ReactNode {
           {t('results.keyWas', { choice: named(correctIndex) })}
         </RichText>
       )}
-      <SolutionButton question={question} />
+      <Row wraps gap="none">
+        <SolutionButton question={question} />
+        <AskTutorButton question={question} choice={answer?.choice} />
+      </Row>
     </Column>
   );
 }

@@ -17,6 +17,7 @@ import { Column } from '../../ui/layout';
 import { IconRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { BackBar } from '../../ui/TopBar';
 import { useAccount, useAccounts, useLacksPin } from '../accounts/useAccounts';
 import { TabTop } from '../accounts/TabTop';
 import { useSyncStatus } from '../sync/useSync';
@@ -33,6 +34,8 @@ export function MoreScreen(): ReactNode {
   const lock = useWrite(() => accounts.lock());
   const signOut = useWrite(() => accounts.signOut(account));
 
+  const Top = account.role === 'student' ? BackBar : TabTop;
+
   function confirmSignOut(): void {
     confirm({
       title: t('account.signOutTitle'),
@@ -43,7 +46,7 @@ export function MoreScreen(): ReactNode {
   }
 
   return (
-    <Screen top={<TabTop title={t('more.title')} />}>
+    <Screen top={<Top title={t('more.title')} />}>
       <WhoAmI />
       {account.role === 'teacher' && (
         <>

@@ -61,6 +61,10 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
       return row.front;
     case 'certificates':
       return row.subjectName;
+    case 'lessonPlans':
+      return row.topic;
+    case 'tutorTurns':
+      return t('common.dateTime', { at: row.createdAt });
     case 'assignmentItems':
     case 'assignmentStarts':
     case 'classTallies':

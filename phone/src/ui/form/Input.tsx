@@ -16,6 +16,8 @@ const KINDS = {
   exact: AS_TYPED,
   name: { autoCapitalize: 'words', autoCorrect: false },
   paragraph: { multiline: true },
+  /** Starts as one line, and grows. */
+  message: { multiline: true },
   nameList: { multiline: true, autoCapitalize: 'words', autoCorrect: false },
   number: { inputMode: 'numeric' },
   code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
@@ -82,6 +84,7 @@ export function Input(props: Props): ReactNode {
         style={[
           styles.input,
           keyboard.multiline && styles.multiline,
+          kind === 'message' && styles.message,
           keyboard.secureTextEntry && styles.secret,
           { color: colors.text, borderColor: invalid ? colors.wrong : colors.outline },
         ]}
@@ -109,6 +112,7 @@ const styles = StyleSheet.create({
     fontSize: textVariants.body.fontSize,
   },
   multiline: { minHeight: 104, maxHeight: 176, verticalAlign: 'top' },
+  message: { minHeight: touchHeight.mainButton, maxHeight: 104 },
   secret: { paddingEnd: touchHeight.mainButton },
   eye: { position: 'absolute', end: space.tiny },
 });

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shortened } from '@clicker/core/rows/fields';
+import { plainText } from '@clicker/core/bank/formulas';
+import { useDevice } from '../../device/useDevice';
+import { useAppNavigation } from '../../navigation/routes';
+import { useReadInSight } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { MessageCircle, Sparkles } from '../../ui/icons';
+import { List } from '../../ui/List';
+import { IconRow } from '../../ui/ListRow';
+import { Loading } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { TabTop } from '../accounts/TabTop';
+import { ClosedDuringTests } from './ClosedDuringTests';
+import { readConversations } from './conversations';
+
+export function TutorScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { newId } = useDevice();
+  const navigation = useAppNavigation();
+  const conversations = useReadInSight(readConversations);
+  const open = (conversationId: string): void =>
+    navigation.navigate('Conversation', { conversationId });
+  const top = <TabTop title={t('tutor.title')} />;
+
+  return (
+    <ClosedDuringTests top={top}>
+      <Screen
+        top={top}
+        scrolls={false}
+        footer={<Button icon={Sparkles} label={t('tutor.new')} onPress={() => open(newId())} />}
+      >
+        {conversations.data ? (
+          <List
+            items={conversations.data}
+            keyOf={({ id }) => id}
+            renderItem={({ id, opening, startedAt }) => (
+              <IconRow
+                icon={MessageCircle}
+                title={shortened(plainText(opening).replace(/\s+/g, ' '))}
+                detail={t('common.dateTime', { at: startedAt })}
+                onPress={() => open(id)}
+              />
+            )}
+            empty={<EmptyState title={t('tutor.empty')} detail={t('tutor.emptyDetail')} />}
+          />
+        ) : (
+          <Loading query={conversations} />
+        )}
+      </Screen>
+    </ClosedDuringTests>
+  );
+}
