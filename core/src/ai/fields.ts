@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { splitFormulas } from '../bank/formulas';
 import { grade, name, text } from '../rows/fields';
 
 /** Whom a request's answer is for. */
@@ -12,9 +13,15 @@ export type Audience = z.infer<typeof audienceSchema>;
 
 export const topic = text(200);
 
-/** With one backslash too few, JSON reads the start of `\frac` or `\times` as one of these. */
-const BROKEN_COMMAND = /[\b\f\r\t]/;
+/** With one backslash too few, JSON reads the start of `\frac` or `\neq` as a control character. */
+function hasBrokenCommand(written: string): boolean {
+  const formulas = splitFormulas(written).filter(({ isFormula }) => isFormula);
+  return /[\b\f\r\t]/.test(written) || formulas.some((formula) => /\n[a-z]/.test(formula.text));
+}
 
-export function modelText(maxLength: number): z.ZodString {
-  return text(maxLength).refine((written) => !BROKEN_COMMAND.test(written));
+export function modelText(maxLength: number): z.ZodType<string, string> {
+  return z
+    .string()
+    .refine((written) => !hasBrokenCommand(written))
+    .pipe(text(maxLength));
 }

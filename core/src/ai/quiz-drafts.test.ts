@@ -24,6 +24,8 @@ test.each([
   ['five options', { options: ['1', '2', '3', '4', '5'] }],
   ['no solution', { solution: [] }],
   ['a formula that lost a backslash', { stem: JSON.parse('"7 \\times 8"') }],
+  ['an option that lost its first backslash', { options: ['1', JSON.parse('"\\frac{1}{2}"')] }],
+  ['a "not equal" that became a new line', { stem: '\\(1 \neq 2\\)' }],
 ])('a draft with %s fails', (_fault, changes) => {
   expect(passes([{ ...draft, ...changes }])).toBe(false);
 });

@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { valueOfDigits } from '../roster/digits';
 import { name } from '../rows/fields';
 import { audienceSchema, modelText } from './fields';
 
 export const MAX_SUMMED_TOPICS = 10;
 export const MAX_SUMMED_PUPILS = 6;
 
-const PLACEHOLDER = /\[?\bP(\d+)\b\]?/g;
-const PERCENTAGE = /(\d+(?:\.\d+)?) ?%/g;
+const PLACEHOLDER = /\[?PUPIL(\d+)\]?/g;
+const PERCENTAGE = /(\d+(?:\.\d+)?)\s?[%٪]|[%٪](\d+)/g;
 
 const percent = z.int().min(0).max(100).nullable();
 const result = z.object({ accuracy: percent, answers: z.int().min(0) });
@@ -19,7 +20,7 @@ export const summaryFiguresSchema = audienceSchema.extend({
   attendance: percent,
   topics: z.array(result.extend({ name })).max(MAX_SUMMED_TOPICS),
   pupils: z
-    .array(result.extend({ placeholder: z.string().regex(/^\[P\d\]$/) }))
+    .array(result.extend({ placeholder: z.string().regex(/^\[PUPIL\d\]$/) }))
     .max(MAX_SUMMED_PUPILS),
 });
 
@@ -49,7 +50,7 @@ export function summarySchema(figures: SummaryFigures): z.ZodType<Summary> {
 }
 
 export function placeholderOf(index: number): string {
-  return `[P${index + 1}]`;
+  return `[PUPIL${index + 1}]`;
 }
 
 /** Also where a model has dropped the brackets. */
@@ -58,5 +59,6 @@ export function withNames(text: string, names: readonly string[]): string {
 }
 
 function numbersIn(text: string, pattern: RegExp): number[] {
-  return Array.from(text.matchAll(pattern), ([, number]) => Number(number));
+  const inLatinDigits = text.replace(/\p{Nd}/gu, (digit) => String(valueOfDigits(digit)));
+  return Array.from(inLatinDigits.matchAll(pattern), ([, one, other]) => Number(one ?? other));
 }

@@ -18,3 +18,9 @@ test('a long conversation is sent as its first turn and its latest', () => {
 
   expect(contextOf(turns).map(({ question }) => question)).toEqual([...'afghijkl']);
 });
+
+test('distress gets through though its words are faulty', () => {
+  const reply = { kind: 'distress', photoText: ' ', steps: [''] };
+
+  expect(tutorReplySchema.parse(reply).kind).toBe('distress');
+});

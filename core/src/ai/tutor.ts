@@ -6,7 +6,6 @@ import {
   MAX_QUESTION_LENGTH,
   MAX_STEP_LENGTH,
   MAX_STEPS,
-  TURN_KINDS,
   tutorTurnSchema,
 } from '../rows/tutor-turn';
 import { audienceSchema, modelText } from './fields';
@@ -35,17 +34,16 @@ export const doubtSchema = audienceSchema.extend({
 /** A pupil's message, with as much of the conversation as it takes to follow it. */
 export type Doubt = z.infer<typeof doubtSchema>;
 
-export const tutorReplySchema = z
-  .object({
-    kind: z.enum(TURN_KINDS),
-    photoText: z.literal('').or(modelText(MAX_MATERIAL_LENGTH)),
-    steps: z.array(modelText(MAX_STEP_LENGTH)).max(MAX_STEPS),
-  })
-  .refine(({ kind, steps }) => kind !== 'schoolwork' || steps.length > 0)
+const steps = z.array(modelText(MAX_STEP_LENGTH)).max(MAX_STEPS);
+const photoText = text(MAX_MATERIAL_LENGTH).catch('');
+
+export const tutorReplySchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('schoolwork'), photoText, steps: steps.min(1) }),
+  // This verdict must get through, whatever is wrong with its words.
+  z.object({ kind: z.literal('distress'), photoText, steps: steps.catch([]) }),
   // A model may call a message off topic and answer it all the same.
-  .overwrite((reply) =>
-    reply.kind === 'offTopic' ? { ...reply, photoText: '', steps: [] } : reply,
-  );
+  z.object({ kind: z.literal('offTopic'), photoText, steps: steps.max(0).catch([]) }),
+]);
 
 export type TutorReply = z.infer<typeof tutorReplySchema>;
 
@@ -53,5 +51,5 @@ export type TutorReply = z.infer<typeof tutorReplySchema>;
 export function contextOf(turns: readonly EarlierTurn[]): EarlierTurn[] {
   return turns
     .filter((_turn, index) => index === 0 || index > turns.length - MAX_EARLIER_TURNS)
-    .map(({ question, material, steps }) => ({ question, material, steps }));
+    .map((turn) => earlierTurnSchema.parse(turn));
 }

@@ -25,3 +25,7 @@ test.each([
 ])('%s keeps its value on one line', (tex, plain) => {
   expect(plainText(tex)).toBe(plain);
 });
+
+test('units and signs in a formula are given as plain ones', () => {
+  expect(plainText('\\(5 \\text{cm} \\cdot 3 \\leq 20\\)')).toBe('5 cm × 3 ≤ 20');
+});

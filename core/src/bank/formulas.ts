@@ -1,6 +1,26 @@
 /** Not dollar signs, so that "$5 or $6" stays text. */
 const FORMULA = /\\\((.+?)\\\)/s;
 
+const SYMBOLS = new Map(
+  Object.entries({
+    times: '×',
+    cdot: '×',
+    div: '÷',
+    pm: '±',
+    pi: 'π',
+    sqrt: '√',
+    le: '≤',
+    leq: '≤',
+    ge: '≥',
+    geq: '≥',
+    ne: '≠',
+    neq: '≠',
+    approx: '≈',
+    to: '→',
+    rightarrow: '→',
+  }),
+);
+
 export interface TextPart {
   isFormula: boolean;
   /** A formula's is TeX. */
@@ -29,6 +49,8 @@ export function plainText(text: string): string {
 function plainFormula(tex: string): string {
   return tex
     .replace(/\\((left|right)\b|[,; ])/g, '')
+    .replace(/\\(?:text|mathrm)\{([^{}]*)\}/g, '$1')
+    .replace(/\\([a-z]+)/g, (command, name: string) => SYMBOLS.get(name) ?? command)
     .replace(/(\d)\\d?frac/g, '$1 ')
     .replace(/\\d?frac/g, '')
     .replace(/\\overline\{(\d+)\}/g, '$1$1$1…')
@@ -36,10 +58,6 @@ function plainFormula(tex: string): string {
     .replace(/\{([\w.]*)\}/g, '$1')
     .replaceAll('{', '(')
     .replaceAll('}', ')')
-    .replaceAll('\\times', '×')
-    .replaceAll('\\div', '÷')
-    .replaceAll('\\pi', 'π')
-    .replaceAll('\\sqrt', '√')
     .replaceAll('^\\circ', '°')
     .replaceAll('\\', '');
 }

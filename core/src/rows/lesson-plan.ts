@@ -9,7 +9,9 @@ export type PlanSection = (typeof PLAN_SECTIONS)[number];
 /** Each section is a list of lines. */
 export type PlanBody = Record<PlanSection, string[]>;
 
-export function planBodySchemaOf(line: typeof text): z.ZodType<PlanBody, PlanBody> {
+export function planBodySchemaOf(
+  line: (maxLength: number) => z.ZodType<string, string>,
+): z.ZodType<PlanBody, PlanBody> {
   return z.record(z.enum(PLAN_SECTIONS), z.array(line(1000)).min(1).max(20));
 }
 

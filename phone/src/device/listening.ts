@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule as Recognizer,
+  type SetCategoryOptions,
 } from 'expo-speech-recognition';
 import { Linking } from 'react-native';
 import type { Heard, Listening } from './device';
@@ -12,6 +13,13 @@ const QUIET_ENDINGS: ExpoSpeechRecognitionErrorCode[] = [
   'no-speech',
   'speech-timeout',
 ];
+
+/** The library's own mode, `measurement`, makes whatever is played afterwards faint. */
+const IOS_CATEGORY: SetCategoryOptions = {
+  category: 'playAndRecord',
+  categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+  mode: 'default',
+};
 
 export const listening: Listening = {
   async requestPermission() {
@@ -38,7 +46,7 @@ function recognize(
 ): Promise<Heard> {
   return new Promise((resolve) => {
     let text = '';
-    let failed = false;
+    let failure: Heard | undefined;
 
     const subscriptions = [
       Recognizer.addListener('result', ({ results }) => {
@@ -48,11 +56,11 @@ function recognize(
         onWords(text);
       }),
       Recognizer.addListener('error', ({ error }) => {
-        failed = !QUIET_ENDINGS.includes(error);
+        failure = { outcome: QUIET_ENDINGS.includes(error) ? 'silence' : 'unavailable' };
       }),
       // It comes last, after an error too.
       Recognizer.addListener('end', () => {
-        if (failed) finish({ outcome: 'unavailable' });
+        if (failure) finish(failure);
         else finish(text === '' ? { outcome: 'silence' } : { outcome: 'heard', text });
       }),
     ];
@@ -69,7 +77,7 @@ function recognize(
     }
 
     signal.addEventListener('abort', abort);
-    Recognizer.start({ lang, interimResults: true });
+    Recognizer.start({ lang, interimResults: true, iosCategory: IOS_CATEGORY });
   });
 }
 

@@ -130,7 +130,7 @@ export type Routes = {
   MockTest: Omit<Course, 'subject'>;
   MockResult: { sheetId: string };
   /** For an id that is not yet a conversation's, it begins one. */
-  Conversation: { conversationId: string; material?: string };
+  Conversation: { conversationId: string; material?: string; language?: string | null };
   Mastery: { course: Course; subjectName: string };
 
   Invite: undefined;

@@ -5,19 +5,21 @@ import { redrawJoinCodes } from '../schools/manage-class';
 import { startNewEpoch } from '../sync/epoch';
 import { lockScopes } from '../sync/locks';
 import { readRows } from '../sync/read-rows';
+import { aiJobs } from '../tables/ai-jobs';
 import { classes, classRules } from '../tables/classes';
 import { codes } from '../tables/codes';
 import { refreshTokens } from '../tables/refresh-tokens';
 import { schools } from '../tables/schools';
 
 /**
- * A backup brings back codes that were used or replaced since, and mail that was sent. Sign-ins
+ * A backup brings back codes that were used or replaced since, and jobs that were done. Sign-ins
  * stay, because signed-in phones are what return the lost work.
  */
 export async function afterRestore(db: Database): Promise<string> {
   await db.transaction(async (transaction) => {
     await startNewEpoch(transaction);
     await transaction.delete(codes);
+    await transaction.delete(aiJobs);
     await redrawAllJoinCodes(transaction);
     await cancelJobsOf(transaction, 'mailCode');
   });

@@ -1,12 +1,15 @@
 import { createAnthropic } from '@ai-sdk/anthropic';
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
 import { SECOND } from '@clicker/core/durations';
-import type { LanguageModel } from 'ai';
 import { z } from 'zod';
+import type { ModelSettings } from './model/ask';
 import { modelProvider } from './model/model-provider';
 import type { Ai } from './provider';
 
 const ANTHROPIC_URL = 'https://api.anthropic.com/v1';
+
+/** Ten questions with their solutions, in a script that takes many tokens. */
+const MAX_OUTPUT_TOKENS = 16_000;
 
 const PROVIDER_ADVICE =
   'Set AI_PROVIDER to openai-compatible or anthropic, or leave it unset for no AI.';
@@ -58,11 +61,16 @@ export function configuredAi(config: AiConfig): Ai | undefined {
   };
 }
 
-function modelOf(config: Extract<AiConfig, { AI_MODEL: string }>): LanguageModel {
+function modelOf(config: Extract<AiConfig, { AI_MODEL: string }>): ModelSettings {
   const address = { baseURL: config.AI_URL, apiKey: config.AI_API_KEY };
-  const provider =
-    config.AI_PROVIDER === 'anthropic'
-      ? createAnthropic(address)
-      : createOpenAICompatible({ ...address, name: 'configured', supportsStructuredOutputs: true });
-  return provider(config.AI_MODEL);
+  if (config.AI_PROVIDER === 'anthropic') {
+    return { model: createAnthropic(address)(config.AI_MODEL), maxOutputTokens: MAX_OUTPUT_TOKENS };
+  }
+  // No `max_tokens`: some of these servers refuse it, and others one above their context.
+  const provider = createOpenAICompatible({
+    ...address,
+    name: 'configured',
+    supportsStructuredOutputs: true,
+  });
+  return { model: provider(config.AI_MODEL) };
 }

@@ -61,12 +61,17 @@ export async function finishJob({ db }: Services, job: HeldJob, outcome: Outcome
       .update(aiJobs)
       .set({ outcome, request: null })
       .where(isStillHeld(job));
-    if (rowCount === 1 && costNothing(outcome)) await uncountAttempt(transaction, job.counters);
+    if (rowCount === 1 && costNothing(job, outcome))
+      await uncountAttempt(transaction, job.counters);
   });
 }
 
-function costNothing(outcome: Outcome): boolean {
-  return outcome.state === 'failed' && ['busy', 'misconfigured'].includes(outcome.failure);
+function costNothing({ progress }: HeldJob, outcome: Outcome): boolean {
+  return (
+    progress === 0 &&
+    outcome.state === 'failed' &&
+    ['busy', 'misconfigured'].includes(outcome.failure)
+  );
 }
 
 function isStillHeld({ id, run }: HeldJob): SQL | undefined {

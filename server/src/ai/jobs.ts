@@ -9,6 +9,10 @@ import { aiJobs } from '../tables/ai-jobs';
 import type { Ai } from './provider';
 
 const MAX_UNFINISHED_JOBS = 1000;
+const MAX_UNFINISHED_PER_USER = 10;
+
+/** The rest of a day's requests is kept for addresses that have made few. */
+const SHARE_OPEN_TO_ALL = 0.8;
 
 /** Long enough for a phone that is offline for a school week. */
 const KEPT_FOR = 7 * DAY;
@@ -23,7 +27,7 @@ interface OwnJob {
 export async function addJob(
   { db, clock }: Services,
   { dailyRequests }: Ai,
-  { jobId: id, userId }: OwnJob,
+  { jobId: id, userId, address }: OwnJob & { address: string },
   request: AiRequest,
 ): Promise<void> {
   const now = clock();
@@ -31,15 +35,21 @@ export async function addJob(
     // A phone may send a request again while its first copy is still being stored.
     await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${id}))`);
     if (await transaction.$count(aiJobs, eq(aiJobs.id, id))) return;
-    if ((await transaction.$count(aiJobs, isUnfinished)) >= MAX_UNFINISHED_JOBS) {
+    const unfinished = await transaction.$count(aiJobs, isUnfinished);
+    const own = await transaction.$count(aiJobs, and(isUnfinished, eq(aiJobs.userId, userId)));
+    if (unfinished >= MAX_UNFINISHED_JOBS || own >= MAX_UNFINISHED_PER_USER) {
       throw new HttpError('aiBusy');
     }
 
-    const limits = { perSubject: MAX_DAILY_AI_REQUESTS, inAll: dailyRequests };
+    const limits = {
+      perSubject: MAX_DAILY_AI_REQUESTS,
+      inAll: dailyRequests,
+      reserve: { after: dailyRequests * SHARE_OPEN_TO_ALL, perAddress: MAX_DAILY_AI_REQUESTS },
+    };
     const counters = await countAttempt(
       transaction,
       now,
-      { kind: 'ai', subject: userId },
+      { kind: 'ai', subject: userId, address },
       limits,
       DAY,
     );

@@ -23,11 +23,11 @@ export function aiRoutes(server: FastifyInstance, services: Services): void {
     Promise.resolve({ isSetUp: ai !== undefined }),
   );
 
-  serveSignedIn(server, services, aiEndpoints.start, async ({ actor, body }) => {
+  serveSignedIn(server, services, aiEndpoints.start, async ({ actor, body, address }) => {
     if (actor.role !== roleThatAsks(body.request.task)) throw new HttpError('forbidden');
     if (!ai) throw new HttpError('aiNotSetUp');
 
-    const own = { jobId: body.jobId, userId: actor.id };
+    const own = { jobId: body.jobId, userId: actor.id, address };
     await addJob(services, ai, own, await admitted(services, actor, body.request));
     worker?.wake();
     return readJob(services, own);

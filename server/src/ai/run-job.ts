@@ -28,24 +28,26 @@ export interface Runner {
 
 export async function runJob(runner: Runner, job: HeldJob): Promise<void> {
   const { services, closing, log } = runner;
-  const lost = new AbortController();
-  const signal = AbortSignal.any([closing, lost.signal, AbortSignal.timeout(TIME_LIMIT)]);
+  const stopping = new AbortController();
+  const signal = AbortSignal.any([closing, stopping.signal]);
   let progress = 0;
 
   async function hold(): Promise<void> {
     try {
-      if (!(await keepHolding(services, job, progress))) lost.abort();
+      if (!(await keepHolding(services, job, progress))) stopping.abort();
     } catch (error) {
       log.error({ err: error }, 'could not hold an AI job');
     }
   }
 
   const holding = setInterval(() => void hold(), HOLD_EVERY);
+  const deadline = setTimeout(() => stopping.abort(), TIME_LIMIT);
   const outcome = await outcomeOf(runner, job, { signal, onProgress: (made) => (progress = made) });
   clearInterval(holding);
+  clearTimeout(deadline);
 
   if (closing.aborted && outcome.state === 'failed') await releaseJob(services, job);
-  else await finishJob(services, job, outcome);
+  else await finishJob(services, { ...job, progress }, outcome);
 }
 
 async function outcomeOf({ provider, log }: Runner, job: HeldJob, work: Work): Promise<Outcome> {

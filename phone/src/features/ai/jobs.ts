@@ -49,3 +49,11 @@ export function dropJob(store: Store, slot: string): Promise<void> {
 export async function deleteJob(db: Database, slot: string): Promise<void> {
   await db.delete(aiJobs).where(eq(aiJobs.slot, slot));
 }
+
+/** Moves a slot's job to another, in place of the one that is there. */
+export function moveJob(store: Store, { from, to }: { from: string; to: string }): Promise<void> {
+  return store.editLocally(async (db) => {
+    await deleteJob(db, to);
+    await db.update(aiJobs).set({ slot: to }).where(eq(aiJobs.slot, from));
+  });
+}

@@ -72,12 +72,13 @@ export function Review(props: Props): ReactNode {
     change({ questions: questions.flatMap((each) => (each === question ? others : each)) });
   }
 
-  /** It goes once the teacher has changed the key. */
-  function warningAbout({ id, correctIndex }: QuestionForm): string | undefined {
-    return warnings.find(
-      (_warning, index) =>
-        original[index]?.id === id && original[index].correctIndex === correctIndex,
-    );
+  function warningAbout({ id, correctIndex, solution }: QuestionForm): string | undefined {
+    const index = original.findIndex((question) => question.id === id);
+    const first = original[index];
+    if (!first || first.correctIndex === correctIndex) return warnings[index];
+    const isForOldKey =
+      first.correctIndex !== null && solution !== '' && solution === first.solution;
+    return isForOldKey ? t('import.checkSolution') : undefined;
   }
 
   function confirmStartOver(): void {

@@ -32,7 +32,9 @@ function Planner({ ai, board }: { ai: AiJob<'lessonPlan'>; board: string | null 
     planOrderSchema,
     job?.input ?? { topic: '', language: i18n.language, board, weakTopics: [] },
   );
-  const { allowLeaving } = useDiscardGuard(!job && form.topic.trim() !== '');
+  const { allowLeaving } = useDiscardGuard(
+    !job?.result && form.topic.trim() !== (job?.input.topic ?? ''),
+  );
 
   if (job?.result) {
     const plan = { ...job.input, id: job.id, body: job.result };

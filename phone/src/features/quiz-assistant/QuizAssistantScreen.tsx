@@ -44,7 +44,9 @@ function Assistant({
     quizOrderSchema.omit({ board: true }),
     job?.input ?? { topic: '', language: i18n.language, count: USUAL_COUNT },
   );
-  const { close } = useDiscardGuard(job ? job.result !== null : form.topic.trim() !== '');
+  const { close } = useDiscardGuard(
+    Boolean(job?.result) || form.topic.trim() !== (job?.input.topic ?? ''),
+  );
 
   function finish(): void {
     ai.drop();

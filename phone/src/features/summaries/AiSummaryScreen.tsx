@@ -2,7 +2,7 @@ import { withNames } from '@clicker/core/ai/summary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRead } from '../../store/hooks';
+import { useRead, useWrite } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { Info } from '../../ui/icons';
@@ -14,6 +14,7 @@ import { RichText } from '../../ui/RichText';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { AiButton } from '../ai/AiButton';
+import { moveJob, readJob } from '../ai/jobs';
 import { NoAiBanner } from '../ai/NoAiBanner';
 import { useAiJob } from '../ai/useAiJob';
 import { periodText } from '../insights/period';
@@ -23,15 +24,27 @@ import { SummedFigures } from './SummedFigures';
 export function AiSummaryScreen({ route }: ScreenProps<'AiSummary'>): ReactNode {
   const { classId, enrollmentId, period, name } = route.params;
   const { t, i18n } = useTranslation();
-  const ai = useAiJob('insightSummary', enrollmentId ?? classId);
+  const slot = enrollmentId ?? classId;
+  const earlierSlot = `earlier ${slot}`;
+  const ai = useAiJob('insightSummary', slot);
+  const earlier = useRead(readJob<'insightSummary'>, earlierSlot).data;
+  const setAside = useWrite(moveJob);
   const current = useRead(readSummaryFigures, route.params, i18n.language);
   if (!current.data) return <LoadingScreen query={current} />;
 
-  const { job } = ai;
+  const job = ai.job?.result ? ai.job : earlier;
   const { figures, names } = current.data;
   const isCurrent =
     Boolean(job?.result) &&
     JSON.stringify([job?.input, job?.names]) === JSON.stringify([figures, names]);
+
+  /** The last summary stays in sight until a new one has arrived. */
+  function write(): void {
+    if (setAside.isPending) return;
+    const start = (): void => ai.start(figures, names);
+    if (ai.job?.result) setAside.mutate({ from: slot, to: earlierSlot }, { onSuccess: start });
+    else start();
+  }
 
   return (
     <Screen
@@ -41,7 +54,7 @@ export function AiSummaryScreen({ route }: ScreenProps<'AiSummary'>): ReactNode 
           ai={ai}
           kind={isCurrent ? 'tonal' : 'main'}
           label={job?.result ? t('summaries.writeAgain') : t('summaries.write')}
-          onPress={() => ai.start(figures, names)}
+          onPress={write}
         />
       }
     >

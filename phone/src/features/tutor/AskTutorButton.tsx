@@ -31,6 +31,7 @@ export function AskTutorButton(solved: Props): ReactNode {
         navigation.navigate('Conversation', {
           conversationId: newId(),
           material: materialOf(solved, t),
+          language: solved.question.language,
         })
       }
     />

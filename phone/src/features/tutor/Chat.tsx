@@ -41,12 +41,16 @@ export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): 
   const isNew = turns.length === 0;
   const material = isNew ? solved : null;
   const chat = useChat({ conversationId, ai, material, language });
-  const { close } = useDiscardGuard(
-    !ai.job && (chat.text.trim() !== '' || chat.photo.base64 !== null),
-  );
+  const { close } = useDiscardGuard(chat.isUnsent);
   const remove = useWrite(deleteConversation, close);
 
+  function cancel(): void {
+    chat.talk.end();
+    ai.drop();
+  }
+
   function confirmDeletion(): void {
+    chat.talk.end();
     confirm({
       title: t('tutor.deleteTitle'),
       message: t('tutor.deleteMessage'),
@@ -59,7 +63,7 @@ export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): 
   }
 
   function footer(): ReactNode {
-    if (ai.wait) return <AiWait wait={ai.wait} onCancel={ai.drop} />;
+    if (ai.wait) return <AiWait wait={ai.wait} onCancel={cancel} />;
     if (['listening', 'speaking'].includes(chat.talk.phase))
       return <TalkBar talk={chat.talk} words={chat.text} />;
     return (
@@ -101,6 +105,7 @@ export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): 
             <Reply
               turn={turn}
               stepsShown={turn === turns.at(-1) ? chat.stepsShown : Infinity}
+              hasControls={chat.talk.phase === 'off'}
               onNextStep={chat.showNextStep}
             />
           </Fragment>

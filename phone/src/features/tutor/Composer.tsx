@@ -49,6 +49,9 @@ export function Composer({
           onPress={() => void listening.openSettings()}
         />
       )}
+      {photo.takeRecovered && (
+        <Button kind="plain" label={t('picture.recovered')} onPress={photo.takeRecovered} />
+      )}
       <Input
         kind="message"
         label={t('tutor.question')}

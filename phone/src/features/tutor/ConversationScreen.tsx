@@ -18,7 +18,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   );
 }
 
-function Conversation({ conversationId, material }: Routes['Conversation']): ReactNode {
+function Conversation({ conversationId, material, language }: Routes['Conversation']): ReactNode {
   const { i18n } = useTranslation();
   const ai = useAiJob('tutorSteps', conversationId);
   const turns = useRead(readTurns, conversationId);
@@ -34,7 +34,7 @@ function Conversation({ conversationId, material }: Routes['Conversation']): Rea
       ai={ai}
       turns={turns.data}
       openedOn={material ?? ai.job?.input.material ?? null}
-      openedIn={last?.language ?? lastLanguage.data ?? i18n.language}
+      openedIn={last?.language ?? lastLanguage.data ?? language ?? i18n.language}
     />
   );
 }

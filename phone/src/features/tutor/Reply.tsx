@@ -18,10 +18,12 @@ import { reportTurn } from './conversations';
 interface Props {
   turn: TutorTurn;
   stepsShown: number;
+  /** False in a voice conversation, where the microphone would pick up what they do. */
+  hasControls: boolean;
   onNextStep: () => void;
 }
 
-export function Reply({ turn, stepsShown, onNextStep }: Props): ReactNode {
+export function Reply({ turn, stepsShown, hasControls, onNextStep }: Props): ReactNode {
   const { t } = useTranslation();
   const [reporting, setReporting] = useState(false);
   const report = useWrite(reportTurn, () => setReporting(false));
@@ -38,23 +40,25 @@ export function Reply({ turn, stepsShown, onNextStep }: Props): ReactNode {
           <Banner icon={HeartHandshake} message={t('tutor.trustedAdult')} />
         </>
       )}
-      <Row gap="none">
-        <Fill>
-          {shown.length < steps.length && (
-            <Button
-              kind="tonal"
-              label={t('tutor.nextStep', { number: shown.length + 1, total: steps.length })}
-              onPress={onNextStep}
-            />
+      {hasControls && (
+        <Row gap="none">
+          <Fill>
+            {shown.length < steps.length && (
+              <Button
+                kind="tonal"
+                label={t('tutor.nextStep', { number: shown.length + 1, total: steps.length })}
+                onPress={onNextStep}
+              />
+            )}
+          </Fill>
+          {shown.length > 0 && <ReadAloudButton text={shown.join('\n')} language={language} />}
+          {turn.complaint ? (
+            <Tag tone="quiet" label={t('tutor.reported')} />
+          ) : (
+            <IconButton icon={Flag} label={t('tutor.report')} onPress={() => setReporting(true)} />
           )}
-        </Fill>
-        {shown.length > 0 && <ReadAloudButton text={shown.join('\n')} language={language} />}
-        {turn.complaint ? (
-          <Tag tone="quiet" label={t('tutor.reported')} />
-        ) : (
-          <IconButton icon={Flag} label={t('tutor.report')} onPress={() => setReporting(true)} />
-        )}
-      </Row>
+        </Row>
+      )}
       {reporting && (
         <Picker title={t('tutor.report')} scrolls onClose={() => setReporting(false)}>
           <Column padded>

@@ -1,6 +1,6 @@
 import { contextOf, type Doubt } from '@clicker/core/ai/tutor';
 import type { Complaint } from '@clicker/core/rows/question-report';
-import type { TutorTurn } from '@clicker/core/rows/tutor-turn';
+import { MAX_MATERIAL_LENGTH, type TutorTurn } from '@clicker/core/rows/tutor-turn';
 import { and, desc, eq, isNull, max, sql } from 'drizzle-orm';
 import { aiJobs, tutorTurns } from '../../store/ai-tables';
 import type { Database, Store } from '../../store/store';
@@ -86,6 +86,7 @@ export function keepReply(
 
     const { question, material, audio, language } = job.input;
     const { kind, steps, photoText } = job.result;
+    const both = [material, photoText].filter(Boolean).join('\n');
     const turn = {
       id: job.id,
       studentId: store.userId,
@@ -93,7 +94,7 @@ export function keepReply(
       createdAt: await timeOfNextTurn(db, conversationId, store.now()),
       language,
       question,
-      material: material ?? (photoText || null),
+      material: both.length > MAX_MATERIAL_LENGTH ? material : both || null,
       audio,
       kind,
       steps,

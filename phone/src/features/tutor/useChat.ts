@@ -21,6 +21,8 @@ interface Options {
 interface Chat {
   text: string;
   error: string | undefined;
+  /** Whether leaving would lose words or a photo. */
+  isUnsent: boolean;
   photo: Photo;
   talk: Talk;
   /** Of the last turn. A conversation that is opened again shows them all. */
@@ -38,12 +40,13 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
   const [stepsShown, setStepsShown] = useState(Infinity);
   const photo = usePhoto(job?.input.photo);
   const talk = useTalk(language, {
+    typed: text,
     onWords: type,
     onHeard: (words) => ask(words, true),
     onStep: setStepsShown,
   });
   const asking = useWrite(askTutor);
-  const { mutate: keep } = useWrite(keepReply, (turn) => {
+  const { mutate: keep, isError: cannotKeep } = useWrite(keepReply, (turn) => {
     if (!turn) return;
     setText('');
     photo.remove();
@@ -55,6 +58,12 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
   useEffect(() => {
     if (finishedId) keep(conversationId);
   }, [finishedId, keep, conversationId]);
+
+  const { end: endTalk } = talk;
+  const hasFailed = Boolean(job?.problem) || asking.isError || cannotKeep || error !== undefined;
+  useEffect(() => {
+    if (hasFailed) endTalk();
+  }, [hasFailed, endTalk]);
 
   function type(typed: string): void {
     setText(typed);
@@ -80,9 +89,12 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
     else ask(text, false);
   }
 
+  const hasNewText = !['', job?.input.question].includes(text.trim());
+  const hasNewPhoto = ![null, job?.input.photo].includes(photo.base64);
   return {
     text,
     error,
+    isUnsent: hasNewText || hasNewPhoto,
     photo,
     talk,
     stepsShown,

@@ -6,6 +6,8 @@ import { type PictureProblem, pictureProblemOf } from '../editor/usePicturePicke
 
 export interface Photo {
   base64: string | null;
+  /** Null unless Android closed the app while the camera was open. */
+  takeRecovered: (() => void) | null;
   isPending: boolean;
   problem: PictureProblem | undefined;
   pick: (source: PictureSource) => void;
@@ -15,8 +17,8 @@ export interface Photo {
 /** The photo that goes with the next message. */
 export function usePhoto(initial: string | null | undefined): Photo {
   const { pictures } = useDevice();
-  const [chosen, setChosen] = useState(initial);
-  // Android may have closed the app while the camera was open.
+  const [chosen, setChosen] = useState(initial ?? null);
+  const [isTaken, setTaken] = useState(false);
   const recovered = useQuery({
     queryKey: ['recovered for the tutor'],
     queryFn: pictures.recover,
@@ -29,8 +31,14 @@ export function usePhoto(initial: string | null | undefined): Photo {
     },
   });
 
+  function takeRecovered(): void {
+    setChosen(recovered.data ?? null);
+    setTaken(true);
+  }
+
   return {
-    base64: chosen === undefined ? (recovered.data ?? null) : chosen,
+    base64: chosen,
+    takeRecovered: recovered.data && !isTaken ? takeRecovered : null,
     isPending: picking.isPending,
     problem: pictureProblemOf(picking),
     pick: picking.mutate,

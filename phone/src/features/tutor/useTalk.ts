@@ -1,6 +1,7 @@
 import type { TutorTurn } from '@clicker/core/rows/tutor-turn';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useOnLeavingApp } from '../../device/useOnLeavingApp';
 import { useVoice } from '../reading-aloud/useVoice';
@@ -17,8 +18,9 @@ export interface Talk {
 }
 
 interface Listeners {
-  /** The words so far. */
-  onWords: (words: string) => void;
+  /** What the pupil has typed. Their spoken words are added to it. */
+  typed: string;
+  onWords: (questionSoFar: string) => void;
   onHeard: (question: string) => void;
   /** Counted from 1, as each step is about to be read. */
   onStep: (number: number) => void;
@@ -26,7 +28,8 @@ interface Listeners {
 
 /** A voice conversation: the pupil and the tutor speak in turns until the pupil is silent. */
 export function useTalk(language: string, listeners: Listeners): Talk {
-  const { listening, display } = useDevice();
+  const { listening, speech, display } = useDevice();
+  const { t } = useTranslation();
   const { say, stop } = useVoice();
   const [phase, setPhase] = useState<Talk['phase']>('off');
   const [problem, setProblem] = useState<Talk['problem']>(null);
@@ -51,6 +54,8 @@ export function useTalk(language: string, listeners: Listeners): Talk {
 
   function begin(next: Talk['phase']): AbortSignal {
     end();
+    // A reply that is being read aloud would be heard as the pupil's words.
+    speech.stop();
     turn.current = new AbortController();
     setPhase(next);
     setProblem(null);
@@ -67,10 +72,12 @@ export function useTalk(language: string, listeners: Listeners): Talk {
     }
 
     const signal = begin('listening');
-    const heard = await listening.listen(language, latest.current.onWords, signal);
+    const { typed, onWords } = latest.current;
+    const withTyped = (words: string): string => `${typed} ${words}`.trim();
+    const heard = await listening.listen(language, (words) => onWords(withTyped(words)), signal);
     if (signal.aborted) return;
     setPhase(heard.outcome === 'heard' ? 'waiting' : 'off');
-    if (heard.outcome === 'heard') latest.current.onHeard(heard.text);
+    if (heard.outcome === 'heard') latest.current.onHeard(withTyped(heard.text));
     else setProblem(heard.outcome);
   }
 
@@ -86,8 +93,10 @@ export function useTalk(language: string, listeners: Listeners): Talk {
         return;
       }
     }
-    if (kind === 'schoolwork') await listen();
-    else end();
+    if (kind === 'schoolwork') return listen();
+
+    await say(t(kind === 'distress' ? 'tutor.trustedAdult' : 'tutor.offTopic'));
+    if (!signal.aborted) end();
   }
 
   return { phase, problem, listen, speak, end };

@@ -5,8 +5,10 @@ import type { Prompt } from '../prompts/prompt';
 import { AiError } from '../provider';
 import { explain, explainFinish } from './explain';
 
-/** Ten questions with their solutions, in a script that takes many tokens. */
-const MAX_OUTPUT_TOKENS = 16_000;
+export interface ModelSettings {
+  model: LanguageModel;
+  maxOutputTokens?: number;
+}
 
 /** Puts a prompt to the model, and gives its reply once that has passed `schema`. */
 export type Ask = <Result>(
@@ -15,18 +17,17 @@ export type Ask = <Result>(
   signal: AbortSignal,
 ) => Promise<Result>;
 
-export function askerOf(model: LanguageModel, timeoutMs: number): Ask {
+export function askerOf(settings: ModelSettings, timeoutMs: number): Ask {
   const askOnce: Ask = async (prompt, schema, signal) => {
     const deadline = AbortSignal.timeout(timeoutMs);
     const reply = await generateText({
-      model,
+      ...settings,
       system: prompt.instructions,
       messages: [{ role: 'user', content: contentOf(prompt) }],
       output: Output.object({ schema: prompt.shape }),
-      maxOutputTokens: MAX_OUTPUT_TOKENS,
       abortSignal: AbortSignal.any([signal, deadline]),
     }).catch((error: unknown) => {
-      if (!deadline.aborted) throw explain(error);
+      if (!deadline.aborted) throw explain(error, prompt);
       throw new AiError('tooSlow', 'The model did not answer within AI_TIMEOUT_SECONDS.');
     });
     if (reply.finishReason !== 'stop') throw explainFinish(reply.finishReason);

@@ -1,16 +1,16 @@
 import { APICallError, type FinishReason, NoObjectGeneratedError, RetryError } from 'ai';
+import type { Prompt } from '../prompts/prompt';
 import { AiError } from '../provider';
 
 /** There is no status for it: llama.cpp answers 500 to a picture it cannot see, and others 400. */
 const ABOUT_PICTURES = /\b(images?|image_url|vision|multi-?modal)\b/i;
 
 /** The SDK's errors hold the whole request, so nothing of their text is passed on. */
-export function explain(error: unknown): AiError {
-  if (RetryError.isInstance(error)) return explain(error.lastError);
-  if (APICallError.isInstance(error)) return explainCall(error);
+export function explain(error: unknown, prompt: Prompt): AiError {
+  if (RetryError.isInstance(error)) return explain(error.lastError, prompt);
+  if (APICallError.isInstance(error)) return explainCall(error, prompt);
   if (NoObjectGeneratedError.isInstance(error)) {
-    // In OpenAI's protocol, a refusal is a reply that ends normally and has no content.
-    return explainFinish(error.text ? error.finishReason : 'content-filter');
+    return explainFinish(error.finishReason);
   }
   const name = error instanceof Error ? error.name : typeof error;
   return new AiError('busy', `The call to the AI provider failed with ${name}.`);
@@ -24,7 +24,10 @@ export function explainFinish(reason: FinishReason | undefined): AiError {
   return new AiError('unusable', "The model's reply was not the JSON that was asked for.");
 }
 
-function explainCall({ statusCode, isRetryable, responseBody = '' }: APICallError): AiError {
+function explainCall(
+  { statusCode, isRetryable, responseBody = '' }: APICallError,
+  { photo }: Prompt,
+): AiError {
   if (statusCode === undefined) return new AiError('busy', 'Nothing answers at AI_URL.');
 
   const answered = `The AI provider answered ${statusCode}.`;
@@ -33,7 +36,7 @@ function explainCall({ statusCode, isRetryable, responseBody = '' }: APICallErro
   }
   if (statusCode === 404)
     return new AiError('misconfigured', `${answered} Check AI_MODEL and AI_URL.`);
-  if (statusCode >= 400 && ABOUT_PICTURES.test(responseBody.startsWith('{') ? responseBody : '')) {
+  if (photo && [400, 500].includes(statusCode) && ABOUT_PICTURES.test(responseBody)) {
     return new AiError('noPhotos', `${answered} AI_MODEL does not seem to read pictures.`);
   }
   if (isRetryable) return new AiError('busy', answered);

@@ -2,17 +2,16 @@ import { draftPlanSchema } from '@clicker/core/ai/lesson-plan';
 import { sketchSchema } from '@clicker/core/ai/sketch';
 import { summarySchema } from '@clicker/core/ai/summary';
 import { tutorReplySchema } from '@clicker/core/ai/tutor';
-import type { LanguageModel } from 'ai';
 import { insightSummaryPrompt } from '../prompts/insight-summary';
 import { lessonPlanPrompt } from '../prompts/lesson-plan';
 import { sketchPrompt } from '../prompts/sketch';
 import { tutorPrompt } from '../prompts/tutor';
 import type { AiProvider } from '../provider';
-import { askerOf } from './ask';
+import { askerOf, type ModelSettings } from './ask';
 import { draftQuiz } from './draft-quiz';
 
 /** `timeoutMs` is for each call to the model, of which a long quiz takes several. */
-export function modelProvider(model: LanguageModel, timeoutMs: number): AiProvider {
+export function modelProvider(model: ModelSettings, timeoutMs: number): AiProvider {
   const ask = askerOf(model, timeoutMs);
   return {
     quizDrafts: (order, work) => draftQuiz(ask, order, work),

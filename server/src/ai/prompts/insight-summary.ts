@@ -20,7 +20,7 @@ Give:
 - "overview": two to four sentences on what is going well and what is not.
 - "nextSteps": two or three things to do in the next lesson, each in one sentence.
 
-Say only what the figures show, and guess at no causes. Quote no percentage that is not in the data, not even a rounded one or a threshold. Refer to a pupil only by the placeholder, written exactly as given, and do not assume a gender.
+Say only what the figures show, and guess at no causes. Write percentages in the form 45%. Quote none that is not in the data, not even a rounded one or a threshold. Refer to a pupil only by the placeholder, written exactly as given, and do not assume a gender.
 
 ${FORMAT_RULE}
 ${DATA_RULE}`;
