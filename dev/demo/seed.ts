@@ -8,6 +8,7 @@ import { type Api, createApi } from '@clicker/phone/src/api/api';
 import { hasProblem } from '@clicker/phone/src/api/api-error';
 import { firstRow } from '@clicker/phone/src/store/first-row';
 import { inPages } from '@clicker/phone/src/store/upsert';
+import { setPro } from '@clicker/server/admin/pro';
 import { issueCodes } from '@clicker/server/codes/codes';
 import { attachClip } from '@clicker/server/content-team/attach-clip';
 import { withFile } from '@clicker/server/content-team/open-file';
@@ -59,6 +60,7 @@ async function createDemoSchool(api: Api, db: Database): Promise<void> {
 
   const rows = demoRows(user.id, user.schoolId, TEACHERS_CLASSES);
   await upload(api, accessToken, rows);
+  await setPro(db, DEMO_LOGINS.teacher, true);
   await addColleague(api, accessToken, user.schoolId);
   await addPrincipal(api, db, user.schoolId);
   await addFamily(api, accessToken, firstRow(rows.enrollments));

@@ -1,3 +1,4 @@
+import { clipboard } from '@clicker/phone/src/device/clipboard';
 import { databases } from '@clicker/phone/src/device/databases';
 import type { Device } from '@clicker/phone/src/device/device';
 import { display } from '@clicker/phone/src/device/display';
@@ -42,6 +43,7 @@ function showToast(message: string): void {
 export const device: Device = {
   alerts,
   bluetooth: radio,
+  clipboard,
   databases: inBrowser ? browserDatabases : databases,
   display,
   files: inBrowser ? browserFiles : files,

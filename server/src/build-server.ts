@@ -17,6 +17,7 @@ import { serveOpenApi } from './http/openapi';
 import { validateWithZod } from './http/validation';
 import { inboxRoute } from './inbox/routes';
 import { runJobs } from './jobs/run-jobs';
+import { noteRoutes } from './notes/routes';
 import { pictureRoutes } from './pictures/routes';
 import { schoolRoutes } from './schools/routes';
 import type { Services } from './services';
@@ -78,6 +79,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   server.register(pictureRoutes, services);
   server.register(contentRoutes, services);
   server.register(clipRoute, services);
+  server.register(noteRoutes, services);
   server.register(aiRoutes, services);
   server.register(runJobs, { services, pool: services.db.$client });
 

@@ -3,6 +3,7 @@ import { schoolEndpoints } from '@clicker/core/api/school';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@clicker/core/sync/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { aDoubt } from '../support/ai';
+import { aNote } from '../support/notes';
 import { aJpeg } from '../support/pictures';
 import { aSignUp } from '../support/rows';
 import { startServer } from '../support/server';
@@ -25,6 +26,12 @@ const theClass = ({ schoolClass }) => ({ classId: schoolClass.id });
 const theEntry = ({ entry }) => ({ enrollmentId: entry.id });
 const teachersEmail = ({ teacher }) => ({ email: teacher.credentials.email });
 const ownPassword = (_cast, caller) => ({ password: caller?.credentials.password });
+
+async function teachersNote({ teacher }) {
+  const note = aNote(teacher.user);
+  await teacher.pushOne('notes', note);
+  return { noteId: note.id };
+}
 
 /**
  * Those who are `allowed` get `outcome`, which is "done" unless it says otherwise. The others are
@@ -86,6 +93,14 @@ const MATRIX = {
   },
   'POST /ai/job': { allowed: [...TEACHERS, ...STUDENTS], body: someJob, outcome: 'notFound' },
   'POST /ai/remove': { allowed: [...TEACHERS, ...STUDENTS], body: someJob },
+
+  'POST /notes/share': { allowed: ['teacher'], body: teachersNote },
+  'POST /notes/stop-sharing': { allowed: ['teacher'], body: teachersNote },
+  'POST /notes/open': {
+    allowed: [...TEACHERS, ...STUDENTS],
+    body: () => ({ code: 'AAAAAAAA', after: null }),
+    outcome: 'wrongCode',
+  },
 
   'POST /account/details': { allowed: SIGNED_IN, body: nothing },
   'POST /account/send-verification': { allowed: WITH_EMAIL, body: nothing },

@@ -13,12 +13,14 @@ import {
   aPracticeSheet,
   aStart,
 } from '../support/homework';
+import { aNote, aStroke } from '../support/notes';
 import {
   aCurriculumEntry,
   aFolder,
   aPlacement,
   aPlan,
   aTutorTurn,
+  newRow,
   aLesson,
   aReport,
   aSheet,
@@ -53,6 +55,14 @@ const card = await pushedBy('student', 'flashcards', aFlashcard(people.student.u
 const certificate = await pushedBy('student', 'certificates', aCertificate(people.student.user));
 const turn = await pushedBy('student', 'tutorTurns', aTutorTurn(people.student.user));
 const plan = await pushedBy('teacher', 'lessonPlans', aPlan(people.teacher.user));
+const note = await pushedBy('teacher', 'notes', aNote(people.teacher.user));
+const stroke = await pushedBy('teacher', 'noteShapes', aStroke(note));
+await people.teacher.pushOne('activityImages', {
+  ...newRow(),
+  id: people.teacher.user.id,
+  builtIn: 'boat',
+  pictureId: null,
+});
 const correction = { ...correctionOf(session, session.questions[0], 0, 0), updatedAt: 1 };
 await people.teacher.pushOne('corrections', correction);
 
@@ -94,6 +104,9 @@ const MATRIX = [
   ['certificates',      "the student's",       certificate.id,              ['student', 'parent'],                                      []],
   ['tutorTurns',        "the student's",       turn.id,                     ['student'],                                                ['student']],
   ['lessonPlans',       "the teacher's",       plan.id,                     ['teacher'],                                                ['teacher']],
+  ['notes',             "the teacher's",       note.id,                     ['teacher'],                                                ['teacher']],
+  ['noteShapes',        "the teacher's",       stroke.id,                   ['teacher'],                                                ['teacher']],
+  ['activityImages',    "the teacher's",       idOf('teacher'),             ['teacher'],                                                ['teacher']],
   ['corrections',       "the class's",         correction.id,               ['teacher', 'student', 'classmate', 'parent'],              ['teacher']],
   ['classTallies',      "the class's",         session.id,                  ['principal'],                                              []],
   ['syncTimes',         "the teacher's",       idOf('teacher'),             ['principal'],                                              []],

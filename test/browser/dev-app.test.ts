@@ -85,3 +85,21 @@ test('homework goes from the teacher to the family and back', { timeout: SLOW_MS
     expect(await adult.text(/^\d \/ 2$/)).toBe('1 / 2');
   }
 });
+
+test('a drawing is still there after a reload', { timeout: SLOW_MS }, async () => {
+  const phone = await aDeviceOf('teacher');
+  await phone.tap('Airplane mode', 'switch');
+  await phone.tap('Whiteboard', 'tab');
+  await phone.tap('New board');
+  await phone.spoken('Whiteboard with 0 shapes');
+  await phone.drag([60, 200], [300, 400]);
+  const drawn = await phone.firstPathIn('Whiteboard with 1 shape');
+  await phone.tap('Back');
+  await phone.spoken(/^Share, rename or delete \d/);
+
+  await phone.killAndReopen();
+  await phone.tap('Whiteboard', 'tab');
+  await phone.tap(/^\d+ \w+, \d+:\d+/);
+
+  expect(await phone.firstPathIn('Whiteboard with 1 shape')).toBe(drawn);
+});

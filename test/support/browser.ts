@@ -42,7 +42,9 @@ export async function startDevApp() {
     async openDevice() {
       const context = await browser.newContext({ viewport: { width: 390, height: 844 } });
       const page = await context.newPage();
-      await page.goto(appUrl, { timeout: FIRST_BUNDLE_MS });
+      // A screen that loads lazily is bundled when it is first opened.
+      page.setDefaultTimeout(FIRST_BUNDLE_MS);
+      await page.goto(appUrl);
       return deviceOn(page);
     },
 
@@ -66,6 +68,14 @@ function deviceOn(page) {
     type,
     text: (shown) => inSight(page.getByText(shown)).innerText(),
     spoken: (label) => inSight(page.getByLabel(label)).waitFor(),
+    async drag(from, to) {
+      await page.mouse.move(...from);
+      await page.mouse.down();
+      await page.mouse.move(...to, { steps: 10 });
+      await page.mouse.up();
+    },
+    firstPathIn: (label) =>
+      inSight(page.getByLabel(label)).locator('path').first().getAttribute('d'),
     killAndReopen: () => page.reload(),
     async signIn(login, password) {
       await type('Email or username', login);

@@ -15,6 +15,7 @@ export const CODE_SHAPES = {
   class: { alphabet: LETTERS, length: 6 },
   slip: { alphabet: LETTERS, length: 10 },
   invitation: { alphabet: LETTERS, length: 10 },
+  note: { alphabet: LETTERS, length: 8 },
   parentLink: { alphabet: DIGITS, length: 6 },
   verification: { alphabet: DIGITS, length: 6 },
   passwordReset: { alphabet: DIGITS, length: 8 },

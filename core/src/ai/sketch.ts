@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { text } from '../rows/fields';
+import { INKS } from '../rows/note';
 import { audienceSchema, modelText } from './fields';
 
 /** A sketch is drawn in a square of this side, with y growing downwards. */
 export const SKETCH_SIZE = 100;
-
-export const INKS = ['black', 'blue', 'red', 'green', 'orange'] as const;
 
 export const SHAPE_KINDS = ['line', 'arrow', 'polygon', 'ellipse', 'label'] as const;
 

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { type ActivityImage, activityImageSchema } from './activity-image';
 import {
   type Assignment,
   type AssignmentItem,
@@ -17,6 +18,7 @@ import { type Flashcard, flashcardRowSchema } from './flashcard';
 import { type Folder, folderSchema } from './folder';
 import { type Kit, kitSchema } from './kit';
 import { type LessonPlan, lessonPlanSchema } from './lesson-plan';
+import { type Note, noteSchema, type NoteShape, noteShapeSchema } from './note';
 import { type ParentLink, parentLinkSchema } from './parent-link';
 import { type Placement, placementSchema } from './placement';
 import { type PracticeSheet, practiceSheetSchema } from './practice-sheet';
@@ -57,6 +59,9 @@ export const TABLE_NAMES = [
   'certificates',
   'tutorTurns',
   'lessonPlans',
+  'activityImages',
+  'notes',
+  'noteShapes',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];
@@ -87,6 +92,9 @@ export interface Rows {
   certificates: Certificate;
   tutorTurns: TutorTurn;
   lessonPlans: LessonPlan;
+  activityImages: ActivityImage;
+  notes: Note;
+  noteShapes: NoteShape;
 }
 
 /** A row as the app writes it. Sync adds `updatedAt` once it knows the server's time. */
@@ -118,4 +126,7 @@ export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   certificates: certificateSchema,
   tutorTurns: tutorTurnSchema,
   lessonPlans: lessonPlanSchema,
+  activityImages: activityImageSchema,
+  notes: noteSchema,
+  noteShapes: noteShapeSchema,
 };

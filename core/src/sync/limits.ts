@@ -3,6 +3,9 @@ import type { TableName } from '../rows/tables';
 /** Rows in one push, or in one page of a pull. */
 export const MAX_BATCH_ROWS = 500;
 
+/** A principal's rows are many and all small, so their pages may be longer. */
+export const MAX_PRINCIPALS_ROWS = 4000;
+
 /** A row of these can be fifty times the size of any other. */
 export const BULKY_TABLES: TableName[] = [
   'sessions',

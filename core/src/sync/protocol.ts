@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, timestamp } from '../rows/fields';
 import { type Rows, rowSchemas, TABLE_NAMES, type TableName } from '../rows/tables';
-import { MAX_BATCH_ROWS } from './limits';
+import { MAX_BATCH_ROWS, MAX_PRINCIPALS_ROWS } from './limits';
 
 /** Raise it with each new table or field, so that an updated app pulls what it used to ignore. */
 export const PROTOCOL_VERSION = 2;
@@ -74,7 +74,7 @@ export type PushReply = z.infer<typeof pushReplySchema>;
 export const pullRequestSchema = z.object({
   /** The cursor of the last page applied. Without one, the pull starts from the beginning. */
   since: z.string().optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_BATCH_ROWS).default(MAX_BATCH_ROWS),
+  limit: z.coerce.number().int().min(1).max(MAX_PRINCIPALS_ROWS).default(MAX_BATCH_ROWS),
   writerId: id.optional(),
 });
 

@@ -1,10 +1,12 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, RefObject } from 'react';
+import type { View } from 'react-native';
 import type { Bluetooth, Permission } from './bluetooth/bluetooth';
 
 /** Everything the app needs from the phone it runs on. The entry point hands one to `<App>`. */
 export interface Device {
   alerts: Alerts;
   bluetooth: Bluetooth;
+  clipboard: Clipboard;
   databases: Databases;
   display: Display;
   files: Files;
@@ -35,6 +37,11 @@ export interface Alerts {
   show: (alert: { title: string; body: string; target: AlertTarget }) => Promise<void>;
   /** Also reports a tap that launched the app. Returns a function that stops it. */
   onTap: (listener: (target: AlertTarget) => void) => () => void;
+}
+
+export interface Clipboard {
+  /** Empty when it holds no text, or the user would not let the app paste. */
+  read: () => Promise<string>;
 }
 
 export type SqlValue = string | number | null;
@@ -115,6 +122,8 @@ export interface Secrets {
 export interface Sharing {
   shareText: (message: string) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** Shares what a view shows, as a PNG. */
+  shareView: (fileName: string, view: RefObject<View | null>) => Promise<void>;
   /** `write` builds the file piece by piece. */
   shareFile: (
     fileName: string,

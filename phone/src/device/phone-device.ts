@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createAlerts } from './alerts';
 import { createBluetooth } from './bluetooth/ble-plx';
+import { clipboard } from './clipboard';
 import { databases } from './databases';
 import type { Device } from './device';
 import { display } from './display';
@@ -20,6 +21,7 @@ export function createPhoneDevice(serverUrl: string): Device {
   return {
     alerts: createAlerts(),
     bluetooth: createBluetooth(),
+    clipboard,
     databases,
     display,
     files,

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from './device';
 
 /** In points. iOS takes its margins from here, and Android from the page's own CSS. */
@@ -14,6 +15,12 @@ function sharedFolder(): Directory {
   return folder;
 }
 
+async function shareAs(fileName: string, uri: string): Promise<void> {
+  const named = new File(sharedFolder(), fileName);
+  await new File(uri).move(named, { overwrite: true });
+  await shareAsync(named.uri);
+}
+
 // Both systems tell a file's type from its name.
 export const sharing: Sharing = {
   async shareText(message) {
@@ -21,10 +28,13 @@ export const sharing: Sharing = {
   },
 
   async sharePdf(fileName, html) {
-    const printed = new File((await printToFileAsync({ html, ...A4 })).uri);
-    const named = new File(sharedFolder(), fileName);
-    await printed.move(named, { overwrite: true });
-    await shareAsync(named.uri);
+    await shareAs(fileName, (await printToFileAsync({ html, ...A4 })).uri);
+  },
+
+  async shareView(fileName, view) {
+    const captured = await captureRef(view, { format: 'png' });
+    // iOS gives a bare path.
+    await shareAs(fileName, captured.startsWith('/') ? `file://${captured}` : captured);
   },
 
   async shareFile(fileName, write) {

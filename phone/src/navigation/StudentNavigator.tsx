@@ -14,6 +14,7 @@ import { TutorScreen } from '../features/tutor/TutorScreen';
 import { BookOpen, ChartLine, House, MessageCircle, NotebookPen } from '../ui/icons';
 import { commonScreens } from './common-screens';
 import { familyScreens } from './family-screens';
+import { lessonScreens } from './lesson-screens';
 import { Stack, StackNavigator, Tab, TabNavigator, tabOptions } from './navigators';
 
 // These import the question bank, which is too large to load while the app starts.
@@ -41,6 +42,7 @@ export function StudentNavigator(): ReactNode {
         <Stack.Screen name="MyClasses" component={MyClassesScreen} />
         <Stack.Screen name="JoinClass" component={JoinClassScreen} />
         <Stack.Screen name="Parents" component={ParentsScreen} />
+        {lessonScreens}
         {familyScreens}
         {commonScreens}
       </StackNavigator>

@@ -1,5 +1,6 @@
 import { lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityImageScreen } from '../features/activity-image/ActivityImageScreen';
 import { AssignmentActionsScreen } from '../features/assignments/AssignmentActionsScreen';
 import { AssignmentScreen } from '../features/assignments/AssignmentScreen';
 import { PupilsWorkScreen } from '../features/assignments/PupilsWorkScreen';
@@ -36,14 +37,19 @@ import { PupilScreen } from '../features/roster/PupilScreen';
 import { MoreScreen } from '../features/settings/MoreScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { AiSummaryScreen } from '../features/summaries/AiSummaryScreen';
-import { ChartLine, Ellipsis, Library, Users } from '../ui/icons';
+import { NoteActionsScreen } from '../features/whiteboard/NoteActionsScreen';
+import { NotesScreen } from '../features/whiteboard/NotesScreen';
+import { ChartLine, Ellipsis, Library, Presentation, Users } from '../ui/icons';
 import { commonScreens } from './common-screens';
 import { insightScreens } from './insight-screens';
+import { CANVAS_OPTIONS, lessonScreens } from './lesson-screens';
 import { Stack, StackNavigator, Tab, TabNavigator, tabOptions } from './navigators';
+import { proScreens } from './pro-screens';
 import { staffScreens } from './staff-screens';
 
-// These import the question bank or MathJax, which are too large to load while the app starts.
+// These import the question bank, MathJax or Reanimated, which are too large to load while the app starts.
 const AssignScreen = lazy(() => import('../features/assign/AssignScreen'));
+const BoardScreen = lazy(() => import('../features/whiteboard/BoardScreen'));
 const PlanScreen = lazy(() => import('../features/lesson-plans/PlanScreen'));
 
 export function TeacherNavigator(): ReactNode {
@@ -72,6 +78,8 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="NewPlan" component={NewPlanScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="EditPlan" component={EditPlanScreen} />
+      <Stack.Screen name="Board" component={BoardScreen} options={CANVAS_OPTIONS} />
+      <Stack.Screen name="NoteActions" component={NoteActionsScreen} />
       <Stack.Screen name="AiSummary" component={AiSummaryScreen} />
       <Stack.Screen name="EditQuiz" component={EditQuizScreen} />
       <Stack.Screen name="ChooseQuiz" component={ChooseQuizScreen} />
@@ -84,6 +92,9 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="AssignmentActions" component={AssignmentActionsScreen} />
       <Stack.Screen name="PupilsWork" component={PupilsWorkScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="ActivityImage" component={ActivityImageScreen} />
+      {proScreens}
+      {lessonScreens}
       {insightScreens}
       {staffScreens}
       {commonScreens}
@@ -104,6 +115,11 @@ function TeacherTabs(): ReactNode {
         name="Library"
         component={LibraryScreen}
         options={tabOptions(t('library.title'), Library)}
+      />
+      <Tab.Screen
+        name="Whiteboard"
+        component={NotesScreen}
+        options={tabOptions(t('board.title'), Presentation)}
       />
       <Tab.Screen
         name="Insights"

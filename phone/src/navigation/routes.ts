@@ -1,24 +1,31 @@
+import type { Game } from '@clicker/core/class-kit/games';
 import type { OutlineItem } from '@clicker/core/curriculum/outline';
 import type { Purpose } from '@clicker/core/homework/attempt';
 import type { Course } from '@clicker/core/rows/course';
 import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
+import type { ShownQuestion } from '@clicker/core/rows/question';
+import type { SimulationId } from '@clicker/core/simulations/catalogue';
 import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ChapterOrder } from '../features/assign/plan';
+import type { Room } from '../features/class-kit/class-kit';
 import type { Filter } from '../features/dashboard/dashboard';
 import type { QuestionForm } from '../features/editor/question-form';
+import type { GamePlan } from '../features/games/game-session';
 import type { Period } from '../features/insights/period';
 import type { Draw } from '../features/practice/draw';
 
-/** Why the question bank was opened. With neither, it makes a quiz for the library. */
+/** Why the question bank was opened. With none of these, it makes a quiz for the library. */
 export interface BankUse {
   /** To make a quiz and start it in this class. */
   classId?: string;
   /** To add questions to the quiz in the editor, which has room for so many more. */
   editing?: { quizId: string; room: number };
+  /** To put one question on this whiteboard. */
+  noteId?: string;
 }
 
 interface NamedPlace {
@@ -50,6 +57,7 @@ export type Routes = {
   Tabs: undefined;
   Classes: undefined;
   Library: undefined;
+  Whiteboard: undefined;
   Insights: undefined;
   Home: undefined;
   Practice: undefined;
@@ -89,6 +97,21 @@ export type Routes = {
   NewPlan: undefined;
   Plan: { planId: string };
   EditPlan: { planId: string };
+
+  /** For an id that is not yet a note's, it begins one. */
+  Board: { noteId: string; question?: ShownQuestion };
+  NoteActions: { noteId: string };
+  SharedNote: undefined;
+  Simulations: undefined;
+  Simulation: { id: SimulationId };
+
+  Pro: { classId?: string };
+  NamePicker: Room;
+  Groups: Room;
+  Scoreboard: Room;
+  ClassTimer: undefined;
+  GameSetup: Room & { game: Game };
+  Game: { plan: GamePlan; onTv: boolean };
 
   Bank: { use: BankUse; board?: string; grade?: number };
   BankSubject: NamedPlace & { use: BankUse };
@@ -149,6 +172,7 @@ export type Routes = {
   Export: undefined;
   DeleteAccount: undefined;
   Settings: undefined;
+  ActivityImage: undefined;
   Sync: undefined;
   SignInAgain: undefined;
 };

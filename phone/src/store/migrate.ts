@@ -9,6 +9,7 @@ import { homework } from './migrations/007-homework';
 import { tallies } from './migrations/008-tallies';
 import { insights } from './migrations/009-insights';
 import { ai } from './migrations/010-ai';
+import { classroom } from './migrations/011-classroom';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
 export const MIGRATIONS = [
@@ -22,6 +23,7 @@ export const MIGRATIONS = [
   tallies,
   insights,
   ai,
+  classroom,
 ];
 
 export async function migrate(connection: SqlConnection): Promise<void> {

@@ -8,6 +8,7 @@ import type { Rows, TableName } from '@clicker/core/rows/tables';
 import { ROLES } from '@clicker/core/rows/user';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { lessonPlans, tutorTurns } from './ai-tables';
+import { activityImages, notes, noteShapes } from './classroom-tables';
 import { assignmentItems, assignments, assignmentStarts } from './homework-tables';
 import { certificates, flashcards, practiceSheets } from './practice-tables';
 import { syncedColumns } from './synced-columns';
@@ -188,4 +189,7 @@ export const syncedTables = {
   certificates,
   tutorTurns,
   lessonPlans,
+  activityImages,
+  notes,
+  noteShapes,
 } satisfies { [Table in TableName]: { $inferSelect: Rows[Table] } };

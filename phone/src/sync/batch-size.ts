@@ -1,4 +1,4 @@
-import { MAX_BATCH_ROWS } from '@clicker/core/sync/limits';
+import { MAX_PRINCIPALS_ROWS } from '@clicker/core/sync/limits';
 
 /** Fifty sheets of fifty answers gzip to less than 50 kbit/s carries within the timeout. */
 const FIRST_ROWS = 50;
@@ -17,7 +17,7 @@ export class BatchSize {
   /** Only a full batch shows that the link could carry more. */
   recordSuccess(rows: number, elapsedMs: number): void {
     if (rows >= this.current && elapsedMs < QUICK_MS) {
-      this.current = Math.min(this.current * 2, MAX_BATCH_ROWS);
+      this.current = Math.min(this.current * 2, MAX_PRINCIPALS_ROWS);
     }
   }
 

@@ -1,4 +1,5 @@
 import type { TableName } from '@clicker/core/rows/tables';
+import { MAX_BATCH_ROWS } from '@clicker/core/sync/limits';
 import {
   countRows,
   type PerTable,
@@ -24,7 +25,7 @@ export async function upload(transfer: Transfer, firstReading: ClockReading): Pr
     // One transaction, so that no edit can slip into the batch without a stamp.
     const batch = await store.write(async (db) => {
       await stampEdits(db, store.userId, clocks);
-      return nextBatch(db, size.rows);
+      return nextBatch(db, Math.min(size.rows, MAX_BATCH_ROWS));
     });
     if (batch.size === 0) return;
 

@@ -32,7 +32,7 @@ export function Text(props: Props): ReactNode {
     <NativeText
       role={role}
       numberOfLines={lines}
-      maxFontSizeMultiplier={LARGEST_FONT_SIZE / font.fontSize}
+      maxFontSizeMultiplier={Math.max(1, LARGEST_FONT_SIZE / font.fontSize)}
       style={[styles.text, font, { lineHeight, color: colors[color] }, centered && styles.centered]}
     >
       {children}
@@ -42,7 +42,7 @@ export function Text(props: Props): ReactNode {
 
 function lineHeightOf(text: string, variant: TextVariant): number | undefined {
   if (ARABIC_SCRIPT.test(text)) return undefined;
-  const ratio = variant === 'count' ? DIGITS_LINE_HEIGHT : LINE_HEIGHT;
+  const ratio = variant === 'count' || variant === 'clock' ? DIGITS_LINE_HEIGHT : LINE_HEIGHT;
   return Math.round(textVariants[variant].fontSize * ratio);
 }
 

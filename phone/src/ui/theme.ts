@@ -15,6 +15,7 @@ export const lightColors = {
   onGold: '#3D1A00',
   right: '#17753A',
   wrong: '#B3261E',
+  blue: '#1D5FD1',
   shade: '#FFC795',
   faint: '#C9BDB5',
   scrim: '#00000080',
@@ -40,6 +41,7 @@ export const darkColors: Colors = {
   onGold: '#221A15',
   right: '#7FD79A',
   wrong: '#FFB4AB',
+  blue: '#9CC2FF',
   shade: '#86450F',
   faint: '#5C5049',
   scrim: '#000000B3',
@@ -73,6 +75,9 @@ export const textVariants = {
   heading: { fontSize: 20, fontWeight: '600' },
   question: { fontSize: 24, fontWeight: '600' },
   count: { fontSize: 40, fontWeight: '700' },
+  /** These two are read from the back of the room. */
+  poster: { fontSize: 40, fontWeight: '700' },
+  clock: { fontSize: 96, fontWeight: '700' },
 } as const;
 
 export type TextVariant = keyof typeof textVariants;

@@ -20,6 +20,7 @@ export const GUESS_LIMITS = {
   passwordReset: { perSubjectAtAddress: 10, perSubject: 200, perAddress: 300 },
   verification: { perSubject: 10, perAddress: 600 },
   class: { perSubject: 20, perAddress: 600 },
+  note: { perSubject: 20, perAddress: 600 },
   slip: { perSubject: 20, perAddress: 1000 },
   invitation: { perAddress: 200 },
   // Only six digits, and a guess is tried against every child's code at once. An address has just

@@ -1,5 +1,6 @@
 import { and, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { type Reader, readFilter } from '../sync/reader';
+import { activityImages } from '../tables/activity-images';
 import { assignmentRules, assignments } from '../tables/assignments';
 import { pictures } from '../tables/pictures';
 import { questions } from '../tables/questions';
@@ -14,6 +15,14 @@ export function isInQuestion(): SQL {
     isNull(questions.deletedAt),
   );
   return sql`EXISTS (SELECT FROM ${questions} WHERE ${namesIt})`;
+}
+
+export function isActivityImage(): SQL {
+  const namesIt = and(
+    eq(activityImages.id, pictures.ownerId),
+    eq(activityImages.pictureId, pictures.id),
+  );
+  return sql`EXISTS (SELECT FROM ${activityImages} WHERE ${namesIt})`;
 }
 
 /** In a session or an assignment. With a reader, only those that they may read count. */

@@ -1,10 +1,12 @@
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { SyncedTable } from '../sync/synced-table';
+import { activityImages } from '../tables/activity-images';
 import { certificates } from '../tables/certificates';
 import { flashcards } from '../tables/flashcards';
 import { folders } from '../tables/folders';
 import { kits } from '../tables/kits';
 import { lessonPlans } from '../tables/lesson-plans';
+import { notes, noteShapes } from '../tables/notes';
 import { placements } from '../tables/placements';
 import { practiceSheets } from '../tables/practice-sheets';
 import { questionReports } from '../tables/question-reports';
@@ -25,4 +27,7 @@ export const OWN_ROWS: { table: SyncedTable<unknown>; ownerId: PgColumn }[] = [
   { table: certificates, ownerId: certificates.studentId },
   { table: tutorTurns, ownerId: tutorTurns.studentId },
   { table: lessonPlans, ownerId: lessonPlans.ownerId },
+  { table: activityImages, ownerId: activityImages.id },
+  { table: notes, ownerId: notes.ownerId },
+  { table: noteShapes, ownerId: noteShapes.ownerId },
 ];

@@ -1,4 +1,5 @@
 import { TABLE_NAMES } from '@clicker/core/rows/tables';
+import { MAX_BATCH_ROWS } from '@clicker/core/sync/limits';
 import {
   countRows,
   type PerTable,
@@ -33,8 +34,10 @@ export async function pull(
 ): Promise<PullReply> {
   const { role, schoolId } = await loadActor(services.db, userId);
   if (role === 'teacher') await noteSync(services, userId);
-  if (role !== 'principal' || !schoolId)
-    return readPage(services.db, userId, protocolVersion, request);
+  if (role !== 'principal' || !schoolId) {
+    const limit = Math.min(request.limit, MAX_BATCH_ROWS);
+    return readPage(services.db, userId, protocolVersion, { ...request, limit });
+  }
 
   // A job keeps the tallies nearly current. The rest is counted now, so that they are exact.
   const isStillCounting = await recountPage(services, schoolId);

@@ -1,4 +1,5 @@
 import type { Rows, TableName } from '@clicker/core/rows/tables';
+import { activityImageRules } from '../tables/activity-images';
 import { assignmentItemRules } from '../tables/assignment-items';
 import { assignmentStartRules } from '../tables/assignment-starts';
 import { assignmentRules } from '../tables/assignments';
@@ -12,6 +13,7 @@ import { flashcardRules } from '../tables/flashcards';
 import { folderRules } from '../tables/folders';
 import { kitRules } from '../tables/kits';
 import { lessonPlanRules } from '../tables/lesson-plans';
+import { noteRules, noteShapeRules } from '../tables/notes';
 import { parentLinkRules } from '../tables/parent-links';
 import { placementRules } from '../tables/placements';
 import { practiceSheetRules } from '../tables/practice-sheets';
@@ -52,4 +54,7 @@ export const rulesByTable: { [Table in TableName]: TableRules<Rows[Table]> } = {
   certificates: certificateRules,
   tutorTurns: tutorTurnRules,
   lessonPlans: lessonPlanRules,
+  activityImages: activityImageRules,
+  notes: noteRules,
+  noteShapes: noteShapeRules,
 };

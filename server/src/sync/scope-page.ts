@@ -9,7 +9,8 @@ import type { Scope } from './scopes';
 
 /**
  * How far past the cursor one page looks. Most of a school's rows are someone else's, and without
- * a bound every page would search all that remain of them.
+ * a bound every page would search all that remain of them. A principal reads nearly the whole of
+ * each table that they read at all, and needs none.
  */
 const MAX_VERSIONS_PER_PAGE = 20_000;
 
@@ -38,10 +39,11 @@ export async function readScopePage(
 ): Promise<ScopePage> {
   if (limit === 0 || position === scope.version) return { rows: {}, position };
 
+  const reach = puller.actor.role === 'principal' ? Infinity : MAX_VERSIONS_PER_PAGE;
   const searched: VersionRange = {
     scopeId: scope.id,
     after: position,
-    upTo: Math.min(position + MAX_VERSIONS_PER_PAGE, scope.version),
+    upTo: Math.min(position + reach, scope.version),
   };
   const found = await findVersions(snapshot, puller, searched, limit + 1);
   const bulky = found.filter(({ tableName }) => BULKY_TABLES.includes(tableName));

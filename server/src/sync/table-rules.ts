@@ -61,3 +61,9 @@ export function checkOwningTeacher<Row extends { ownerId: string }>(actor: Actor
     return actor.role === 'teacher' && isOwner ? change.pushed : 'forbidden';
   };
 }
+
+/** The check for a row of which each teacher has one, under their own id. */
+export function checkTeachersOwnId<Row extends { id: string }>(actor: Actor): WriteCheck<Row> {
+  return ({ pushed }) =>
+    actor.role === 'teacher' && pushed.id === actor.id ? pushed : 'forbidden';
+}

@@ -4,8 +4,8 @@ import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
 
-/** A class's code serves many pupils, and is kept on the class. */
-export type SingleUseKind = Exclude<CodeKind, 'class'>;
+/** The code of a class or a note serves many, and is kept on its row. */
+export type SingleUseKind = Exclude<CodeKind, 'class' | 'note'>;
 
 /** Codes that have been issued and not yet used. Never synced. */
 export const codes = pgTable(

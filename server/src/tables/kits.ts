@@ -2,7 +2,7 @@ import type { Kit, KitClicker } from '@clicker/core/rows/kit';
 import { eq } from 'drizzle-orm';
 import { index, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import { syncedColumns } from '../sync/synced-table';
-import type { TableRules } from '../sync/table-rules';
+import { checkTeachersOwnId, type TableRules } from '../sync/table-rules';
 
 export const kits = pgTable(
   'kits',
@@ -17,8 +17,5 @@ export const kits = pgTable(
 export const kitRules: TableRules<Kit> = {
   table: kits,
   readBy: { teacher: ({ id }) => eq(kits.id, id) },
-  writeCheck(actor) {
-    return ({ pushed }) =>
-      actor.role === 'teacher' && pushed.id === actor.id ? pushed : 'forbidden';
-  },
+  writeCheck: checkTeachersOwnId,
 };

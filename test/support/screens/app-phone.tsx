@@ -50,6 +50,7 @@ export class AppPhone {
   /** Each time the app listened. It lasts until the test calls its `hear`. */
   listened = [];
   microphone = 'granted';
+  copied = '';
   keptAwake = 0;
   // What the system's pickers will answer.
   nextFile = { outcome: 'cancelled' };
@@ -64,6 +65,7 @@ export class AppPhone {
   private device = {
     alerts: this.alerts,
     bluetooth: this.radio,
+    clipboard: { read: async () => this.copied },
     network: this.network,
     secrets: secretsInMemory(),
     databases: {
@@ -102,6 +104,7 @@ export class AppPhone {
       eraseFiles: () => this.shared.splice(0),
       shareText: async (message) => this.shared.push(message),
       sharePdf: async (_fileName, html) => this.shared.push(html),
+      shareView: async (fileName) => this.shared.push(fileName),
       shareFile: async (_fileName, write) => {
         const parts = [];
         await write((text) => parts.push(text));

@@ -15,6 +15,7 @@ export interface AiJob<Task extends AiTask> {
   start: (input: AiInputs[Task], names?: string[]) => void;
   /** Cancels the job, or throws its outcome away. */
   drop: () => void;
+  isDropping: boolean;
 }
 
 /** The job outlives the screen and the app. It is taken up again when its screen next opens. */
@@ -39,6 +40,7 @@ export function useAiJob<Task extends AiTask>(task: Task, slot: string = task): 
     job,
     wait: followedId ? wait : null,
     start: (input, names) => start.mutate({ slot, task, input, names }),
+    isDropping: drop.isPending || (drop.isSuccess && query.isFetching),
     drop() {
       drop.mutate(slot);
       if (followedId) void removeFromServer(account, followedId);

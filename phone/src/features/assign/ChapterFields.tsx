@@ -54,46 +54,13 @@ export function useChapterOrder(
 }
 
 export function ChapterFields({ form }: { form: ChapterForm }): ReactNode {
-  const { syllabuses, chosen, languages, order, change } = form;
+  const { chosen, languages, change } = form;
   const { t } = useTranslation();
-  const chapters =
-    syllabuses?.find(({ course }) => course.subject === chosen.subject)?.chapters ?? [];
 
   return (
     <>
       <Column padded gap="medium">
-        {syllabuses && (
-          <>
-            <ListField
-              label={t('classes.subject')}
-              options={syllabuses.map((each) => ({
-                value: each.course.subject,
-                label: each.subjectName,
-              }))}
-              emptyTitle={t('curriculum.subjects.empty')}
-              value={chosen.subject}
-              onChange={(subject) => change({ subject, chapterKey: undefined })}
-            />
-            <ListField
-              label={t('assign.chapter')}
-              options={chapters.map(({ key, name }) => ({ value: key, label: name }))}
-              emptyTitle={t('curriculum.chapters.empty')}
-              value={chosen.chapterKey}
-              onChange={(chapterKey) => change({ chapterKey, topicId: null })}
-            />
-          </>
-        )}
-        {order && (
-          <ListField
-            label={t('assign.topic')}
-            options={[
-              { value: null, label: syllabuses ? t('assign.wholeChapter') : order.chapter.name },
-              ...order.chapter.topics.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={chosen.topicId}
-            onChange={(topicId) => change({ topicId })}
-          />
-        )}
+        <ChapterPickers form={form} />
       </Column>
       <DrawChoices choices={chosen} languages={languages} onChange={change} />
       <SwitchRow
@@ -102,6 +69,50 @@ export function ChapterFields({ form }: { form: ChapterForm }): ReactNode {
         on={chosen.personalised}
         onChange={(personalised) => change({ personalised })}
       />
+    </>
+  );
+}
+
+export function ChapterPickers({ form }: { form: ChapterForm }): ReactNode {
+  const { syllabuses, chosen, order, change } = form;
+  const { t } = useTranslation();
+  const chapters =
+    syllabuses?.find(({ course }) => course.subject === chosen.subject)?.chapters ?? [];
+
+  return (
+    <>
+      {syllabuses && (
+        <>
+          <ListField
+            label={t('classes.subject')}
+            options={syllabuses.map((each) => ({
+              value: each.course.subject,
+              label: each.subjectName,
+            }))}
+            emptyTitle={t('curriculum.subjects.empty')}
+            value={chosen.subject}
+            onChange={(subject) => change({ subject, chapterKey: undefined })}
+          />
+          <ListField
+            label={t('assign.chapter')}
+            options={chapters.map(({ key, name }) => ({ value: key, label: name }))}
+            emptyTitle={t('curriculum.chapters.empty')}
+            value={chosen.chapterKey}
+            onChange={(chapterKey) => change({ chapterKey, topicId: null })}
+          />
+        </>
+      )}
+      {order && (
+        <ListField
+          label={t('assign.topic')}
+          options={[
+            { value: null, label: syllabuses ? t('assign.wholeChapter') : order.chapter.name },
+            ...order.chapter.topics.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={chosen.topicId}
+          onChange={(topicId) => change({ topicId })}
+        />
+      )}
     </>
   );
 }

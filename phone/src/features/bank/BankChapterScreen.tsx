@@ -22,8 +22,12 @@ import { EditOutlineButton } from './OutlineList';
 import { QuestionPreview } from './QuestionPreview';
 import { UseQuestionsButton } from './UseQuestionsButton';
 
-export default function BankChapterScreen({ route }: ScreenProps<'BankChapter'>): ReactNode {
+export default function BankChapterScreen({
+  route,
+  navigation,
+}: ScreenProps<'BankChapter'>): ReactNode {
   const { path, name, use } = route.params;
+  const { noteId } = use;
   const { t } = useTranslation();
   const { newId } = useDevice();
   const isTeacher = useAccount().role === 'teacher';
@@ -83,7 +87,7 @@ export default function BankChapterScreen({ route }: ScreenProps<'BankChapter'>)
               onPress={() => setSeed(newId())}
             />
           </Grow>
-          {isTeacher && (
+          {isTeacher && !noteId && (
             <Grow>
               <UseQuestionsButton
                 use={use}
@@ -108,7 +112,17 @@ export default function BankChapterScreen({ route }: ScreenProps<'BankChapter'>)
         }
         items={drawn}
         keyOf={({ bankId }) => bankId}
-        renderItem={(question, index) => <QuestionPreview question={question} number={index + 1} />}
+        renderItem={(question, index) => (
+          <QuestionPreview question={question} number={index + 1}>
+            {noteId ? (
+              <Button
+                kind="tonal"
+                label={t('board.put')}
+                onPress={() => navigation.popTo('Board', { noteId, question })}
+              />
+            ) : null}
+          </QuestionPreview>
+        )}
         footer={<DownloadRow topicIds={topicIds} downloadedCount={stock.data.downloadedCount} />}
         empty={
           questions.data ? (

@@ -11,9 +11,11 @@ import { SolutionButton } from '../solutions/SolutionButton';
 export function QuestionPreview({
   question,
   number,
+  children,
 }: {
   question: ShownQuestion;
   number: number;
+  children?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -34,6 +36,7 @@ export function QuestionPreview({
           size="summary"
         />
         <SolutionButton question={question} />
+        {children}
       </Column>
     </>
   );

@@ -7,7 +7,6 @@ import { Field } from '../../ui/form/Field';
 import { Camera, Image, Trash } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { Picture } from '../results/Picture';
-import type { QuestionForm } from './question-form';
 import type { PicturePicker } from './usePicturePicker';
 import { useRecoveredPhoto } from './useRecoveredPhoto';
 
@@ -17,21 +16,22 @@ const SOURCES = [
 ] as const;
 
 interface Props {
-  question: QuestionForm;
+  /** A question, or whatever else has the picture. */
+  holder: { id: string; pictureId: string | null };
   picker: PicturePicker;
   onChange: (pictureId: string | null) => void;
 }
 
-export function PictureField({ question, picker, onChange }: Props): ReactNode {
+export function PictureField({ holder, picker, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { pictures } = useDevice();
   const recovered = useRecoveredPhoto();
   const { pending, problem } = picker;
 
-  if (question.pictureId !== null) {
+  if (holder.pictureId !== null) {
     return (
       <>
-        <Picture id={question.pictureId} />
+        <Picture id={holder.pictureId} />
         <Button
           kind="plain"
           icon={Trash}
@@ -55,7 +55,7 @@ export function PictureField({ question, picker, onChange }: Props): ReactNode {
             label={t(`picture.${source}`)}
             busy={pending === source}
             disabled={pending !== undefined}
-            onPress={() => picker.pick({ questionId: question.id, source })}
+            onPress={() => picker.pick({ holderId: holder.id, source })}
           />
         ))}
         {recovered && (

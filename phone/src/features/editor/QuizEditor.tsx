@@ -167,7 +167,7 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
             }
           >
             <PictureField
-              question={question}
+              holder={question}
               picker={picker}
               onChange={(pictureId) => setPicture(question.id, pictureId)}
             />

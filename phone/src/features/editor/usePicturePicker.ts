@@ -5,7 +5,7 @@ import { useWrite } from '../../store/hooks';
 import { savePicture } from '../../store/pictures';
 
 interface Wanted {
-  questionId: string;
+  holderId: string;
   source: PictureSource;
 }
 
@@ -20,15 +20,15 @@ export interface PicturePicker {
 
 /** Shrinking takes a while, and by then the teacher may have turned to another question. */
 export function usePicturePicker(
-  onPicked: (questionId: string, pictureId: string) => void,
+  onPicked: (holderId: string, pictureId: string) => void,
 ): PicturePicker {
   const { pictures } = useDevice();
   const save = useWrite(savePicture);
   const picking = useMutation({
     mutationFn: (wanted: Wanted) => pictures.pick(wanted.source),
-    onSuccess(picked, { questionId }) {
+    onSuccess(picked, { holderId }) {
       if (picked.outcome !== 'picked') return;
-      save.mutate(picked.base64, { onSuccess: (pictureId) => onPicked(questionId, pictureId) });
+      save.mutate(picked.base64, { onSuccess: (pictureId) => onPicked(holderId, pictureId) });
     },
   });
 

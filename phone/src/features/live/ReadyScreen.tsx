@@ -14,6 +14,7 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
+import { ActivityImage } from '../activity-image/ActivityImage';
 import { BluetoothBanner } from '../clickers/BluetoothBanner';
 import type { PairedPupil } from '../clickers/pairings';
 import { type HeardClicker, useHeardClickers } from '../clickers/useHeardClickers';
@@ -93,6 +94,9 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
         <LowBatteryBanner
           pupils={roster.filter((pupil) => isLowBattery(clickerOf(pupil)?.battery ?? null))}
         />
+        <Column padded>
+          <ActivityImage />
+        </Column>
         <SwitchRow
           title={t('live.showOnTv')}
           detail={t('ready.onTvDetail')}

@@ -33,7 +33,7 @@ export function StepButton(): ReactNode {
   if (plan.session.exam) return <ExamStepButton disabled={disabled} />;
   if (!round.revealed)
     return <Button label={t('live.reveal')} disabled={disabled} onPress={revealAnswer} />;
-  if (plan.upcoming.length > 0) {
+  if (plan.upcoming.length > 0 && !session.isDecided) {
     return (
       <Button label={t('live.next')} disabled={disabled} onPress={() => session.apply(moveOn)} />
     );

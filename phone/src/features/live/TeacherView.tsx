@@ -73,7 +73,7 @@ export function TeacherView({ onShowOnTv, onEnd }: Props): ReactNode {
 
 function Answers(): ReactNode {
   const { t } = useTranslation();
-  const { state, choicesShown, stopMirroring } = useLive();
+  const { state, choicesShown, standings, stopMirroring } = useLive();
   const { question, answers, holders, lowBatteryClickerIds } = state;
   const lowBatteryIds = new Set(
     [...lowBatteryClickerIds].map((clickerId) => holders.get(clickerId)),
@@ -83,6 +83,7 @@ function Answers(): ReactNode {
     <>
       <Troubles />
       <Column padded gap="tiny">
+        {standings}
         <RichText variant="question">{question.stem}</RichText>
         <Illustration question={question} />
         <Row wraps>

@@ -29,7 +29,8 @@ const LONG_STEM = 55;
 /** The live session as the class sees it on a mirrored screen: no bars and no key until Reveal. */
 export function TvView({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { question, answers, round, plan } = useLive().state;
+  const { state, standings } = useLive();
+  const { question, answers, round, plan } = state;
   // A tablet, or a split screen, can refuse to turn.
   const { width, height } = useWindowDimensions();
   const landscape = width > height;
@@ -63,6 +64,7 @@ export function TvView({ onClose }: { onClose: () => void }): ReactNode {
         </View>
         <View style={[styles.panel, landscape ? styles.beside : styles.below]}>
           <ScrollView contentContainerStyle={styles.answered}>
+            {standings}
             <AnsweredCount />
             <Illustration question={question} />
             <AnsweredGrid />

@@ -1,7 +1,5 @@
-import type { ClickerEvent } from '@clicker/core/clickers/press';
 import type { LivePlan } from '@clicker/core/live/plan';
-import type { Round } from '@clicker/core/live/round';
-import { type Classroom, hear, type LiveState, startingState } from '@clicker/core/live/state';
+import { type Classroom, type LiveState, startingState } from '@clicker/core/live/state';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { localDateOf } from '../../device/local-date';
@@ -9,17 +7,14 @@ import { liveAnswers, livePlans } from '../../store/live-tables';
 import type { Store } from '../../store/store';
 import { upsert } from '../../store/upsert';
 import { saveEndedSession } from './end-session';
+import { RunningSession, type ShownState } from './running-session';
 
 type AnswerRow = typeof liveAnswers.$inferSelect;
 
-export interface ShownState extends LiveState {
-  /** Storage refused the last write. The session goes on, and the next write catches up. */
-  unsaved: boolean;
-}
-
 /** Runs a live session: applies core's rules, stores the outcome, and only then shows it. */
-export class LiveSession {
+export class LiveSession extends RunningSession {
   readonly shown: StoreApi<ShownState>;
+  readonly isDecided = false;
 
   private readonly store: Store;
   private readonly writing = new Mutex();
@@ -29,6 +24,7 @@ export class LiveSession {
   private ended = false;
 
   constructor(store: Store, classroom: Classroom) {
+    super();
     this.store = store;
     this.state = startingState(classroom, store.now());
     this.storedPlan = classroom.plan;
@@ -41,14 +37,6 @@ export class LiveSession {
     this.unstoredAnswers.push(...changedAnswers(this.state, next));
     this.state = next;
     void this.writing.runExclusive(() => this.storeAndShow());
-  }
-
-  applyToRound(change: (round: Round, now: number) => Round): void {
-    this.apply((state, now) => ({ ...state, round: change(state.round, now) }));
-  }
-
-  hear(event: ClickerEvent): void {
-    this.apply((state) => hear(state, event));
   }
 
   /** If this rejects, the session is still live and can be ended again. */

@@ -160,7 +160,11 @@ async function readLastCountdown(db: Database, classId: string): Promise<number 
   return last ? last.seconds : DEFAULT_COUNTDOWN_SECONDS;
 }
 
-async function readAbsentToday(db: Database, classId: string, now: number): Promise<string[]> {
+export async function readAbsentToday(
+  db: Database,
+  classId: string,
+  now: number,
+): Promise<string[]> {
   const [latest] = await db
     .select({ id: sessions.id, startedAt: sessions.startedAt })
     .from(sessions)

@@ -1,18 +1,20 @@
-import { createContext, use } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { useStore } from 'zustand';
 import { useTime } from '../../device/useTime';
 import type { Scanner } from '../clickers/scanner';
-import type { LiveSession, ShownState } from './live-session';
+import type { RunningSession, ShownState } from './running-session';
 
 const TICK_MS = 250;
 
 interface Live {
-  session: LiveSession;
+  session: RunningSession;
   scanner: Scanner;
   /** Whether the class may be watching, which it still may after the projector view is closed. */
   mirrored: boolean;
   stopMirroring: () => void;
-  /** Ends the session and opens its summary. */
+  /** How a game stands. */
+  standings: ReactNode;
+  /** Ends the session and shows how it went. */
   finish: () => void;
 }
 

@@ -1,4 +1,5 @@
 import type { Difficulty } from '@clicker/core/rows/question-details';
+import { simulationsOn } from '@clicker/core/simulations/catalogue';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,6 +19,7 @@ import { DifficultyChips, LanguageChips } from '../bank/DrawChoices';
 import { pathOf } from '../curriculum/syllabus';
 import { readOwnRecords } from '../progress/history';
 import { TopicRow } from '../progress/TopicRow';
+import { SimulationRow } from '../simulations/SimulationRow';
 import { useBeginRound } from './useBeginRound';
 
 export default function PracticeChapterScreen({
@@ -34,6 +36,7 @@ export default function PracticeChapterScreen({
 
   const { topics, languages, downloadedCount } = stock.data;
   const allIds = topics.map(({ key }) => key);
+  const simulations = childName ? [] : simulationsOn(allIds);
   const language = languageAmong(languages, chosenLanguage);
   const begin = (title: string, topicIds: string[]): void =>
     beginRound({ course, title, topicIds, difficulty, language });
@@ -67,7 +70,15 @@ export default function PracticeChapterScreen({
           if (childName) return <ListRow title={topic.name} onPress={open} />;
           return <TopicRow name={topic.name} mastery={records?.get(topic.key)} onPress={open} />;
         }}
-        footer={<DownloadRow topicIds={allIds} downloadedCount={downloadedCount} />}
+        footer={
+          <>
+            {simulations.length > 0 && <ListHeading title={t('labs.title')} />}
+            {simulations.map((id) => (
+              <SimulationRow key={id} id={id} />
+            ))}
+            <DownloadRow topicIds={allIds} downloadedCount={downloadedCount} />
+          </>
+        }
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { Timer } from '../../ui/icons';
+import { FlaskConical, Timer } from '../../ui/icons';
 import { IconRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
@@ -28,6 +28,11 @@ export default function PracticeScreen(): ReactNode {
                 title={t('mock.title')}
                 detail={t('mock.detail')}
                 onPress={() => navigation.navigate('MockTest', chosen)}
+              />
+              <IconRow
+                icon={FlaskConical}
+                title={t('labs.title')}
+                onPress={() => navigation.navigate('Simulations')}
               />
             </>
           )}

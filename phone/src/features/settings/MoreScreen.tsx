@@ -7,8 +7,11 @@ import {
   ArrowLeftRight,
   BookOpen,
   CircleUser,
+  Dices,
+  FlaskConical,
   HeartHandshake,
   LogOut,
+  Presentation,
   Radio,
   Settings,
   UserPlus,
@@ -51,6 +54,16 @@ export function MoreScreen(): ReactNode {
       {account.role === 'teacher' && (
         <>
           <IconRow
+            icon={FlaskConical}
+            title={t('labs.title')}
+            onPress={() => navigation.navigate('Simulations')}
+          />
+          <IconRow
+            icon={Dices}
+            title={t('classKit.title')}
+            onPress={() => navigation.navigate('Pro', {})}
+          />
+          <IconRow
             icon={Settings}
             title={t('settings.title')}
             onPress={() => navigation.navigate('Settings')}
@@ -71,11 +84,18 @@ export function MoreScreen(): ReactNode {
         />
       )}
       {account.role === 'student' && (
-        <IconRow
-          icon={HeartHandshake}
-          title={t('family.parents')}
-          onPress={() => navigation.navigate('Parents')}
-        />
+        <>
+          <IconRow
+            icon={HeartHandshake}
+            title={t('family.parents')}
+            onPress={() => navigation.navigate('Parents')}
+          />
+          <IconRow
+            icon={Presentation}
+            title={t('board.openShared')}
+            onPress={() => navigation.navigate('SharedNote')}
+          />
+        </>
       )}
       <IconRow
         icon={CircleUser}

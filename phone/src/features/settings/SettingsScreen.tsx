@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
-import { ListHeading, SwitchRow } from '../../ui/ListRow';
+import { Image } from '../../ui/icons';
+import { IconRow, ListHeading, SwitchRow } from '../../ui/ListRow';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { useProfile } from './useProfile';
 import { editUser } from './user';
 
-export function SettingsScreen(): ReactNode {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
   const change = useWrite(editUser);
@@ -29,6 +31,13 @@ export function SettingsScreen(): ReactNode {
         detail={t('settings.showIdkDetail')}
         on={user.showIdk}
         onChange={(showIdk) => change.mutate({ showIdk })}
+      />
+      <ListHeading title={t('settings.look')} />
+      <IconRow
+        icon={Image}
+        title={t('activityImage.title')}
+        detail={t('activityImage.detail')}
+        onPress={() => navigation.navigate('ActivityImage')}
       />
     </Screen>
   );

@@ -48,6 +48,7 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
       return row.rosterName;
     case 'questions':
       return row.stem;
+    case 'notes':
     case 'quizzes':
     case 'sessions':
     case 'assignments':
@@ -65,6 +66,8 @@ function nameOf({ table, row }: Refusal, t: TFunction): string {
       return row.topic;
     case 'tutorTurns':
       return t('common.dateTime', { at: row.createdAt });
+    case 'activityImages':
+    case 'noteShapes':
     case 'assignmentItems':
     case 'assignmentStarts':
     case 'classTallies':

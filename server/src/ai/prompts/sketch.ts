@@ -1,4 +1,5 @@
-import { INKS, SHAPE_KINDS, SKETCH_SIZE, type SketchOrder } from '@clicker/core/ai/sketch';
+import { SHAPE_KINDS, SKETCH_SIZE, type SketchOrder } from '@clicker/core/ai/sketch';
+import { INKS } from '@clicker/core/rows/note';
 import { z } from 'zod';
 import { DATA_RULE, languageRule, type Prompt } from './prompt';
 

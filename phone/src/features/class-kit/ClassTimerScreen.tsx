@@ -1,0 +1,98 @@
+import { MINUTE, SECOND } from '@clicker/core/durations';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
+import { Button } from '../../ui/Button';
+import { Chips } from '../../ui/Chips';
+import { Pause, Play } from '../../ui/icons';
+import { Grow, Row } from '../../ui/layout';
+import { Meter } from '../../ui/Meter';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { BackBar } from '../../ui/TopBar';
+import { useTickingTime } from '../live/useLive';
+import { useVoice } from '../reading-aloud/useVoice';
+import { Stage } from './Stage';
+
+const MINUTES = [1, 2, 3, 5, 10, 15, 20, 30];
+
+export function ClassTimerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { now } = useDevice();
+  const time = useTickingTime();
+  const { say } = useVoice();
+  const [minutes, setMinutes] = useState(5);
+  /** `endsAt` is null while it stands still, and `leftMs` is what it had left when it last did. */
+  const [{ leftMs, endsAt }, setTimer] = useState<{ leftMs: number; endsAt: number | null }>({
+    leftMs: minutes * MINUTE,
+    endsAt: null,
+  });
+  const leftAt = (moment: number): number =>
+    endsAt === null ? leftMs : Math.max(0, Math.min(leftMs, endsAt - moment));
+  const seconds = Math.ceil(leftAt(time) / SECOND);
+  const isUp = seconds === 0;
+
+  const announce = useEffectEvent(() => void say(t('countdown.timeUp')));
+  useEffect(() => {
+    if (isUp) announce();
+  }, [isUp]);
+
+  function reset(to: number): void {
+    setMinutes(to);
+    setTimer({ leftMs: to * MINUTE, endsAt: null });
+  }
+
+  return (
+    <Screen
+      top={<BackBar title={t('classKit.tools.ClassTimer')} />}
+      footer={
+        <Row wraps>
+          <Grow>
+            <Button kind="tonal" label={t('classKit.reset')} onPress={() => reset(minutes)} />
+          </Grow>
+          <Grow>
+            {endsAt === null ? (
+              <Button
+                icon={Play}
+                label={t('ready.start')}
+                onPress={() => setTimer({ leftMs, endsAt: now() + leftMs })}
+              />
+            ) : (
+              <Button
+                icon={Pause}
+                label={t('labs.pause')}
+                disabled={isUp}
+                onPress={() => setTimer({ leftMs: leftAt(now()), endsAt: null })}
+              />
+            )}
+          </Grow>
+        </Row>
+      }
+    >
+      <Stage>
+        {isUp ? (
+          <Text variant="poster" color="accent" role="alert" centered>
+            {t('countdown.timeUp')}
+          </Text>
+        ) : (
+          <Text
+            variant="clock"
+            centered
+          >{`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`}</Text>
+        )}
+        <Meter value={seconds} max={minutes * 60} />
+        {(endsAt === null || isUp) && (
+          <Chips
+            label={t('classKit.tools.ClassTimer')}
+            options={MINUTES.map((count) => ({
+              value: count,
+              label: t('common.minutes', { count }),
+            }))}
+            value={minutes}
+            onChange={reset}
+          />
+        )}
+      </Stage>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { pause } from '@clicker/core/live/round';
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useOnLeavingApp } from '../../device/useOnLeavingApp';
+import { USUAL_ORIENTATION } from '../../navigation/orientation';
+import { useAppNavigation } from '../../navigation/routes';
+import { useConfirm } from '../../ui/Confirm';
+import { useScanner } from '../clickers/useScanner';
+import type { RunningSession } from './running-session';
+import { TeacherView } from './TeacherView';
+import { TvView } from './TvView';
+import { LiveContext } from './useLive';
+
+interface Props {
+  session: RunningSession;
+  startsOnTv: boolean;
+  /** How a game stands. */
+  standings?: ReactNode;
+  /** What the teacher is asked before ending early. */
+  endQuestion: { title: string; message: string; confirmLabel: string };
+  hasEnded: boolean;
+  onEnd: (mirrored: boolean) => void;
+}
+
+/** Listens to the clickers, and shows a session or a game to the teacher or on the projector. */
+export function LiveViews({
+  session,
+  startsOnTv,
+  standings,
+  endQuestion,
+  hasEnded,
+  onEnd,
+}: Props): ReactNode {
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const scanner = useScanner((event) => session.hear(event));
+  const [onTv, setOnTv] = useState(startsOnTv);
+  const [mirrored, setMirrored] = useState(startsOnTv);
+  const finish = (): void => onEnd(mirrored);
+  const confirmEnd = (): void => confirm({ ...endQuestion, onConfirm: finish });
+
+  function showOnTv(): void {
+    setOnTv(true);
+    setMirrored(true);
+  }
+
+  usePreventRemove(!hasEnded, () => (onTv ? setOnTv(false) : confirmEnd()));
+
+  // No clicker is heard in the background, so a phone call must not use up the pupils' time.
+  useOnLeavingApp(() => session.applyToRound(pause));
+
+  useEffect(() => {
+    navigation.setOptions({ orientation: onTv ? 'landscape' : USUAL_ORIENTATION });
+  }, [navigation, onTv]);
+
+  return (
+    <LiveContext
+      value={{
+        session,
+        scanner,
+        mirrored,
+        standings,
+        stopMirroring: () => setMirrored(false),
+        finish,
+      }}
+    >
+      {onTv ? (
+        <TvView onClose={() => setOnTv(false)} />
+      ) : (
+        <TeacherView onShowOnTv={showOnTv} onEnd={confirmEnd} />
+      )}
+    </LiveContext>
+  );
+}

@@ -1,0 +1,51 @@
+import { noteEndpoints } from '@clicker/core/api/notes';
+import type { Note } from '@clicker/core/rows/note';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/Button';
+import { KeyRound, Unlink } from '../../../ui/icons';
+import { Column } from '../../../ui/layout';
+import { RequestError } from '../../accounts/RequestError';
+import { RequestRow } from '../../accounts/RequestRow';
+import { useRequest } from '../../accounts/useRequest';
+import { CodeCard } from '../../school/CodeCard';
+
+export function ShareCode({
+  note: { id: noteId, title, shareCode: code },
+}: {
+  note: Note;
+}): ReactNode {
+  const { t } = useTranslation();
+  const share = useRequest(noteEndpoints.share);
+  const stop = useRequest(noteEndpoints.stopSharing);
+
+  if (code === null) {
+    return (
+      <RequestRow
+        icon={KeyRound}
+        title={t('board.shareCode')}
+        detail={t('board.codeDetail')}
+        request={share}
+        onPress={() => share.mutate({ noteId })}
+      />
+    );
+  }
+  return (
+    <Column padded gap="small">
+      <CodeCard
+        code={code}
+        detail={t('board.codeDetail')}
+        message={t('board.codeMessage', { title, code })}
+      >
+        <Button
+          kind="plain"
+          icon={Unlink}
+          label={t('board.stopSharing')}
+          busy={stop.isPending}
+          onPress={() => stop.mutate({ noteId })}
+        />
+      </CodeCard>
+      <RequestError error={stop.error} />
+    </Column>
+  );
+}

@@ -1,0 +1,96 @@
+import { noteEndpoints } from '@clicker/core/api/notes';
+import type { Item } from '@clicker/core/rows/note';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AuthorizedApi } from '../../../api/authorized';
+import { useDevice } from '../../../device/useDevice';
+import { Button } from '../../../ui/Button';
+import { InputField } from '../../../ui/form/InputField';
+import { useCheckedForm } from '../../../ui/form/useCheckedForm';
+import { IconButton } from '../../../ui/IconButton';
+import { Maximize } from '../../../ui/icons';
+import { Column } from '../../../ui/layout';
+import { Screen } from '../../../ui/Screen';
+import { BackBar } from '../../../ui/TopBar';
+import { RequestError } from '../../accounts/RequestError';
+import { useAccount } from '../../accounts/useAccounts';
+import { Board } from '../board';
+import { Canvas } from '../canvas/Canvas';
+
+const codeSchema = noteEndpoints.open.body.pick({ code: true });
+
+interface SharedNote {
+  title: string;
+  items: Item[];
+}
+
+/** The note is not stored, so that it is gone from here too once its owner stops sharing it. */
+export default function SharedNoteScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { server } = useAccount();
+  const { form, errors, change, submit } = useCheckedForm(codeSchema, { code: '' });
+  const opening = useMutation({ mutationFn: (code: string) => fetchNote(server, code, null) });
+  const open = (): void => submit(({ code }) => opening.mutate(code));
+  if (opening.data) return <Viewer {...opening.data} />;
+
+  return (
+    <Screen
+      top={<BackBar title={t('board.openShared')} />}
+      footer={
+        <>
+          <RequestError error={opening.error} />
+          <Button label={t('board.open')} busy={opening.isPending} onPress={open} />
+        </>
+      }
+    >
+      <Column padded>
+        <InputField
+          kind="code"
+          autoFocus
+          label={t('board.code')}
+          value={form.code}
+          error={errors.code}
+          onChange={(code) => change({ code })}
+          onSubmit={open}
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+function Viewer({ title, items }: SharedNote): ReactNode {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const [board] = useState(
+    () =>
+      new Board(
+        device,
+        [...items].sort((a, b) => a.drawnAt - b.drawnAt),
+        'hand',
+      ),
+  );
+  return (
+    <Screen
+      wide
+      scrolls={false}
+      top={
+        <BackBar title={title} detail={t('board.readOnly')}>
+          <IconButton icon={Maximize} label={t('board.showAll')} onPress={() => board.showAll()} />
+        </BackBar>
+      }
+    >
+      <Canvas board={board} />
+    </Screen>
+  );
+}
+
+async function fetchNote(
+  server: AuthorizedApi,
+  code: string,
+  after: string | null,
+): Promise<SharedNote> {
+  const { title, items, next } = await server.call(noteEndpoints.open, { code, after });
+  const rest = next === null ? [] : (await fetchNote(server, code, next)).items;
+  return { title, items: [...items, ...rest] };
+}

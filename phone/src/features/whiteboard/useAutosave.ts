@@ -1,0 +1,72 @@
+import { differenceOf } from '@clicker/core/whiteboard/edits';
+import { Mutex } from 'async-mutex';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnLeavingApp } from '../../device/useOnLeavingApp';
+import { useAccountStore } from '../../store/hooks';
+import type { Store } from '../../store/store';
+import type { Board } from './board';
+import { saveBoard } from './notes';
+
+/** Each save also starts a sync, which is too much for every stroke of a word. */
+const SAVE_WITHIN_MS = 1000;
+
+interface Autosave {
+  /** Storage refused the last save. The next one catches up. */
+  isUnsaved: boolean;
+  /** Resolves to whether everything is stored. */
+  saveNow: () => Promise<boolean>;
+}
+
+export function useAutosave(board: Board, noteId: string): Autosave {
+  const { t } = useTranslation();
+  const store = useAccountStore();
+  const [isUnsaved, setUnsaved] = useState(false);
+  const [saveNow] = useState(() =>
+    saverOf(store, board, { noteId, title: t('board.untitled', { at: store.now() }) }, setUnsaved),
+  );
+
+  useOnLeavingApp(() => void saveNow());
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function save(): void {
+      clearTimeout(timer);
+      timer = undefined;
+      void saveNow();
+    }
+    const unsubscribe = board.state.subscribe(({ history }, before) => {
+      if (history !== before.history) timer ??= setTimeout(save, SAVE_WITHIN_MS);
+    });
+    return () => {
+      unsubscribe();
+      save();
+    };
+  }, [board, saveNow]);
+
+  return { isUnsaved, saveNow };
+}
+
+function saverOf(
+  store: Store,
+  board: Board,
+  note: { noteId: string; title: string },
+  setUnsaved: (isUnsaved: boolean) => void,
+): () => Promise<boolean> {
+  const saving = new Mutex();
+  let stored = board.state.getState().history.present;
+
+  return () =>
+    saving.runExclusive(async () => {
+      const { present } = board.state.getState().history;
+      try {
+        if (present !== stored)
+          await saveBoard(store, { ...note, ...differenceOf(stored, present) });
+        stored = present;
+      } catch {
+        // The board says so, and keeps what was drawn.
+      }
+      setUnsaved(stored !== present);
+      return stored === present;
+    });
+}
