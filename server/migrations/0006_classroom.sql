@@ -40,4 +40,5 @@ ALTER TABLE "notes" ADD CONSTRAINT "notes_owner_id_users_id_fk" FOREIGN KEY ("ow
 CREATE INDEX "activity_images_scope_id_version_index" ON "activity_images" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "note_shapes_scope_id_version_index" ON "note_shapes" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "note_shapes_owner_id_note_id_id_index" ON "note_shapes" USING btree ("owner_id","note_id","id");--> statement-breakpoint
+CREATE INDEX "note_shapes_picture_id_index" ON "note_shapes" USING btree ((shape ->> 'pictureId')) WHERE shape ->> 'pictureId' IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "notes_scope_id_version_index" ON "notes" USING btree ("scope_id","version");

@@ -32,7 +32,7 @@ test('a game on clickers has a winner, and counts in no results', async () => {
   const { phone, user } = await aTeacherWithPro();
   phone.network.disconnect();
   await setUp('Last one standing');
-  await tap(/^Show on/, 'switch');
+  await tap(/^Projector view/, 'switch');
   await tap('Start');
 
   await playQuestion(phone, 1, [1, 3]);

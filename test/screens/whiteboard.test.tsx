@@ -210,3 +210,19 @@ describe('notes', () => {
     );
   });
 });
+
+test('a palm that comes down during a stroke does not spoil it', async () => {
+  const teacher = await aTeacher();
+  await openNewBoard();
+
+  await touch(
+    [[10, 10]],
+    [[90, 10]],
+    [
+      [150, 10],
+      [300, 300],
+    ],
+  );
+
+  expect(await storedShapes(teacher)).toMatchObject([{ scale: 1, points: { length: 3 } }]);
+});

@@ -19,7 +19,7 @@ async function draw({ store }, note, count) {
     drawnAt,
     shape,
   }));
-  await saveBoard(store, { noteId: note.id, title: note.title, written, erased: [] });
+  await saveBoard(store, { noteId: note.id, title: note.title, stored: [], items: written });
   return written;
 }
 

@@ -22,10 +22,11 @@ export function kelvinOf(celsius: number): number {
   return celsius + 273.15;
 }
 
-const PER_ROW = 6;
+/** From the middle of one particle to the next, where they touch. */
+const SPACING = 0.09;
 
 const random = seededRandom('particles');
-const PARTICLES = Array.from({ length: PER_ROW * PER_ROW }, (_empty, index) => ({
+const PARTICLES = Array.from({ length: 36 }, (_empty, index) => ({
   index,
   start: [random(), random()] as const,
   velocity: [0.4 + random(), 0.4 + random()] as const,
@@ -36,17 +37,27 @@ export function particlesAt(state: MatterState, travelled: number): { x: number;
   return PARTICLES.map(({ index, start, velocity }) => {
     const roam = (axis: 0 | 1, pace: number): number =>
       bounced(2 * start[axis] + velocity[axis] * pace * travelled);
-    const hasChanged = index >= PARTICLES.length / 2;
+    const isInUpperHalf = index >= PARTICLES.length / 2;
 
-    if (state === 'gas' || (state === 'boiling' && hasChanged))
-      return { x: roam(0, 0.8), y: roam(1, 0.8) };
-    if (state === 'solid' || (state === 'melting' && !hasChanged)) {
+    if (state === 'gas') return { x: roam(0, 0.8), y: roam(1, 0.8) };
+    if (state === 'boiling' && isInUpperHalf)
+      return { x: roam(0, 0.8), y: 0.22 + roam(1, 0.8) * 0.78 };
+    if (state === 'solid' || (state === 'melting' && isInUpperHalf)) {
+      // What has yet to melt rests on two rows of liquid.
+      const row = Math.floor(index / 6) - (state === 'melting' ? 0.7 : 0);
       return {
-        x: 0.28 + (index % PER_ROW) * 0.085 + roam(0, 9) * 0.015,
-        y: Math.floor(index / PER_ROW) * 0.085 + roam(1, 9) * 0.015,
+        x: 0.27 + (index % 6) * SPACING + roam(0, 9) * 0.01,
+        y: row * SPACING + roam(1, 9) * 0.01,
       };
     }
-    return { x: roam(0, 0.1), y: (index % 3) * 0.085 + roam(1, 1) * 0.06 };
+
+    // A liquid's rows slide past each other.
+    const row = Math.floor(index / 9);
+    const slide = bounced(row * 0.7 + travelled * (0.5 + 0.15 * row)) * 0.12;
+    return {
+      x: slide + (index % 9) * 0.106 + roam(0, 3) * 0.025,
+      y: row * 0.1 + roam(1, 3) * 0.02,
+    };
   });
 }
 

@@ -119,7 +119,7 @@ function TeacherTabs(): ReactNode {
       <Tab.Screen
         name="Whiteboard"
         component={NotesScreen}
-        options={tabOptions(t('board.title'), Presentation)}
+        options={tabOptions(t('whiteboard.title'), Presentation)}
       />
       <Tab.Screen
         name="Insights"

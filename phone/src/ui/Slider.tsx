@@ -1,9 +1,12 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Direction } from './Direction';
+import { IconButton } from './IconButton';
+import { Minus, Plus } from './icons';
 import { Fill, Row } from './layout';
 import { Text } from './Text';
-import { touchHeight } from './theme';
 import { useColors } from './useColors';
 
 interface Props {
@@ -17,6 +20,7 @@ interface Props {
 }
 
 export function Slider({ label, valueText, value, range, step = 1, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View>
@@ -28,23 +32,35 @@ export function Slider({ label, valueText, value, range, step = 1, onChange }: P
         </Fill>
         <Text variant="strong">{valueText}</Text>
       </Row>
-      <NativeSlider
-        accessibilityLabel={label}
-        aria-valuetext={valueText}
-        value={value}
-        minimumValue={range[0]}
-        maximumValue={range[1]}
-        step={step}
-        onValueChange={onChange}
-        thumbTintColor={colors.accent}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.outline}
-        style={styles.slider}
-      />
+      {/* Android's own bar is thinner than a thumb, and no bar hits one value among hundreds. */}
+      <Direction direction="ltr">
+        <Row gap="none">
+          <IconButton
+            icon={Minus}
+            label={t('common.less', { label })}
+            onPress={() => onChange(Math.max(range[0], value - step))}
+          />
+          <Fill>
+            <NativeSlider
+              accessibilityLabel={label}
+              accessibilityValue={{ text: valueText }}
+              value={value}
+              minimumValue={range[0]}
+              maximumValue={range[1]}
+              step={step}
+              onValueChange={onChange}
+              thumbTintColor={colors.accent}
+              minimumTrackTintColor={colors.accent}
+              maximumTrackTintColor={colors.outline}
+            />
+          </Fill>
+          <IconButton
+            icon={Plus}
+            label={t('common.more', { label })}
+            onPress={() => onChange(Math.min(range[1], value + step))}
+          />
+        </Row>
+      </Direction>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  slider: { height: touchHeight.least },
-});

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { createContext, type ReactNode, use } from 'react';
+import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { type ColorName, type TextVariant, textVariants } from './theme';
 import { useColors } from './useColors';
 
@@ -12,6 +12,9 @@ const ARABIC_SCRIPT = /[\u0600-\u06FF]/;
 
 /** Large text settings enlarge text up to this size. Counts start close to it. */
 const LARGEST_FONT_SIZE = 48;
+
+/** True for words that are part of a drawing, which must be the same on every phone. */
+export const FixedTextSize = createContext(false);
 
 interface Props {
   children: string | number;
@@ -31,6 +34,7 @@ export function Text(props: Props): ReactNode {
   return (
     <NativeText
       role={role}
+      allowFontScaling={!use(FixedTextSize)}
       numberOfLines={lines}
       maxFontSizeMultiplier={Math.max(1, LARGEST_FONT_SIZE / font.fontSize)}
       style={[styles.text, font, { lineHeight, color: colors[color] }, centered && styles.centered]}
@@ -47,6 +51,11 @@ function lineHeightOf(text: string, variant: TextVariant): number | undefined {
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  // iOS follows the layout's direction only when given a side, and "left" then means the start.
+  text: {
+    flexShrink: 1,
+    textAlign: Platform.select({ ios: 'left' }),
+    fontVariant: ['tabular-nums'],
+  },
   centered: { textAlign: 'center' },
 });

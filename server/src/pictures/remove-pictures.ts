@@ -4,7 +4,7 @@ import type { Transaction } from '../database/connect';
 import { queueFileRemoval } from '../files/remove-files';
 import type { Services } from '../services';
 import { pictures } from '../tables/pictures';
-import { isActivityImage, isAsked, isInQuestion } from './uses';
+import { isActivityImage, isAsked, isInQuestion, isOnBoard } from './uses';
 
 /** Long enough for a phone that is seldom online to send the row that names a picture. */
 export const KEPT_FOR = 30 * DAY;
@@ -17,7 +17,7 @@ export function removeUnusedPictures({ db, clock }: Pick<Services, 'db' | 'clock
     await transaction
       .update(pictures)
       .set({ keptUntil: now + KEPT_FOR })
-      .where(and(isDue, or(isInQuestion(), isAsked(), isActivityImage())));
+      .where(and(isDue, or(isInQuestion(), isAsked(), isActivityImage(), isOnBoard())));
     await removePictures(transaction, isDue);
   });
 }

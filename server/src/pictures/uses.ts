@@ -2,6 +2,7 @@ import { and, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { type Reader, readFilter } from '../sync/reader';
 import { activityImages } from '../tables/activity-images';
 import { assignmentRules, assignments } from '../tables/assignments';
+import { noteShapes } from '../tables/notes';
 import { pictures } from '../tables/pictures';
 import { questions } from '../tables/questions';
 import { pictureIdsIn, sessionRules, sessions } from '../tables/sessions';
@@ -23,6 +24,14 @@ export function isActivityImage(): SQL {
     eq(activityImages.pictureId, pictures.id),
   );
   return sql`EXISTS (SELECT FROM ${activityImages} WHERE ${namesIt})`;
+}
+
+export function isOnBoard(): SQL {
+  const namesIt = and(
+    eq(noteShapes.ownerId, pictures.ownerId),
+    sql`${noteShapes.shape} ->> 'pictureId' = ${pictures.id}::text`,
+  );
+  return sql`EXISTS (SELECT FROM ${noteShapes} WHERE ${namesIt})`;
 }
 
 /** In a session or an assignment. With a reader, only those that they may read count. */

@@ -1,5 +1,5 @@
 import type { Note, NoteShape, Shape } from '@clicker/core/rows/note';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
 import { syncedColumns } from '../sync/synced-table';
@@ -44,6 +44,9 @@ export const noteShapes = pgTable(
   (table) => [
     index().on(table.scopeId, table.version),
     index().on(table.ownerId, table.noteId, table.id),
+    index('note_shapes_picture_id_index')
+      .on(sql`(shape ->> 'pictureId')`)
+      .where(sql`shape ->> 'pictureId' IS NOT NULL`),
   ],
 );
 

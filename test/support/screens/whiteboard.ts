@@ -17,7 +17,8 @@ export async function openNewBoard() {
 export async function touch(...steps) {
   const target = await canvas();
   const events = steps.map((points) => {
-    const touches = points.map(([x, y]) => ({
+    const touches = points.map(([x, y], identifier) => ({
+      identifier,
       pageX: x,
       pageY: y + 56,
       locationX: x,

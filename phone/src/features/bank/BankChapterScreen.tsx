@@ -117,7 +117,7 @@ export default function BankChapterScreen({
             {noteId ? (
               <Button
                 kind="tonal"
-                label={t('board.put')}
+                label={t('whiteboard.put')}
                 onPress={() => navigation.popTo('Board', { noteId, question })}
               />
             ) : null}

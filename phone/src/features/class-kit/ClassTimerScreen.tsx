@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@clicker/core/durations';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { Button } from '../../ui/Button';
@@ -16,17 +16,25 @@ import { Stage } from './Stage';
 
 const MINUTES = [1, 2, 3, 5, 10, 15, 20, 30];
 
+interface Timer {
+  minutes: number;
+  /** What it had left when it last stood still. */
+  leftMs: number;
+  /** Null while it stands still. */
+  endsAt: number | null;
+}
+
+function timerOf(minutes: number): Timer {
+  return { minutes, leftMs: minutes * MINUTE, endsAt: null };
+}
+
 export function ClassTimerScreen(): ReactNode {
   const { t } = useTranslation();
   const { now } = useDevice();
   const time = useTickingTime();
   const { say } = useVoice();
-  const [minutes, setMinutes] = useState(5);
-  /** `endsAt` is null while it stands still, and `leftMs` is what it had left when it last did. */
-  const [{ leftMs, endsAt }, setTimer] = useState<{ leftMs: number; endsAt: number | null }>({
-    leftMs: minutes * MINUTE,
-    endsAt: null,
-  });
+  const [timer = timerOf(5), setTimer] = useKept<Timer>('timer');
+  const { minutes, leftMs, endsAt } = timer;
   const leftAt = (moment: number): number =>
     endsAt === null ? leftMs : Math.max(0, Math.min(leftMs, endsAt - moment));
   const seconds = Math.ceil(leftAt(time) / SECOND);
@@ -37,32 +45,31 @@ export function ClassTimerScreen(): ReactNode {
     if (isUp) announce();
   }, [isUp]);
 
-  function reset(to: number): void {
-    setMinutes(to);
-    setTimer({ leftMs: to * MINUTE, endsAt: null });
-  }
-
   return (
     <Screen
       top={<BackBar title={t('classKit.tools.ClassTimer')} />}
       footer={
         <Row wraps>
           <Grow>
-            <Button kind="tonal" label={t('classKit.reset')} onPress={() => reset(minutes)} />
+            <Button
+              kind="tonal"
+              label={t('classKit.reset')}
+              onPress={() => setTimer(timerOf(minutes))}
+            />
           </Grow>
           <Grow>
             {endsAt === null ? (
               <Button
                 icon={Play}
                 label={t('ready.start')}
-                onPress={() => setTimer({ leftMs, endsAt: now() + leftMs })}
+                onPress={() => setTimer({ ...timer, endsAt: now() + leftMs })}
               />
             ) : (
               <Button
                 icon={Pause}
                 label={t('labs.pause')}
                 disabled={isUp}
-                onPress={() => setTimer({ leftMs: leftAt(now()), endsAt: null })}
+                onPress={() => setTimer({ minutes, leftMs: leftAt(now()), endsAt: null })}
               />
             )}
           </Grow>
@@ -89,7 +96,7 @@ export function ClassTimerScreen(): ReactNode {
               label: t('common.minutes', { count }),
             }))}
             value={minutes}
-            onChange={reset}
+            onChange={(chosen) => setTimer(timerOf(chosen))}
           />
         )}
       </Stage>

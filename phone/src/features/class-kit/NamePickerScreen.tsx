@@ -23,7 +23,9 @@ export function NamePickerScreen({ route }: ScreenProps<'NamePicker'>): ReactNod
   if (!present.data) return <LoadingScreen query={present} />;
 
   const presentIds = present.data.map(({ id }) => id);
-  const picked = present.data.find(({ id }) => id === pickedIds.at(-1));
+  const picked = changing.isIdle
+    ? undefined
+    : present.data.find(({ id }) => id === pickedIds.at(-1));
   const turns = presentIds.filter((id) => pickedIds.includes(id)).length;
 
   function pick(): void {

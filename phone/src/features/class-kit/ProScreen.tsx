@@ -30,6 +30,7 @@ import { readAbsentToday } from '../live/start-session';
 import { useProfile } from '../settings/useProfile';
 import { AbsenteesButton } from './AbsenteesButton';
 import type { Room } from './class-kit';
+import { useKept } from './useKept';
 
 const CLASS_TOOLS = [
   { screen: 'NamePicker', icon: Dices },
@@ -44,13 +45,14 @@ export function ProScreen({ route, navigation }: ScreenProps<'Pro'>): ReactNode 
   const [openedAt] = useState(useDevice().now);
   const profile = useProfile();
   const classes = useClassesWithPupils();
-  const [chosen, setChosen] = useState<Partial<Room>>(route.params);
-  const classId = chosen.classId ?? classes?.[0]?.id;
-  const absentEarlier = useRead(readAbsentToday, classId ?? '', openedAt).data;
+  const [chosenId, setChosenId] = useState(route.params.classId);
+  const classId = chosenId ?? classes?.[0]?.id ?? '';
+  const [marked, mark] = useKept<Room>(`absentees ${classId}`);
+  const absentEarlier = useRead(readAbsentToday, classId, openedAt).data;
   if (!profile.data) return <LoadingScreen query={profile} />;
 
   const locked = !profile.data.user.pro;
-  const absentIds = chosen.absentIds ?? absentEarlier;
+  const absentIds = marked?.absentIds ?? absentEarlier;
   const room = classId && absentIds ? { classId, absentIds } : undefined;
 
   return (
@@ -68,9 +70,9 @@ export function ProScreen({ route, navigation }: ScreenProps<'Pro'>): ReactNode 
                 detail: subject,
               }))}
               value={room.classId}
-              onChange={(id) => setChosen({ classId: id })}
+              onChange={setChosenId}
             />
-            <AbsenteesButton room={room} onChange={setChosen} />
+            <AbsenteesButton room={room} onChange={mark} />
           </Row>
         </Column>
       )}

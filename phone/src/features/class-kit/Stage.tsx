@@ -1,12 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../device/useDevice';
+import { useKeepAwake } from '../../device/useKeepAwake';
 import { space } from '../../ui/theme';
 
 /** The middle of a screen that the class is watching, and that therefore stays on. */
 export function Stage({ children }: { children: ReactNode }): ReactNode {
-  const { display } = useDevice();
-  useEffect(() => display.keepAwake(), [display]);
+  useKeepAwake();
   return <View style={styles.stage}>{children}</View>;
 }
 

@@ -14,6 +14,7 @@ import { Stage } from '../class-kit/Stage';
 import { LiveViews } from '../live/LiveViews';
 import { GameSession } from './game-session';
 import { outcomeOf } from './outcome';
+import { Players } from './Players';
 import { Standings } from './Standings';
 
 export function GameScreen({ route, navigation }: ScreenProps<'Game'>): ReactNode {
@@ -41,6 +42,7 @@ export function GameScreen({ route, navigation }: ScreenProps<'Game'>): ReactNod
         session={session}
         startsOnTv={onTv}
         standings={<Standings session={session} />}
+        grid={<Players session={session} />}
         endQuestion={{
           title: t('games.endTitle'),
           message: t('games.endMessage'),

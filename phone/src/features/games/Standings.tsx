@@ -11,24 +11,15 @@ import { Rope } from './Rope';
 /** It changes only at Reveal, so it gives no answer away. */
 export function Standings({ session }: { session: GameSession }): ReactNode {
   const { t } = useTranslation();
-  const { roster } = useStore(session.shown);
+  useStore(session.shown);
   const { game, teams, record } = session.plan;
 
   if (game === 'tugOfWar') return <Rope lead={leadOf(teams, session.turns)} />;
   if (game === 'lastOneStanding') {
-    const { standingIds } = session;
-    const standing = roster.filter(({ id }) => standingIds.includes(id));
     return (
-      <Column gap="none">
-        <Text variant="heading" color="accent">
-          {t('games.standing', { count: standing.length })}
-        </Text>
-        {session.turns.length > 0 && (
-          <Text variant="label">
-            {standing.map(({ rollNumber, rosterName }) => rollNumber ?? rosterName).join(' · ')}
-          </Text>
-        )}
-      </Column>
+      <Text variant="heading" color="accent">
+        {t('games.standing', { count: session.standingIds.length })}
+      </Text>
     );
   }
 

@@ -12,6 +12,7 @@ export function outcomeOf(
   const named = (ids: readonly string[]): string =>
     nameList(presentPupils(session.shown.getState()).filter(({ id }) => ids.includes(id)));
 
+  if (session.turns.length === 0) return { headline: t('games.ended'), detail: '' };
   if (game === 'lastOneStanding') {
     const { standingIds } = session;
     return {

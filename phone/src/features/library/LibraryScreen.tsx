@@ -33,7 +33,6 @@ export function LibraryScreen(): ReactNode {
         <IconRow
           icon={Sparkles}
           title={t('assistant.title')}
-          detail={t('assistant.detail')}
           onPress={() => navigation.navigate('QuizAssistant', {})}
         />
         <IconRow

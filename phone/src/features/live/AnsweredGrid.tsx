@@ -10,13 +10,15 @@ import { pupilName } from '../roster/pupil-name';
 import { useLive } from './useLive';
 
 /** A clicker gets no receipt, so pupils watch their roll number light up. It shows no choices. */
-export function AnsweredGrid(): ReactNode {
+export function AnsweredGrid({ only }: { only?: readonly string[] }): ReactNode {
   const { state } = useLive();
   return (
     <View style={styles.grid}>
-      {presentPupils(state).map((pupil) => (
-        <Cell key={pupil.id} pupil={pupil} answered={state.answers.has(pupil.id)} />
-      ))}
+      {presentPupils(state)
+        .filter(({ id }) => only?.includes(id) ?? true)
+        .map((pupil) => (
+          <Cell key={pupil.id} pupil={pupil} answered={state.answers.has(pupil.id)} />
+        ))}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { USUAL_ORIENTATION } from '../../navigation/orientation';
 import { useAppNavigation } from '../../navigation/routes';
 import { useConfirm } from '../../ui/Confirm';
 import { useScanner } from '../clickers/useScanner';
+import { AnsweredGrid } from './AnsweredGrid';
 import type { RunningSession } from './running-session';
 import { TeacherView } from './TeacherView';
 import { TvView } from './TvView';
@@ -16,6 +17,8 @@ interface Props {
   startsOnTv: boolean;
   /** How a game stands. */
   standings?: ReactNode;
+  /** In place of the whole class's answered grid. */
+  grid?: ReactNode;
   /** What the teacher is asked before ending early. */
   endQuestion: { title: string; message: string; confirmLabel: string };
   hasEnded: boolean;
@@ -27,6 +30,7 @@ export function LiveViews({
   session,
   startsOnTv,
   standings,
+  grid = <AnsweredGrid />,
   endQuestion,
   hasEnded,
   onEnd,
@@ -60,6 +64,7 @@ export function LiveViews({
         scanner,
         mirrored,
         standings,
+        grid,
         stopMirroring: () => setMirrored(false),
         finish,
       }}

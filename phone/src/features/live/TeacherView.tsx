@@ -16,7 +16,6 @@ import { SolutionButton } from '../solutions/SolutionButton';
 import { ChoiceBars } from '../results/ChoiceBars';
 import { Illustration } from '../results/Illustration';
 import { AnsweredCount } from './AnsweredCount';
-import { AnsweredGrid } from './AnsweredGrid';
 import { AttendanceButton } from './AttendanceButton';
 import { Countdown } from './Countdown';
 import { LowBatteryBanner } from './LowBatteryBanner';
@@ -73,7 +72,7 @@ export function TeacherView({ onShowOnTv, onEnd }: Props): ReactNode {
 
 function Answers(): ReactNode {
   const { t } = useTranslation();
-  const { state, choicesShown, standings, stopMirroring } = useLive();
+  const { state, choicesShown, standings, grid, stopMirroring } = useLive();
   const { question, answers, holders, lowBatteryClickerIds } = state;
   const lowBatteryIds = new Set(
     [...lowBatteryClickerIds].map((clickerId) => holders.get(clickerId)),
@@ -111,7 +110,7 @@ function Answers(): ReactNode {
           </Fill>
           <AttendanceButton />
         </Row>
-        <AnsweredGrid />
+        {grid}
       </Column>
       <LowBatteryBanner
         pupils={presentPupils(state).filter((pupil) => lowBatteryIds.has(pupil.id))}

@@ -15,7 +15,6 @@ import { SolutionButton } from '../solutions/SolutionButton';
 import { ChoiceBars } from '../results/ChoiceBars';
 import { Illustration } from '../results/Illustration';
 import { AnsweredCount } from './AnsweredCount';
-import { AnsweredGrid } from './AnsweredGrid';
 import { Countdown } from './Countdown';
 import { progressText } from './progress-text';
 import { StepButton } from './StepButton';
@@ -29,7 +28,7 @@ const LONG_STEM = 55;
 /** The live session as the class sees it on a mirrored screen: no bars and no key until Reveal. */
 export function TvView({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { state, standings } = useLive();
+  const { state, standings, grid } = useLive();
   const { question, answers, round, plan } = state;
   // A tablet, or a split screen, can refuse to turn.
   const { width, height } = useWindowDimensions();
@@ -67,7 +66,7 @@ export function TvView({ onClose }: { onClose: () => void }): ReactNode {
             {standings}
             <AnsweredCount />
             <Illustration question={question} />
-            <AnsweredGrid />
+            {grid}
           </ScrollView>
           <StepButton />
         </View>

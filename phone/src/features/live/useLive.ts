@@ -14,6 +14,8 @@ interface Live {
   stopMirroring: () => void;
   /** How a game stands. */
   standings: ReactNode;
+  /** Who has answered. */
+  grid: ReactNode;
   /** Ends the session and shows how it went. */
   finish: () => void;
 }

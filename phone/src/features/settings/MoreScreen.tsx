@@ -92,7 +92,7 @@ export function MoreScreen(): ReactNode {
           />
           <IconRow
             icon={Presentation}
-            title={t('board.openShared')}
+            title={t('whiteboard.openShared')}
             onPress={() => navigation.navigate('SharedNote')}
           />
         </>

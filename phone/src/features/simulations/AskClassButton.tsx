@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Radio } from '../../ui/icons';
 import { List } from '../../ui/List';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow, SwitchRow } from '../../ui/ListRow';
 import { Picker } from '../../ui/Picker';
 import { useClassesWithPupils } from '../classes/useClassesWithPupils';
 import { startPoll } from '../live/start-session';
@@ -23,8 +23,9 @@ export function AskClassButton({ question: { stem, options }, onAsked }: Props):
   const navigation = useAppNavigation();
   const classes = useClassesWithPupils() ?? [];
   const [choosing, setChoosing] = useState(false);
+  const [onTv, setOnTv] = useState(false);
   const start = useWrite(startPoll, () => {
-    navigation.navigate('Live', { onTv: false });
+    navigation.navigate('Live', { onTv });
     onAsked();
   });
 
@@ -44,6 +45,14 @@ export function AskClassButton({ question: { stem, options }, onAsked }: Props):
       {choosing && (
         <Picker title={t('labs.whichClass')} onClose={() => setChoosing(false)}>
           <List
+            header={
+              <SwitchRow
+                title={t('live.showOnTv')}
+                detail={t('ready.onTvDetail')}
+                on={onTv}
+                onChange={setOnTv}
+              />
+            }
             items={classes}
             keyOf={({ id }) => id}
             renderItem={({ id, name, subject }) => (

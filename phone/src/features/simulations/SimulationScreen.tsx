@@ -1,7 +1,7 @@
 import type { SimulationId } from '@clicker/core/simulations/catalogue';
-import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/useDevice';
+import { useKeepAwake } from '../../device/useKeepAwake';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -35,14 +35,13 @@ const STEPS = ['predict', 'try', 'explain'] as const;
 export default function SimulationScreen({ route }: ScreenProps<'Simulation'>): ReactNode {
   const { id } = route.params;
   const { t, i18n } = useTranslation();
-  const { display } = useDevice();
   const isTeacher = useAccount().role === 'teacher';
   const [step, setStep] = useState<(typeof STEPS)[number]>('predict');
   const [choice, setChoice] = useState<number | null>(null);
   const question = predictionOf(id, t, i18n.language);
   const Experiment = LABS[id];
 
-  useEffect(() => display.keepAwake(), [display]);
+  useKeepAwake();
 
   const next = isTeacher ? (
     <AskClassButton question={question} onAsked={() => setStep('try')} />

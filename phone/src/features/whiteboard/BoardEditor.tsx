@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useDevice } from '../../device/useDevice';
+import { useKeepAwake } from '../../device/useKeepAwake';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRead } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
@@ -40,13 +41,13 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
   const { items, ink, isFull } = useStore(board.state);
   const note = useRead(readNote, noteId).data;
   const { isUnsaved, saveNow } = useAutosave(board, noteId);
-  const ai = useAiJob('sketchShapes', noteId);
+  const ai = useAiJob('sketchShapes');
   const [open, setOpen] = useState<'add' | 'editText' | null>(null);
   const [typed, setTyped] = useState('');
   const sketch = ai.job?.result ? board.centred(sketchShapes(ai.job.result)) : undefined;
 
   useDiscardGuard(isUnsaved);
-  useEffect(() => device.display.keepAwake(), [device]);
+  useKeepAwake();
   useEffect(() => {
     if (fromBank) board.insert(board.centred([questionShape(fromBank)]));
   }, [board, fromBank]);
@@ -76,14 +77,22 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
       wide
       scrolls={false}
       top={
-        <BackBar title={note?.title ?? t('board.new')}>
+        <BackBar title={note?.title ?? t('whiteboard.new')}>
           <IconButton icon={Undo2} label={t('common.undo')} onPress={() => board.travel(undone)} />
-          <IconButton icon={Redo2} label={t('board.redo')} onPress={() => board.travel(redone)} />
-          <IconButton icon={Maximize} label={t('board.showAll')} onPress={() => board.showAll()} />
+          <IconButton
+            icon={Redo2}
+            label={t('whiteboard.redo')}
+            onPress={() => board.travel(redone)}
+          />
+          <IconButton
+            icon={Maximize}
+            label={t('whiteboard.showAll')}
+            onPress={() => board.showAll()}
+          />
           {items.length > 0 && (
             <IconButton
               icon={Share2}
-              label={t('board.actions')}
+              label={t('whiteboard.actions')}
               onPress={() => void openActions()}
             />
           )}
@@ -97,7 +106,7 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
             </Grow>
             <Grow>
               <Button
-                label={t('board.keepSketch')}
+                label={t('whiteboard.keepSketch')}
                 disabled={ai.isDropping}
                 onPress={() => board.insert(sketch) && dropSketch()}
               />
@@ -113,9 +122,11 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
       }
     >
       <Canvas board={board} draft={sketch} />
-      {isFull && <Banner icon={CircleAlert} message={t('board.full', { limit: MAX_SHAPES })} />}
+      {isFull && (
+        <Banner icon={CircleAlert} message={t('whiteboard.full', { limit: MAX_SHAPES })} />
+      )}
       {isUnsaved && (
-        <Banner icon={CircleAlert} message={t('board.unsaved')}>
+        <Banner icon={CircleAlert} message={t('whiteboard.unsaved')}>
           <Button kind="plain" label={t('common.tryAgain')} onPress={() => void saveNow()} />
         </Banner>
       )}

@@ -42,8 +42,8 @@ function Actions({ note }: { note: Note }): ReactNode {
 
   function confirmDeletion(): void {
     confirm({
-      title: t('board.deleteTitle'),
-      message: t('board.deleteMessage'),
+      title: t('whiteboard.deleteTitle'),
+      message: t('whiteboard.deleteMessage'),
       confirmLabel: t('common.delete'),
       onConfirm: () => remove.mutate(note),
     });
@@ -53,14 +53,14 @@ function Actions({ note }: { note: Note }): ReactNode {
     <Screen
       top={
         <BackBar title={note.title}>
-          <IconButton icon={Trash} label={t('board.delete')} onPress={confirmDeletion} />
+          <IconButton icon={Trash} label={t('whiteboard.delete')} onPress={confirmDeletion} />
         </BackBar>
       }
       footer={isRenamed && <Button label={t('common.save')} onPress={saveTitle} />}
     >
       <Column padded>
         <InputField
-          label={t('board.name')}
+          label={t('whiteboard.name')}
           value={form.title}
           error={errors.title}
           onChange={(title) => change({ title })}

@@ -31,10 +31,10 @@ export function NotesScreen(): ReactNode {
   return (
     <Screen
       top={
-        <TabTop title={t('board.title')}>
+        <TabTop title={t('whiteboard.title')}>
           <IconButton
             icon={KeyRound}
-            label={t('board.openShared')}
+            label={t('whiteboard.openShared')}
             onPress={() => navigation.navigate('SharedNote')}
           />
         </TabTop>
@@ -43,12 +43,12 @@ export function NotesScreen(): ReactNode {
       footer={
         <Button
           icon={Plus}
-          label={t('board.new')}
+          label={t('whiteboard.new')}
           onPress={() => navigation.navigate('Board', { noteId: newId() })}
         />
       }
     >
-      {!hasNone && <SearchBox label={t('board.search')} value={search} onChange={setSearch} />}
+      {!hasNone && <SearchBox label={t('whiteboard.search')} value={search} onChange={setSearch} />}
       {notes.data ? (
         <List
           items={notes.data}
@@ -56,9 +56,9 @@ export function NotesScreen(): ReactNode {
           renderItem={(note) => <NoteRow {...note} />}
           empty={
             hasNone ? (
-              <EmptyState title={t('board.empty')} detail={t('board.emptyDetail')} />
+              <EmptyState title={t('whiteboard.empty')} detail={t('whiteboard.emptyDetail')} />
             ) : (
-              <EmptyState title={t('board.noMatch')} />
+              <EmptyState title={t('whiteboard.noMatch')} />
             )
           }
         />
@@ -73,7 +73,7 @@ function NoteRow({ id: noteId, title, shareCode, drawnAt }: ListedNote): ReactNo
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const items = useReadInSight(readItems, noteId, SHAPES_IN_A_THUMBNAIL).data;
-  const facts = [t('common.date', { at: drawnAt }), shareCode && t('board.isShared')];
+  const facts = [t('common.date', { at: drawnAt }), shareCode && t('whiteboard.isShared')];
 
   return (
     <Row gap="none">
@@ -87,7 +87,7 @@ function NoteRow({ id: noteId, title, shareCode, drawnAt }: ListedNote): ReactNo
       </Fill>
       <IconButton
         icon={EllipsisVertical}
-        label={t('board.actionsFor', { title })}
+        label={t('whiteboard.actionsFor', { title })}
         onPress={() => navigation.navigate('NoteActions', { noteId })}
       />
     </Row>

@@ -45,7 +45,7 @@ export function Toolbar({ board, onAdd, onEditText }: Props): ReactNode {
             key={tool}
             role="radio"
             on={tool === chosen}
-            label={t(`board.tools.${tool}`)}
+            label={t(`whiteboard.tools.${tool}`)}
             onPress={() => board.takeTool(tool)}
             style={[
               styles.tool,
@@ -56,7 +56,7 @@ export function Toolbar({ board, onAdd, onEditText }: Props): ReactNode {
           </Touchable>
         ))}
         <Touchable
-          label={t('board.add')}
+          label={t('whiteboard.add')}
           onPress={onAdd}
           style={[styles.tool, { backgroundColor: colors.accent }]}
         >
@@ -77,7 +77,7 @@ function ToolOptions({ board, onEditText }: Omit<Props, 'onAdd'>): ReactNode {
   if (tool !== 'pen' && selection.length === 0) {
     return (
       <Text variant="caption" color="quietText" centered>
-        {t(`board.hints.${tool}`)}
+        {t(`whiteboard.hints.${tool}`)}
       </Text>
     );
   }
@@ -96,7 +96,7 @@ function ToolOptions({ board, onEditText }: Omit<Props, 'onAdd'>): ReactNode {
           key={ink}
           role="radio"
           on={ink === state.ink}
-          label={t(`board.inks.${ink}`)}
+          label={t(`whiteboard.inks.${ink}`)}
           onPress={() => takeInk(ink)}
           style={styles.option}
         >
@@ -109,7 +109,7 @@ function ToolOptions({ board, onEditText }: Omit<Props, 'onAdd'>): ReactNode {
       ))}
       {tool === 'pen' && (
         <Touchable
-          label={t(`board.widths.${width}`)}
+          label={t(`whiteboard.widths.${width}`)}
           onPress={() => board.state.setState({ width: NEXT_WIDTH[width] })}
           style={styles.option}
         >
@@ -121,11 +121,13 @@ function ToolOptions({ board, onEditText }: Omit<Props, 'onAdd'>): ReactNode {
           />
         </Touchable>
       )}
-      {isOneText && <IconButton icon={Pencil} label={t('board.editText')} onPress={onEditText} />}
+      {isOneText && (
+        <IconButton icon={Pencil} label={t('whiteboard.editText')} onPress={onEditText} />
+      )}
       {selection.length > 0 && (
         <IconButton
           icon={Trash}
-          label={t('board.removeSelected')}
+          label={t('whiteboard.removeSelected')}
           onPress={() => board.commit(items.filter(({ id }) => !selectedIds.has(id)))}
         />
       )}

@@ -8,6 +8,8 @@ import type { Device } from '../../device/device';
 
 export const PEN_WIDTHS = { thin: 3, medium: 6, thick: 14 };
 
+const REDRAW_EVERY_MS = 250;
+
 export type Tool = 'pen' | 'eraser' | 'select' | 'hand';
 
 type Items = readonly Item[];
@@ -34,6 +36,7 @@ export class Board {
   readonly state: StoreApi<BoardState>;
 
   private readonly device: Pick<Device, 'now' | 'newId'>;
+  private redrawnAt = 0;
 
   constructor(device: Pick<Device, 'now' | 'newId'>, items: Items, tool: Tool) {
     this.device = device;
@@ -51,14 +54,22 @@ export class Board {
   }
 
   layOut(screen: Size): void {
-    const isFirst = this.state.getState().screen === null;
+    const isNewOrTurned = this.state.getState().screen?.width !== screen.width;
     this.state.setState({ screen });
-    if (isFirst) this.showAll();
+    if (isNewOrTurned) this.showAll();
   }
 
   showAll(): void {
     const { items, screen } = this.state.getState();
     if (screen) this.state.setState({ camera: fitting(boundsOfAll(items), screen) });
+  }
+
+  /** Only what was in sight slides under the fingers, so a long move redraws now and then. */
+  catchUpWith(camera: Camera): void {
+    const now = this.device.now();
+    if (Math.abs(now - this.redrawnAt) < REDRAW_EVERY_MS) return;
+    this.redrawnAt = now;
+    this.state.setState({ camera });
   }
 
   takeTool(tool: Tool): void {

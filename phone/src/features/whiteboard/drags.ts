@@ -51,7 +51,7 @@ const draw: Begin = (board, start, { showStroke }) => {
 
   function end(): void {
     const stroke: Stroke = { kind: 'stroke', x, y, scale: 1 / camera.scale, ink, width, points };
-    board.add([stroke]);
+    if (board.add([stroke]).length === 0) showStroke('');
   }
 
   function move(to: Point): void {
@@ -81,7 +81,7 @@ const erase: Begin = (board, start) => {
       isTap &&= distance(start, to) < TAP_SLOP;
       items = rubbedOut(items, unplace(last, camera), unplace(to, camera), reach);
       last = to;
-      board.state.setState({ items });
+      if (items !== board.state.getState().items) board.state.setState({ items });
     },
     end() {
       const tapped = isTap && itemAt(before, unplace(start, camera), reach);

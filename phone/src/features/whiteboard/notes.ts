@@ -1,4 +1,5 @@
 import type { Item, Note } from '@clicker/core/rows/note';
+import { differenceOf } from '@clicker/core/whiteboard/edits';
 import { and, desc, eq, isNull, max, sql } from 'drizzle-orm';
 import { notes, noteShapes } from '../../store/classroom-tables';
 import type { Database, Edit, Store } from '../../store/store';
@@ -55,10 +56,18 @@ interface Changes {
   erased: Item[];
 }
 
+interface SavedBoard {
+  noteId: string;
+  title: string;
+  /** What it held when it was last saved. */
+  stored: readonly Item[];
+  items: readonly Item[];
+}
+
 /** The note itself is made, under this title, with its first shape. */
-export function saveBoard(store: Store, changes: Changes & { title: string }): Promise<void> {
+export function saveBoard(store: Store, board: SavedBoard): Promise<void> {
   return store.edit(async (edit) => {
-    const { noteId: id, title } = changes;
+    const { noteId: id, title, items } = board;
     const note = await readNote(edit.db, id);
     // It may also have been deleted on another device while it was open here.
     if (note?.deletedAt !== null) {
@@ -66,7 +75,8 @@ export function saveBoard(store: Store, changes: Changes & { title: string }): P
         { id, title, ownerId: store.userId, shareCode: null, ...note, deletedAt: null },
       ]);
     }
-    await saveShapes(store, edit, changes);
+    const stored = note?.deletedAt === null ? board.stored : [];
+    await saveShapes(store, edit, { noteId: id, ...differenceOf(stored, items) });
   });
 }
 

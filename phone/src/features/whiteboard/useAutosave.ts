@@ -1,4 +1,3 @@
-import { differenceOf } from '@clicker/core/whiteboard/edits';
 import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +22,12 @@ export function useAutosave(board: Board, noteId: string): Autosave {
   const store = useAccountStore();
   const [isUnsaved, setUnsaved] = useState(false);
   const [saveNow] = useState(() =>
-    saverOf(store, board, { noteId, title: t('board.untitled', { at: store.now() }) }, setUnsaved),
+    saverOf(
+      store,
+      board,
+      { noteId, title: t('whiteboard.untitled', { at: store.now() }) },
+      setUnsaved,
+    ),
   );
 
   useOnLeavingApp(() => void saveNow());
@@ -60,8 +64,7 @@ function saverOf(
     saving.runExclusive(async () => {
       const { present } = board.state.getState().history;
       try {
-        if (present !== stored)
-          await saveBoard(store, { ...note, ...differenceOf(stored, present) });
+        if (present !== stored) await saveBoard(store, { ...note, stored, items: present });
         stored = present;
       } catch {
         // The board says so, and keeps what was drawn.

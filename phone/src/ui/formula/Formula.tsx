@@ -1,7 +1,7 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, use, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { Text } from '../Text';
+import { FixedTextSize, Text } from '../Text';
 import { type ColorName, type TextVariant, textVariants } from '../theme';
 import { useColors } from '../useColors';
 import { typeset } from './typeset';
@@ -20,7 +20,8 @@ interface Props {
 
 export default function Formula({ tex, variant, color }: Props): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const window = useWindowDimensions();
+  const fontScale = use(FixedTextSize) ? 1 : window.fontScale;
   const drawn = useMemo(() => typeset(tex), [tex]);
   if (!drawn) return <Text variant={variant} color={color}>{`\\(${tex}\\)`}</Text>;
 

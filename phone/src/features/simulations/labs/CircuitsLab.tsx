@@ -67,9 +67,9 @@ export function CircuitsLab(): ReactNode {
           label: t('labs.circuits.resistance'),
           value: flow.amperes === 0 ? '∞' : `${flow.ohms.toFixed(1)} Ω`,
         },
-        ...flow.bulbs.map(({ watts }, index) => ({
+        ...flow.bulbs.map(({ amperes }, index) => ({
           label: t('labs.circuits.bulb', { number: index + 1 }),
-          value: `${watts.toFixed(1)} W`,
+          value: `${amperes.toFixed(2)} A`,
         })),
       ]}
     >

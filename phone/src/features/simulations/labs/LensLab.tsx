@@ -10,7 +10,8 @@ import { Scene } from '../Scene';
 
 const UNITS_PER_CM = 3.6;
 const OBJECT_TOP = -30;
-const PAST_THE_EDGE = 400;
+const PAST_THE_EDGE = 1600;
+const LEAST_ZOOM = 0.25;
 
 const LENSES = {
   convex: 'M0 -80Q20 0 0 80Q-20 0 0 -80Z',
@@ -85,10 +86,18 @@ function Rays({
   const throughFocus = `M${objectX} ${OBJECT_TOP}H0L${PAST_THE_EDGE} ${OBJECT_TOP * (1 - PAST_THE_EDGE / focusX)}`;
   const throughCentre = `M${objectX} ${OBJECT_TOP}L${PAST_THE_EDGE} ${(OBJECT_TOP * PAST_THE_EDGE) / objectX}`;
   const tip = image && { x: image.distance * UNITS_PER_CM, y: OBJECT_TOP * image.magnification };
+  const zoom = tip
+    ? Math.max(LEAST_ZOOM, Math.min(1, 150 / Math.abs(tip.x), 92 / Math.abs(tip.y)))
+    : 1;
 
   return (
     <Scene>
-      <G transform="translate(160 100)" fill="none" strokeLinecap="round">
+      <G
+        transform={`translate(160 100) scale(${zoom})`}
+        strokeWidth={1.2 / zoom}
+        fill="none"
+        strokeLinecap="round"
+      >
         <Path d={`M${-PAST_THE_EDGE} 0H${PAST_THE_EDGE}`} stroke={colors.outline} />
         <Path d={outline} fill={colors.blue} fillOpacity={0.2} stroke={colors.blue} />
         {[-2, -1, 1, 2].map((times) => (
@@ -100,9 +109,9 @@ function Rays({
             fill={colors.text}
           />
         ))}
-        <Path d={throughFocus + throughCentre} stroke={colors.accent} strokeWidth={1.5} />
-        <Path d={arrowTo(objectX, OBJECT_TOP)} stroke={colors.text} strokeWidth={3} />
-        {tip && <Path d={arrowTo(tip.x, tip.y)} stroke={colors.blue} strokeWidth={3} />}
+        <Path d={throughFocus + throughCentre} stroke={colors.accent} />
+        <Path d={arrowTo(objectX, OBJECT_TOP)} stroke={colors.text} strokeWidth={3 / zoom} />
+        {tip && <Path d={arrowTo(tip.x, tip.y)} stroke={colors.blue} strokeWidth={3 / zoom} />}
         {tip && tip.x < 0 && (
           <Path
             d={`M0 ${OBJECT_TOP}L${tip.x} ${tip.y}L0 0`}

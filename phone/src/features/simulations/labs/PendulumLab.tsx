@@ -21,8 +21,9 @@ export function PendulumLab(): ReactNode {
   const pendulum = { length: centimetres / 100, angle, gravity: GRAVITY[world] };
   const period = periodOf(pendulum);
 
-  function drawAt(seconds: number): ReactNode {
-    const swing = radians(swingAt(pendulum, seconds));
+  /** The clock counts swings, so that a new period does not make the bob jump. */
+  function drawAt(swings: number): ReactNode {
+    const swing = radians(swingAt(pendulum, swings * period));
     const x = PIVOT.x + centimetres * UNITS_PER_CM * Math.sin(swing);
     const y = PIVOT.y + centimetres * UNITS_PER_CM * Math.cos(swing);
     return (
@@ -52,7 +53,7 @@ export function PendulumLab(): ReactNode {
 
   return (
     <Lab
-      scene={<MovingScene drawAt={drawAt} />}
+      scene={<MovingScene pace={1 / period} drawAt={drawAt} />}
       readings={[
         { label: t('labs.pendulum.period'), value: `${period.toFixed(2)} s` },
         { label: t('labs.pendulum.perMinute'), value: (60 / period).toFixed(1) },

@@ -1,8 +1,9 @@
-import { flightOf, GRAVITY, positionAt } from '@clicker/core/simulations/motion';
+import { flightOf, GRAVITY, positionAt, type Throw } from '@clicker/core/simulations/motion';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Line, Polyline } from 'react-native-svg';
 import { Slider } from '../../../ui/Slider';
+import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/useColors';
 import { Lab } from '../Lab';
 import { LabChoice } from '../LabChoice';
@@ -25,17 +26,23 @@ export function ProjectileLab(): ReactNode {
   // The field is as long as the longest throw on that world.
   const unitsPerMetre = FIELD_WIDTH / flightOf({ ...thrown, angle: 45, speed: TOP_SPEED }).range;
 
-  function pointAt(seconds: number): [number, number] {
-    const { x, y } = positionAt(thrown, seconds);
+  function pointAt(of: Throw, seconds: number): [number, number] {
+    const { x, y } = positionAt(of, seconds);
     return [START.x + x * unitsPerMetre, START.y - y * unitsPerMetre];
   }
 
-  const path = Array.from({ length: PATH_STEPS + 1 }, (_empty, step) =>
-    pointAt((flight.time * step) / PATH_STEPS),
-  ).join(' ');
+  function pathOf(of: Throw): string {
+    const { time } = flightOf(of);
+    return Array.from({ length: PATH_STEPS + 1 }, (_empty, step) =>
+      pointAt(of, (time * step) / PATH_STEPS),
+    ).join(' ');
+  }
+
+  const path = pathOf(thrown);
+  const pathOnEarth = pathOf({ ...thrown, gravity: GRAVITY.earth });
 
   function drawAt(seconds: number): ReactNode {
-    const [x, y] = pointAt(Math.min(seconds % (flight.time + REST_SECONDS), flight.time));
+    const [x, y] = pointAt(thrown, Math.min(seconds % (flight.time + REST_SECONDS), flight.time));
     return (
       <>
         <Line
@@ -47,6 +54,9 @@ export function ProjectileLab(): ReactNode {
           strokeWidth={4}
           strokeLinecap="round"
         />
+        {world !== 'earth' && (
+          <Polyline points={pathOnEarth} fill="none" stroke={colors.blue} strokeWidth={2} />
+        )}
         <Polyline
           points={path}
           fill="none"
@@ -90,6 +100,11 @@ export function ProjectileLab(): ReactNode {
         value={world}
         onChange={setWorld}
       />
+      {world !== 'earth' && (
+        <Text variant="caption" color="blue">
+          {t('labs.projectile.onEarth')}
+        </Text>
+      )}
     </Lab>
   );
 }

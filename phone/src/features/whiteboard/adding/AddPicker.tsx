@@ -58,7 +58,7 @@ export function AddPicker({
   });
 
   return (
-    <Picker title={t(`board.${page}`)} scrolls={page !== 'fromLibrary'} onClose={onClose}>
+    <Picker title={t(`whiteboard.${page}`)} scrolls={page !== 'fromLibrary'} onClose={onClose}>
       {page === 'text' && (
         <TextForm text={typed} onChange={onType} onDone={(text) => onAdd(textShape(text, ink))} />
       )}
@@ -68,27 +68,31 @@ export function AddPicker({
       {page === 'sketch' && <SketchForm ai={ai} />}
       {page === 'add' && (
         <>
-          <IconRow icon={Type} title={t('board.text')} onPress={() => setPage('text')} />
-          <IconRow icon={Sparkles} title={t('board.sketch')} onPress={() => setPage('sketch')} />
-          <ListHeading title={t('board.aQuestion')} />
+          <IconRow icon={Type} title={t('whiteboard.text')} onPress={() => setPage('text')} />
+          <IconRow
+            icon={Sparkles}
+            title={t('whiteboard.sketch')}
+            onPress={() => setPage('sketch')}
+          />
+          <ListHeading title={t('whiteboard.aQuestion')} />
           <IconRow
             icon={ClipboardPaste}
-            title={t('board.paste')}
-            detail={paste.isSuccess || paste.isError ? t('board.nothingCopied') : undefined}
+            title={t('whiteboard.paste')}
+            detail={paste.isSuccess || paste.isError ? t('whiteboard.nothingCopied') : undefined}
             onPress={paste.mutate}
           />
           <IconRow
             icon={Library}
-            title={t('board.fromLibrary')}
+            title={t('whiteboard.fromLibrary')}
             onPress={() => setPage('fromLibrary')}
           />
-          <IconRow icon={BookOpen} title={t('board.fromBank')} onPress={onOpenBank} />
-          <ListHeading title={t('board.aSolid')} />
+          <IconRow icon={BookOpen} title={t('whiteboard.fromBank')} onPress={onOpenBank} />
+          <ListHeading title={t('whiteboard.aSolid')} />
           {SOLIDS.map((solid) => (
             <IconRow
               key={solid}
               icon={SOLID_ICONS[solid]}
-              title={t(`board.solids.${solid}`)}
+              title={t(`whiteboard.solids.${solid}`)}
               onPress={() => onAdd(solidShape(solid, ink))}
             />
           ))}

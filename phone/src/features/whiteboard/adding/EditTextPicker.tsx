@@ -31,7 +31,7 @@ export function EditTextPicker({
   }
 
   return (
-    <Picker title={t('board.editText')} scrolls onClose={finish}>
+    <Picker title={t('whiteboard.editText')} scrolls onClose={finish}>
       <TextForm text={typed} onChange={setTyped} onDone={finish} />
     </Picker>
   );

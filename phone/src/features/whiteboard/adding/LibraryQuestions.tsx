@@ -22,7 +22,7 @@ export function LibraryQuestions({ onPick }: Props): ReactNode {
 
   return (
     <>
-      <SearchBox label={t('board.findQuiz')} value={search} onChange={setSearch} />
+      <SearchBox label={t('whiteboard.findQuiz')} value={search} onChange={setSearch} />
       <List
         items={quizzes ?? []}
         keyOf={({ id }) => id}
@@ -33,7 +33,7 @@ export function LibraryQuestions({ onPick }: Props): ReactNode {
             onPress={() => setQuizId(id)}
           />
         )}
-        empty={quizzes && <EmptyState title={t('board.noQuiz')} />}
+        empty={quizzes && <EmptyState title={t('whiteboard.noQuiz')} />}
       />
     </>
   );

@@ -20,13 +20,13 @@ export function SketchForm({ ai }: { ai: AiJob<'sketchShapes'> }): ReactNode {
       <NoAiBanner />
       <Column padded>
         <InputField
-          label={t('board.sketchWhat')}
-          placeholder={t('board.sketchExample')}
+          label={t('whiteboard.sketchWhat')}
+          placeholder={t('whiteboard.sketchExample')}
           value={form.prompt}
           error={errors.prompt}
           onChange={(prompt) => change({ prompt })}
         />
-        <AiButton ai={ai} label={t('board.sketchIt')} onPress={() => submit(ai.start)} />
+        <AiButton ai={ai} label={t('whiteboard.sketchIt')} onPress={() => submit(ai.start)} />
       </Column>
     </>
   );

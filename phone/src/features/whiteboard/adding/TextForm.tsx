@@ -30,12 +30,12 @@ export function TextForm({ text, onChange, onDone }: Props): ReactNode {
       <InputField
         kind="paragraph"
         autoFocus
-        label={t('board.words')}
+        label={t('whiteboard.words')}
         value={text}
         error={error}
         onChange={onChange}
       />
-      <Button label={t('board.put')} onPress={submit} />
+      <Button label={t('whiteboard.put')} onPress={submit} />
     </Column>
   );
 }

@@ -2,10 +2,10 @@ import type { Shape } from '@clicker/core/rows/note';
 import { boundsOfAll } from '@clicker/core/whiteboard/bounds';
 import type { Camera } from '@clicker/core/whiteboard/camera';
 import { isInk } from '@clicker/core/whiteboard/edits';
-import { type Box, place } from '@clicker/core/whiteboard/geometry';
+import { type Box, place, type Size } from '@clicker/core/whiteboard/geometry';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
@@ -34,7 +34,7 @@ interface Props {
 export function Canvas({ board, draft = [] }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { items, selectedIds, camera, ink, isFull } = useStore(board.state);
+  const { items, selectedIds, camera, ink } = useStore(board.state);
   const stroke = useSharedValue('');
   const marquee = useSharedValue('');
   const movedTo = useSharedValue<{ from: Camera; to: Camera } | null>(null);
@@ -48,7 +48,7 @@ export function Canvas({ board, draft = [] }: Props): ReactNode {
   );
 
   // Each goes only once React has drawn what takes its place.
-  useEffect(() => stroke.set(''), [stroke, items, isFull]);
+  useEffect(() => stroke.set(''), [stroke, items]);
   useEffect(() => movedTo.set(null), [movedTo, camera]);
 
   const strokeProps = useAnimatedProps(() => ({ d: stroke.get() }));
@@ -67,6 +67,11 @@ export function Canvas({ board, draft = [] }: Props): ReactNode {
     };
   });
 
+  function layOut(size: Size): void {
+    // On iOS, the keyboard of a picker squeezes the board under it too.
+    if (size.height > 0 && !Keyboard.isVisible()) board.layOut(size);
+  }
+
   const selection = selectionOf({ items, selectedIds });
   const others = items.filter(({ id }) => !selectedIds.has(id));
   const inked = others.filter(isInk);
@@ -75,15 +80,16 @@ export function Canvas({ board, draft = [] }: Props): ReactNode {
 
   return (
     <View
-      aria-label={t('board.canvas', { count: items.length })}
+      aria-label={t('whiteboard.canvas', { count: items.length })}
       style={styles.canvas}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && board.layOut(layout)}
+      onLayout={({ nativeEvent }) => layOut(nativeEvent.layout)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={({ nativeEvent }) => fingers.touch(nativeEvent)}
+      onResponderStart={({ nativeEvent }) => fingers.move(nativeEvent)}
       onResponderMove={({ nativeEvent }) => fingers.move(nativeEvent)}
       onResponderRelease={() => fingers.lift()}
-      onResponderTerminate={() => fingers.lift()}
+      onResponderTerminate={() => fingers.cancel()}
     >
       <Animated.View style={[styles.untouchable, styles.layers, following]}>
         <Layer items={others.filter((item) => !isInk(item))} camera={camera} />

@@ -3,7 +3,7 @@ import type { Camera } from '@clicker/core/whiteboard/camera';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { shallow } from 'zustand/shallow';
+import { Direction } from '../../../ui/Direction';
 import { DrawnShape } from './DrawnShape';
 import { WrittenText } from './WrittenText';
 
@@ -16,7 +16,7 @@ interface Props {
 export const Layer = memo(function Layer({ items, camera }: Props): ReactNode {
   if (items.length === 0) return null;
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <Direction direction="ltr" style={StyleSheet.absoluteFill}>
       {items.map(
         ({ id, shape }) =>
           shape.kind === 'text' && <WrittenText key={id} shape={shape} camera={camera} />,
@@ -30,10 +30,14 @@ export const Layer = memo(function Layer({ items, camera }: Props): ReactNode {
           </G>
         </Svg>
       </View>
-    </View>
+    </Direction>
   );
 }, isUnchanged);
 
 function isUnchanged(before: Props, after: Props): boolean {
-  return before.camera === after.camera && shallow(before.items, after.items);
+  return (
+    before.camera === after.camera &&
+    before.items.length === after.items.length &&
+    before.items.every((item, index) => item === after.items[index])
+  );
 }

@@ -23,8 +23,8 @@ export function ShareCode({
     return (
       <RequestRow
         icon={KeyRound}
-        title={t('board.shareCode')}
-        detail={t('board.codeDetail')}
+        title={t('whiteboard.shareCode')}
+        detail={t('whiteboard.codeDetail')}
         request={share}
         onPress={() => share.mutate({ noteId })}
       />
@@ -34,13 +34,13 @@ export function ShareCode({
     <Column padded gap="small">
       <CodeCard
         code={code}
-        detail={t('board.codeDetail')}
-        message={t('board.codeMessage', { title, code })}
+        detail={t('whiteboard.codeDetail')}
+        message={t('whiteboard.codeMessage', { title, code })}
       >
         <Button
           kind="plain"
           icon={Unlink}
-          label={t('board.stopSharing')}
+          label={t('whiteboard.stopSharing')}
           busy={stop.isPending}
           onPress={() => stop.mutate({ noteId })}
         />

@@ -33,8 +33,8 @@ export function ShareImage({ note }: { note: Note }): ReactNode {
     <>
       <RequestRow
         icon={Image}
-        title={t('board.shareImage')}
-        detail={t('board.shareImageDetail')}
+        title={t('whiteboard.shareImage')}
+        detail={t('whiteboard.shareImageDetail')}
         request={share}
         onPress={share.mutate}
       />

@@ -36,11 +36,11 @@ export default function SharedNoteScreen(): ReactNode {
 
   return (
     <Screen
-      top={<BackBar title={t('board.openShared')} />}
+      top={<BackBar title={t('whiteboard.openShared')} />}
       footer={
         <>
           <RequestError error={opening.error} />
-          <Button label={t('board.open')} busy={opening.isPending} onPress={open} />
+          <Button label={t('whiteboard.open')} busy={opening.isPending} onPress={open} />
         </>
       }
     >
@@ -48,7 +48,7 @@ export default function SharedNoteScreen(): ReactNode {
         <InputField
           kind="code"
           autoFocus
-          label={t('board.code')}
+          label={t('whiteboard.code')}
           value={form.code}
           error={errors.code}
           onChange={(code) => change({ code })}
@@ -75,8 +75,12 @@ function Viewer({ title, items }: SharedNote): ReactNode {
       wide
       scrolls={false}
       top={
-        <BackBar title={title} detail={t('board.readOnly')}>
-          <IconButton icon={Maximize} label={t('board.showAll')} onPress={() => board.showAll()} />
+        <BackBar title={title} detail={t('whiteboard.readOnly')}>
+          <IconButton
+            icon={Maximize}
+            label={t('whiteboard.showAll')}
+            onPress={() => board.showAll()}
+          />
         </BackBar>
       }
     >
