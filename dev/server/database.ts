@@ -1,4 +1,5 @@
 import { userInfo } from 'node:os';
+import { URL } from 'node:url';
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/clicker_dev';

@@ -3,6 +3,7 @@ import { databases } from '@clicker/phone/src/device/databases';
 import type { Device } from '@clicker/phone/src/device/device';
 import { display } from '@clicker/phone/src/device/display';
 import { files } from '@clicker/phone/src/device/files';
+import { languages } from '@clicker/phone/src/device/languages';
 import { listening } from '@clicker/phone/src/device/listening';
 import { pictures } from '@clicker/phone/src/device/pictures/pictures';
 import { secrets } from '@clicker/phone/src/device/secrets';
@@ -59,6 +60,7 @@ export const device: Device = {
     DateTimePicker: inBrowser ? BrowserDateTimePicker : DateTimePicker,
     YouTubePlayer: YouTubeLink,
   },
+  languages,
   now: Date.now,
   newId: randomUUID,
 };

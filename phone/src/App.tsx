@@ -1,8 +1,9 @@
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { AppState } from 'react-native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { AppState, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Device } from './device/device';
@@ -11,11 +12,14 @@ import { Accounts } from './features/accounts/accounts';
 import { giveUp, takeOver } from './features/accounts/accounts-in-use';
 import { AccountProvider, AccountsContext, useAccounts } from './features/accounts/useAccounts';
 import { TappedAlerts } from './features/inbox/tapped-alerts';
+import { applyLanguage } from './features/language/language';
 import { i18n } from './i18n/i18n';
 import { ThemedNavigation } from './navigation/navigators';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { ConfirmProvider } from './ui/Confirm';
+import { Direction } from './ui/Direction';
+import { ErrorScreen } from './ui/ErrorScreen';
 import { Loading } from './ui/Loading';
 import { Screen } from './ui/Screen';
 
@@ -30,7 +34,9 @@ export function App({ device }: { device: Device }): ReactNode {
 
   useEffect(() => {
     const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void accounts.sync();
+      if (state !== 'active') return;
+      void accounts.sync();
+      applyLanguage(device).catch(console.warn);
     });
     return () => {
       appState.remove();
@@ -45,14 +51,26 @@ export function App({ device }: { device: Device }): ReactNode {
           <I18nextProvider i18n={i18n}>
             <SafeAreaProvider>
               <StatusBar />
-              <ConfirmProvider>
-                <Root />
-              </ConfirmProvider>
+              <Frame />
             </SafeAreaProvider>
           </I18nextProvider>
         </QueryClientProvider>
       </AccountsContext>
     </DeviceContext>
+  );
+}
+
+function Frame(): ReactNode {
+  const { language } = useTranslation().i18n;
+  const accounts = useAccounts();
+  return (
+    <Direction direction={i18n.dir(language)} style={StyleSheet.absoluteFill}>
+      <ErrorBoundary FallbackComponent={ErrorScreen} onError={() => void accounts.endLiveSession()}>
+        <ConfirmProvider>
+          <Root />
+        </ConfirmProvider>
+      </ErrorBoundary>
+    </Direction>
   );
 }
 

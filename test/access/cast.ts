@@ -12,7 +12,7 @@ import {
 export const MEMBERS = ['teacher', 'colleague', 'principal', 'student', 'classmate', 'parent'];
 
 /** Their counterparts in another school. */
-export const OUTSIDERS = MEMBERS.map((member) => `outside ${member}`);
+const OUTSIDERS = MEMBERS.map((member) => `outside ${member}`);
 
 export const SIGNED_IN = [...MEMBERS, ...OUTSIDERS];
 export const EVERYONE = [...SIGNED_IN, 'no token'];

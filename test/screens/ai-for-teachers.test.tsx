@@ -2,7 +2,7 @@ import { answerNextAiRequest, overhearNextAiRequest } from '../support/screens/a
 import { aClass, anAskedQuestion, anEnrollment, aPlan, aSession, aSheet } from '../support/rows';
 import { aClassWithResults } from '../support/screens/school';
 import { aPhoneSignedIn, aTeacher } from '../support/screens/teacher';
-import { openTab, screen, spoken, tap, text, type, waitFor } from '../support/screens/user';
+import { openTab, spoken, tap, text, type, waitFor } from '../support/screens/user';
 
 async function order(topic = 'Fractions') {
   await type('Topic', topic);

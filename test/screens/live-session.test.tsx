@@ -8,7 +8,7 @@ import {
   startQuiz,
   upTo,
 } from '../support/screens/teacher';
-import { screen, spoken, tap, text } from '../support/screens/user';
+import { screen, spoken, tap, text, type } from '../support/screens/user';
 
 describe('the projector view', () => {
   async function tenOfFiftyFiveAnswered() {
@@ -188,6 +188,17 @@ describe('a quick poll', () => {
     await listening(teacher.phone, 'Question 1');
     return teacher;
   }
+
+  test("can have the teacher's own options", async () => {
+    await aTeacherWithAClass();
+    await tap('6 A');
+    await tap('Quick poll');
+
+    await type('Or your own options', 'Zoo\n\nMuseum');
+    await tap('Start');
+
+    expect(await spoken(/^B: Museum/)).toBeOnTheScreen();
+  });
 
   test('is live two taps from its class', async () => {
     const { phone } = await startPoll();

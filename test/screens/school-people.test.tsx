@@ -71,7 +71,7 @@ test('the code on a printed slip makes an account for the pupil named above it',
   await tap('Make slips');
   await waitFor(() => expect(phone.shared).toHaveLength(1));
 
-  const [, code] = phone.shared[0].match(/Bala.*?<code>(.*?)<\/code>/s);
+  const [, code] = phone.shared[0].match(/Bala.*?<code.*?>(.*?)<\/code>/s);
   expect((await signUpWithSlip(server, code)).user.name).toBe('Bala');
 });
 

@@ -35,6 +35,7 @@ async function rename(name) {
   await tap('Save');
   await text('Your data');
   await tap('Back');
+  await tap('Back');
 }
 
 async function nameOnServer(client) {

@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterRestore } from '@clicker/server/admin/restore';
-import { sql } from 'drizzle-orm';
 import { onTestFinished, vi } from 'vitest';
 import type { TestServer } from './server';
 

@@ -15,11 +15,11 @@ import { beginWork } from '@clicker/phone/src/features/homework/whole-work';
 import { anAskedQuestion, newRow, several } from './rows';
 import { DAY } from './server-clock';
 
-export const MATHS_6 = { board: 'CBSE', grade: 6, subject: 'Mathematics' };
+const MATHS_6 = { board: 'CBSE', grade: 6, subject: 'Mathematics' };
 
 /** The two topics of "Patterns in Mathematics". */
 export const SEQUENCES = 'maths-6-number-sequences';
-export const RELATIONS = 'maths-6-related-sequences';
+const RELATIONS = 'maths-6-related-sequences';
 
 /** Ten questions, due tomorrow. The second option of each is correct. */
 export function anAssignment(schoolClass, changes = {}) {

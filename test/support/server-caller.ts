@@ -7,8 +7,6 @@ import type { TestServer } from './server';
 /** Lets a test server believe the address that a caller names. */
 export const BEHIND_PROXY = { trustedProxies: ['127.0.0.1'] };
 
-export type Caller = ReturnType<typeof callerOf>;
-
 /** An address on a network of its own, in the range that is kept for examples. */
 function newAddress() {
   const digits = randomUUID();

@@ -23,7 +23,7 @@ export function faultsOfQuestion(question: BankQuestion): string[] {
   return [...faults, ...textsOf(question).flatMap(faultsOfText)];
 }
 
-export function faultsOfText(whole: string): string[] {
+function faultsOfText(whole: string): string[] {
   return splitFormulas(whole).flatMap(({ isFormula, text }) => {
     if (DEBRIS.test(text)) return `Debris in "${whole}"`;
     if (isFormula && (DEVANAGARI.test(text) || text.includes('\\(')))

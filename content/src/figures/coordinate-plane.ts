@@ -3,8 +3,8 @@ import { numeral, wholeNumbers } from '../maths/numbers';
 import { circle, label, line } from './shapes';
 
 /** The grid runs this far on each side of the origin. */
-export const X_REACH = 7;
-export const Y_REACH = 5;
+const X_REACH = 7;
+const Y_REACH = 5;
 
 const ORIGIN: Point = [155, 126];
 const UNIT = 20;

@@ -8,7 +8,7 @@ export function tex(source: TemplateStringsArray, ...pieces: Piece[]): string {
   return `\\(${String.raw(source, ...pieces.map(texOf))}\\)`;
 }
 
-export function texOf(piece: Piece): string {
+function texOf(piece: Piece): string {
   if (typeof piece === 'string') return piece;
   if (!(piece instanceof Fraction)) return String(exact(piece));
 

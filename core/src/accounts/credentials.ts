@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { grade, name } from '../rows/fields';
+import { grade, language, name } from '../rows/fields';
 import { schoolSchema } from '../rows/school';
 import { STAFF_ROLES, userSchema } from '../rows/user';
 import { typedCode } from './codes';
@@ -30,7 +30,12 @@ export const signInSchema = z.union([
 
 export type SignIn = z.infer<typeof signInSchema>;
 
-export const personSchema = z.object({ email, password: newPassword, name });
+export const personSchema = z.object({
+  email,
+  password: newPassword,
+  name,
+  language: language.optional(),
+});
 
 export type Person = z.infer<typeof personSchema>;
 

@@ -5,7 +5,7 @@ import { DeviceMemory } from './device-memory';
 import type { ClickerRecord } from './record';
 import { idFromShellyData } from './shelly';
 
-export const ADDRESS_WAIT_MS = 1000;
+const ADDRESS_WAIT_MS = 1000;
 
 type UnnamedRecord = Omit<ClickerRecord, 'clickerId'>;
 

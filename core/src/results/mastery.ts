@@ -1,6 +1,6 @@
 import { accuracyOf } from './tally';
 
-export const MASTERY_ANSWERS = 20;
+const MASTERY_ANSWERS = 20;
 const WEAK_BELOW = 50;
 const STRONG_FROM = 80;
 

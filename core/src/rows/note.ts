@@ -4,7 +4,7 @@ import { figureSchema } from './figure';
 
 export const MAX_SHAPES = 5000;
 export const MAX_STROKE_POINTS = 400;
-export const MAX_BOARD_TEXT = 2500;
+const MAX_BOARD_TEXT = 2500;
 
 export const INKS = ['black', 'blue', 'red', 'green', 'orange'] as const;
 export type Ink = (typeof INKS)[number];

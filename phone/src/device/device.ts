@@ -18,6 +18,8 @@ export interface Device {
   speech: Speech;
   toasts: Toasts;
   views: Views;
+  /** The user's languages in the phone's settings, as tags, the favourite first. */
+  languages: () => string[];
   /** The phone's clock in epoch milliseconds. It may be wrong. */
   now: () => number;
   /** A random UUID. */

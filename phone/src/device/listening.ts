@@ -4,7 +4,7 @@ import {
   ExpoSpeechRecognitionModule as Recognizer,
   type SetCategoryOptions,
 } from 'expo-speech-recognition';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Heard, Listening } from './device';
 
 const QUIET_ENDINGS: ExpoSpeechRecognitionErrorCode[] = [
@@ -77,7 +77,21 @@ function recognize(
     }
 
     signal.addEventListener('abort', abort);
+    if (Platform.OS === 'ios') releaseAudioAtEnd();
     Recognizer.start({ lang, interimResults: true, iosCategory: IOS_CATEGORY });
+  });
+}
+
+/** The library leaves its audio session active, which keeps other apps silent. */
+function releaseAudioAtEnd(): void {
+  const ended = Recognizer.addListener('end', () => {
+    ended.remove();
+    try {
+      Recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+    } catch (error) {
+      // iOS refuses while any sound is still going in or out.
+      console.warn(error);
+    }
   });
 }
 

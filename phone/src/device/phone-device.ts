@@ -6,6 +6,7 @@ import { databases } from './databases';
 import type { Device } from './device';
 import { display } from './display';
 import { files } from './files';
+import { languages } from './languages';
 import { listening } from './listening';
 import { createNetwork } from './network';
 import { pictures } from './pictures/pictures';
@@ -33,6 +34,7 @@ export function createPhoneDevice(serverUrl: string): Device {
     speech,
     toasts,
     views: { ClipPlayer, DateTimePicker, YouTubePlayer },
+    languages,
     now: Date.now,
     newId: randomUUID,
   };

@@ -1,3 +1,5 @@
+import { plainText } from '@clicker/core/bank/formulas';
+
 export type TextDirection = 'ltr' | 'rtl';
 
 /** Hebrew, Arabic and their neighbours. */
@@ -7,5 +9,5 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF]/gu;
 export function directionOf(text: string): TextDirection {
   const rightToLeft = text.match(RIGHT_TO_LEFT)?.length ?? 0;
   if (rightToLeft === 0) return 'ltr';
-  return 2 * rightToLeft >= (text.match(/\p{L}/gu)?.length ?? 0) ? 'rtl' : 'ltr';
+  return 2 * rightToLeft >= (plainText(text).match(/\p{L}/gu)?.length ?? 0) ? 'rtl' : 'ltr';
 }

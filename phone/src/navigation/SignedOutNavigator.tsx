@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { ChooseAccountScreen } from '../features/accounts/ChooseAccountScreen';
 import { EnterPinScreen } from '../features/accounts/EnterPinScreen';
 import { useAccounts } from '../features/accounts/useAccounts';
+import { LanguageScreen } from '../features/language/LanguageScreen';
 import {
   ForgotPasswordScreen,
   ResetPasswordScreen,
@@ -24,6 +25,7 @@ export function SignedOutNavigator(): ReactNode {
       <Stack.Screen name="UseSlip" component={UseSlipScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
     </StackNavigator>
   );
 }

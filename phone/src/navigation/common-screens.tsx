@@ -1,4 +1,5 @@
 import { SetPinScreen } from '../features/accounts/SetPinScreen';
+import { LanguageScreen } from '../features/language/LanguageScreen';
 import { AccountScreen } from '../features/my-account/AccountScreen';
 import { ChangePasswordScreen } from '../features/my-account/ChangePasswordScreen';
 import { DeleteAccountScreen, ExportScreen } from '../features/my-account/DataScreens';
@@ -15,6 +16,7 @@ import { Stack } from './navigators';
 /** The screens that every role has. A navigator takes only elements, so this is no component. */
 export const commonScreens = (
   <>
+    <Stack.Screen name="Language" component={LanguageScreen} />
     <Stack.Screen name="Account" component={AccountScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, Suspense, use } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DirectionContext } from '../ui/Direction';
 import { Icon } from '../ui/Icon';
 import type { IconShape } from '../ui/icons';
 import { Spinner } from '../ui/Loading';
@@ -38,7 +39,11 @@ export function ThemedNavigation({ children }: { children: ReactNode }): ReactNo
       notification: colors.accent,
     },
   };
-  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+  return (
+    <NavigationContainer theme={theme} direction={use(DirectionContext)}>
+      {children}
+    </NavigationContainer>
+  );
 }
 
 /** Holds `Stack.Screen`s, which may be lazy. */

@@ -164,6 +164,7 @@ export type Routes = {
   AddChild: undefined;
   Child: { studentId: string };
 
+  Language: undefined;
   Account: undefined;
   Profile: undefined;
   VerifyEmail: { email: string };

@@ -51,7 +51,7 @@ export const curriculumEntries = sqliteTable('curriculumEntries', {
   childKeys: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
 
-export const questionReports = sqliteTable('questionReports', {
+const questionReports = sqliteTable('questionReports', {
   ...syncedColumns,
   reporterId: text().notNull(),
   bankId: text().notNull(),

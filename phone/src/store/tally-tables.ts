@@ -1,7 +1,8 @@
+import type { Tally } from '@clicker/core/results/tally';
 import { ACTIVITY_KINDS, type ClassTally } from '@clicker/core/rows/class-tally';
 import { PRACTICE_KINDS } from '@clicker/core/rows/practice-sheet';
-import { sql, type SQL } from 'drizzle-orm';
-import { integer, type SQLiteColumn, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedColumns } from './synced-columns';
 
 export const classTallies = sqliteTable('classTallies', {
@@ -48,15 +49,20 @@ export const tallies = sqliteTable('tallies', {
 export const changedActivities = sqliteTable('changedActivities', { id: text().primaryKey() });
 
 /** Selects the `Tally` of a group of rows. */
-export const summedTally = {
-  asked: total(tallies.asked),
-  answered: total(tallies.answered),
-  marked: total(tallies.marked),
-  correct: total(tallies.correct),
-};
+export function summed(rows: Record<keyof Tally, SQLWrapper>): Record<keyof Tally, SQL<number>> {
+  const { asked, answered, marked, correct } = rows;
+  return {
+    asked: total(asked),
+    answered: total(answered),
+    marked: total(marked),
+    correct: total(correct),
+  };
+}
+
+export const summedTally = summed(tallies);
 
 export const summedAttendance = { present: total(tallies.present), absent: total(tallies.absent) };
 
-function total(column: SQLiteColumn): SQL<number> {
+function total(column: SQLWrapper): SQL<number> {
   return sql`coalesce(sum(${column}), 0)`;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { IconBadge } from './Badge';
 import { Icon } from './Icon';
-import { type IconShape, Square, SquareCheck } from './icons';
+import { Circle, CircleCheck, type IconShape, Square, SquareCheck } from './icons';
 import { Fill } from './layout';
 import { Text } from './Text';
 import { space, touchHeight } from './theme';
@@ -75,6 +75,19 @@ export function CheckRow({ title, detail, on, onChange }: SwitchRowProps): React
     <Touchable role="checkbox" on={on} onPress={() => onChange(!on)} style={styles.row}>
       <Icon shape={on ? SquareCheck : Square} color={on ? 'accent' : 'outline'} />
       <RowWords title={title} detail={detail} />
+    </Touchable>
+  );
+}
+
+export function RadioRow({
+  title,
+  on,
+  onPress,
+}: Words & { on: boolean; onPress: () => void }): ReactNode {
+  return (
+    <Touchable role="radio" on={on} onPress={onPress} style={styles.row}>
+      <Icon shape={on ? CircleCheck : Circle} color={on ? 'accent' : 'outline'} />
+      <RowWords title={title} />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use } from 'react';
-import { Modal, useWindowDimensions } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
+import { Direction, DirectionContext } from './Direction';
 
 /** True below something that covers the screens. A native modal would show through it. */
 export const CoveredContext = createContext(false);
@@ -21,7 +22,9 @@ export function Overlay({ onClose, transparent, children }: Props): ReactNode {
       // On iOS a modal ignores the orientation that its screen is held to.
       supportedOrientations={[width > height ? 'landscape' : 'portrait']}
     >
-      {children}
+      <Direction direction={use(DirectionContext)} style={StyleSheet.absoluteFill}>
+        {children}
+      </Direction>
     </Modal>
   );
 }

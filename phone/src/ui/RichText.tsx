@@ -1,6 +1,8 @@
 import { hasFormula, plainText, splitFormulas, type TextPart } from '@clicker/core/bank/formulas';
 import { lazy, memo, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { directionOf } from '../i18n/direction';
+import { Direction } from './Direction';
 import { Text } from './Text';
 import { type ColorName, type TextVariant, textVariants } from './theme';
 
@@ -15,17 +17,20 @@ interface Props {
   color?: ColorName;
 }
 
-/** Text that may have formulas in it. Memoised, since the live screen redraws at every press. */
+/** Text with formulas, in its own direction. Memoised, as the live screen redraws at each press. */
 export const RichText = memo(function RichText({
   children,
   variant = 'body',
   color = 'text',
 }: Props): ReactNode {
+  const direction = directionOf(children);
   if (!hasFormula(children)) {
     return (
-      <Text variant={variant} color={color}>
-        {children}
-      </Text>
+      <Direction direction={direction} style={styles.block}>
+        <Text variant={variant} color={color}>
+          {children}
+        </Text>
+      </Direction>
     );
   }
 
@@ -44,7 +49,8 @@ export const RichText = memo(function RichText({
   return (
     <View accessible aria-label={plainText(children)} style={styles.block}>
       {children.split('\n').map((line, lineKey) => (
-        <View
+        <Direction
+          direction={direction}
           key={lineKey}
           style={[styles.line, { columnGap: SPACE_EM * textVariants[variant].fontSize }]}
         >
@@ -53,7 +59,7 @@ export const RichText = memo(function RichText({
               {word.map(drawPart)}
             </View>
           ))}
-        </View>
+        </Direction>
       ))}
     </View>
   );

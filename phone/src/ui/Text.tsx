@@ -30,6 +30,8 @@ export function Text(props: Props): ReactNode {
   const colors = useColors();
   const font = textVariants[variant];
   const lineHeight = lineHeightOf(String(children), variant);
+  // An iPhone set to Urdu would otherwise swap the halves of "123 456".
+  const writingDirection = ARABIC_SCRIPT.test(String(children)) ? 'auto' : 'ltr';
 
   return (
     <NativeText
@@ -37,7 +39,12 @@ export function Text(props: Props): ReactNode {
       allowFontScaling={!use(FixedTextSize)}
       numberOfLines={lines}
       maxFontSizeMultiplier={Math.max(1, LARGEST_FONT_SIZE / font.fontSize)}
-      style={[styles.text, font, { lineHeight, color: colors[color] }, centered && styles.centered]}
+      style={[
+        styles.text,
+        font,
+        { lineHeight, writingDirection, color: colors[color] },
+        centered && styles.centered,
+      ]}
     >
       {children}
     </NativeText>

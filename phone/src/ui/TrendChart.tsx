@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LineChart } from 'react-native-wagmi-charts';
+import { Direction } from './Direction';
 import { Text } from './Text';
 import { space } from './theme';
 import { useColors } from './useColors';
@@ -33,7 +34,7 @@ export default function TrendChart({ points }: { points: TrendPoint[] }): ReactN
   return (
     <View accessible role="img" aria-label={points.map(describe).join(', ')} style={styles.chart}>
       <Text variant="label">{describe(points[touched] ?? last)}</Text>
-      <View style={styles.plot}>
+      <Direction direction="ltr" style={styles.plot}>
         <View style={styles.scale}>
           {GRID_PERCENTS.map((percent) => (
             <Text key={percent} variant="caption" color="quietText">
@@ -70,7 +71,7 @@ export default function TrendChart({ points }: { points: TrendPoint[] }): ReactN
             ))}
           </View>
         </GestureHandlerRootView>
-      </View>
+      </Direction>
     </View>
   );
 }

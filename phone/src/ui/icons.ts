@@ -70,6 +70,7 @@ export { default as House } from 'lucide-react-native/icons/house';
 export { default as Image } from 'lucide-react-native/icons/image';
 export { default as Info } from 'lucide-react-native/icons/info';
 export { default as KeyRound } from 'lucide-react-native/icons/key-round';
+export { default as Languages } from 'lucide-react-native/icons/languages';
 export { default as Layers } from 'lucide-react-native/icons/layers';
 export { default as Library } from 'lucide-react-native/icons/library';
 export { default as Lightbulb } from 'lucide-react-native/icons/lightbulb';

@@ -7,7 +7,8 @@ import { writeRows } from '../sync/write-rows';
 import { accounts } from '../tables/accounts';
 import { users } from '../tables/users';
 
-type Profile = Pick<User, 'name' | 'role'> & Partial<Pick<User, 'schoolId' | 'grade' | 'board'>>;
+type Profile = Pick<User, 'name' | 'role'> &
+  Partial<Pick<User, 'language' | 'schoolId' | 'grade' | 'board'>>;
 
 export type Credentials =
   | { email: string; passwordHash: string }
@@ -17,14 +18,14 @@ export async function createAccount(
   transaction: Transaction,
   now: number,
   credentials: Credentials,
-  { name, role, schoolId = null, grade = null, board = null }: Profile,
+  { name, role, language = 'en', schoolId = null, grade = null, board = null }: Profile,
 ): Promise<User> {
   const user: User = {
     id: randomUUID(),
     updatedAt: now,
     deletedAt: null,
     name,
-    language: 'en',
+    language,
     grade,
     board,
     secondResponse: false,

@@ -63,7 +63,7 @@ async function admit(
     return parent;
   }
 
-  const { name } = form;
+  const { name, language } = form;
   if ('invitationCode' in form) {
     const { subjectId, role } = await redeemCode(
       transaction,
@@ -72,9 +72,19 @@ async function admit(
       form.invitationCode,
     );
     assert(role, 'An invitation names a role.');
-    return createAccount(transaction, now, credentials, { name, role, schoolId: subjectId });
+    return createAccount(transaction, now, credentials, {
+      name,
+      language,
+      role,
+      schoolId: subjectId,
+    });
   }
 
   const { id: schoolId } = await createSchool(transaction, form.school, now);
-  return createAccount(transaction, now, credentials, { name, role: form.role, schoolId });
+  return createAccount(transaction, now, credentials, {
+    name,
+    language,
+    role: form.role,
+    schoolId,
+  });
 }

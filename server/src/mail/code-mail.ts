@@ -7,7 +7,9 @@ import type { Database } from '../database/connect';
 import { cancelJob, queueJob } from '../jobs/queue';
 import type { Services } from '../services';
 import { accounts } from '../tables/accounts';
-import { codeMessage, MAILED_KINDS } from './messages';
+import { users } from '../tables/users';
+import { codeMessage } from './messages';
+import { MAILED_KINDS } from './wording';
 
 const codeMailSchema = z.object({ kind: z.enum(MAILED_KINDS), userId: id });
 
@@ -25,13 +27,17 @@ export async function cancelCodeMail(db: Database, userId: string): Promise<void
 /** The job draws the code itself, so none rests in the queue and a late mail's code is fresh. */
 export async function mailCode({ db, clock, mailer }: Services, payload: unknown): Promise<void> {
   const { kind, userId } = codeMailSchema.parse(payload);
-  const [account] = await db.select().from(accounts).where(eq(accounts.userId, userId));
+  const [account] = await db
+    .select({ email: accounts.email, language: users.language })
+    .from(accounts)
+    .innerJoin(users, eq(users.id, accounts.userId))
+    .where(eq(accounts.userId, userId));
   // The account was deleted after the job had started.
   if (!account?.email) return;
 
   const [issued] = await issueCodes(db, clock(), kind, [userId]);
   assert(issued);
-  await mailer.send({ to: account.email, ...codeMessage(kind, issued.code) });
+  await mailer.send({ to: account.email, ...codeMessage(kind, issued.code, account.language) });
 }
 
 function jobKeyOf({ kind, userId }: CodeMail): string {

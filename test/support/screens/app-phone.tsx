@@ -51,6 +51,9 @@ export class AppPhone {
   listened = [];
   microphone = 'granted';
   copied = '';
+  languages = ['en-IN'];
+  /** While true, reading the clock throws, which stands for any fault in a screen. */
+  isClockBroken = false;
   keptAwake = 0;
   // What the system's pickers will answer.
   nextFile = { outcome: 'cancelled' };
@@ -124,7 +127,11 @@ export class AppPhone {
       done: (message) => this.toasts.push(message),
       error: (message) => this.toasts.push(message),
     },
-    now: () => Date.now() + this.skippedMs,
+    languages: () => this.languages,
+    now: () => {
+      if (!this.isClockBroken) return Date.now() + this.skippedMs;
+      throw new Error('The clock is broken.');
+    },
     newId: randomUUID,
   };
 

@@ -4,7 +4,7 @@ import { aTeacherWithAClass } from './teacher';
 import { openTab, tap, text } from './user';
 
 /** Through the operator's own command. */
-export async function grantPro({ credentials, phone }) {
+async function grantPro({ credentials, phone }) {
   const env = { ...process.env, DATABASE_URL: process.env.TEST_DATABASE_URL };
   await promisify(execFile)('npm', ['run', 'admin', '--', 'grant-pro', credentials.email], { env });
   phone.network.connect();

@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { openTab, spoken, tap, text } from './user';
 
-export async function canvas() {
+async function canvas() {
   const found = await spoken(/^Whiteboard with/);
   fireEvent(found, 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
   return found;

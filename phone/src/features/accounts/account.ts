@@ -14,7 +14,7 @@ import { saveInterruptedSession } from '../live/end-session';
 
 export type AccountDevice = Pick<
   Device,
-  'alerts' | 'databases' | 'network' | 'secrets' | 'sharing' | 'now' | 'newId'
+  'alerts' | 'databases' | 'network' | 'secrets' | 'sharing' | 'languages' | 'now' | 'newId'
 >;
 
 /** One signed-in person's data on this phone, and what keeps it in step with the server. */

@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { type Api, createApi } from '../../api/api';
 import { forgetTokens, loadTokens, saveTokens } from '../../api/tokens';
 import { Store } from '../../store/store';
+import { applyLanguage } from '../language/language';
 import {
   type Account,
   type AccountDevice,
@@ -41,6 +42,8 @@ export class Accounts {
 
   /** Opens the accounts that were signed in when the app last ran. */
   async restore(): Promise<void> {
+    // First, since a sync may raise an alert.
+    await applyLanguage(this.device);
     const { ids, currentId } = await recallAccounts(this.device.secrets);
     const all: Account[] = [];
     for (const id of ids) {
@@ -90,6 +93,12 @@ export class Accounts {
   /** Leaves the current account signed in, and asks who is using the phone. */
   lock(): Promise<void> {
     return this.become(null);
+  }
+
+  /** For when a fault has taken the screens away. The rest of its quiz stays on offer. */
+  async endLiveSession(): Promise<void> {
+    const { current } = this.state.getState();
+    if (current) await endLeftSession(current.store);
   }
 
   async setPin(account: Account, pin: string): Promise<void> {

@@ -4,7 +4,9 @@ import type { ShownQuestion } from '@clicker/core/rows/question';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { directionOf } from '../../i18n/direction';
 import { ChoiceMark } from '../../ui/ChoiceMark';
+import { Direction } from '../../ui/Direction';
 import { Icon } from '../../ui/Icon';
 import { CircleCheck, CircleDot, CircleX } from '../../ui/icons';
 import { Column, Fill, Row } from '../../ui/layout';
@@ -45,36 +47,41 @@ export function QuestionCard({ question, choice, keyShown, onChoose }: Props): R
   }
 
   return (
-    <Column padded gap="small">
-      <Row gap="none">
-        <Fill>
-          <RichText variant="heading">{stem}</RichText>
-        </Fill>
-        <ReadAloudButton text={[stem, ...named].join('.\n')} language={language} />
-      </Row>
-      <Illustration question={question} />
-      {options.map((option, index) => {
-        const look = lookOf(index);
-        const { ground, line, icon } = LOOKS[look];
-        const spoken = [named[index], look === 'right' && t('results.correctAnswer')];
-        return (
-          <Touchable
-            key={index}
-            role="radio"
-            on={index === choice}
-            label={spoken.filter(Boolean).join(', ')}
-            onPress={() => keyShown || onChoose(index)}
-            style={[styles.option, { backgroundColor: colors[ground], borderColor: colors[line] }]}
-          >
-            <ChoiceMark button={buttonOf(index)} />
-            <Fill>
-              <RichText variant="item">{option}</RichText>
-            </Fill>
-            {icon && <Icon shape={icon} color={line} />}
-          </Touchable>
-        );
-      })}
-    </Column>
+    <Direction direction={directionOf(stem)}>
+      <Column padded gap="small">
+        <Row gap="none">
+          <Fill>
+            <RichText variant="heading">{stem}</RichText>
+          </Fill>
+          <ReadAloudButton text={[stem, ...named].join('.\n')} language={language} />
+        </Row>
+        <Illustration question={question} />
+        {options.map((option, index) => {
+          const look = lookOf(index);
+          const { ground, line, icon } = LOOKS[look];
+          const spoken = [named[index], look === 'right' && t('results.correctAnswer')];
+          return (
+            <Touchable
+              key={index}
+              role="radio"
+              on={index === choice}
+              label={spoken.filter(Boolean).join(', ')}
+              onPress={() => keyShown || onChoose(index)}
+              style={[
+                styles.option,
+                { backgroundColor: colors[ground], borderColor: colors[line] },
+              ]}
+            >
+              <ChoiceMark button={buttonOf(index)} />
+              <Fill>
+                <RichText variant="item">{option}</RichText>
+              </Fill>
+              {icon && <Icon shape={icon} color={line} />}
+            </Touchable>
+          );
+        })}
+      </Column>
+    </Direction>
   );
 }
 

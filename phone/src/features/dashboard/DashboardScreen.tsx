@@ -2,7 +2,7 @@ import { participationOf } from '@clicker/core/results/tally';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { useReadInSight } from '../../store/hooks';
+import { useAccountStore, useReadInSight } from '../../store/hooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Share2 } from '../../ui/icons';
@@ -18,7 +18,7 @@ import { percentText } from '../results/percent-text';
 import { NoSchoolBanner } from '../school/NoSchoolBanner';
 import { usePullToSync } from '../sync/useSync';
 import { compare, COMPARISONS } from './comparisons';
-import { type Filter, NO_FILTER, readDashboard } from './dashboard';
+import { type Filter, NO_FILTER, readDashboard, readWeakestClassId } from './dashboard';
 import { Filters } from './Filters';
 
 const WEAKEST_TOPICS = 5;
@@ -27,6 +27,7 @@ const VIEWS = [...COMPARISONS, 'topics'] as const;
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const store = useAccountStore();
   const [filter, setFilter] = useState(NO_FILTER);
   const [view, setView] = useState<(typeof VIEWS)[number]>('classId');
   const dashboard = useReadInSight(readDashboard, filter);
@@ -38,6 +39,14 @@ export function DashboardScreen(): ReactNode {
       navigation.navigate('SchoolClass', { classId: key, period: filter.period });
     else change({ [view]: key });
     setView('classId');
+  }
+
+  async function openWeakestOn(topicId: string): Promise<void> {
+    const classIds = dashboard.data?.classes.map(({ id }) => id) ?? [];
+    const classId = await store.read((db) =>
+      readWeakestClassId(db, classIds, topicId, filter.period),
+    );
+    if (classId) navigation.navigate('SchoolClass', { classId, period: filter.period });
   }
 
   const top = (
@@ -100,7 +109,13 @@ export function DashboardScreen(): ReactNode {
           ) : (
             <>
               {view === 'topics' && <ListHeading title={t('dashboard.weakest')} />}
-              {view === 'topics' && <TopicRows topics={topics} limit={WEAKEST_TOPICS} />}
+              {view === 'topics' && (
+                <TopicRows
+                  topics={topics}
+                  limit={WEAKEST_TOPICS}
+                  onPress={({ id }) => void openWeakestOn(id)}
+                />
+              )}
               <Trend points={trend} />
             </>
           )

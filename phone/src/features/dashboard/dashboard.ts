@@ -1,7 +1,15 @@
+import { weakestFirst } from '@clicker/core/insights/next-steps';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../store/store';
-import { syncTimes } from '../../store/tally-tables';
+import { summedTally, syncTimes, tallies } from '../../store/tally-tables';
 import type { ListedClass } from '../classes/classes';
-import { type Counts, countsSumOf, type Figures, readFigures } from '../insights/figures';
+import {
+  type Counts,
+  countsSumOf,
+  type Figures,
+  isCounted,
+  readFigures,
+} from '../insights/figures';
 import type { Period } from '../insights/period';
 import { readSchool } from '../school/staff';
 
@@ -76,4 +84,19 @@ function passes({ id, grade, subjectKey, teacherId }: SchoolClass, filter: Filte
     (filter.subjectKey ?? subjectKey) === subjectKey &&
     (filter.teacherId ?? teacherId) === teacherId
   );
+}
+
+/** Of these classes, the one that has done worst on a topic. */
+export async function readWeakestClassId(
+  db: Database,
+  classIds: string[],
+  topicId: string,
+  period: Period,
+): Promise<string | undefined> {
+  const results = await db
+    .select({ ...summedTally, classId: tallies.pupilId })
+    .from(tallies)
+    .where(and(isCounted(classIds, period), eq(tallies.topicId, topicId)))
+    .groupBy(tallies.pupilId);
+  return weakestFirst(results)[0]?.classId;
 }

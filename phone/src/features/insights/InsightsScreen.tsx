@@ -13,7 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { TabTop } from '../accounts/TabTop';
 import { readClasses } from '../classes/classes';
 import { usePullToSync } from '../sync/useSync';
-import { readClassFigures } from './class-insights';
+import { readClassTotals } from './class-insights';
 import { AccuracyRow } from './FigureViews';
 
 export function InsightsScreen(): ReactNode {
@@ -43,7 +43,7 @@ export function InsightsScreen(): ReactNode {
 function ClassRow({ taught: { id, name, grade, subject } }: { taught: Class }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const figures = useReadInSight(readClassFigures, id, null).data;
+  const figures = useReadInSight(readClassTotals, id, null).data;
   const title = `${name} · ${subject}`;
   const badge = <NumberBadge number={grade} />;
   if (!figures) return <ListRow start={badge} title={title} />;

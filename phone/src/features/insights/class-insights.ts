@@ -7,7 +7,14 @@ import { enrollments } from '../../store/tables';
 import { readClass } from '../classes/classes';
 import { historyIdsOf, readTopicRecords } from '../progress/history';
 import { readPupils } from '../roster/roster';
-import { type Counts, countsSumOf, type Figures, readFigures } from './figures';
+import {
+  type Counts,
+  countsSumOf,
+  type Figures,
+  readFigures,
+  readTotals,
+  type Totals,
+} from './figures';
 import type { Period } from './period';
 
 export interface PupilFigures {
@@ -29,7 +36,7 @@ export async function readClassInsights(
   classId: string,
   period: Period,
 ): Promise<ClassInsights> {
-  const figures = await readClassFigures(db, classId, period);
+  const figures = await readFigures(db, await readEntryIds(db, classId), period);
   const pupils: PupilFigures[] = [];
   for (const pupil of await readPupils(db, classId)) {
     const counts = figures.counts.get(pupil.id) ?? countsSumOf([]);
@@ -38,18 +45,18 @@ export async function readClassInsights(
   return { ...figures, taught: await readClass(db, classId), period, pupils };
 }
 
-export async function readClassFigures(
+export async function readClassTotals(
   db: Database,
   classId: string,
   period: Period,
-): Promise<Figures> {
+): Promise<Totals> {
+  return readTotals(db, await readEntryIds(db, classId), period);
+}
+
+async function readEntryIds(db: Database, classId: string): Promise<string[]> {
   const entries = await db
     .select({ id: enrollments.id })
     .from(enrollments)
     .where(eq(enrollments.classId, classId));
-  return readFigures(
-    db,
-    entries.map(({ id }) => id),
-    period,
-  );
+  return entries.map(({ id }) => id);
 }

@@ -28,6 +28,8 @@ export function readQuizzes(db: Database): Promise<Quiz[]> {
 /** The quizzes, in any folder, whose title or one of whose questions has this text in it. */
 export async function searchQuizzes(db: Database, typed: string): Promise<Quiz[]> {
   const text = typed.trim().toLowerCase();
+  if (text === '') return readQuizzes(db);
+
   const matches = await db
     .select({ id: questions.id })
     .from(questions)

@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
+import { Button } from '../../ui/Button';
 import { ChoiceMark } from '../../ui/ChoiceMark';
+import { InputField } from '../../ui/form/InputField';
 import { TextField } from '../../ui/form/TextField';
+import { useCheckedForm } from '../../ui/form/useCheckedForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Column, Row } from '../../ui/layout';
@@ -15,6 +18,13 @@ import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { startPoll } from './start-session';
 import { useGoLive } from './useGoLive';
+
+const ownOptionsSchema = z.object({
+  options: z
+    .string()
+    .transform((typed) => typed.split('\n').filter((line) => line.trim() !== ''))
+    .pipe(askedQuestionSchema.shape.options),
+});
 
 export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode {
   const { classId } = route.params;
@@ -25,7 +35,8 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
     .transform((typed) => typed.trim() || t('poll.title'))
     .pipe(askedQuestionSchema.shape.stem);
   const form = useSchemaForm(z.object({ stem }), { stem: '' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const own = useCheckedForm(ownOptionsSchema, { options: '' });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty || own.isChanged);
   const start = useWrite(startPoll, () => {
     allowLeaving();
     goLive();
@@ -69,6 +80,21 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
           onPress={() => startWith(options)}
         />
       ))}
+      <Column padded gap="small">
+        <InputField
+          kind="paragraph"
+          label={t('poll.ownOptions')}
+          hint={t('poll.ownOptionsHint')}
+          value={own.form.options}
+          error={own.errors.options}
+          onChange={(options) => own.change({ options })}
+        />
+        <Button
+          kind="tonal"
+          label={t('ready.start')}
+          onPress={() => own.submit(({ options }) => startWith(options))}
+        />
+      </Column>
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ interface Document {
 
 export function documentOf({ title, language = i18n.language, style, body }: Document): string {
   return `<!doctype html>
-    <html lang="${escapeHtml(language)}">
+    <html lang="${escapeHtml(language)}" dir="${i18n.dir(language)}">
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width">
     <title>${escapeHtml(title)}</title>

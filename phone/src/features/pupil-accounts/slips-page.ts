@@ -32,7 +32,7 @@ export function slipsPage(
     return `<article>
       <h1>${escapeHtml(pupilName(pupil, t))}</h1>
       <p>${escapeHtml(t('slip.paper.heading', { className, at: slip.expiresAt }))}</p>
-      <code>${escapeHtml(spacedCode(slip.code))}</code>
+      <code dir="ltr">${escapeHtml(spacedCode(slip.code))}</code>
       <p>${escapeHtml(t('slip.paper.steps'))}</p>
     </article>`;
   });

@@ -23,6 +23,7 @@ import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
 import { useAccount, useAccounts, useLacksPin } from '../accounts/useAccounts';
 import { TabTop } from '../accounts/TabTop';
+import { LanguageRow } from '../language/LanguageRow';
 import { useSyncStatus } from '../sync/useSync';
 import { useProfile } from './useProfile';
 
@@ -97,6 +98,7 @@ export function MoreScreen(): ReactNode {
           />
         </>
       )}
+      <LanguageRow />
       <IconRow
         icon={CircleUser}
         title={t('account.title')}

@@ -8,6 +8,7 @@ import { Column, Grow, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { useAccounts } from '../accounts/useAccounts';
+import { LanguageRow } from '../language/LanguageRow';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
@@ -36,6 +37,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           </Grow>
         </Row>
       </Column>
+      <LanguageRow />
     </Screen>
   );
 }

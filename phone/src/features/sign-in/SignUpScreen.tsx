@@ -24,7 +24,8 @@ type FirstStep = z.infer<typeof firstStepSchema>;
 
 /** Two steps on one screen, so that the password is never put in the navigator's state. */
 export function SignUpScreen(): ReactNode {
-  const form = useSchemaForm(firstStepSchema, { email: '', password: '', name: '' });
+  const { language } = useTranslation().i18n;
+  const form = useSchemaForm(firstStepSchema, { email: '', password: '', name: '', language });
   const [firstStep, setFirstStep] = useState<FirstStep | null>(null);
   usePreventRemove(firstStep !== null, () => setFirstStep(null));
   if (!firstStep) return <PersonStep form={form} onDone={setFirstStep} />;

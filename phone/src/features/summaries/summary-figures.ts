@@ -9,8 +9,8 @@ import { accuracyOf, attendanceOf, participationOf, type Tally } from '@clicker/
 import type { Routes } from '../../navigation/routes';
 import type { Database } from '../../store/store';
 import { readClass } from '../classes/classes';
-import { readClassFigures } from '../insights/class-insights';
-import { readFigures } from '../insights/figures';
+import { readClassTotals } from '../insights/class-insights';
+import { readTotals } from '../insights/figures';
 import { readPupils } from '../roster/roster';
 
 export interface NamedFigures {
@@ -26,8 +26,8 @@ export async function readSummaryFigures(
 ): Promise<NamedFigures> {
   const { grade, board, subject } = await readClass(db, classId);
   const { total, topics, counts } = enrollmentId
-    ? await readFigures(db, [enrollmentId], period)
-    : await readClassFigures(db, classId, period);
+    ? await readTotals(db, [enrollmentId], period)
+    : await readClassTotals(db, classId, period);
   const roster = await readPupils(db, classId);
   const lowest = weakestFirst(
     roster.flatMap(({ id, rosterName }) => {

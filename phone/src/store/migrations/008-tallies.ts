@@ -41,7 +41,9 @@ export const tallies = `
     marks TEXT NOT NULL
   ) STRICT;
   CREATE INDEX talliesByActivity ON tallies (activityId);
-  CREATE INDEX talliesByPupil ON tallies (pupilId, topicId, lastAt);
+  CREATE INDEX talliesByPupil ON tallies (
+    pupilId, topicId, lastAt, heldAt, asked, answered, marked, correct, present, absent, marks
+  );
 
   CREATE TABLE changedActivities (id TEXT PRIMARY KEY NOT NULL) STRICT, WITHOUT ROWID;
   INSERT INTO changedActivities SELECT id FROM sessions;

@@ -135,8 +135,7 @@ function Bulb({ x, y, number, watts, isOut }: BulbProps): ReactNode {
       />
       {!isOut && (
         <Text
-          x={x}
-          y={y + 6}
+          transform={`translate(${x} ${y + 6})`}
           fontSize={17}
           fontFamily="sans-serif"
           textAnchor="middle"

@@ -40,8 +40,7 @@ export function FloatingLab(): ReactNode {
       scene={
         <Scene>
           <Rect
-            x={160 - side / 2}
-            y={bottom - side}
+            transform={`translate(${160 - side / 2} ${bottom - side})`}
             width={side}
             height={side}
             rx={3}
@@ -49,8 +48,7 @@ export function FloatingLab(): ReactNode {
             stroke={colors.text}
           />
           <Rect
-            x={50}
-            y={SURFACE}
+            transform={`translate(50 ${SURFACE})`}
             width={220}
             height={FLOOR - SURFACE}
             fill={colors[LIQUID_COLORS[liquid]]}

@@ -31,8 +31,7 @@ export function MatterLab(): ReactNode {
     return (
       <>
         <Rect
-          x={JAR.x}
-          y={JAR.y}
+          transform={`translate(${JAR.x} ${JAR.y})`}
           width={JAR.side}
           height={JAR.side}
           rx={8}
