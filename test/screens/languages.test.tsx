@@ -43,7 +43,7 @@ test("a chosen language stands over the phone's, after a restart too", async () 
 test('Urdu is laid out from the right', async () => {
   await aPhoneSetTo('ur-IN');
 
-  await text(ur.account.tagline);
+  await text(new RegExp(ur.account.tagline));
 
   expect(JSON.stringify(screen.toJSON())).toContain('"direction":"rtl"');
 });

@@ -44,7 +44,7 @@ export function Chips<Value>({ label, options, value, onChange }: Props<Value>):
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, maxWidth: '100%' },
   chip: {
     minWidth: 59,
     maxWidth: '100%',

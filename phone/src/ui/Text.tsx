@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use } from 'react';
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
+import { DirectionContext } from './Direction';
 import { type ColorName, type TextVariant, textVariants } from './theme';
 import { useColors } from './useColors';
 
@@ -9,6 +10,9 @@ const DIGITS_LINE_HEIGHT = 1.2;
 
 /** Its fonts are taller still, and clip at any fixed line height. */
 const ARABIC_SCRIPT = /[\u0600-\u06FF]/;
+
+/** A line takes the direction of its first letter, which may be that of an English name. */
+const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /** Large text settings enlarge text up to this size. Counts start close to it. */
 const LARGEST_FONT_SIZE = 48;
@@ -30,8 +34,10 @@ export function Text(props: Props): ReactNode {
   const colors = useColors();
   const font = textVariants[variant];
   const lineHeight = lineHeightOf(String(children), variant);
+  const isArabicScript = ARABIC_SCRIPT.test(String(children));
+  const isFromRight = use(DirectionContext) === 'rtl' && isArabicScript;
   // An iPhone set to Urdu would otherwise swap the halves of "123 456".
-  const writingDirection = ARABIC_SCRIPT.test(String(children)) ? 'auto' : 'ltr';
+  const writingDirection = isArabicScript ? 'auto' : 'ltr';
 
   return (
     <NativeText
@@ -46,7 +52,7 @@ export function Text(props: Props): ReactNode {
         centered && styles.centered,
       ]}
     >
-      {children}
+      {isFromRight ? String(children).replace(/^/gm, RIGHT_TO_LEFT_MARK) : children}
     </NativeText>
   );
 }

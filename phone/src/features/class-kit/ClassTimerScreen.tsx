@@ -13,6 +13,7 @@ import { BackBar } from '../../ui/TopBar';
 import { useTickingTime } from '../live/useLive';
 import { useVoice } from '../reading-aloud/useVoice';
 import { Stage } from './Stage';
+import { useKept } from './useKept';
 
 const MINUTES = [1, 2, 3, 5, 10, 15, 20, 30];
 

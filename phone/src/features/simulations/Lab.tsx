@@ -6,6 +6,9 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 
+/** Above this, the readings would squeeze the scene away, and so scroll with the controls. */
+const LARGE_TEXT = 1.3;
+
 interface Props {
   scene: ReactNode;
   readings: Stat[];
@@ -16,27 +19,35 @@ interface Props {
 /** The scene stays in sight while the controls scroll. */
 export function Lab({ scene, readings, children }: Props): ReactNode {
   const colors = useColors();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isLargeText = fontScale > LARGE_TEXT;
   return (
     <View style={[styles.half, width > height && styles.sideBySide]}>
       <View style={[styles.half, { backgroundColor: colors.raised }]}>
         <View style={styles.scene}>{scene}</View>
-        <View style={styles.readings}>
-          {readings.map(({ label, value }) => (
-            <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.reading}>
-              <Text variant="heading">{value}</Text>
-              <Text variant="fine" color="quietText">
-                {label}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {!isLargeText && <Readings readings={readings} />}
       </View>
       <ScrollView style={styles.half}>
+        {isLargeText && <Readings readings={readings} />}
         <Column padded gap="small">
           {children}
         </Column>
       </ScrollView>
+    </View>
+  );
+}
+
+function Readings({ readings }: Pick<Props, 'readings'>): ReactNode {
+  return (
+    <View style={styles.readings}>
+      {readings.map(({ label, value }) => (
+        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.reading}>
+          <Text variant="heading">{value}</Text>
+          <Text variant="fine" color="quietText">
+            {label}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
