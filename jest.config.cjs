@@ -13,7 +13,10 @@ const UNCOMPILED = [
   'uuid',
 ];
 
-function project(platform) {
+/** The screens are the same code on both systems, so iOS repeats only the acceptance and device tests. */
+const ON_IOS = ['**/test/acceptance/*.test.tsx', '**/phone/src/**/*.test.tsx'];
+
+function project(platform, testMatch) {
   const babel = {
     presets: ['babel-preset-expo'],
     // Metro handles import() itself, and Jest does not.
@@ -24,7 +27,7 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    testMatch: ['**/*.test.tsx'],
+    testMatch,
     setupFilesAfterEnv: ['<rootDir>/test/support/screens/set-up.ts'],
     transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
@@ -35,7 +38,7 @@ function project(platform) {
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 module.exports = {
-  projects: [project('android'), project('ios')],
+  projects: [project('android', ['**/*.test.tsx']), project('ios', ON_IOS)],
   globalSetup: '<rootDir>/test/support/screens/start-server.cjs',
   globalTeardown: '<rootDir>/test/support/screens/stop-server.cjs',
   testTimeout: 120_000,

@@ -37,6 +37,12 @@ export function Tabs<Value extends string>({ options, value, onChange }: Props<V
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row' },
-  tab: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', borderBottomWidth: 3 },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
+  tab: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 2,
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+  },
 });

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
+import { i18n } from '../../i18n/i18n';
 import { languageName } from '../../i18n/language-names';
 import { StoreContext } from '../../store/hooks';
 import { ListNote, RadioRow } from '../../ui/ListRow';
@@ -12,7 +13,7 @@ import { editUser } from '../settings/user';
 import { chooseLanguage, readChosenLanguage } from './language';
 
 export function LanguageScreen(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const device = useDevice();
   const store = use(StoreContext);
   const chosen = useQuery({
