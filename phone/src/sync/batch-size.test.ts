@@ -4,12 +4,12 @@ import { BatchSize } from './batch-size';
 test('quick, full batches double the size up to the limit', () => {
   const size = new BatchSize();
 
-  const sizes = Array.from({ length: 5 }, () => {
+  const sizes = Array.from({ length: 8 }, () => {
     size.recordSuccess(size.rows, 100);
     return size.rows;
   });
 
-  expect(sizes).toEqual([100, 200, 400, 500, 500]);
+  expect(sizes).toEqual([100, 200, 400, 800, 1600, 3200, 4000, 4000]);
 });
 
 test('a slow batch leaves the size alone', () => {

@@ -61,13 +61,13 @@ export function GameScreen({ route, navigation }: ScreenProps<'Game'>): ReactNod
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
       <Stage>
+        <ActivityImage />
         <Text variant="poster" color="accent" role="alert" centered>
           {headline}
         </Text>
-        <Text variant="heading" centered>
+        <Text variant="item" centered>
           {detail}
         </Text>
-        <ActivityImage />
       </Stage>
     </Screen>
   );
