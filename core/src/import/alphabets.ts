@@ -23,7 +23,7 @@ const ALPHABETS = [...LETTERS, ROMAN];
 // Parts of patterns, which need the flags i and u.
 export const LETTER_NAME = `(?:${[...new Set(ALPHABETS.flat())].sort((a, b) => b.length - a.length).join('|')})`;
 export const LABEL_NAME = `(?:${LETTER_NAME}|\\p{Nd}{1,5})`;
-export const AND_OR = '(?:and|or|nor|&|और|तथा|एवं|व|या|ಮತ್ತು|ಹಾಗೂ|ಅಥವಾ)';
+export const AND_OR = '(?:and|or|nor|&|और|तथा|एवं|व|या|ಮತ್ತು|ಹಾಗೂ|ಅಥವಾ|اور|یا)';
 
 const LISTED = `\\(?(?:${LETTER_NAME}|\\p{Nd})\\)?`;
 const BETWEEN = `(?:\\s?[,;&/|]\\s?|,?\\s${AND_OR}\\s|\\s)`;

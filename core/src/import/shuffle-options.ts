@@ -13,6 +13,7 @@ const OTHER_OPTIONS = anyPhrase([
   '(all|none|any) (of )?(the )?(two|three|four|given|foregoing|this|correct)|^(all|none)[.!]$',
   '(first|last) (two|three)',
   'उपर्युक्त|उपरोक्त|ऊपर|इनमें|सभी|दोनों|दोनो|तीनों|तीनो|चारों|कोई (भी )?नहीं',
+  'مندرجہ|اوپر|ان میں|تمام|سبھی|سب|دونوں|کوئی (بھی )?نہیں',
   '(ಮೇಲಿನ|ಇವು|ಎಲ್ಲ|ಎರಡೂ|ಯಾವುದೂ|ಯಾವುದು ಅಲ್ಲ)[\\p{L}\\p{M}]{0,12}',
   `${LETTER}( ?[,&+/] ?| ${AND_OR} )${LETTER}`,
   `${NUMBER} ${AND_OR} ${NUMBER}`,

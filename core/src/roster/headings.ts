@@ -21,7 +21,7 @@ const GIVEN_NAME = /^(students? (s )?)?(first|given) ?name$/;
 const MIDDLE_NAME = /^(students? (s )?)?middle ?name$/;
 const FAMILY_NAME = /^(students? (s )?)?(last|family|sur) ?name$/;
 
-const ROLL = /^(class )?(roll ?(no|num|number)?$|r no$|रोल |अनुक्रमांक|हजेरी |রোল( |$)|ರೋಲ್ )/;
+const ROLL = /^(class )?(roll ?(no|num|number)?$|r no$|रोल |अनुक्रमांक|हजेरी |রোল( |$)|ರೋಲ್ |رول( |$))/;
 const SERIAL = /^((s|sl|si|sr|serial) ?)?(n|no|number)$|^(#|sl|sr|क्रमांक)$|^(क्र|क्रम|ಕ್ರ|ಕ್ರಮ)( |$)/;
 
 const CLASS = /^(class|std|standard|कक्षा|इयत्ता|ತರಗತಿ)( name|( and)? (section|sec|division|div))?$/;

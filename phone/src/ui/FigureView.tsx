@@ -84,5 +84,5 @@ function Label({ label, scale }: { label: LabelShape; scale: number }): ReactNod
 
 const styles = StyleSheet.create({
   figure: { width: '100%', maxWidth: 340, alignSelf: 'center', overflow: 'hidden' },
-  label: { position: 'absolute', width: '100%', textAlign: 'center' },
+  label: { position: 'absolute', width: '100%', textAlign: 'center', writingDirection: 'ltr' },
 });

@@ -1,7 +1,7 @@
 import { hasFormula, plainText, splitFormulas, type TextPart } from '@clicker/core/bank/formulas';
 import { lazy, memo, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { directionOf } from '../i18n/direction';
+import { directionOf, type TextDirection } from '../i18n/direction';
 import { Direction } from './Direction';
 import { Text } from './Text';
 import { type ColorName, type TextVariant, textVariants } from './theme';
@@ -10,6 +10,9 @@ import { type ColorName, type TextVariant, textVariants } from './theme';
 const Formula = lazy(() => import('./formula/Formula'));
 
 const SPACE_EM = 0.27;
+
+/** Among Urdu words, a run of English ones or a sum has to stay whole, or it would be reversed. */
+const WORD_GAPS = { ltr: / /, rtl: /(?<![!-~×÷−]) | (?![!-~×÷−])/ };
 
 interface Props {
   children: string;
@@ -54,7 +57,7 @@ export const RichText = memo(function RichText({
           key={lineKey}
           style={[styles.line, { columnGap: SPACE_EM * textVariants[variant].fontSize }]}
         >
-          {wordsOf(line).map((word, wordKey) => (
+          {wordsOf(line, direction).map((word, wordKey) => (
             <View key={wordKey} style={styles.word}>
               {word.map(drawPart)}
             </View>
@@ -66,10 +69,13 @@ export const RichText = memo(function RichText({
 });
 
 /** A formula stays in one word with the punctuation that touches it. */
-function wordsOf(line: string): TextPart[][] {
+function wordsOf(line: string, direction: TextDirection): TextPart[][] {
   const words: TextPart[][] = [[]];
   for (const { isFormula, text } of splitFormulas(line)) {
-    for (const [index, piece] of (isFormula ? [text] : text.split(' ')).entries()) {
+    for (const [index, piece] of (isFormula
+      ? [text]
+      : text.split(WORD_GAPS[direction])
+    ).entries()) {
       if (index > 0) words.push([]);
       if (piece !== '') words.at(-1)?.push({ isFormula, text: piece });
     }

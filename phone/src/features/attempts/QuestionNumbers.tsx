@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Direction } from '../../ui/Direction';
 import { Text } from '../../ui/Text';
 import { radius, space, touchHeight } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -25,30 +26,36 @@ export function QuestionNumbers({ choices, index, onChange }: Props): ReactNode 
   }, [index]);
 
   return (
-    <ScrollView ref={strip} horizontal role="tablist" contentContainerStyle={styles.strip}>
-      {choices.map((choice, each) => {
-        const number = each + 1;
-        const isAnswered = choice !== null;
-        return (
-          <Touchable
-            key={number}
-            role="tab"
-            on={each === index}
-            label={t(isAnswered ? 'attempt.numberAnswered' : 'attempt.numberOpen', { number })}
-            onPress={() => onChange(each)}
-            style={[styles.target, { borderColor: each === index ? colors.accent : colors.band }]}
-          >
-            <View
-              style={[styles.disc, { backgroundColor: isAnswered ? colors.accent : colors.ground }]}
+    // Android counts a scroll position from the left, whatever the layout.
+    <Direction direction="ltr">
+      <ScrollView ref={strip} horizontal role="tablist" contentContainerStyle={styles.strip}>
+        {choices.map((choice, each) => {
+          const number = each + 1;
+          const isAnswered = choice !== null;
+          return (
+            <Touchable
+              key={number}
+              role="tab"
+              on={each === index}
+              label={t(isAnswered ? 'attempt.numberAnswered' : 'attempt.numberOpen', { number })}
+              onPress={() => onChange(each)}
+              style={[styles.target, { borderColor: each === index ? colors.accent : colors.band }]}
             >
-              <Text variant="label" color={isAnswered ? 'onAccent' : 'text'}>
-                {number}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+              <View
+                style={[
+                  styles.disc,
+                  { backgroundColor: isAnswered ? colors.accent : colors.ground },
+                ]}
+              >
+                <Text variant="label" color={isAnswered ? 'onAccent' : 'text'}>
+                  {number}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </Direction>
   );
 }
 

@@ -60,7 +60,7 @@ export function GroupsScreen({ route }: ScreenProps<'Groups'>): ReactNode {
         <Button
           icon={Shuffle}
           label={t('classKit.regroup')}
-          onPress={() => keep({ ...grouping, seed: newId() })}
+          onPress={() => keep({ ...grouping, pupils: present.data, seed: newId() })}
         />
       }
     >

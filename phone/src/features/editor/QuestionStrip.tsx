@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Direction } from '../../ui/Direction';
 import { Icon } from '../../ui/Icon';
 import { CircleAlert } from '../../ui/icons';
 import { Text } from '../../ui/Text';
@@ -31,37 +32,40 @@ export function QuestionStrip({ faults, shown, onShow }: Props): ReactNode {
   }, [offset]);
 
   return (
-    <ScrollView
-      ref={strip}
-      role="tablist"
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={(width) => setStripWidth(width)}
-      contentContainerStyle={styles.strip}
-    >
-      {faults.map((faulty, index) => {
-        const on = index === shown;
-        const number = index + 1;
-        return (
-          <Touchable
-            key={number}
-            role="tab"
-            on={on}
-            label={
-              faulty ? t('quiz.faultyQuestion', { number }) : t('quiz.goToQuestion', { number })
-            }
-            onPress={() => onShow(index)}
-            style={[styles.number, { backgroundColor: on ? colors.accent : colors.raised }]}
-          >
-            <Text variant="strong" color={on ? 'onAccent' : 'text'}>
-              {number}
-            </Text>
-            {faulty && <Icon shape={CircleAlert} color={on ? 'onAccent' : 'wrong'} size={16} />}
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    // Android counts a scroll position from the left, whatever the layout.
+    <Direction direction="ltr">
+      <ScrollView
+        ref={strip}
+        role="tablist"
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={(width) => setStripWidth(width)}
+        contentContainerStyle={styles.strip}
+      >
+        {faults.map((faulty, index) => {
+          const on = index === shown;
+          const number = index + 1;
+          return (
+            <Touchable
+              key={number}
+              role="tab"
+              on={on}
+              label={
+                faulty ? t('quiz.faultyQuestion', { number }) : t('quiz.goToQuestion', { number })
+              }
+              onPress={() => onShow(index)}
+              style={[styles.number, { backgroundColor: on ? colors.accent : colors.raised }]}
+            >
+              <Text variant="strong" color={on ? 'onAccent' : 'text'}>
+                {number}
+              </Text>
+              {faulty && <Icon shape={CircleAlert} color={on ? 'onAccent' : 'wrong'} size={16} />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </Direction>
   );
 }
 

@@ -2,6 +2,7 @@ import { buttonOf } from '@clicker/core/live/choice';
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
+import { directionOf } from '../../i18n/direction';
 import type { QuizContent } from '../library/quizzes';
 import { documentOf, headerOf } from './document';
 import { figureHtml, textHtml } from './html';
@@ -12,7 +13,7 @@ const style = `
   .option { display: inline-block; box-sizing: border-box; width: 50%; padding: 1mm 6mm; }
   .step { padding: 0 6mm; font-size: 10pt; }
   .picture, .figure { display: block; max-width: 75mm; max-height: 60mm; margin: 1mm 6mm; }
-  .figure { width: 75mm; text-anchor: middle; dominant-baseline: central; stroke-linecap: round; stroke-linejoin: round; }
+  .figure { direction: ltr; width: 75mm; text-anchor: middle; dominant-baseline: central; stroke-linecap: round; stroke-linejoin: round; }
 `;
 
 /** Data URIs by id. */
@@ -48,10 +49,10 @@ export function paperPage(quiz: QuizContent, pictures: Pictures, t: TFunction): 
 
 export function keyPage({ title, language, exam, questions }: QuizContent, t: TFunction): string {
   const lines = [t('paper.key'), exam && t('paper.marking', { ...exam, asked: questions.length })];
-  const articles = questions.map(({ options, correctIndex, solution }, index) =>
-    articleOf([
-      `<p><b>${index + 1}. (${buttonOf(correctIndex)})</b> ${textHtml(options[correctIndex] ?? '')}</p>`,
-      ...solution.map((step) => `<p class="step">${textHtml(step)}</p>`),
+  const articles = questions.map(({ stem, options, correctIndex, solution }, index) =>
+    articleOf(stem, [
+      `<p><b>${index + 1}. (${buttonOf(correctIndex)})</b> ${apart(options[correctIndex] ?? '')}</p>`,
+      ...solution.map((step) => `<p class="step">${apart(step)}</p>`),
     ]),
   );
   return documentOf({ title, language, style, body: headerOf(title, lines) + articles.join('') });
@@ -59,16 +60,21 @@ export function keyPage({ title, language, exam, questions }: QuizContent, t: TF
 
 function askedHtml(question: AskedQuestion, number: number, pictures: Pictures): string {
   const picture = pictures.get(question.pictureId ?? '');
-  return articleOf([
+  return articleOf(question.stem, [
     `<p><b>${number}.</b> ${textHtml(question.stem)}</p>`,
     question.figure ? figureHtml(question.figure) : '',
     picture ? `<img class="picture" src="${escapeHtml(picture)}">` : '',
     ...question.options.map(
-      (option, index) => `<p class="option">(${buttonOf(index)}) ${textHtml(option)}</p>`,
+      (option, index) => `<p class="option">(${buttonOf(index)}) ${apart(option)}</p>`,
     ),
   ]);
 }
 
-function articleOf(parts: string[]): string {
-  return `<article dir="auto">${parts.join('')}</article>`;
+/** In its own direction, or "−5" would print as "5−" in an Urdu question. */
+function apart(text: string): string {
+  return `<span dir="${directionOf(text)}">${textHtml(text)}</span>`;
+}
+
+function articleOf(stem: string, parts: string[]): string {
+  return `<article dir="${directionOf(stem)}">${parts.join('')}</article>`;
 }

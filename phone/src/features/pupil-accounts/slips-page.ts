@@ -30,10 +30,10 @@ export function slipsPage(
     const slip = slipsByPupil.get(pupil.id);
     if (!slip) return [];
     return `<article>
-      <h1>${escapeHtml(pupilName(pupil, t))}</h1>
-      <p>${escapeHtml(t('slip.paper.heading', { className, at: slip.expiresAt }))}</p>
+      <h1 dir="auto">${escapeHtml(pupilName(pupil, t))}</h1>
+      <p dir="auto">${escapeHtml(t('slip.paper.heading', { className, at: slip.expiresAt }))}</p>
       <code dir="ltr">${escapeHtml(spacedCode(slip.code))}</code>
-      <p>${escapeHtml(t('slip.paper.steps'))}</p>
+      <p dir="auto">${escapeHtml(t('slip.paper.steps'))}</p>
     </article>`;
   });
 

@@ -22,6 +22,7 @@ export class Fingers {
   /** Of the canvas on the page. Android's `locationX` jumps once a finger leaves the view. */
   private origin: Point = [0, 0];
   private first: FirstFinger | null = null;
+  private isPalmDown = false;
   private pair: [Point, Point] | null = null;
   private camera: Camera | null = null;
 
@@ -32,10 +33,29 @@ export class Fingers {
 
   touch(event: NativeTouchEvent): void {
     this.origin = [event.pageX - event.locationX, event.pageY - event.locationY];
+    this.begin(event, false);
+  }
+
+  /** A finger has come down or lifted, while another stays. */
+  change(event: NativeTouchEvent): void {
+    const { first } = this;
+    const isDown = (id: FirstFinger['id']): boolean =>
+      event.touches.some(({ identifier }) => identifier === id);
+    if (first?.isSure && !isDown(first.id)) {
+      this.lift();
+      this.isPalmDown = true;
+    } else if (this.isPalmDown && !first && isDown(event.identifier)) {
+      this.begin(event, true);
+    } else {
+      this.move(event);
+    }
+  }
+
+  private begin(event: NativeTouchEvent, isSure: boolean): void {
     const start = this.pointOf(event);
     const feedback = { ...this.feedback, showCamera: (camera: Camera) => this.look(camera) };
     const drag = DRAGS[this.board.state.getState().tool](this.board, start, feedback);
-    this.first = { id: event.identifier, start, isSure: false, drag };
+    this.first = { id: event.identifier, start, isSure, drag };
   }
 
   move({ touches }: NativeTouchEvent): void {
@@ -63,6 +83,7 @@ export class Fingers {
     this.first = null;
     this.pair = null;
     this.camera = null;
+    this.isPalmDown = false;
   }
 
   /** The system has taken the touch, as Android does for its back swipe. */

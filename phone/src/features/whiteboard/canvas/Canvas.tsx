@@ -86,7 +86,8 @@ export function Canvas({ board, draft = [] }: Props): ReactNode {
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={({ nativeEvent }) => fingers.touch(nativeEvent)}
-      onResponderStart={({ nativeEvent }) => fingers.move(nativeEvent)}
+      onResponderStart={({ nativeEvent }) => fingers.change(nativeEvent)}
+      onResponderEnd={({ nativeEvent }) => fingers.change(nativeEvent)}
       onResponderMove={({ nativeEvent }) => fingers.move(nativeEvent)}
       onResponderRelease={() => fingers.lift()}
       onResponderTerminate={() => fingers.cancel()}
