@@ -34,7 +34,9 @@ test('the paper gives the time and the marks', () => {
 });
 
 test('the key names the right option', () => {
-  expect(keyPage(exam({ correctIndex: 1 }), i18n.t)).toContain('1. (B)</b> A &amp; B');
+  expect(keyPage(exam({ correctIndex: 1 }), i18n.t)).toContain(
+    '1. (B)</b> <span dir="ltr">A &amp; B',
+  );
 });
 
 test('a formula is drawn', () => {
@@ -56,4 +58,10 @@ test.each([
   ],
 ])('markup in %s stays text', (_place, changes) => {
   expect(paper(changes)).not.toContain('<script>');
+});
+
+test('a negative number keeps its sign in front, in an Urdu question', () => {
+  const urdu = exam({ stem: 'x کی قیمت کیا ہے؟', options: ['−5', '5'], correctIndex: 0 });
+
+  expect(keyPage(urdu, i18n.t)).toMatch(/<article dir="rtl">.*<span dir="ltr">−5/);
 });
