@@ -15,6 +15,9 @@ const MAX_STAMP_LEAD_MS = 60_000;
 
 const sentRowSchema = z.looseObject({ id });
 
+/** Sheets are nearly all that is pushed, and compiled they are checked four times as fast. */
+const schemas: typeof rowSchemas = { ...rowSchemas, sheets: z.compile(rowSchemas.sheets) };
+
 type SentRow = z.infer<typeof sentRowSchema>;
 
 export interface PushContext extends Reader, Pick<WrittenScopes, 'scopeOf'> {
@@ -48,7 +51,7 @@ export async function decideAll<Table extends TableName>(
   for (const sent of identified) {
     const stored = storedRows.get(sent.id);
     // Laid over the stored row, so that fields which an older app does not know survive its edit.
-    const parsed = rowSchemas[tableName].safeParse({ ...stored, ...sent });
+    const parsed = schemas[tableName].safeParse({ ...stored, ...sent });
     if (parsed.success) changes.set(sent.id, { pushed: parsed.data, stored });
   }
 
