@@ -19,7 +19,6 @@ const MATHS_6 = { board: 'CBSE', grade: 6, subject: 'Mathematics' };
 
 /** The two topics of "Patterns in Mathematics". */
 export const SEQUENCES = 'maths-6-number-sequences';
-const RELATIONS = 'maths-6-related-sequences';
 
 /** Ten questions, due tomorrow. The second option of each is correct. */
 export function anAssignment(schoolClass, changes = {}) {
