@@ -17,7 +17,7 @@ import { DAY } from './server-clock';
 
 const MATHS_6 = { board: 'CBSE', grade: 6, subject: 'Mathematics' };
 
-/** The two topics of "Patterns in Mathematics". */
+/** A topic of "Patterns in Mathematics". */
 export const SEQUENCES = 'maths-6-number-sequences';
 
 /** Ten questions, due tomorrow. The second option of each is correct. */

@@ -22,7 +22,7 @@ function exam(changes = {}) {
 const paper = (changes) => paperPage(exam(changes), new Map(), i18n.t);
 
 test('signs in options stay text', () => {
-  expect(paper()).toMatch(/\(A\) 3 &lt; 5.*\(B\) A &amp; B/s);
+  expect(paper()).toMatch(/>3 &lt; 5<.*>A &amp; B</s);
 });
 
 test('the paper is the same whatever the key and the solution', () => {
