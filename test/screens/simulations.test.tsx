@@ -14,7 +14,7 @@ test.each([
   [/^Floating/, 'Size of the block', 2, 'Weight: 11.8 N'],
   [/^States of matter/, 'Temperature', 120, 'State: Gas'],
   [/^Pendulum/, 'Length', 25, 'One swing, there and back: 1.01 s'],
-  [/^Series/, 'Battery', 12, 'Current: 1.00 A'],
+  [/^Series/, 'Battery', 12, 'Total current: 1.00 A'],
   [/^Lens/, 'Distance of the object', 5, 'To a virtual, upright image: 10.0 cm'],
   [/^Projectile/, 'Angle', 45, 'Distance: 63.8 m'],
 ])('in %s, the readings follow "%s"', async (simulation, control, value, reading) => {
