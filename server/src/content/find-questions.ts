@@ -1,4 +1,3 @@
-import { builtInQuestion } from '@clicker/content/bank';
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
@@ -9,6 +8,8 @@ export async function findQuestions(
   db: Database,
   bankIds: string[],
 ): Promise<Map<string, BankQuestion>> {
+  // The bank takes about 55 MB, which a process needs only once it has practice to mark.
+  const { builtInQuestion } = await import('@clicker/content/bank');
   const imported = await db
     .select()
     .from(importedQuestions)
