@@ -1,20 +1,50 @@
+import { URDU_STOP, urduDigits } from '../roster/urdu-script';
+import { isNumber, KANNADA_LETTER_NAME, placesOfLetter, URDU_LETTER_NAME } from './alphabets';
+import type { OptionHeadings } from './question-columns';
 import { skipRow } from './row-problem';
+import { withPlainLabels } from './turned-brackets';
+import { nameOf } from './typed/label';
+import { URDU } from './urdu-words';
 
-/** B, (b), B. or Option B, and the same with a digit or a Hindi letter. */
-const LABEL = /^(option\s*)?\(?([a-dकखगघ1-4])[).]?$/i;
-const LABEL_AND_TEXT = /^\(?([a-dकखगघ])[).]\s*(\S.*)$/i;
+const HINDI_LETTERS = 'कखगघ';
+const LETTER = `[a-d${HINDI_LETTERS}]|${KANNADA_LETTER_NAME}|${URDU_LETTER_NAME}`;
+const DIGIT = `[1-4${[1, 2, 3, 4].map(urduDigits).join('')}]`;
+const OPTION_WORD = `(?:option|ಆಯ್ಕೆ|${URDU.option})`;
+
+/** B, (b), B. or Option B, and the same with a digit or a Hindi, Kannada or Urdu letter. */
+const LABEL = new RegExp(`^(${OPTION_WORD}\\s*)?\\(?(${LETTER}|${DIGIT})[).${URDU_STOP}]?$`, 'i');
+const LABEL_AND_TEXT = new RegExp(`^\\(?(${LETTER})[).${URDU_STOP}]\\s*(\\S.*)$`, 'i');
+
+/** These may be labels under any headings, even where an option says the same. */
+const COMMON_LABEL = /^(option\s*)?\(?[a-dकखगघ1-4][).]?$/i;
 
 /**
  * The index of the option that an answer names, by its label or by its text. An answer that could
- * name two is refused. `areNumbered` says that the options' headings have numbers, not letters.
+ * name two is refused.
  */
-export function keyOf(answer: string, options: readonly string[], areNumbered: boolean): number {
+export function keyOf(
+  answer: string,
+  options: readonly string[],
+  headings: OptionHeadings,
+): number {
+  // In a question on the Urdu or Kannada alphabet, under the headings A to D, a letter is text.
+  const isText =
+    !headings.areUrdu && !COMMON_LABEL.test(answer) && optionsWithText(answer, options).length > 0;
+  if (isText) return keyByText(answer, options);
+  return keyByLabelOrText(withPlainLabels(answer), options.map(withPlainLabels), headings);
+}
+
+function keyByLabelOrText(
+  answer: string,
+  options: readonly string[],
+  { areNumbered }: OptionHeadings,
+): number {
   const [, word, label] = LABEL.exec(answer) ?? [];
   if (label === undefined) return keyByText(answer, options);
 
-  const isDigit = /\d/.test(label);
-  const byLabel = placeOfLabel(label);
-  if (byLabel >= options.length) return keyByText(answer, options);
+  const [byLabel, another] = placesOfLabel(label).filter((place) => place < options.length);
+  if (byLabel === undefined) return keyByText(answer, options);
+  if (another !== undefined) skipRow({ code: 'ambiguousAnswer', value: answer });
 
   const byText = optionsWithText(answer, options);
   if (byText.some((index) => index !== byLabel))
@@ -22,7 +52,7 @@ export function keyOf(answer: string, options: readonly string[], areNumbered: b
   if (byText.length > 0) return byLabel;
 
   // Beside lettered options, nothing says whether a bare number counts from 0 or from 1.
-  const isBareNumber = isDigit && !word && !areNumbered;
+  const isBareNumber = isNumber(nameOf(label)) && !word && !areNumbered;
   return isBareNumber ? skipRow({ code: 'unknownAnswer', value: answer }) : byLabel;
 }
 
@@ -43,12 +73,14 @@ function keyByText(answer: string, options: readonly string[]): number {
 
 /** "B) Cork" names an option only if B is Cork. */
 function keyByLabelAndText(answer: string, options: readonly string[]): number {
-  const [, label, text] = LABEL_AND_TEXT.exec(answer) ?? [];
-  if (label && text && optionsWithText(text, options).includes(placeOfLabel(label)))
-    return placeOfLabel(label);
-  return skipRow({ code: 'unknownAnswer', value: answer });
+  const [, label = '', text] = LABEL_AND_TEXT.exec(answer) ?? [];
+  const byText = text ? optionsWithText(text, options) : [];
+  const key = byText.find((index) => placesOfLabel(label).includes(index));
+  return key ?? skipRow({ code: 'unknownAnswer', value: answer });
 }
 
-function placeOfLabel(label: string): number {
-  return Math.max(...['1234', 'abcd', 'कखगघ'].map((labels) => labels.indexOf(label.toLowerCase())));
+function placesOfLabel(label: string): number[] {
+  const name = nameOf(label);
+  if (HINDI_LETTERS.includes(name)) return [HINDI_LETTERS.indexOf(name)];
+  return isNumber(name) ? [Number(name) - 1] : placesOfLetter(name);
 }

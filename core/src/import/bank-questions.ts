@@ -2,15 +2,16 @@ import type { BankQuestion } from '../bank/bank-question';
 import { allDifferent } from '../rows/fields';
 import { MAX_OPTIONS, MIN_OPTIONS, questionContentSchema } from '../rows/question';
 import type { FileBytes } from '../spreadsheets/file-bytes';
-import { readTable, type TableRow } from '../spreadsheets/read-table';
+import type { TableRow } from '../spreadsheets/read-table';
 import { keyOf } from './answer-key';
 import { GRADE_HEADING, gradeOf } from './course';
 import { difficultyOf, flashcardOf, languageOf, solutionOf } from './detail-cells';
 import {
   ANSWER_COLUMN,
-  areOptionsNumbered,
   OPTION_COLUMNS,
+  optionHeadingsOf,
   QUESTION_COLUMNS,
+  readQuestionTable,
 } from './question-columns';
 import { checked, readEachRow, type RowResult, skipRow } from './row-problem';
 import type { FindTopic } from './topic-finder';
@@ -33,8 +34,8 @@ export function readBankQuestions(
   file: FileBytes,
   findTopic: FindTopic,
 ): Iterable<RowResult<BankRow>> {
-  const { header, rows } = readTable(file, COLUMNS);
-  const areNumbered = areOptionsNumbered(header);
+  const { header, rows } = readQuestionTable(file, COLUMNS);
+  const optionHeadings = optionHeadingsOf(header);
 
   return readEachRow(rows, (cells) => {
     const stem = checked('Question', questionContentSchema.shape.stem, cells.Question);
@@ -44,7 +45,7 @@ export function readBankQuestions(
       topicId: topicIdOf(cells, findTopic),
       stem,
       options,
-      correctIndex: keyOf(answer, options, areNumbered),
+      correctIndex: keyOf(answer, options, optionHeadings),
       difficulty: difficultyOf(cells.Difficulty ?? 'medium'),
       language: withoutRegion(languageOf(cells.Language ?? 'en')),
       solution: solutionOf(cells.Solution ?? ''),

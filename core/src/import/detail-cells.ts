@@ -1,3 +1,4 @@
+import { visibleText } from '../roster/visible-text';
 import {
   DIFFICULTIES,
   type Difficulty,
@@ -6,26 +7,40 @@ import {
   questionDetailsSchema,
 } from '../rows/question-details';
 import { checked, skipRow } from './row-problem';
+import { URDU } from './urdu-words';
+
+const DIFFICULTY_NAMES: Record<Difficulty, RegExp> = {
+  easy: new RegExp(`^(easy|${URDU.easy})$`),
+  medium: new RegExp(`^(medium|${URDU.medium})$`),
+  hard: new RegExp(`^(hard|${URDU.hard})$`),
+};
 
 const LANGUAGE_TAG = /^([a-z]{2,3})((?:-[a-z\d]{2,8}){0,3})$/i;
 const LANGUAGE_NAMES = new Map([
   ['english', 'en'],
   ['hindi', 'hi'],
   ['kannada', 'kn'],
+  ['urdu', 'ur'],
+  ['اردو', 'ur'],
+  ['اُردو', 'ur'],
 ]);
 
 const STEP_NUMBER = /^(?:step\s*(\d+)[.):]|(\d+)[.)])\s+/i;
 
 export function difficultyOf(text: string): Difficulty {
-  const difficulty = DIFFICULTIES.find((known) => known === text.toLowerCase());
+  const difficulty = DIFFICULTIES.find((known) => DIFFICULTY_NAMES[known].test(wordIn(text)));
   return difficulty ?? skipRow({ code: 'unknownDifficulty', value: text });
 }
 
 export function languageOf(text: string): string {
-  const tag = LANGUAGE_NAMES.get(text.toLowerCase()) ?? text.replaceAll('_', '-');
+  const tag = LANGUAGE_NAMES.get(wordIn(text)) ?? text.replaceAll('_', '-');
   const [, language, subtags = ''] = LANGUAGE_TAG.exec(tag) ?? [];
   if (language === undefined) skipRow({ code: 'unknownLanguage', value: text });
   return language.toLowerCase() + subtags;
+}
+
+function wordIn(cell: string): string {
+  return visibleText(cell).toLowerCase();
 }
 
 /**

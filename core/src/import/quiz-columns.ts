@@ -1,13 +1,22 @@
 import type { Header } from '../spreadsheets/header';
 import type { TableRow } from '../spreadsheets/read-table';
-import { ANSWER_COLUMN, areOptionsNumbered, QUESTION_COLUMNS } from './question-columns';
+import {
+  ANSWER_COLUMN,
+  type OptionHeadings,
+  optionHeadingsOf,
+  QUESTION_COLUMNS,
+} from './question-columns';
+import { URDU } from './urdu-words';
 
 /** The columns of a teacher's table: our own export, or the template of Kahoot, Quizizz or Blooket. */
 export const QUIZ_COLUMNS = [
   ...QUESTION_COLUMNS,
   ANSWER_COLUMN,
-  { title: 'Chapter', heading: /^chapter(name|title)?$/ },
-  { title: 'Topic', heading: /^topic(name)?$/ },
+  {
+    title: 'Chapter',
+    heading: new RegExp(`^(chapter(name|title)?|${URDU.chapter}${URDU.nameOf}?)$`),
+  },
+  { title: 'Topic', heading: new RegExp(`^(topic(name)?|${URDU.topic}${URDU.nameOf}?)$`) },
   { title: 'Video link', heading: /^(video|youtube)(link|url)?$/ },
   { title: 'App data', heading: /^appdata$/ },
   { title: 'Question type', heading: /^(question)?type$/ },
@@ -18,8 +27,7 @@ export type QuizColumn = (typeof QUIZ_COLUMNS)[number]['title'];
 export type QuizCells = TableRow<QuizColumn>['cells'];
 
 /** What the headings say about how to read the cells under them. */
-export interface Layout {
-  areNumbered: boolean;
+export interface Layout extends OptionHeadings {
   /** In the other apps' templates, 2 is the second option even where another option says "2". */
   isKeyAPosition: boolean;
   isOurExport: boolean;
@@ -42,10 +50,10 @@ function isTemplate(headings: ReadonlyMap<QuizColumn, string>): boolean {
 
 export function layoutOf(header: Header<QuizColumn>): Layout {
   const headings = new Map(header.found.map(({ title, heading }) => [title, heading]));
-  const areNumbered = areOptionsNumbered(header);
+  const optionHeadings = optionHeadingsOf(header);
   return {
-    areNumbered,
-    isKeyAPosition: areNumbered && isTemplate(headings),
+    ...optionHeadings,
+    isKeyAPosition: optionHeadings.areNumbered && isTemplate(headings),
     isOurExport: headings.has('App data'),
   };
 }

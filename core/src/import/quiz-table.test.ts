@@ -33,6 +33,7 @@ test.each([
     'is a position in no template',
     csv('Question Type,Question,Option 1,Option 2,Answer', 'MCQ,3 - 2?,2,1,2'),
   ],
+  ['is first in one alphabet and third in another', csv(OURS, 'Which?,Iron,Cork,Gold,ಕ')],
   ['has one label and another text', csv(OURS, 'Which?,Iron,Cork,,A) Cork')],
 ])('a key that %s leaves a draft', (_doubt, file) => {
   expect(readQuizFile(file).questions).toMatchObject([{ correctIndex: null }]);
@@ -40,11 +41,18 @@ test.each([
 
 test.each([
   ['Hindi letters', csv('प्रश्न,क,ख,उत्तर', 'Which?,Iron,Cork,ख')],
+  ['a Kannada letter', csv(OURS, 'Which?,Iron,Cork,,(ಬಿ)')],
   ['Correct Ans', csv('Question,A,B,Correct Ans', 'Which?,Iron,Cork,B')],
   ['a label before its text', csv(OURS, 'Which?,Iron,Cork,,B) Cork')],
   ['a repeated header', csv(OURS, 'Which?,Iron,Cork,,B', OURS)],
 ])('a table with %s is read', (_form, file) => {
   expect(readQuizFile(file).questions).toMatchObject([{ correctIndex: 1 }]);
+});
+
+test('the first Hindi letter is not taken for the third Marathi one', () => {
+  const { questions } = readQuizFile(csv(OURS, 'Which?,Cork,Iron,Gold,क'));
+
+  expect(questions).toMatchObject([{ correctIndex: 0 }]);
 });
 
 test('the key follows its option when a gap closes', () => {

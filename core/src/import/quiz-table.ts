@@ -102,9 +102,7 @@ function correctIndexOf(answer: string, slots: string[], layout: Layout): number
   const slot =
     layout.isKeyAPosition && /^\d(\.0+)?$/.test(answer)
       ? Number(answer) - 1
-      : unlessBad(() =>
-          keyOf(answer, slots.slice(0, slots.findLastIndex(Boolean) + 1), layout.areNumbered),
-        );
+      : unlessBad(() => keyOf(answer, slots.slice(0, slots.findLastIndex(Boolean) + 1), layout));
   return slot !== null && slots[slot] ? filled(slots.slice(0, slot)).length : null;
 }
 

@@ -1,12 +1,13 @@
 import { strToU8 } from 'fflate';
 import { kindOf } from '../spreadsheets/file-bytes';
 import { MAX_TITLE_ROWS } from '../spreadsheets/limits';
-import { readTable, type Table } from '../spreadsheets/read-table';
+import type { Table } from '../spreadsheets/read-table';
 import { UnreadableFile } from '../spreadsheets/unreadable-file';
 import { utf8Decoder } from '../spreadsheets/utf8';
 import { isGift, readGift } from './gift/read-gift';
 import { checkImportSize } from './limits';
 import { quizReadingOf } from './outcome';
+import { readQuestionTable } from './question-columns';
 import { QUIZ_COLUMNS, type QuizColumn } from './quiz-columns';
 import type { QuizReading } from './quiz-reading';
 import { readQuizTable } from './quiz-table';
@@ -29,7 +30,7 @@ export function readQuizFile(bytes: Uint8Array): QuizReading {
   const kind = kindOf(bytes);
   checkImportSize(bytes);
   return kind === 'xlsx'
-    ? readQuizTable(readTable(bytes, QUIZ_COLUMNS))
+    ? readQuizTable(readQuestionTable(bytes, QUIZ_COLUMNS))
     : readText(utf8Decoder()(bytes), bytes);
 }
 
@@ -48,7 +49,7 @@ function readText(text: string, bytes: Uint8Array): QuizReading {
 
 function tableOrRefusal(bytes: Uint8Array): Table<QuizColumn> | UnreadableFile {
   try {
-    return readTable(bytes, QUIZ_COLUMNS);
+    return readQuestionTable(bytes, QUIZ_COLUMNS);
   } catch (error) {
     if (error instanceof UnreadableFile) return error;
     throw error;

@@ -88,6 +88,8 @@ test.each([
   ['tooLarge', new Uint8Array(MAX_IMPORT_BYTES + 1)],
   ['brokenQuotes', csv('Roll,Name', '1,"Uma', '2,Dev')],
   ['missingColumns', csv("Father's name,Ward", 'Hari,Uma')],
+  ['missingColumns', csv('والد کا نام,Ward', 'Hari,Uma')],
+  ['missingColumns', csv('ولدیت,Ward', 'Hari,Uma')],
   ['empty', csv('Roll,Name')],
   ['repeatedColumn', csv('Roll,Name,Roll,Name', '1,Asha,3,Ravi')],
 ])('a file is refused as %s', (code, file) => {

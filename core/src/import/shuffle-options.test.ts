@@ -48,22 +48,32 @@ test.each([
   'All.',
   'First two',
   'तीनों',
+  'الف اور ب دونوں',
+  ')الف( اور )ب(',
+  'الف، ج',
+  'صرف ۲',
+  'مندرجہ بالا تمام',
+  'ان میں سے کوئی نہیں',
+  'كوئي نهيں',
 ])('the option %j keeps the order', (last) => {
   const options = ['Cork', 'Iron', last];
 
   expect(reversed({ options }).options).toEqual(options);
 });
 
-test.each(['A ball and a bat', 'Vitamin C', '1/2', 'लकड़ी', 'ಮರ'])(
+test.each(['A ball and a bat', 'Vitamin C', '1/2', 'लकड़ी', 'ಮರ', 'لکڑی'])(
   'the option %j does not',
   (last) => {
     expect(reversed({ options: ['Cork', 'Iron', last] }).options).toEqual([last, 'Iron', 'Cork']);
   },
 );
 
-test.each(['So option A fits.', 'The answer is A.', 'Hence (a).', 'पहला विकल्प सही है।'])(
-  'the solution %j keeps the order',
-  (step) => {
-    expect(reversed({ solution: [step] }).options).toEqual(question.options);
-  },
-);
+test.each([
+  'So option A fits.',
+  'The answer is A.',
+  'Hence (a).',
+  'पहला विकल्प सही है।',
+  'جواب ب ہے',
+])('the solution %j keeps the order', (step) => {
+  expect(reversed({ solution: [step] }).options).toEqual(question.options);
+});

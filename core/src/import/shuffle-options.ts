@@ -1,11 +1,14 @@
 import { type Random, shuffled } from '../bank/random';
+import { URDU_COMMA, urduDigits } from '../roster/urdu-script';
 import { AND_OR, LETTER_NAME } from './alphabets';
 import type { ImportedQuestion } from './quiz-reading';
+import { withPlainLabels } from './turned-brackets';
+import { URDU } from './urdu-words';
 
 type Shuffleable = Pick<ImportedQuestion, 'options' | 'correctIndex' | 'solution' | 'mistakes'>;
 
 const LETTER = `\\(?${LETTER_NAME}\\)?`;
-const NUMBER = '\\(?[1-4१-४೧-೪]\\)?';
+const NUMBER = `\\(?[1-4१-४೧-೪${[1, 2, 3, 4].map(urduDigits).join('')}]\\)?`;
 
 /** In an option. A false alarm only leaves a question as it was, so these err on that side. */
 const OTHER_OPTIONS = anyPhrase([
@@ -13,11 +16,11 @@ const OTHER_OPTIONS = anyPhrase([
   '(all|none|any) (of )?(the )?(two|three|four|given|foregoing|this|correct)|^(all|none)[.!]$',
   '(first|last) (two|three)',
   'उपर्युक्त|उपरोक्त|ऊपर|इनमें|सभी|दोनों|दोनो|तीनों|तीनो|चारों|कोई (भी )?नहीं',
-  'مندرجہ|اوپر|ان میں|تمام|سبھی|سب|دونوں|کوئی (بھی )?نہیں',
+  `${URDU.above}|${URDU.these}|${URDU.allOrNone}`,
   '(ಮೇಲಿನ|ಇವು|ಎಲ್ಲ|ಎರಡೂ|ಯಾವುದೂ|ಯಾವುದು ಅಲ್ಲ)[\\p{L}\\p{M}]{0,12}',
-  `${LETTER}( ?[,&+/] ?| ${AND_OR} )${LETTER}`,
+  `${LETTER}( ?[,&+/${URDU_COMMA}] ?| ${AND_OR} )${LETTER}`,
   `${NUMBER} ${AND_OR} ${NUMBER}`,
-  `(only|केवल|सिर्फ|ಕೇವಲ) (${LETTER}|${NUMBER})`,
+  `(only|केवल|सिर्फ|ಕೇವಲ|${URDU.only}) (${LETTER}|${NUMBER})`,
   `(${LETTER}|${NUMBER}) (only|ಮಾತ್ರ)`,
   `\\(${LETTER_NAME}\\)`,
 ]);
@@ -25,9 +28,10 @@ const OTHER_OPTIONS = anyPhrase([
 /** In a solution. */
 const AN_OPTION = anyPhrase([
   'options?|choices?|विकल्प(ों)?|ಆಯ್ಕೆ[\\p{L}\\p{M}]{0,12}|of the above',
+  URDU.option,
   '(first|second|third|fourth|last) (one|answer)',
-  `(answer|ans|उत्तर|ಉತ್ತರ)( is)?[ :-]{1,3}${LETTER}`,
-  `${LETTER} (is (the )?(correct|right|wrong|incorrect|answer)|सही|गलत|ಸರಿ|ತಪ್ಪು)`,
+  `(answer|ans|उत्तर|ಉತ್ತರ|${URDU.answer})( is)?[ :-]{1,3}${LETTER}`,
+  `${LETTER} (is (the )?(correct|right|wrong|incorrect|answer)|सही|गलत|ಸರಿ|ತಪ್ಪು|${URDU.right}|${URDU.wrong})`,
   `\\(${LETTER_NAME}\\)`,
 ]);
 
@@ -50,8 +54,8 @@ export function shuffleOptions<Q extends Shuffleable>(question: Q, random: Rando
 
 function refersToPosition({ options, solution = [] }: Shuffleable): boolean {
   return (
-    options.some((text) => OTHER_OPTIONS.test(text)) ||
-    solution.some((step) => AN_OPTION.test(step))
+    options.some((text) => OTHER_OPTIONS.test(withPlainLabels(text))) ||
+    solution.some((step) => AN_OPTION.test(withPlainLabels(step)))
   );
 }
 

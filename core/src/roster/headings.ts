@@ -1,4 +1,5 @@
 import { nameKey } from './name-key';
+import { URDU } from './urdu-words';
 
 /** Where a table keeps what we want, as positions among a line's cells. */
 export interface Columns {
@@ -17,20 +18,34 @@ const PUPIL =
 const FILLER = 'of|the|s|full|का|के';
 
 const FULL_NAME = new RegExp(`^((${FILLER}) )?(${NAME}|${PUPIL})( (${NAME}|${PUPIL}|${FILLER}))*$`);
+/** It needs the word for "name", since a word for "pupil" is also a girl's name. */
+const URDU_FULL_NAME = new RegExp(
+  `^((${URDU.pupil} )+(${URDU.of} ?)?${URDU.name}|${URDU.name}( ${URDU.pupil})+)$`,
+);
 const GIVEN_NAME = /^(students? (s )?)?(first|given) ?name$/;
 const MIDDLE_NAME = /^(students? (s )?)?middle ?name$/;
 const FAMILY_NAME = /^(students? (s )?)?(last|family|sur) ?name$/;
 
-const ROLL = /^(class )?(roll ?(no|num|number)?$|r no$|रोल |अनुक्रमांक|हजेरी |রোল( |$)|ರೋಲ್ |رول( |$))/;
-const SERIAL = /^((s|sl|si|sr|serial) ?)?(n|no|number)$|^(#|sl|sr|क्रमांक)$|^(क्र|क्रम|ಕ್ರ|ಕ್ರಮ)( |$)/;
+const ROLL = new RegExp(
+  `^(class )?(roll ?(no|num|number)?$|r no$|रोल |अनुक्रमांक|हजेरी |রোল( |$)|ರೋಲ್ |${URDU.roll}( |$))`,
+);
+const SERIAL = new RegExp(
+  `^((s|sl|si|sr|serial) ?)?(n|no|number)$|^(#|sl|sr|क्रमांक|${URDU.serial})$|^(क्र|क्रम|ಕ್ರ|ಕ್ರಮ)( |$)`,
+);
 
-const CLASS = /^(class|std|standard|कक्षा|इयत्ता|ತರಗತಿ)( name|( and)? (section|sec|division|div))?$/;
-const SECTION = /^(section|sec|division|div|सेक्शन|अनुभाग|तुकडी|ವಿಭಾಗ)( name)?$/;
+const CLASS = new RegExp(
+  `^(class|std|standard|कक्षा|इयत्ता|ತರಗತಿ|${URDU.class})( name|( and)? (section|sec|division|div))?$`,
+);
+const SECTION = new RegExp(
+  `^(section|sec|division|div|सेक्शन|अनुभाग|तुकडी|ವಿಭಾಗ|${URDU.section})( name)?$`,
+);
 const PARENT =
   /^(name of (the )?)?(father|mother|parent|guardian|पिता|माता|ತಂದೆ|ತಾಯಿ)(s| s|ಯ| का)?( name| नाम| ಹೆಸರು)?$/;
+const URDU_PARENT = new RegExp(`^(${URDU.name} )?${URDU.parent}( ?${URDU.of})?( ?${URDU.name})?$`);
 
 const CAPTION_WORD =
   /(^| )(class|grade|std|standard|section|school|vidyalaya|students|pupils|boys|girls|names?|roster|attendance|(student|pupil) list|total|कक्षा|विद्यालय|सूची|इयत्ता|ತರಗತಿ|ಶಾಲೆ|வகுப்பு|తరగతి|শ্রেণি|الصف)( |$)/;
+const URDU_CAPTION_WORD = new RegExp(`(^| )${URDU.caption}( |$)`);
 /** Google Classroom puts these under its header, in the column of last names. */
 const GRADEBOOK_ROW = /^(date|points)$/;
 const CLASS_LABEL = /^\d{1,2}(-?[a-z]|(st|nd|rd|th)([ -][a-z])?)$/i;
@@ -46,8 +61,9 @@ export function readHeader(cells: readonly string[]): Columns | undefined {
     return column === -1 ? undefined : column;
   };
 
-  const fullName = find(FULL_NAME);
   const givenName = find(GIVEN_NAME);
+  // Beside another column of pupils' names, the Urdu one is its translation.
+  const fullName = find(FULL_NAME) ?? (givenName === undefined ? find(URDU_FULL_NAME) : undefined);
   // Beside a surname, "Name" is the given name, unless that has a column too.
   const isWhole =
     fullName !== undefined &&
@@ -59,7 +75,9 @@ export function readHeader(cells: readonly string[]): Columns | undefined {
   if (name.length === 0) return undefined;
 
   const roll = find(ROLL) ?? find(SERIAL);
-  const hasSecondName = headings.filter((heading) => FULL_NAME.test(heading)).length > 1;
+  const hasSecondName =
+    headings.filter((heading) => FULL_NAME.test(heading) || URDU_FULL_NAME.test(heading)).length >
+    1;
   const isRepeated = comesAgain(name[0], cells) || (hasSecondName && comesAgain(roll, cells));
   return { name, roll, isRepeated };
 }
@@ -82,13 +100,14 @@ export function classColumnsOf(cells: readonly string[]): number[] {
 
 /** Whether this heads a column of names that are not the pupils'. */
 export function isParentHeading(text: string): boolean {
-  return PARENT.test(toWords(text));
+  const words = toWords(text);
+  return PARENT.test(words) || URDU_PARENT.test(words);
 }
 
 /** Whether this speaks of the list rather than a pupil: "Class 6 B", "Girls" or "Total". */
 export function isCaption(text: string): boolean {
   const words = toWords(text);
-  return CAPTION_WORD.test(words) || GRADEBOOK_ROW.test(words);
+  return CAPTION_WORD.test(words) || URDU_CAPTION_WORD.test(words) || GRADEBOOK_ROW.test(words);
 }
 
 /** Whether this is "6B" or "6th A", which would otherwise pass for roll number 6. */

@@ -1,3 +1,4 @@
+import { URDU_COMMA } from './urdu-script';
 import { visibleText } from './visible-text';
 
 export interface Line {
@@ -9,11 +10,15 @@ export interface Line {
   tabbed: boolean;
 }
 
-/** Either a whole cell in quotes, which may hold separators and line breaks, or what ends a cell. */
-const QUOTED_CELL_OR_END = /(?<=^|[\t;|,\n]) *"[^"]*(?:""[^"]*)*" *(?=$|[\t;|,\n])|[\t;|,\n]/g;
-
 /** A line is divided by the first of these that it has, so a comma can be part of a tabbed cell. */
-const SEPARATORS = ['\t', '|', ';', ','];
+const SEPARATORS = ['\t', '|', ';', ',', URDU_COMMA];
+const CELL_END = `[${SEPARATORS.join('')}\n]`;
+
+/** Either a whole cell in quotes, which may hold separators and line breaks, or what ends a cell. */
+const QUOTED_CELL_OR_END = new RegExp(
+  `(?<=^|${CELL_END}) *"[^"]*(?:""[^"]*)*" *(?=$|${CELL_END})|${CELL_END}`,
+  'g',
+);
 
 /** The lines that have something in them. Each has its own separator, as typed lists mix them. */
 export function splitLines(text: string): Line[] {

@@ -2,6 +2,8 @@ import { MAX_ROLL_NUMBER } from '../rows/enrollment';
 import { valueOfDigits } from './digits';
 import type { Columns } from './headings';
 import type { Line } from './lines';
+import { URDU_STOP } from './urdu-script';
+import { URDU } from './urdu-words';
 
 /** What a line says, not yet checked. The name may be empty, and an unreadable roll is NaN. */
 export interface Reading {
@@ -15,8 +17,8 @@ const LETTER = /\p{L}/u;
 const DIGIT = /\p{Nd}/u;
 
 /** "7", "7.", "(7)", "#7", or a spreadsheet's "7.00". */
-const NUMBER_ALONE = /^[(#[']?(\p{Nd}+)(?:[.,]00?)?[.)\]]?$/u;
-const ROLL_LABEL = /^(roll( ?no| number)?|no)[ .:-]*(?=\p{Nd})/iu;
+const NUMBER_ALONE = new RegExp(`^[(#[']?(\\p{Nd}+)(?:[.,]00?)?[.)\\]${URDU_STOP}]?$`, 'u');
+const ROLL_LABEL = new RegExp(`^(roll( ?no| number)?|no|${URDU.roll})[ .:-]*(?=\\p{Nd})`, 'iu');
 const NUMBER_FIRST = /^[^\p{L}\p{Nd}]*(\p{Nd}+)(.*)$/u;
 
 /** Leaves out bullets and dashes around a name, but not its own quotes, brackets or last dot. */

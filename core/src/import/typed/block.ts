@@ -1,3 +1,4 @@
+import { URDU } from '../urdu-words';
 import { type Label, TICKS } from './label';
 import type { Item, Piece, TypedAnswer } from './pieces';
 
@@ -27,7 +28,7 @@ export interface Block {
 }
 
 const TICK = new RegExp(
-  `[${TICKS}]\\uFE0F?|[(\\[](?:correct(?: answer)?|सही(?: उत्तर)?|ಸರಿ)[)\\]]$`,
+  `[${TICKS}]\\uFE0F?|[(\\[](?:correct(?: answer)?|सही(?: उत्तर)?|ಸರಿ|${URDU.right}(?: ${URDU.answer})?)[)\\]]$`,
   'giu',
 );
 const CROSS = /❌$/u;

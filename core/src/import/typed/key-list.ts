@@ -1,6 +1,13 @@
 import { valueOfDigits } from '../../roster/digits';
+import {
+  URDU_COMMA,
+  URDU_QUESTION_MARK,
+  URDU_SEMICOLON,
+  URDU_STOP,
+} from '../../roster/urdu-script';
 import { isFirst, isNumber, LABEL_NAME, LETTER_NAME } from '../alphabets';
-import { readLabel } from './label';
+import { URDU } from '../urdu-words';
+import { readLabel, STOP } from './label';
 import type { Line } from './lines';
 
 /** An answer that is given apart from its question, by the question's number. */
@@ -9,16 +16,25 @@ export interface ListedKey {
   answer: string;
 }
 
-const HEADING =
-  /^[^\p{L}\p{N}]{0,4}(?:(?:correct\s|key\s)?ans(?:wers?)?(?:\s?(?:keys?|sheet))?|keys?|उत्तर(?:\s?(?:माला|कुंजी))?|(?:ಸರಿ\s|ಕೀ\s)?ಉತ್ತರ(?:ಗಳು)?)[\s.:–—-]*(?=$|[q(]?\p{Nd})/iu;
-const PLURAL = /answers|key|sheet|माला|कुंजी|ಗಳು/i;
+const HEADING_WORDS = [
+  '(?:correct\\s|key\\s)?ans(?:wers?)?(?:\\s?(?:keys?|sheet))?|keys?',
+  'उत्तर(?:\\s?(?:माला|कुंजी))?',
+  '(?:ಸರಿ\\s|ಕೀ\\s)?ಉತ್ತರ(?:ಗಳು)?',
+  `(?:${URDU.right}\\s)?(?:${URDU.answers}|${URDU.answer})`,
+].join('|');
+const HEADING = new RegExp(
+  `^[^\\p{L}\\p{N}]{0,4}(?:${HEADING_WORDS})[\\s.${URDU_STOP}:–—-]*(?=$|[q(]?\\p{Nd})`,
+  'iu',
+);
+const PLURAL = new RegExp(`answers|key|sheet|माला|कुंजी|ಗಳು|${URDU.answers}`, 'i');
 
 const NUMBER = '(?:q\\.?\\s?|\\()?(\\p{Nd}{1,5})';
-const LINK = '(?:\\s?[.):=–—→-]{1,2}\\s?|\\s)';
+const LINK = `(?:\\s?[.${URDU_STOP}):=–—→-]{1,2}\\s?|\\s)`;
+const BETWEEN_PAIRS = `[\\s,;|${URDU_COMMA}${URDU_SEMICOLON}]+`;
 
 /** 1-a, 2. (b), Q3: 4 or 4d. */
 const PAIR = new RegExp(
-  `${NUMBER}(?:${LINK}|(?=\\(|${LETTER_NAME}))\\(?(${LABEL_NAME})\\)?(?:\\.?$|\\.?[\\s,;|]+)`,
+  `${NUMBER}(?:${LINK}|(?=\\(|${LETTER_NAME}))\\(?(${LABEL_NAME})\\)?${STOP}?(?:$|${BETWEEN_PAIRS})`,
   'giuy',
 );
 const WORDED_KEY = new RegExp(`^${NUMBER}${LINK}(?:ans(?:wer)?[\\s.:-]+)?(.+)$`, 'iu');
@@ -55,13 +71,19 @@ function keysStartingList(
 }
 
 function keysWithinList({ text }: Line, next: Line | undefined): ListedKey[] | undefined {
-  const isNextQuestion = text.includes('?') || startsOptions(next);
+  const isNextQuestion = text.includes('?') || isUrduQuestion(text, next) || startsOptions(next);
   if (isNextQuestion) return undefined;
 
   const [, digits, answer] = WORDED_KEY.exec(text) ?? [];
   return (
     pairsIn(text) ?? (digits && answer ? [{ number: valueOfDigits(digits), answer }] : undefined)
   );
+}
+
+/** With no options beside or under it, a line that asks is a key in its option's words. */
+function isUrduQuestion(text: string, next: Line | undefined): boolean {
+  if (!text.endsWith(URDU_QUESTION_MARK)) return text.includes(URDU_QUESTION_MARK);
+  return isFirst(readLabel(next?.text ?? '')?.label.name ?? '');
 }
 
 /** Undefined unless the text is nothing but pairs. */

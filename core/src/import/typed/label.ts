@@ -1,4 +1,5 @@
 import { valueOfDigits } from '../../roster/digits';
+import { inUrduSpelling, URDU_STOP } from '../../roster/urdu-script';
 import { comesAfter, isNumber, LABEL_NAME, LETTER_NAME } from '../alphabets';
 
 /** What stands before an option, a question or a listed statement: (a), B), iii. or ४. */
@@ -13,13 +14,16 @@ export interface Label {
 
 export const TICKS = '✅✔✓☑';
 
+/** Part of a pattern: a full stop, Latin or Urdu. */
+export const STOP = `[.${URDU_STOP}]`;
+
 const FORMS = [
-  `[(\\[]\\s?(${LABEL_NAME})\\s?[)\\]](?:\\.(?=\\s))?`,
+  `[(\\[]\\s?(${LABEL_NAME})\\s?[)\\]](?:${STOP}(?=\\s))?`,
   `(${LABEL_NAME})[.\\s]?\\)`,
-  `(${LETTER_NAME})(?:[.\\t-]|\\s?[:–-](?=\\s))`,
+  `(${LETTER_NAME})(?:[.\\t-]|\\s?${URDU_STOP}|\\s?[:–-](?=\\s))`,
   `(\\p{Nd}{1,5})[:-](?=\\s\\p{L})`,
   // Not the start of 1.5.
-  `(\\p{Nd}{1,5})\\s?\\.(?!\\p{Nd})`,
+  `(\\p{Nd}{1,5})\\s?${STOP}(?!\\p{Nd})`,
 ];
 const LABEL = new RegExp(
   `^(?:\\*|[${TICKS}]\\uFE0F?\\s?)?(?:option\\s)?(${FORMS.join('|')})\\s?`,
@@ -33,12 +37,14 @@ export function readLabel(text: string): { label: Label; body: string } | undefi
 
   const [whole, punctuated = '', ...names] = match;
   const written = names.join('');
-  const form = punctuated.replace(written, '').replace(/\s/g, '');
+  const form = punctuated.replace(written, '').replace(/\s/g, '').replace(URDU_STOP, '.');
   return { label: { name: nameOf(written), written, form }, body: text.slice(whole.length) };
 }
 
 export function nameOf(written: string): string {
-  return /^\p{Nd}/u.test(written) ? String(valueOfDigits(written)) : written.toLowerCase();
+  return /^\p{Nd}/u.test(written)
+    ? String(valueOfDigits(written))
+    : inUrduSpelling(written.toLowerCase());
 }
 
 /** Letters may be punctuated carelessly. With numbers, only that tells options from questions. */

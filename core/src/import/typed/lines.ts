@@ -1,4 +1,7 @@
+import { URDU_QUESTION_MARK, URDU_STOP } from '../../roster/urdu-script';
 import { visibleText } from '../../roster/visible-text';
+import { URDU_LETTER_NAME } from '../alphabets';
+import { withBracketsRighted } from '../turned-brackets';
 
 export interface Line {
   /** Counts from 1, blank lines included. */
@@ -23,7 +26,8 @@ const CHAT_NOTICE =
 /** As in WhatsApp, the stars must stand at the edges of words, so 2*3*4 has no bold in it. */
 const BOLD = /(?<=^|\s)(\*\*?)(?=[^\s*])((?:(?!\s\*).)*?[^\s*])\1(?=$|[\s.,:?])/g;
 const ITALIC_LINE = /^_([^_]+)_$/;
-const BULLET = /^([•◦▪●○\uF0B7]\s?|#{1,4}\s|[-*]\s(?=\(?\p{L}[.)]))/u;
+const LETTERED = `\\(?\\p{L}[.)]|[()]?${URDU_LETTER_NAME}[.()${URDU_STOP}]`;
+const BULLET = new RegExp(`^([•◦▪●○\\uF0B7]\\s?|#{1,4}\\s|[-*]\\s(?=${LETTERED}))`, 'u');
 const RULE = /^[-=_*~—━.]{3,}$/;
 
 /** The lines that have something in them, without what a chat or a word processor put around it. */
@@ -36,7 +40,7 @@ export function linesOf(source: string): Line[] {
       .replace(/\s{2,}/g, '\t')
       .replace(/[^\S\t ]/g, ' ');
     const message = spaced.replace(COPIED_MESSAGE, '').replace(EXPORTED_MESSAGE, '');
-    const text = withoutStyling(message.replace(CHAT_NOTICE, ''));
+    const text = withBracketsRighted(withoutStyling(message.replace(CHAT_NOTICE, '')));
     if (text !== '')
       lines.push({ number: index + 1, text, isAfterBreak: isAfterBlank || message !== spaced });
     isAfterBlank = text === '';
@@ -51,6 +55,10 @@ function withoutStyling(text: string): string {
     .replace(ITALIC_LINE, '$1')
     .replace(BULLET, '')
     .trim();
+}
+
+export function endsInQuestionMark(text: string): boolean {
+  return text.endsWith('?') || text.endsWith(URDU_QUESTION_MARK);
 }
 
 /** For text whose gaps have served to find the options in it. */

@@ -1,7 +1,9 @@
 import { valueOfDigits } from '../../roster/digits';
+import { URDU_STOP } from '../../roster/urdu-script';
 import { isLetter, LABEL_NAME } from '../alphabets';
+import { URDU } from '../urdu-words';
 import { findKeyLists, type ListedKey } from './key-list';
-import { type Label, readLabel } from './label';
+import { type Label, readLabel, STOP } from './label';
 import { type Line, singleSpaced } from './lines';
 import { hasTickMidway, splitAtOptions } from './split-line';
 
@@ -28,33 +30,39 @@ export type KeyLine = Extract<Piece, { kind: 'keys' }>;
 
 const EMOJI = '(?:[\\p{So}\\uFE0F]{1,4}\\s?)?';
 
-const QUESTION_WORD = `^${EMOJI}(?:question|ques|que|qn|q|प्रश्न|प्र|ಪ್ರಶ್ನೆ|ಪ್ರ)(?:\\.?\\s?no)?`;
+/** The initial is also the x of Urdu algebra, so it counts only with punctuation or "number". */
+const URDU_INITIAL = `${URDU.questionInitial}(?=\\s?(?:${URDU.number}|\\p{Nd}{0,5}\\s?(?:${STOP}|[:)])))`;
+const URDU_QUESTION = `(?:${URDU.question}|${URDU_INITIAL})(?:${STOP}?\\s?${URDU.number}(?:${STOP}|\\s?:)?)?`;
+const QUESTION_WORD = `^${EMOJI}(?:(?:question|ques|que|qn|q|प्रश्न|प्र|ಪ್ರಶ್ನೆ|ಪ್ರ)(?:\\.?\\s?no)?|${URDU_QUESTION})`;
+
+/** The Urdu full stop looks like a dash, and stands in for it here. */
+const COLON_AND_DASH = `:-(?=\\s)|:${URDU_STOP}`;
 const QUESTION_STARTS = [
   // In "Q. 12 is even" and "Q: 1.5 kg is", the number is part of the stem.
-  `${QUESTION_WORD}\\s?[.:–-]\\s(\\p{Nd}{1,5})[.:)](?!\\p{Nd})`,
-  `${QUESTION_WORD}[\\s.-]?(\\p{Nd}{1,5})(?:\\s?(?::-(?=\\s)|\\.?\\)|[.:]|[–-](?!\\p{Nd}))|\\s|$)`,
-  `${QUESTION_WORD}\\s?(?::-(?=\\s)|[.:)]|[–-](?=\\s))`,
+  `${QUESTION_WORD}\\s?(?:${STOP}|[:–-])\\s(\\p{Nd}{1,5})(?:${STOP}|[:)])(?!\\p{Nd})`,
+  `${QUESTION_WORD}(?:${STOP}|[\\s-])?(\\p{Nd}{1,5})(?:\\s?(?:${COLON_AND_DASH}|\\.?\\)|${STOP}|:|[–-](?!\\p{Nd}))|\\s|$)`,
+  `${QUESTION_WORD}\\s?(?:${COLON_AND_DASH}|${STOP}|[:)]|[–-](?=\\s))`,
   '^(\\d)\\uFE0F?\\u20E3',
 ].map((pattern) => new RegExp(pattern, 'iu'));
 
-const RIGHT = '(?:(?:the\\s)?correct|right|सही|ಸರಿಯಾದ|ಸರಿ)';
-const ANSWER_WORD = `(?:(?:${RIGHT}\\s)?(?:answer|ans|उत्तर|जवाब|ಉತ್ತರ)|${RIGHT}\\s(?:option|choice|विकल्प|ಆಯ್ಕೆ)|correct|(?:answer\\s)?key)`;
+const RIGHT = `(?:(?:the\\s)?correct|right|सही|ಸರಿಯಾದ|ಸರಿ|${URDU.right})`;
+const ANSWER_WORD = `(?:(?:${RIGHT}\\s)?(?:answer|ans|उत्तर|जवाब|ಉತ್ತರ|${URDU.answer})|${RIGHT}\\s(?:option|choice|विकल्प|ಆಯ್ಕೆ|${URDU.option})|correct|(?:answer\\s)?key)`;
 
-const COLON = '[:=–—→-]{1,2}';
+const COLON = `(?::${URDU_STOP}|[:=–—→-]{1,2})`;
 const BARE_LABEL = `\\(${LABEL_NAME}\\)|${LABEL_NAME}(?:[.)]|$)`;
 const ANSWER = new RegExp(
-  `^${EMOJI}${ANSWER_WORD}(?:\\sis)?(?:\\.?\\s?${COLON}|[.)]|\\s(?=${BARE_LABEL})|(?=\\())`,
+  `^${EMOJI}${ANSWER_WORD}(?:\\sis)?(?:\\.?\\s?${COLON}|[.)${URDU_STOP}]|\\s(?=${BARE_LABEL})|(?=\\())`,
   'iu',
 );
 const ANSWER_AFTER_OPTION = new RegExp(`\\s(?=[(\\[]?(?:${ANSWER_WORD}\\s?:|ans\\b))`, 'iu');
 const IN_BRACKETS = /^[([](.*)[)\]]$/;
 
 const EXPLANATION = new RegExp(
-  `^${EMOJI}(?:explanation|solution|व्याख्या|हल|ವಿವರಣೆ)\\s?${COLON}`,
+  `^${EMOJI}(?:explanation|solution|व्याख्या|हल|ವಿವರಣೆ|${URDU.explanation})\\s?${COLON}`,
   'iu',
 );
 const HEADING = new RegExp(
-  `^(?:section|part|खंड|खण्ड|भाग|ವಿಭಾಗ|ಭಾಗ)[\\s:–-]{1,3}${LABEL_NAME}(?:$|\\s?[:(–-])`,
+  `^(?:section|part|खंड|खण्ड|भाग|ವಿಭಾಗ|ಭಾಗ|${URDU.section})[\\s:–-]{1,3}${LABEL_NAME}(?:$|\\s?[:(–-])`,
   'iu',
 );
 

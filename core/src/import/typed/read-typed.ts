@@ -2,18 +2,22 @@ import { MAX_OPTIONS } from '../../rows/question';
 import { optionsWithText } from '../answer-key';
 import { type Outcome, outcomeOf, skipped, TRUE_FALSE, withSolution } from '../outcome';
 import type { Place } from '../quiz-reading';
+import { URDU } from '../urdu-words';
 import { type Block, newBlock, type TypedOption } from './block';
 import { follows } from './label';
-import { linesOf, singleSpaced } from './lines';
+import { endsInQuestionMark, linesOf, singleSpaced } from './lines';
 import { type Paper, papersOf } from './papers';
 import { piecesOf } from './pieces';
-import { MIN_SENTENCE_WORDS } from './text-after-options';
+import { ENDS_IN_STOP, MIN_SENTENCE_WORDS } from './text-after-options';
 import { typedKeyOf } from './typed-key';
 
 /** A longer line is a passage, which the teacher should hear was left out. */
 const MAX_TITLE_LENGTH = 120;
 
-const INSTRUCTIONS = /(instructions?|निर्देश|ಸೂಚನೆಗಳು)[\s:-]{0,3}$/i;
+const INSTRUCTIONS = new RegExp(
+  `(instructions?|निर्देश|ಸೂಚನೆಗಳು|${URDU.instructions})[\\s:-]{0,3}$`,
+  'i',
+);
 
 /**
  * Reads questions as people type them, in Word, WhatsApp or the Aiken format. Lines are cut into
@@ -53,11 +57,11 @@ function withListedKeys({ blocks, keyLines }: Paper): Block[] {
 function isFrontMatter({ marker, stem, options, answers }: Block): boolean {
   if (marker || answers.length > 0) return false;
   if (options.length > 0) return INSTRUCTIONS.test(stem);
-  return !stem.endsWith('?') && stem.split('\n').every(mayBeTitle);
+  return !endsInQuestionMark(stem) && stem.split('\n').every(mayBeTitle);
 }
 
 function mayBeTitle(line: string): boolean {
-  const isSentence = /[.।]$/.test(line) && line.split(/\s/).length >= MIN_SENTENCE_WORDS;
+  const isSentence = ENDS_IN_STOP.test(line) && line.split(/\s/).length >= MIN_SENTENCE_WORDS;
   return line.length <= MAX_TITLE_LENGTH && !isSentence;
 }
 
@@ -97,7 +101,11 @@ function readWithoutOptions(
   stem: string,
 ): Outcome {
   if (!answer)
-    return skipped(place, marker || stem.endsWith('?') ? 'tooFewOptions' : 'noQuestion', stem);
+    return skipped(
+      place,
+      marker || endsInQuestionMark(stem) ? 'tooFewOptions' : 'noQuestion',
+      stem,
+    );
 
   const [correctIndex] = optionsWithText(answer.text, TRUE_FALSE);
   if (correctIndex === undefined) return skipped(place, 'typedAnswer', stem);

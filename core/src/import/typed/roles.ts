@@ -1,6 +1,8 @@
 import { isFirst, isLetter, isNumber, LETTER_NAME } from '../alphabets';
+import { URDU } from '../urdu-words';
 import { type Block, isOpen } from './block';
 import { follows, hasBracket } from './label';
+import { endsInQuestionMark } from './lines';
 import type { Item, Piece } from './pieces';
 import { isNextQuestion, isNote, roleAfterOptions } from './text-after-options';
 
@@ -16,7 +18,7 @@ type ItemRole = 'question' | 'firstOption' | 'nextOption' | 'strayOption' | 'tex
 type TextRole = 'stem' | 'option' | 'explanation' | 'marks' | 'aside' | 'newBlock';
 
 /** A paper's column of marks is pasted as lines of its own. */
-const MARKS = /^[([]?\p{Nd}{1,2}(\s?(marks?|अंक|ಅಂಕ))?[)\]]?$/iu;
+const MARKS = new RegExp(`^[([]?\\p{Nd}{1,2}(\\s?(marks?|अंक|ಅಂಕ|${URDU.number}))?[)\\]]?$`, 'iu');
 
 const BARE_LETTER = new RegExp(`^${LETTER_NAME}$`, 'iu');
 
@@ -104,7 +106,8 @@ function takesList({ options, marker, lastPiece }: Block, { label }: Item): bool
   const earlier = options[0]?.label;
   if (!earlier) {
     // Under a title, 1. and 2. are questions.
-    const mayBeTitle = marker === null && !/[?:_]$/.test(lastPiece.text);
+    const mayBeTitle =
+      marker === null && !endsInQuestionMark(lastPiece.text) && !/[:_]$/.test(lastPiece.text);
     return !(mayBeTitle && isNumber(label.name) && !hasBracket(label));
   }
   const isSameStyle = label.written === earlier.written && label.form === earlier.form;

@@ -1,5 +1,14 @@
+import { URDU_COMMA, URDU_QUESTION_MARK, URDU_STOP } from '../../roster/urdu-script';
 import { MAX_OPTIONS } from '../../rows/question';
-import { AND_OR, isFirst, isLetter, isNumber, LABEL_NAME, placeOfLetter } from '../alphabets';
+import {
+  AND_OR,
+  isFirst,
+  isLetter,
+  isNumber,
+  isUrduLetter,
+  LABEL_NAME,
+  placeOfLetter,
+} from '../alphabets';
 import { follows, hasBracket, type Label, readLabel, TICKS } from './label';
 
 /** Something in a line that may be a label. */
@@ -12,20 +21,21 @@ interface Mark {
 const MAX_MARKS = 40;
 
 const TICK = `[${TICKS}]\\uFE0F?`;
-const PUNCTUATED_LABEL = `[(\\[]?${LABEL_NAME}[.)\\]]`;
+const PUNCTUATED_LABEL = `[(\\[]?${LABEL_NAME}[.)\\]${URDU_STOP}]`;
 
 const MARK = new RegExp(
   [
     `(?<![a-z])[(\\[]${LABEL_NAME}[)\\]]`,
-    `(?<=\\s)(?:\\*|${TICK})?\\(?${LABEL_NAME}[.)]`,
+    `(?<=\\s)(?:\\*|${TICK})?\\(?${LABEL_NAME}(?:[.)]| ?${URDU_STOP})`,
     // A tick belongs to the option that it is nearer to.
     `(?<=\\t)${TICK} ${PUNCTUATED_LABEL}`,
   ].join('|'),
   'giu',
 );
 const TICK_MIDWAY = new RegExp(`(?:\\t${TICK}\\t| ${TICK} |\\S${TICK})${PUNCTUATED_LABEL}`, 'iu');
-const GOES_ON_FROM_LABEL = new RegExp(`^(?:,|(?:${AND_OR}|only|is)(?:\\s|$))`, 'iu');
+const GOES_ON_FROM_LABEL = new RegExp(`^(?:[,${URDU_COMMA}]|(?:${AND_OR}|only|is)(?:\\s|$))`, 'iu');
 const INITIALS_OR_NOTHING = /^([A-Z]\. ){0,3}$/;
+const ENDS_STEM = new RegExp(`[?:${URDU_QUESTION_MARK}${URDU_STOP}]\\s?$`);
 const ENDS_IN_AND = new RegExp(`\\s${AND_OR}\\s$`, 'iu');
 
 /**
@@ -127,9 +137,19 @@ function runAfterStem(marks: Mark[], text: string, next: Label | undefined): Mar
     .filter(
       ([first, second]) =>
         second ?? (first && next && !isNumber(next.name) && follows(next, first.label)),
-    );
+    )
+    .filter((run, _index, all) => !isUrduInStem(run, all, text));
   // Where a line has both, the numbers list statements and the letters the options.
   return runs.find(([first]) => first && isLetter(first.label.name)) ?? runs[0] ?? [];
+}
+
+/** Whether these are Urdu labels that the stem mentions, with the options after its end. */
+function isUrduInStem(run: Mark[], runs: Mark[][], text: string): boolean {
+  const last = run.at(-1);
+  if (!last || !isUrduLetter(last.label.name)) return false;
+  return runs.some(
+    ([first]) => first && first.index > last.index && ENDS_STEM.test(text.slice(0, first.index)),
+  );
 }
 
 /** `first`, and the marks that count on from it. */

@@ -1,18 +1,31 @@
 import { nameKey } from '../../roster/name-key';
-import { isLetter, isSeveralLabels, LABEL_NAME, LETTER_NAME, placeOfLetter } from '../alphabets';
+import { URDU_COMMA, URDU_STOP } from '../../roster/urdu-script';
+import {
+  isLetter,
+  isSeveralLabels,
+  isUrduLetter,
+  LABEL_NAME,
+  LETTER_NAME,
+  placeOfLetter,
+} from '../alphabets';
 import { optionsWithText } from '../answer-key';
+import { URDU } from '../urdu-words';
 import type { TypedOption } from './block';
-import { hasBracket, type Label, nameOf, readLabel, TICKS } from './label';
+import { hasBracket, type Label, nameOf, readLabel, STOP, TICKS } from './label';
 import type { TypedAnswer } from './pieces';
 
-const OPTION_WORD = /^(option|विकल्प|ಆಯ್ಕೆ)\s?/i;
+const OPTION_WORD = new RegExp(`^(option|विकल्प|ಆಯ್ಕೆ|${URDU.option})\\s?`, 'i');
 const TRAILING_MARK = new RegExp(`\\s?(?:[.।]|[${TICKS}]\\uFE0F?)$`, 'u');
-const UNPUNCTUATED_LABEL = new RegExp(`^(?:(${LABEL_NAME})$|(${LETTER_NAME}),?\\s)`, 'iu');
+const TRAILING_URDU_STOP = new RegExp(`(?<=.)\\s?${URDU_STOP}$`);
+const UNPUNCTUATED_LABEL = new RegExp(
+  `^(?:(${LABEL_NAME})$|(${LETTER_NAME})[,${URDU_COMMA}]?\\s)`,
+  'iu',
+);
 const MENTIONED_LABEL = new RegExp(
-  `(?<=^|[\\s,;/&(\\[])(?:${LABEL_NAME}(?=[)\\]])|${LETTER_NAME}(?=\\.\\s))`,
+  `(?<=^|[\\s,${URDU_COMMA};/&(\\[])(?:${LABEL_NAME}(?=[)\\]])|${LETTER_NAME}(?=${STOP}\\s))`,
   'giu',
 );
-const REMARK = /^(\(|because|since|क्योंकि|ಏಕೆಂದರೆ)/i;
+const REMARK = new RegExp(`^(\\(|because|since|क्योंकि|ಏಕೆಂದರೆ|${URDU.because})`, 'i');
 
 /** The option that every tick and answer agrees on. Null if there is none, or any doubt. */
 export function typedKeyOf(
@@ -46,8 +59,7 @@ function optionsMeantBy(
 }
 
 function optionsNamedBy(typed: string, options: TypedOption[]): number[] | 'several' {
-  const answer = withoutEnding(typed);
-  const texts = options.map(({ text }) => withoutEnding(text));
+  const { answer, texts } = withoutEndings(typed, options);
   const byText = optionsWithText(answer, texts);
 
   const { label, body = '' } = labelIn(answer.replace(OPTION_WORD, '')) ?? {};
@@ -56,6 +68,7 @@ function optionsNamedBy(typed: string, options: TypedOption[]): number[] | 'seve
     index !== undefined && body !== '' && nameKey(body) === nameKey(texts[index] ?? '');
   if (byText.length === 0 && !isConfirmed && isSeveralLabels(answer)) return 'several';
   if (!label || index === undefined) return byText;
+  if (byText.length > 0 && isUrduAmongOthers(label, options)) return byText;
 
   if (body === '') {
     const isSurelyLabel =
@@ -83,6 +96,19 @@ function labelsMentionedIn(text: string): string[] {
   return [...text.matchAll(MENTIONED_LABEL)].map(([written]) => nameOf(written));
 }
 
+/** The Urdu full stop stays if the answer fits as it is, since it may tell two options apart. */
+function withoutEndings(
+  typed: string,
+  options: TypedOption[],
+): { answer: string; texts: string[] } {
+  const answer = withoutEnding(typed);
+  const texts = options.map(({ text }) => withoutEnding(text));
+  if (optionsWithText(answer, texts).length > 0) return { answer, texts };
+
+  const withoutStop = (text: string): string => text.replace(TRAILING_URDU_STOP, '');
+  return { answer: withoutStop(answer), texts: texts.map(withoutStop) };
+}
+
 function withoutEnding(text: string): string {
   return text.replace(TRAILING_MARK, '') || text;
 }
@@ -104,6 +130,11 @@ function indexOf({ name }: Pick<Label, 'name'>, options: TypedOption[]): number 
 
   const place = names.every(isLetter) ? placeOfLetter(name) : undefined;
   return place !== undefined && place < options.length ? place : undefined;
+}
+
+/** In a question on the Urdu alphabet, with the options a to d, a letter is text. */
+function isUrduAmongOthers({ name }: Label, options: TypedOption[]): boolean {
+  return isUrduLetter(name) && !options.some(({ label }) => isUrduLetter(label.name));
 }
 
 /** In the Aiken format a capital letter is always a label, though an option may say the same. */
