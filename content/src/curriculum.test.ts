@@ -52,6 +52,10 @@ test('every science, EVS and social science chapter has ten written questions', 
   expect(chaptersWithFewerWritten(10, ['Science', 'EVS', 'Social Science'])).toEqual([]);
 });
 
+test('a written topic has more than the six questions that a personalised set of ten takes', () => {
+  expect(idsOf(TOPICS.filter(({ questions }) => questions && questions.length <= 6))).toEqual([]);
+});
+
 test('every grade has thirty questions on each language', () => {
   expect(chaptersWithFewerWritten(30, ['English', 'Hindi'])).toEqual([]);
 });
