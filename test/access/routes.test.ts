@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { CODE_SHAPES } from '@clicker/core/accounts/codes';
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@clicker/core/sync/protocol';
@@ -99,6 +100,11 @@ const MATRIX = {
   'POST /notes/open': {
     allowed: [...TEACHERS, ...STUDENTS],
     body: () => ({ code: 'AAAAAAAA', after: null }),
+    outcome: 'wrongCode',
+  },
+  'POST /notes/picture': {
+    allowed: [...TEACHERS, ...STUDENTS],
+    body: () => ({ code: 'AAAAAAAA', pictureId: randomUUID() }),
     outcome: 'wrongCode',
   },
 

@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { noteEndpoints } from '@clicker/core/api/notes';
+import { questionShape } from '@clicker/core/whiteboard/new-shapes';
 import { readItems, saveBoard } from '@clicker/phone/src/features/whiteboard/notes';
 import { afterRestore } from '@clicker/server/admin/restore';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { openLink } from '../../bench/sync/link';
 import { aNote, aStroke } from '../support/notes';
 import { syncedPhoneOf, syncInTurn } from '../support/phone';
-import { edited, several } from '../support/rows';
+import { aJpeg } from '../support/pictures';
+import { anAskedQuestion, edited, several } from '../support/rows';
 import { outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpStudent, signUpTeacher } from '../support/server-client';
@@ -66,8 +69,34 @@ describe("a note's code", () => {
     const { shareCode } = await teacher.row('notes', note.id);
     const open = (after = null, code = shareCode) =>
       student.call(noteEndpoints.open, { code, after });
-    return { teacher, note, open };
+    const fetchPhoto = (pictureId) =>
+      student.call(noteEndpoints.picture, { code: shareCode, pictureId });
+    return { teacher, note, open, fetchPhoto };
   }
+
+  async function putPhotoOn(note, teacher) {
+    const [pictureId, jpeg] = [randomUUID(), aJpeg()];
+    const shape = questionShape({ ...anAskedQuestion(), pictureId });
+    await teacher.push({ notes: [note], noteShapes: [aStroke(note, { shape })] });
+    await teacher.uploadPicture(pictureId, jpeg);
+    return { pictureId, base64: Buffer.from(jpeg).toString('base64') };
+  }
+
+  test('gives the photo of a question on the note', async () => {
+    const { teacher, note, fetchPhoto } = await aSharedNote();
+
+    const { pictureId, base64 } = await putPhotoOn(note, teacher);
+
+    expect(await fetchPhoto(pictureId)).toEqual({ base64 });
+  });
+
+  test("gives no photo from the teacher's other notes", async () => {
+    const { teacher, fetchPhoto } = await aSharedNote();
+
+    const { pictureId } = await putPhotoOn(aNote(teacher.user), teacher);
+
+    expect(await fetchPhoto(pictureId)).toEqual({ base64: null });
+  });
 
   test('gives the note a page at a time', async () => {
     const { open } = await aSharedNote(250);

@@ -27,4 +27,12 @@ export const noteEndpoints = {
     reply: z.object({ title: z.string(), items: z.array(itemSchema), next: id.nullable() }),
     timeoutMs: 60_000,
   },
+  picture: {
+    path: '/notes/picture',
+    summary: "A question's photo on the note that has this code, or null if it has yet to upload",
+    roles: ['teacher', 'student'],
+    body: z.object({ code: typedCode('note'), pictureId: id }),
+    reply: z.object({ base64: z.string().nullable() }),
+    timeoutMs: 60_000,
+  },
 } satisfies Record<string, SignedInEndpoint<unknown, unknown>>;

@@ -5,6 +5,8 @@ import type { Readable } from 'node:stream';
 export interface Files {
   save: (id: string, bytes: Readable) => Promise<void>;
   has: (id: string) => Promise<boolean>;
+  /** For a small file. */
+  read: (id: string) => Promise<Buffer>;
   /** Does nothing if there is no such file. */
   remove: (id: string) => Promise<void>;
   /** Heeds the request's range and conditions. Null if there is no such file. */

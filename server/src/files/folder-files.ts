@@ -1,4 +1,4 @@
-import { access, mkdir, rm, writeFile } from 'node:fs/promises';
+import { access, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import send from '@fastify/send';
 import type { Files } from './files';
@@ -16,6 +16,8 @@ export function folderFiles(folder: string): Files {
         () => true,
         () => false,
       ),
+
+    read: (id) => readFile(join(folder, id)),
 
     remove: (id) => rm(join(folder, id), { force: true }),
 

@@ -4,7 +4,7 @@ import { requireSignIn } from '../auth/require-sign-in';
 import { serveSignedIn } from '../http/serve';
 import { limitGuessing } from '../limits/guessing';
 import type { Services } from '../services';
-import { readSharedPage, setShared } from './sharing';
+import { readSharedPage, readSharedPicture, setShared } from './sharing';
 
 export function noteRoutes(server: FastifyInstance, services: Services): void {
   const { db } = services;
@@ -23,6 +23,12 @@ export function noteRoutes(server: FastifyInstance, services: Services): void {
   serveSignedIn(server, services, noteEndpoints.open, ({ actor, body, address }) =>
     limitGuessing(services, { kind: 'note', subject: actor.id, address }, () =>
       readSharedPage(db, body),
+    ),
+  );
+
+  serveSignedIn(server, services, noteEndpoints.picture, ({ actor, body, address }) =>
+    limitGuessing(services, { kind: 'note', subject: actor.id, address }, () =>
+      readSharedPicture(services, body),
     ),
   );
 }

@@ -26,8 +26,10 @@ export function isActivityImage(): SQL {
   return sql`EXISTS (SELECT FROM ${activityImages} WHERE ${namesIt})`;
 }
 
-export function isOnBoard(): SQL {
+/** On any of its owner's boards, or on that of one note. */
+export function isOnBoard(noteId?: string): SQL {
   const namesIt = and(
+    noteId ? eq(noteShapes.noteId, noteId) : undefined,
     eq(noteShapes.ownerId, pictures.ownerId),
     sql`${noteShapes.shape} ->> 'pictureId' = ${pictures.id}::text`,
   );
