@@ -69,7 +69,8 @@ async function withAccessToken<Result>(
   // The user may have signed out, or in again, while the server was answering.
   const current = await loadTokens(secrets, userId);
   if (current?.refreshToken === refreshToken) {
-    await saveTokens(secrets, userId, { accessToken, refreshToken });
+    // On a full disk each call refreshes again, and so the queue can still upload.
+    await saveTokens(secrets, userId, { accessToken, refreshToken }).catch(() => undefined);
   }
   return call(accessToken);
 }

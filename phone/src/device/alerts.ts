@@ -67,7 +67,16 @@ async function createChannel(): Promise<void> {
   });
 }
 
-function permissionOf(status: Notifications.NotificationPermissionsStatus): Permission {
-  if (status.granted) return 'granted';
+async function permissionOf(
+  status: Notifications.NotificationPermissionsStatus,
+): Promise<Permission> {
+  if (status.granted) return (await isChannelOff()) ? 'blocked' : 'granted';
   return status.canAskAgain ? 'denied' : 'blocked';
+}
+
+/** Android lets the user switch a channel off while the app keeps its permission. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
 }

@@ -40,7 +40,13 @@ export const sharing: Sharing = {
   async shareFile(fileName, write) {
     const file = new File(sharedFolder(), fileName);
     file.create({ overwrite: true });
-    await write((text) => file.write(text, { append: true }));
+    try {
+      await write((text) => file.write(text, { append: true }));
+    } catch (error) {
+      // If it has filled the disk, no other save would get through either.
+      file.delete();
+      throw error;
+    }
     await shareAsync(file.uri);
   },
 

@@ -26,6 +26,11 @@ interface AccountsState {
   idsWithPin: string[];
 }
 
+/** An adult's account always is, on a shared phone. A student's is once they have set one. */
+export function isBehindPin({ id, role }: Account, { idsWithPin }: AccountsState): boolean {
+  return needsPin(role) || idsWithPin.includes(id);
+}
+
 /** Everyone who is signed in on this phone. All of them sync, whoever is using it. */
 export class Accounts {
   readonly state = createStore<AccountsState>(() => ({ all: [], current: null, idsWithPin: [] }));
@@ -33,6 +38,8 @@ export class Accounts {
 
   private readonly device: AccountDevice;
   private readonly surroundings: Surroundings;
+  /** Signed in, but their files did not open. They are tried again at the next launch. */
+  private readonly unopenedIds = new Set<string>();
 
   constructor(device: AccountDevice, onRowsChanged: () => void) {
     this.device = device;
@@ -46,12 +53,14 @@ export class Accounts {
     await applyLanguage(this.device);
     const { ids, currentId } = await recallAccounts(this.device.secrets);
     const all: Account[] = [];
+    this.unopenedIds.clear();
     for (const id of ids) {
       try {
         const account = await reopenAccount(this.surroundings, id);
         if (account) all.push(account);
       } catch (error) {
-        // One damaged file must not shut the others out. It stays, for its owner's next sign-in.
+        this.unopenedIds.add(id);
+        // One damaged file must not shut the others out.
         if (all.length === 0 && id === ids.at(-1)) throw error;
       }
     }
@@ -60,7 +69,7 @@ export class Accounts {
     await this.findPins();
 
     // On a shared phone, whoever opens the app may not be who closed it.
-    const isLocked = last !== null && all.length > 1 && needsPin(last.role);
+    const isLocked = last !== null && all.length > 1 && isBehindPin(last, this.state.getState());
     this.state.setState({ current: isLocked ? null : last });
     for (const { syncer } of all) syncer.start();
   }
@@ -76,6 +85,7 @@ export class Accounts {
 
     if (known) await endLeftSession(known.store);
     const account = known ?? (await openAccount(this.surroundings, user));
+    this.unopenedIds.delete(user.id);
     await this.become(account, known ? all : [...all, account]);
     if (known) void account.syncer.sync();
     else account.syncer.start();
@@ -85,14 +95,12 @@ export class Accounts {
   async switchTo(userId: string): Promise<void> {
     const current = this.state.getState().all.find(({ id }) => id === userId) ?? null;
     if (current) await endLeftSession(current.store);
-    // Shown before it is remembered, so that a full disk locks nobody out.
-    this.state.setState({ current });
-    await this.become(current);
+    await this.show(current);
   }
 
   /** Leaves the current account signed in, and asks who is using the phone. */
   lock(): Promise<void> {
-    return this.become(null);
+    return this.show(null);
   }
 
   /** For when a fault has taken the screens away. The rest of its quiz stays on offer. */
@@ -108,26 +116,17 @@ export class Accounts {
 
   /** The account's file stays, so unsent work uploads at its next sign-in. */
   async signOut(account: Account): Promise<void> {
-    const { secrets } = this.device;
-    const tokens = await loadTokens(secrets, account.id);
-    await this.become(
-      null,
-      this.state.getState().all.filter((other) => other !== account),
-    );
-    await closeAccount(account);
-    await forgetTokens(secrets, account.id);
-    await forgetPin(secrets, account.id);
-    if (!tokens) return;
-    // Offline, the server is not told. Nobody holds the token any more, and it expires unused.
-    const { refreshToken } = tokens;
-    this.api.call(authEndpoints.signOut, { refreshToken }).catch(() => undefined);
+    await this.shut(account);
+    await this.forget(account);
   }
 
   /** Signs out, and removes the account's file with whatever it holds. */
   async erase(account: Account): Promise<void> {
-    await this.signOut(account);
+    await this.shut(account);
+    // Before anything is written, since this may be how a full disk is being freed.
     await Store.remove(this.device, account.id);
     this.device.sharing.eraseFiles();
+    await this.forget(account);
   }
 
   async sync(): Promise<void> {
@@ -140,8 +139,30 @@ export class Accounts {
     await Promise.all(all.map(closeAccount));
   }
 
+  private async shut(account: Account): Promise<void> {
+    const all = this.state.getState().all.filter((other) => other !== account);
+    this.state.setState({ all, current: null });
+    await closeAccount(account);
+  }
+
+  private async forget({ id }: Account): Promise<void> {
+    const { secrets } = this.device;
+    const refreshToken = (await loadTokens(secrets, id))?.refreshToken;
+    // Offline, the server is not told. Nobody holds the token any more, and it expires unused.
+    if (refreshToken) this.api.call(authEndpoints.signOut, { refreshToken }).catch(() => undefined);
+    await forgetTokens(secrets, id);
+    await this.become(this.state.getState().current);
+    await forgetPin(secrets, id);
+  }
+
+  /** Shown before it is remembered, so that a full disk locks nobody in or out. */
+  private async show(current: Account | null): Promise<void> {
+    this.state.setState({ current });
+    await this.become(current);
+  }
+
   private async become(current: Account | null, all = this.state.getState().all): Promise<void> {
-    const ids = all.map(({ id }) => id);
+    const ids = [...all.map(({ id }) => id), ...this.unopenedIds];
     await rememberAccounts(this.device.secrets, { ids, currentId: current?.id ?? null });
     this.state.setState({ all, current });
   }

@@ -36,7 +36,8 @@ export async function checkPin(
   if (waitMs > 0) return { outcome: 'wait', waitMs };
 
   if (typed === pin) {
-    if (wrongTries.count > 0) await savePin(secrets, userId, pin);
+    // On a full disk the wrong tries stay counted, and the right PIN must still open.
+    if (wrongTries.count > 0) await savePin(secrets, userId, pin).catch(() => undefined);
     return { outcome: 'right' };
   }
   const count = wrongTries.count + 1;
