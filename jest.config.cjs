@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship JSX, Flow or ES modules, which Jest runs only once Babel has seen them. */
 const UNCOMPILED = [
   'react-native',
@@ -41,5 +43,7 @@ module.exports = {
   projects: [project('android', ['**/*.test.tsx']), project('ios', ON_IOS)],
   globalSetup: '<rootDir>/test/support/screens/start-server.cjs',
   globalTeardown: '<rootDir>/test/support/screens/stop-server.cjs',
+  // Tests spend much of their time waiting for a timer or the server.
+  maxWorkers: Math.min(availableParallelism() + 1, 6),
   testTimeout: 120_000,
 };

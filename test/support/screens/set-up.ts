@@ -5,6 +5,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React records a stack for every element that it makes, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // SQLite, HTTP and the radio answer in their own time, as on a phone, so no act() can wrap them.

@@ -1,12 +1,11 @@
-import { expect, test, vi } from 'vitest';
 import { createNetwork } from './network';
 
-const systemListeners = vi.hoisted(() => new Set());
+const mockListeners = new Set();
 
-vi.mock('expo-network', () => ({
+jest.mock('expo-network', () => ({
   addNetworkStateListener(listener) {
-    systemListeners.add(listener);
-    return { remove: () => systemListeners.delete(listener) };
+    mockListeners.add(listener);
+    return { remove: () => mockListeners.delete(listener) };
   },
 }));
 
@@ -18,7 +17,7 @@ const MOBILE = { type: 'CELLULAR', isConnected: true, isInternetReachable: true 
 const network = createNetwork('https://quiz.example.org');
 
 function report(state) {
-  for (const listener of systemListeners) listener(state);
+  for (const listener of mockListeners) listener(state);
 }
 
 test.each([
@@ -29,7 +28,7 @@ test.each([
   ['moving from mobile data to Wi-Fi', 2, [MOBILE, WIFI]],
   ['a network that gains internet', 2, [SCHOOL_LAN, WIFI]],
 ])('%s makes %i connections', (_, connections, states) => {
-  const listener = vi.fn();
+  const listener = jest.fn();
   network.onConnected(listener);
 
   states.forEach(report);
@@ -38,7 +37,7 @@ test.each([
 });
 
 test('a stopped listener hears nothing', () => {
-  const listener = vi.fn();
+  const listener = jest.fn();
   const stop = network.onConnected(listener);
 
   stop();
