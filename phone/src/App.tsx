@@ -21,6 +21,7 @@ import { ConfirmProvider } from './ui/Confirm';
 import { Direction } from './ui/Direction';
 import { ErrorScreen } from './ui/ErrorScreen';
 import { Loading } from './ui/Loading';
+import { MotionProvider } from './ui/Motion';
 import { Screen } from './ui/Screen';
 
 /** Screens read SQLite, not the network: there is nothing to wait for, retry or keep in a cache. */
@@ -51,7 +52,9 @@ export function App({ device }: { device: Device }): ReactNode {
           <I18nextProvider i18n={i18n}>
             <SafeAreaProvider>
               <StatusBar />
-              <Frame />
+              <MotionProvider>
+                <Frame />
+              </MotionProvider>
             </SafeAreaProvider>
           </I18nextProvider>
         </QueryClientProvider>

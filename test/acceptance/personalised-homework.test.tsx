@@ -13,9 +13,9 @@ async function assignToAPupilWeakInSequences() {
   await tap('Assignments', 'tab');
   await tap('Assign work');
   await tap(/^Chapter/);
-  await tap('Patterns in Mathematics');
+  await tap('Patterns in Mathematics', 'radio');
   await tap(/^Topic/);
-  await tap('Relations among sequences');
+  await tap('Relations among sequences', 'radio');
   await tap(/Personalised/, 'switch');
   await tap('Preview');
   await text('6 × Number sequences (weak) 4 × Relations among sequences');

@@ -25,7 +25,7 @@ async function filterByGradeSixOffline() {
   school.phone.network.disconnect();
   await spoken('Accuracy: 50%');
   await tap('Grade: All grades');
-  await tap('Grade 6');
+  await tap('Grade 6', 'radio');
   await spoken('Accuracy: 67%');
   return school;
 }
@@ -71,7 +71,7 @@ test('a class can be handed to another teacher', async () => {
 
   await tap('Hand to another teacher');
   await tap(/^New teacher/);
-  await tap('Imran Khan');
+  await tap('Imran Khan', 'radio');
   await tap('Hand over');
 
   await waitFor(async () =>

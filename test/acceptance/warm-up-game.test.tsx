@@ -9,11 +9,11 @@ import { screen, spoken, tap, text } from '../support/screens/user';
 async function setUp(game) {
   await tap(game);
   await tap(/^Subject/);
-  await tap('English');
+  await tap('English', 'radio');
   await tap(/^Chapter/);
-  await tap('A Bottle of Dew');
+  await tap('A Bottle of Dew', 'radio');
   await tap(/^Topic/);
-  await tap(/^Nouns, pronouns/);
+  await tap(/^Nouns, pronouns/, 'radio');
 }
 
 /** These pupils press the right button, and the others none. */

@@ -58,7 +58,7 @@ test('homework goes from the teacher to the family and back', { timeout: SLOW_MS
   await teacher.tap('Assign work');
   await teacher.tap('From my quizzes', 'tab');
   await teacher.tap('Quiz or exam');
-  await teacher.tap('Fractions warm-up');
+  await teacher.tap('Fractions warm-up', 'radio');
   await teacher.tap('Preview');
   await teacher.tap(/^Assign$/);
   await teacher.spoken('Assigned: 55');

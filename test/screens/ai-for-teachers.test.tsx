@@ -2,7 +2,7 @@ import { answerNextAiRequest, overhearNextAiRequest } from '../support/screens/a
 import { aClass, anAskedQuestion, anEnrollment, aPlan, aSession, aSheet } from '../support/rows';
 import { aClassWithResults } from '../support/screens/school';
 import { aPhoneSignedIn, aTeacher } from '../support/screens/teacher';
-import { openTab, spoken, tap, text, type, waitFor } from '../support/screens/user';
+import { openTab, screen, spoken, tap, text, type, waitFor } from '../support/screens/user';
 
 async function order(topic = 'Fractions') {
   await type('Topic', topic);
@@ -121,6 +121,19 @@ describe('lesson plans', () => {
     ]);
   });
 
+  test('an unsaved edit is there again after a restart', async () => {
+    const { phone } = await aTeacherReading();
+    await tap('Edit the plan');
+    await type('Activity', 'Fold paper strips');
+
+    await phone.killInBackground();
+    await openPlans();
+    await tap(/Adding fractions/);
+    await tap('Edit the plan');
+
+    expect(await screen.findByDisplayValue('Fold paper strips')).toBeOnTheScreen();
+  });
+
   test("a plan can be built on a class's weak topics", async () => {
     await aTeacher((user) => {
       const taught = aClass(user);
@@ -138,7 +151,7 @@ describe('lesson plans', () => {
     await tap('New lesson plan');
 
     await tap(/^Build on a class's weak topics/);
-    await tap(/^6 A/);
+    await tap(/^6 A/, 'radio');
     await text('Decimals');
     await tap('Draft the plan');
 

@@ -37,7 +37,7 @@ describe('assigning', () => {
     await tap('Assign work');
     await tap('From my quizzes', 'tab');
     await tap(/^Quiz or exam/);
-    await tap('Times tables');
+    await tap('Times tables', 'radio');
     await tap('Preview');
     await tap('Assign');
 
@@ -59,7 +59,7 @@ describe('assigning', () => {
     const { phone } = await openAssignments();
     await tap('Assign work');
     await tap(/^Chapter/);
-    await tap('Patterns in Mathematics');
+    await tap('Patterns in Mathematics', 'radio');
     await tap('Preview');
     await text('Homework · 10 questions');
 

@@ -131,3 +131,15 @@ test('a pupil can be removed', async () => {
 
   expect(await text('2 pupils')).toBeOnTheScreen();
 });
+
+test('typed names are there again after a restart', async () => {
+  const { phone } = await aTeacher();
+  await pasteIntoNewClass('Asha\nBala');
+
+  await phone.killInBackground();
+  await tap(/0 pupils|No pupils/);
+  await tap('Pupils', 'tab');
+  await tap('Add pupils');
+
+  expect(await text('Add 2 pupils')).toBeOnTheScreen();
+});

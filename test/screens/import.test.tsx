@@ -179,3 +179,33 @@ test('names that were typed outlast adding others from a file', async () => {
 
   expect(await spoken(/^Names/)).toHaveDisplayValue('Chetan');
 });
+
+test('edits in a review are there again after a restart', async () => {
+  const teacher = await reviewPaste(question(1));
+  await tap('Edit question 1');
+  await type('Option B', 'Mistaken');
+
+  await teacher.phone.killInBackground();
+  await openTab('Library');
+  await tap('Import questions');
+
+  expect(await save(teacher)).toMatchObject([{ options: ['Right', 'Mistaken', 'Also wrong'] }]);
+});
+
+test('a review that is saved leaves no draft behind', async () => {
+  const teacher = await reviewPaste(question(1));
+  teacher.phone.moveApp('background');
+
+  await save(teacher);
+
+  expect(await teacher.phone.storedRows(teacher.user, 'formDrafts')).toEqual([]);
+});
+
+test('Back from a review returns to the paste', async () => {
+  const { phone } = await reviewPaste(question(1));
+
+  phone.pressAndroidBack();
+  await tap('Discard');
+
+  expect(await spoken('Paste your questions')).toHaveProp('value', question(1));
+});

@@ -90,6 +90,27 @@ describe('attendance', () => {
     expect(await spoken('0 of 2 answered')).toBeOnTheScreen();
   });
 
+  test('is not thrown away by Back without a question', async () => {
+    const { phone } = await aTeacherWithAClass();
+    await getReady();
+    await tap('Pupil 2, roll 2: Present');
+
+    phone.pressAndroidBack();
+
+    expect(await text('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('starts afresh on a screen that was left open overnight', async () => {
+    const { phone } = await aTeacherWithAClass();
+    await getReady();
+    await tap('Pupil 2, roll 2: Present');
+    await text('2 present, 1 absent');
+
+    phone.skipSeconds(24 * 60 * 60);
+
+    expect(await text('3 present, 0 absent')).toBeOnTheScreen();
+  });
+
   test('can be taken with the clickers', async () => {
     const { phone } = await aTeacherWithAClass();
     await getReady();

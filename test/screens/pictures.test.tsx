@@ -4,7 +4,7 @@ import { openTab, screen, spoken, tap, text, waitFor } from '../support/screens/
 /** One grey pixel. */
 const PHOTO =
   '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z';
-const PICTURE = /The question's picture/;
+const PICTURE = /^A picture/;
 
 async function editOffline() {
   const teacher = await aTeacherWithAClass();

@@ -112,7 +112,7 @@ test('a formula key types at the cursor', async () => {
   fireEvent(option, 'focus');
   fireEvent(option, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
 
-  fireEvent.press(screen.getAllByRole('radio', { name: 'Root' })[0]);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Root' })[0]);
 
   expect(option).toHaveDisplayValue(String.raw`3\(\sqrt{2}\) < 5`);
 });

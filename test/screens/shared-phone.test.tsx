@@ -225,3 +225,47 @@ test('a reinstalled app starts signed out', async () => {
 
   expect(await text('Forgot password')).toBeOnTheScreen();
 });
+
+describe('with a sibling on the phone', () => {
+  async function theYoungerHasThePhone() {
+    const phone = await aPhoneSignedIn((await signUpStudent(server)).credentials);
+    await handOver();
+    await addAccount(await signUpStudent(server));
+    await rename('Younger');
+    return phone;
+  }
+
+  test('a pupil can put their talks with the tutor behind a PIN', async () => {
+    const phone = await theYoungerHasThePhone();
+    await openTab('Tutor');
+    await tap('Set a PIN');
+    await setPin('2468');
+    await text('Ask a question');
+
+    await phone.launch();
+    await tap('Younger');
+
+    expect(await text('Enter your PIN')).toBeOnTheScreen();
+  });
+
+  test('a full disk does not keep a pupil from handing it over', async () => {
+    const phone = await theYoungerHasThePhone();
+    await phone.setDiskFull(true);
+
+    await tap('Switch account');
+
+    expect(await text('Who is using the phone?')).toBeOnTheScreen();
+  });
+});
+
+test('an account can be erased from a full disk', async () => {
+  const { phone } = await aTeacher();
+  await phone.setDiskFull(true);
+
+  await openTab('More');
+  await tap('Account');
+  await tap(/^Erase from this phone/);
+  await tap('Erase');
+
+  await waitFor(() => expect(phone.files()).toEqual([]));
+});

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { schoolEndpoints } from '@clicker/core/api/school';
+import { AccessibilityInfo } from 'react-native';
 import { aPerson } from '../support/rows';
 import { AppPhone, server } from '../support/screens/app-phone';
 import { mailedCode } from '../support/screens/mail';
 import { aClassWithResults } from '../support/screens/school';
-import { openTab, signIn, spoken, tap, text, type } from '../support/screens/user';
+import { openTab, signIn, spoken, tap, text, type, waitFor } from '../support/screens/user';
 import { signUpTeacher, signUpWithSlip } from '../support/server-client';
 
 let phone;
@@ -153,4 +154,55 @@ describe('signing in', () => {
 
     expect(await text('No classes yet – create one')).toBeOnTheScreen();
   });
+});
+
+test('going back to mend the email keeps the school that was typed', async () => {
+  await beginAs('Teacher');
+  await describeSchool();
+
+  await tap('Back');
+  await type('Email', aPerson('Kiran').email);
+  await tap('Continue');
+
+  expect(await spoken('School name')).toHaveProp('value', 'Hill School');
+});
+
+test('on a full disk, a new account is said to be ready', async () => {
+  await beginAs('Teacher');
+  await describeSchool();
+  await phone.setDiskFull(true);
+
+  await tap('Create account');
+
+  expect(await text(/^Your account is ready/)).toBeOnTheScreen();
+});
+
+test('a screen reader is told what is wrong with a form', async () => {
+  await type('Email or username', 'kiran@');
+
+  await tap('Sign in');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter your email address or your username',
+    ),
+  );
+});
+
+test('a reset code still works after the app was killed behind the mail', async () => {
+  const { email } = (await signUpTeacher(server)).credentials;
+  await tap('Forgot password');
+  await type('Email', email);
+  await tap('Email me a code');
+  await text('Choose a new password');
+
+  await phone.killInBackground();
+  await tap('Forgot password');
+  await type('Email', email);
+  await tap('I already have a code');
+  await type('Code from the email', await mailedCode(email));
+  await type('New password', 'another-password');
+  await tap('Save password');
+
+  expect(await text('No classes yet – create one')).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ test('the catalogue narrows to a grade', async () => {
   await openCatalogue();
 
   await tap(/^Grade/);
-  await tap('Grade 10');
+  await tap('Grade 10', 'radio');
 
   await text('Lens rays');
   expect(screen.queryByText('Pendulum')).toBeNull();

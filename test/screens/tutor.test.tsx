@@ -236,3 +236,14 @@ describe('by voice', () => {
     },
   );
 });
+
+test('an unsent question is there again after a restart', async () => {
+  const { phone } = await aPupilAtTheTutor();
+  await type('Your question', 'Why is the sky blue?');
+
+  await phone.killInBackground();
+  await openTab('Tutor');
+  await tap(/^Why is the sky blue/);
+
+  expect(await screen.findByDisplayValue('Why is the sky blue?')).toBeOnTheScreen();
+});

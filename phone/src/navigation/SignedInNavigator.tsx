@@ -1,9 +1,12 @@
-import { needsPin } from '@clicker/core/accounts/pin';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { LockAfterAbsence } from '../features/accounts/LockAfterAbsence';
 import { RequiredPinScreen } from '../features/accounts/SetPinScreen';
-import { useAccount, useAccounts, useLacksPin } from '../features/accounts/useAccounts';
+import {
+  useAccount,
+  useIsBehindPin,
+  useIsSharedPhone,
+  useLacksPin,
+} from '../features/accounts/useAccounts';
 import { ParentNavigator } from './ParentNavigator';
 import { PrincipalNavigator } from './PrincipalNavigator';
 import { StudentNavigator } from './StudentNavigator';
@@ -19,13 +22,13 @@ const NAVIGATORS = {
 export function SignedInNavigator(): ReactNode {
   const account = useAccount();
   const lacksPin = useLacksPin(account);
-  const isShared = useStore(useAccounts().state).all.length > 1;
+  const isShared = useIsSharedPhone();
+  const isBehindPin = useIsBehindPin(account);
   if (isShared && lacksPin) return <RequiredPinScreen />;
 
   const Navigator = NAVIGATORS[account.role];
-  if (!isShared || !needsPin(account.role)) return <Navigator />;
   return (
-    <LockAfterAbsence>
+    <LockAfterAbsence enabled={isShared && isBehindPin}>
       <Navigator />
     </LockAfterAbsence>
   );

@@ -11,6 +11,7 @@ import { DirectionContext } from '../ui/Direction';
 import { Icon } from '../ui/Icon';
 import type { IconShape } from '../ui/icons';
 import { Spinner } from '../ui/Loading';
+import { useReducedMotion } from '../ui/Motion';
 import { CoveredContext } from '../ui/Overlay';
 import { radius, space } from '../ui/theme';
 import { useColors } from '../ui/useColors';
@@ -51,9 +52,10 @@ export function StackNavigator(props: {
   initialRouteName?: keyof Routes;
   children: ReactNode;
 }): ReactNode {
+  const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <Stack.Navigator
-      screenOptions={STACK_OPTIONS}
+      screenOptions={{ ...STACK_OPTIONS, animation }}
       screenLayout={({ children }) => <StackedScreen>{children}</StackedScreen>}
       {...props}
     />

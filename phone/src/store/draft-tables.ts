@@ -9,3 +9,12 @@ export const quizDrafts = sqliteTable('quizDrafts', {
   pictureIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   form: text({ mode: 'json' }).notNull(),
 });
+
+/** What is typed in a long form, until its screen is left. It never syncs. */
+export const formDrafts = sqliteTable('formDrafts', {
+  /** That of the class, plan, AI job or conversation that the form is about. */
+  id: text().primaryKey(),
+  kind: text({ enum: ['roster', 'import', 'quizReview', 'plan', 'tutor'] }).notNull(),
+  editedAt: integer().notNull(),
+  form: text({ mode: 'json' }).notNull(),
+});

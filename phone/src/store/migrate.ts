@@ -10,6 +10,7 @@ import { tallies } from './migrations/008-tallies';
 import { insights } from './migrations/009-insights';
 import { ai } from './migrations/010-ai';
 import { classroom } from './migrations/011-classroom';
+import { formDrafts } from './migrations/012-form-drafts';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
 export const MIGRATIONS = [
@@ -24,6 +25,7 @@ export const MIGRATIONS = [
   insights,
   ai,
   classroom,
+  formDrafts,
 ];
 
 export async function migrate(connection: SqlConnection): Promise<void> {

@@ -15,7 +15,11 @@ export async function savePicture(store: Store, base64: string): Promise<string>
 /** A data URI, or null while the picture has not downloaded. */
 export async function readPicture(db: Database, id: string): Promise<string | null> {
   const base64 = await readPictureBase64(db, id);
-  return base64 === null ? null : `data:${PICTURE_TYPE};base64,${base64}`;
+  return base64 === null ? null : pictureUriOf(base64);
+}
+
+export function pictureUriOf(base64: string): string {
+  return `data:${PICTURE_TYPE};base64,${base64}`;
 }
 
 export async function readPictureBase64(db: Database, id: string): Promise<string | null> {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AlertText } from './AlertText';
 import { Icon } from './Icon';
 import type { IconShape } from './icons';
 import { Fill, Row } from './layout';
-import { Text } from './Text';
 import { radius, space } from './theme';
 import { useColors } from './useColors';
 
@@ -22,9 +22,7 @@ export function Banner({ icon, message, children }: Props): ReactNode {
         <Row gap="medium">
           <Icon shape={icon} color="accent" />
           <Fill>
-            <Text variant="caption" role="alert">
-              {message}
-            </Text>
+            <AlertText variant="caption">{message}</AlertText>
           </Fill>
         </Row>
       </View>

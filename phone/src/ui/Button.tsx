@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import type { IconShape } from './icons';
 import { Text } from './Text';
@@ -38,10 +38,16 @@ export function Button(props: Props): ReactNode {
   const colors = useColors();
   const { ground, text, minHeight } = KINDS[kind];
 
+  function press(): void {
+    // Whatever comes of a screen's main action needs the room that the keyboard takes.
+    if (kind === 'main') Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Touchable
       label={spokenLabel}
-      onPress={onPress}
+      onPress={press}
       disabled={busy || disabled}
       style={[styles.button, { minHeight }, ground && { backgroundColor: colors[ground] }]}
     >

@@ -3,11 +3,12 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { IconBadge } from './Badge';
 import { Icon } from './Icon';
 import { Circle, CircleCheck, type IconShape, Square, SquareCheck } from './icons';
-import { Fill } from './layout';
+import { Fill, Row } from './layout';
 import { Text } from './Text';
 import { space, touchHeight } from './theme';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useHasLargeText } from './useHasLargeText';
 
 interface Words {
   title: string;
@@ -16,15 +17,21 @@ interface Words {
 
 interface ListRowProps extends Words {
   start?: ReactNode;
+  /** Words at the end. They go below the title when text is large. */
+  status?: ReactNode;
   end?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, detail, start, end, onPress }: ListRowProps): ReactNode {
+export function ListRow({ title, detail, start, status, end, onPress }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {start}
-      <RowWords title={title} detail={detail} />
+      <RowWords title={title} detail={detail}>
+        {hasLargeText && <Row>{status}</Row>}
+      </RowWords>
+      {!hasLargeText && status}
       {end}
     </>
   );
@@ -81,18 +88,19 @@ export function CheckRow({ title, detail, on, onChange }: SwitchRowProps): React
 
 export function RadioRow({
   title,
+  detail,
   on,
   onPress,
 }: Words & { on: boolean; onPress: () => void }): ReactNode {
   return (
     <Touchable role="radio" on={on} onPress={onPress} style={styles.row}>
       <Icon shape={on ? CircleCheck : Circle} color={on ? 'accent' : 'outline'} />
-      <RowWords title={title} />
+      <RowWords title={title} detail={detail} />
     </Touchable>
   );
 }
 
-function RowWords({ title, detail }: Words): ReactNode {
+function RowWords({ title, detail, children }: Words & { children?: ReactNode }): ReactNode {
   return (
     <Fill>
       <Text variant="item">{title}</Text>
@@ -101,6 +109,7 @@ function RowWords({ title, detail }: Words): ReactNode {
           {detail}
         </Text>
       ) : null}
+      {children}
     </Fill>
   );
 }

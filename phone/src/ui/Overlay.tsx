@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use } from 'react';
 import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { Direction, DirectionContext } from './Direction';
+import { RevealContext } from './Scroller';
 
 /** True below something that covers the screens. A native modal would show through it. */
 export const CoveredContext = createContext(false);
@@ -23,7 +24,7 @@ export function Overlay({ onClose, transparent, children }: Props): ReactNode {
       supportedOrientations={[width > height ? 'landscape' : 'portrait']}
     >
       <Direction direction={use(DirectionContext)} style={StyleSheet.absoluteFill}>
-        {children}
+        <RevealContext value={null}>{children}</RevealContext>
       </Direction>
     </Modal>
   );

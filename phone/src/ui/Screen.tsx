@@ -1,11 +1,11 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PullToRefresh } from './List';
+import { Scroller, type ScrollOptions } from './Scroller';
 import { MAX_CONTENT_WIDTH, space } from './theme';
 import { useColors } from './useColors';
 
-interface Props {
+interface Props extends ScrollOptions {
   /** A `TopBar`, and whatever else stays in the band with it. */
   top?: ReactNode;
   children: ReactNode;
@@ -13,11 +13,6 @@ interface Props {
   footer?: ReactNode;
   /** False when the content is a `List`, or scrolls by itself in some other way. */
   scrolls?: boolean;
-  /** Each change of it scrolls back to the top. */
-  scrollKey?: string;
-  /** Scrolls to whatever is added at the end. */
-  keepsEndInSight?: boolean;
-  pullToRefresh?: PullToRefresh;
   /** Uses the whole width of a tablet or TV. */
   wide?: boolean;
 }
@@ -28,22 +23,13 @@ export function Screen({
   children,
   footer,
   scrolls = true,
-  scrollKey,
-  keepsEndInSight,
-  pullToRefresh,
   wide,
+  ...scrollOptions
 }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const sides = { paddingHorizontal: Math.max(insets.left, insets.right) };
   const width = !wide && styles.readable;
-
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => scroller.current?.scrollTo({ y: 0 }), [scrollKey]);
-
-  function followEnd(): void {
-    if (keepsEndInSight) scroller.current?.scrollToEnd();
-  }
 
   return (
     <View style={[styles.fill, { paddingBottom: insets.bottom, backgroundColor: colors.ground }]}>
@@ -53,16 +39,9 @@ export function Screen({
       {/* Android draws edge to edge, so there too the window keeps its size under a keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, sides]}>
         {scrolls ? (
-          <ScrollView
-            ref={scroller}
-            onLayout={followEnd}
-            onContentSizeChange={followEnd}
-            refreshControl={pullToRefresh && <RefreshControl {...pullToRefresh} />}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, width]}
-          >
+          <Scroller {...scrollOptions} style={width}>
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={[styles.fill, width]}>{children}</View>
         )}
@@ -75,6 +54,5 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   readable: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  content: { flexGrow: 1 },
   footer: { gap: space.tiny, paddingHorizontal: space.page, paddingVertical: space.medium },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { radius, space } from './theme';
 import { useColors } from './useColors';
@@ -10,14 +10,18 @@ export const TONES = {
   loud: { ground: 'accent', text: 'onAccent' },
 } as const;
 
+/** At the usual text size. */
+const MAX_WIDTH = 140;
+
 export type Tone = keyof typeof TONES;
 
 /** A word or two about a row's state. */
 export function Tag({ label, tone = 'loud' }: { label: string; tone?: Tone }): ReactNode {
   const colors = useColors();
   const { ground, text } = TONES[tone];
+  const maxWidth = MAX_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.tag, { backgroundColor: colors[ground] }]}>
+    <View style={[styles.tag, { maxWidth, backgroundColor: colors[ground] }]}>
       <Text variant="label" color={text} centered>
         {label}
       </Text>
@@ -26,5 +30,5 @@ export function Tag({ label, tone = 'loud' }: { label: string; tone?: Tone }): R
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: 140, paddingHorizontal: space.small, borderRadius: radius.small },
+  tag: { flexShrink: 1, paddingHorizontal: space.small, borderRadius: radius.small },
 });

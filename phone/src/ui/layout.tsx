@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from './theme';
 import { useColors } from './useColors';
+import { useHasLargeText } from './useHasLargeText';
 
 type Gap = keyof typeof space;
 
@@ -34,6 +35,24 @@ export function Fill({ children }: { children?: ReactNode }): ReactNode {
 /** Like `Fill`, but never narrower than its content, so that a row that wraps can wrap it. */
 export function Grow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.grow}>{children}</View>;
+}
+
+/** Words with a button beside them, or below them when text is large. */
+export function WordsAndAction({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const [words, action] = children;
+  if (useHasLargeText())
+    return (
+      <Column gap="none">
+        {words}
+        {action}
+      </Column>
+    );
+  return (
+    <Row>
+      <Fill>{words}</Fill>
+      {action}
+    </Row>
+  );
 }
 
 export function Divider(): ReactNode {

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { App } from '@clicker/phone/src/App';
 import { syncInBackground } from '@clicker/phone/src/features/accounts/accounts-in-use';
+import { formDrafts } from '@clicker/phone/src/store/draft-tables';
 import { Store } from '@clicker/phone/src/store/store';
 import { syncedTables } from '@clicker/phone/src/store/tables';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
@@ -16,6 +17,8 @@ import { SimulatedRadio } from '../../../dev/stand-ins/simulated-radio';
 import { TestNetwork } from '../phone-network';
 
 export const server = { url: process.env.TEST_SERVER_URL };
+
+const tables = { ...syncedTables, formDrafts };
 
 const phones: AppPhone[] = [];
 
@@ -64,13 +67,21 @@ export class AppPhone {
   private connections = [];
   private clickers = new Map<string, SimulatedClicker>();
   private skippedMs = 0;
+  private secrets = secretsInMemory();
+  private isDiskFull = false;
 
   private device = {
     alerts: this.alerts,
     bluetooth: this.radio,
     clipboard: { read: async () => this.copied },
     network: this.network,
-    secrets: secretsInMemory(),
+    secrets: {
+      ...this.secrets,
+      set: async (key, value) => {
+        if (this.isDiskFull) throw new Error('The keychain cannot be written.');
+        await this.secrets.set(key, value);
+      },
+    },
     databases: {
       ...nodeDatabases(this.folder),
       open: async (fileName) => {
@@ -146,6 +157,12 @@ export class AppPhone {
     await renderAsync(<App device={this.device} />);
   }
 
+  /** As the system does to free memory. The app is then opened again. */
+  async killInBackground() {
+    this.moveApp('background');
+    await this.launch();
+  }
+
   close() {
     return cleanupAsync();
   }
@@ -173,8 +190,9 @@ export class AppPhone {
     [...backListeners].reverse().some((listener) => listener());
   }
 
-  /** SQLite refuses every write while the disk is full. */
+  /** SQLite and an iPhone's keychain refuse every write while the disk is full. */
   async setDiskFull(full: boolean) {
+    this.isDiskFull = full;
     for (const connection of this.connections)
       await connection.execute(`PRAGMA query_only = ${full}`);
   }
@@ -190,9 +208,9 @@ export class AppPhone {
     await this.launch();
   }
 
-  async storedRows(user: { id: string }, table: keyof typeof syncedTables) {
+  async storedRows(user: { id: string }, table: keyof typeof tables) {
     const store = await this.openStore(user);
-    const rows = await store.read((db) => db.select().from(syncedTables[table]));
+    const rows = await store.read((db) => db.select().from(tables[table]));
     await store.close();
     return rows;
   }

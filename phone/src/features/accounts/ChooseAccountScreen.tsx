@@ -1,4 +1,3 @@
-import { needsPin } from '@clicker/core/accounts/pin';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,7 @@ import { useProfile } from '../settings/useProfile';
 import type { Account } from './account';
 import { MAX_ACCOUNTS } from './remembered';
 import { ROLE_ICONS } from './role-icons';
-import { useAccounts, useLacksPin } from './useAccounts';
+import { useAccounts, useIsBehindPin, useLacksPin } from './useAccounts';
 
 export function ChooseAccountScreen({ navigation }: ScreenProps<'ChooseAccount'>): ReactNode {
   const { t } = useTranslation();
@@ -53,13 +52,14 @@ function AccountRow({ account }: { account: Account }): ReactNode {
   const navigation = useAppNavigation();
   const accounts = useAccounts();
   const lacksPin = useLacksPin(account);
+  const isBehindPin = useIsBehindPin(account);
   const profile = useProfile().data;
   const switching = useMutation({ mutationFn: () => accounts.switchTo(account.id) });
   if (!profile) return null;
 
   function choose(): void {
     if (lacksPin) navigation.navigate('SignIn');
-    else if (needsPin(account.role)) navigation.navigate('EnterPin', { userId: account.id });
+    else if (isBehindPin) navigation.navigate('EnterPin', { userId: account.id });
     else switching.mutate();
   }
 
@@ -68,7 +68,7 @@ function AccountRow({ account }: { account: Account }): ReactNode {
       start={<IconBadge icon={ROLE_ICONS[account.role]} />}
       title={profile.user.name}
       detail={t(`roles.${account.role}`)}
-      end={needsPin(account.role) && <Icon shape={Lock} size={20} />}
+      end={isBehindPin && <Icon shape={Lock} size={20} />}
       onPress={choose}
     />
   );

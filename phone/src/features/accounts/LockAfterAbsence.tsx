@@ -15,11 +15,18 @@ import { useAccount, useAccounts } from './useAccounts';
  * Asks for the PIN when the app has been out of sight for a while. It covers the screens and does
  * not close them, so a live session or a half-typed quiz goes on underneath.
  */
-export function LockAfterAbsence({ children }: { children: ReactNode }): ReactNode {
+export function LockAfterAbsence({
+  enabled,
+  children,
+}: {
+  enabled: boolean;
+  children: ReactNode;
+}): ReactNode {
   const { now } = useDevice();
   const [locked, setLocked] = useState(false);
 
   useEffect(() => {
+    if (!enabled) return undefined;
     let leftAt: number | null = null;
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'background') leftAt ??= now();
@@ -28,7 +35,7 @@ export function LockAfterAbsence({ children }: { children: ReactNode }): ReactNo
       leftAt = null;
     });
     return () => appState.remove();
-  }, [now]);
+  }, [enabled, now]);
 
   return (
     <>
@@ -50,7 +57,10 @@ function Lock({ onUnlocked }: { onUnlocked: () => void }): ReactNode {
 
   useEffect(() => {
     // Otherwise Back would move through the screens underneath.
-    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
     return () => back.remove();
   }, []);
 

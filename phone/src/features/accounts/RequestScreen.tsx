@@ -4,6 +4,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
+import { UnlessTyping } from '../../ui/UnlessTyping';
 import { RequestError } from './RequestError';
 
 interface Props {
@@ -24,7 +25,9 @@ export function RequestScreen(props: Props): ReactNode {
       top={<BackBar title={title} />}
       footer={
         <>
-          <RequestError error={request.error} />
+          <UnlessTyping>
+            <RequestError error={request.error} />
+          </UnlessTyping>
           <Button label={submitLabel} busy={request.isPending} onPress={onSubmit} />
         </>
       }

@@ -12,7 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { BackBar, TopBar } from '../../ui/TopBar';
 import { PinGate } from './PinGate';
-import { useAccount, useAccounts, useLacksPin } from './useAccounts';
+import { useAccount, useAccounts, useHasPin } from './useAccounts';
 
 const newPinSchema = z
   .object({ pin, again: z.string() })
@@ -25,7 +25,7 @@ export function SetPinScreen({ route, navigation }: ScreenProps<'SetPin'>): Reac
   const { t } = useTranslation();
   const accounts = useAccounts();
   const account = useAccount();
-  const [mayChange, setMayChange] = useState(useLacksPin(account));
+  const [mayChange, setMayChange] = useState(!useHasPin(account));
   const lock = useWrite(() => accounts.lock());
 
   if (!mayChange) {

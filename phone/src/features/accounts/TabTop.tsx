@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
 import { IconButton } from '../../ui/IconButton';
 import { ArrowLeftRight, Ellipsis } from '../../ui/icons';
 import { TopBar } from '../../ui/TopBar';
+import { UnlessTyping } from '../../ui/UnlessTyping';
 import { SyncLine } from '../sync/SyncLine';
-import { useAccount, useAccounts } from './useAccounts';
+import { useAccount, useAccounts, useIsSharedPhone } from './useAccounts';
 
 /** The top of a tab: its title, the quick switch on a shared phone, and how sync is going. */
 export function TabTop({ title, children }: { title: string; children?: ReactNode }): ReactNode {
@@ -15,7 +15,7 @@ export function TabTop({ title, children }: { title: string; children?: ReactNod
   const navigation = useAppNavigation();
   const { role } = useAccount();
   const accounts = useAccounts();
-  const isShared = useStore(accounts.state).all.length > 1;
+  const isShared = useIsSharedPhone();
   const lock = useWrite(() => accounts.lock());
 
   return (
@@ -34,7 +34,9 @@ export function TabTop({ title, children }: { title: string; children?: ReactNod
           />
         )}
       </TopBar>
-      <SyncLine />
+      <UnlessTyping>
+        <SyncLine />
+      </UnlessTyping>
     </>
   );
 }

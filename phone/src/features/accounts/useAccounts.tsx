@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { StoreContext } from '../../store/hooks';
 import { useSyncToasts } from '../sync/useSyncToasts';
 import type { Account } from './account';
-import type { Accounts } from './accounts';
+import { type Accounts, isBehindPin } from './accounts';
 
 export const AccountsContext = createContext<Accounts | null>(null);
 const AccountContext = createContext<Account | null>(null);
@@ -22,10 +22,21 @@ export function useAccount(): Account {
   return account;
 }
 
+export function useHasPin({ id }: Account): boolean {
+  return useStore(useAccounts().state).idsWithPin.includes(id);
+}
+
 /** Whether the account has yet to get the PIN that it needs on a shared phone. */
-export function useLacksPin({ id, role }: Account): boolean {
-  const { idsWithPin } = useStore(useAccounts().state);
-  return needsPin(role) && !idsWithPin.includes(id);
+export function useLacksPin(account: Account): boolean {
+  return !useHasPin(account) && needsPin(account.role);
+}
+
+export function useIsBehindPin(account: Account): boolean {
+  return isBehindPin(account, useStore(useAccounts().state));
+}
+
+export function useIsSharedPhone(): boolean {
+  return useStore(useAccounts().state).all.length > 1;
 }
 
 interface Props {

@@ -42,7 +42,10 @@ export function useEnter<Body>(
       const open = accounts.state.getState().current;
       const signedIn = await accounts.api.call(endpoint, body);
       if (open && open.id !== signedIn.user.id) throw new ExplainedError(t('account.notThisOne'));
-      await accounts.enter(signedIn);
+      await accounts.enter(signedIn).catch((cause: unknown) => {
+        // The server has done its part, so a slip or a code will not work a second time.
+        throw new ExplainedError(t('account.readyButUnsaved'), { cause });
+      });
       if (open) renewed();
     },
   });

@@ -1,12 +1,15 @@
 import { AI_FAILURES, type AiFailure, MAX_DAILY_AI_REQUESTS } from '@clicker/core/api/ai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../device/useToday';
 import { FieldError } from '../../ui/form/Field';
 import type { Job } from './jobs';
 
 export function AiProblem({ job }: { job: Job | null | undefined }): ReactNode {
   const { t } = useTranslation();
-  if (!job?.problem) return null;
+  const today = useToday();
+  // Yesterday's limit or lack of a connection says nothing about today.
+  if (!job?.problem || job.createdAt < today) return null;
 
   const { problem } = job;
   if (problem === 'tooManyAttempts') {

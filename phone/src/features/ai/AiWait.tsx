@@ -2,31 +2,36 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { AlertText } from '../../ui/AlertText';
 import { Button } from '../../ui/Button';
 import { Column, Fill, Row } from '../../ui/layout';
 import { Meter } from '../../ui/Meter';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import type { Wait } from './follow-job';
 
 export function AiWait({ wait, onCancel }: { wait: Wait; onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  const cancel = <Button kind="plain" label={t('common.cancel')} onPress={onCancel} />;
   return (
     <Column gap="tiny">
       {wait.state === 'running' && wait.progress > 0 && <Meter value={wait.progress} max={1} />}
       <Row gap="medium">
         <ActivityIndicator color={colors.accent} />
         <Fill>
-          <Text variant="strong" role="alert">
-            {describe(wait, t)}
-          </Text>
-          <Text variant="caption" color="quietText">
-            {t('ai.canLeave')}
-          </Text>
+          <AlertText variant="strong">{describe(wait, t)}</AlertText>
+          {!hasLargeText && (
+            <Text variant="caption" color="quietText">
+              {t('ai.canLeave')}
+            </Text>
+          )}
         </Fill>
-        <Button kind="plain" label={t('common.cancel')} onPress={onCancel} />
+        {!hasLargeText && cancel}
       </Row>
+      {hasLargeText && cancel}
     </Column>
   );
 }

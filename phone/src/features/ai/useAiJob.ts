@@ -15,7 +15,6 @@ export interface AiJob<Task extends AiTask> {
   start: (input: AiInputs[Task], names?: string[]) => void;
   /** Cancels the job, or throws its outcome away. */
   drop: () => void;
-  isDropping: boolean;
 }
 
 /** The job outlives the screen and the app. It is taken up again when its screen next opens. */
@@ -25,7 +24,9 @@ export function useAiJob<Task extends AiTask>(task: Task, slot: string = task): 
   const start = useWrite(startJob);
   const drop = useWrite(dropJob);
   const [wait, setWait] = useState<Wait>({ state: 'sending' });
-  const job = query.data;
+  // A dropped job goes at once, also when a full disk keeps it in the store.
+  const [droppedStamp, setDroppedStamp] = useState<number | null>(null);
+  const job = query.data?.createdAt === droppedStamp ? null : query.data;
   const followedId = isUnderWay(job) ? job?.id : undefined;
 
   useEffect(() => {
@@ -40,8 +41,8 @@ export function useAiJob<Task extends AiTask>(task: Task, slot: string = task): 
     job,
     wait: followedId ? wait : null,
     start: (input, names) => start.mutate({ slot, task, input, names }),
-    isDropping: drop.isPending || (drop.isSuccess && query.isFetching),
     drop() {
+      if (job) setDroppedStamp(job.createdAt);
       drop.mutate(slot);
       if (followedId) void removeFromServer(account, followedId);
     },

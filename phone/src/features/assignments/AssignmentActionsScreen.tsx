@@ -7,6 +7,7 @@ import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
 import { FieldError } from '../../ui/form/Field';
+import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Ban, Undo2 } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { IconRow } from '../../ui/ListRow';
@@ -17,21 +18,23 @@ import { DueField } from '../assign/DueField';
 import { changeAssignment, readFollowUp } from './assignments';
 import { WorksheetRows } from './WorksheetRows';
 
-export function AssignmentActionsScreen({
-  route,
-  navigation,
-}: ScreenProps<'AssignmentActions'>): ReactNode {
+export function AssignmentActionsScreen({ route }: ScreenProps<'AssignmentActions'>): ReactNode {
   const id = route.params.assignmentId;
   const { t } = useTranslation();
   const { now } = useDevice();
   const confirm = useConfirm();
   const followUp = useRead(readFollowUp, id);
-  const change = useWrite(changeAssignment, () => navigation.goBack());
   const [dueAt, setDueAt] = useState<number | null>(null);
+  const { close } = useDiscardGuard(dueAt !== null);
+  const change = useWrite(changeAssignment, close);
   if (!followUp.data) return <LoadingScreen query={followUp} />;
 
   const { assignment } = followUp.data;
   const isInPast = dueAt !== null && !canBeDueAt(dueAt, now());
+
+  function assignAgain(): void {
+    if (!isInPast) change.mutate({ id, withdrawnAt: null, dueAt: dueAt ?? assignment.dueAt });
+  }
 
   function confirmWithdrawal(): void {
     confirm({
@@ -64,11 +67,7 @@ export function AssignmentActionsScreen({
       {assignment.withdrawnAt === null ? (
         <IconRow icon={Ban} title={t('assignment.withdraw')} onPress={confirmWithdrawal} />
       ) : (
-        <IconRow
-          icon={Undo2}
-          title={t('assignment.reassign')}
-          onPress={() => change.mutate({ id, withdrawnAt: null })}
-        />
+        <IconRow icon={Undo2} title={t('assignment.reassign')} onPress={assignAgain} />
       )}
     </Screen>
   );

@@ -48,7 +48,7 @@ function AssignmentRow({ assignment }: { assignment: AssignmentHeading }): React
       start={<IconBadge icon={KIND_ICONS[kindOf(assignment)]} />}
       title={title}
       detail={lines.join('\n')}
-      end={<Accuracy tally={sumOf(handedIn)} />}
+      status={<Accuracy tally={sumOf(handedIn)} />}
       onPress={() => navigation.navigate('Assignment', { assignmentId })}
     />
   );

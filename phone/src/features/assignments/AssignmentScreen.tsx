@@ -93,7 +93,7 @@ export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'
           <ListRow
             start={<NumberBadge number={pupil.rollNumber} />}
             title={pupil.rosterName}
-            end={<StatusMark status={status} tally={tally} marks={marks} />}
+            status={<StatusMark status={status} tally={tally} marks={marks} />}
             onPress={() =>
               navigation.navigate('PupilsWork', { assignmentId, enrollmentId: pupil.id })
             }

@@ -5,7 +5,7 @@ import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/Confirm';
+import { ConfirmProvider, useConfirm } from '../../ui/Confirm';
 import { Grow, Row } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
@@ -27,7 +27,13 @@ export function AttemptScreen({ route, navigation }: ScreenProps<'Attempt'>): Re
     else navigation.goBack();
   }, [attemptId, isHandedIn, kind, navigation]);
 
-  return attempt.data ? <Paper attempt={attempt.data} /> : <LoadingScreen query={attempt} />;
+  if (!attempt.data) return <LoadingScreen query={attempt} />;
+  return (
+    // Its own, so that "Hand in?" goes with the paper when time runs out.
+    <ConfirmProvider>
+      <Paper attempt={attempt.data} />
+    </ConfirmProvider>
+  );
 }
 
 function Paper({ attempt }: { attempt: Attempt }): ReactNode {

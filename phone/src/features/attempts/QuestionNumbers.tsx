@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Direction } from '../../ui/Direction';
+import { useReducedMotion } from '../../ui/Motion';
 import { Text } from '../../ui/Text';
 import { radius, space, touchHeight } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -20,10 +21,14 @@ interface Props {
 export function QuestionNumbers({ choices, index, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
   useEffect(() => {
-    strip.current?.scrollTo({ x: Math.max(index - NUMBERS_KEPT_BEHIND, 0) * touchHeight.least });
-  }, [index]);
+    strip.current?.scrollTo({
+      x: Math.max(index - NUMBERS_KEPT_BEHIND, 0) * touchHeight.least,
+      animated,
+    });
+  }, [index, animated]);
 
   return (
     // Android counts a scroll position from the left, whatever the layout.

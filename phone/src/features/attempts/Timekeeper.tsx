@@ -1,14 +1,11 @@
 import { SECOND } from '@clicker/core/durations';
 import { deadlineOf } from '@clicker/core/homework/attempt';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useTime } from '../../device/useTime';
 import { useRead, useWrite } from '../../store/hooks';
+import { useRetried } from '../../store/useRetried';
 import { handInExpired, readAttemptHeadings } from './attempts';
-
-/** For when the disk is full. */
-const RETRY_EVERY = 15 * SECOND;
 
 /** Hands a test in at zero, whichever of the student's screens is open. */
 export function Timekeeper(): null {
@@ -19,12 +16,6 @@ export function Timekeeper(): null {
   const { mutate: handIn } = useWrite(handInExpired, () => toasts.done(t('attempt.timeUp')));
   const isTimeUp = attempts.some((attempt) => deadlineOf(attempt) <= now);
 
-  useEffect(() => {
-    if (!isTimeUp) return undefined;
-    handIn();
-    const retry = setInterval(handIn, RETRY_EVERY);
-    return () => clearInterval(retry);
-  }, [handIn, isTimeUp]);
-
+  useRetried(handIn, isTimeUp);
   return null;
 }

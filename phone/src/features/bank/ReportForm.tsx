@@ -1,27 +1,34 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../store/hooks';
+import { AlertText } from '../../ui/AlertText';
 import { Button } from '../../ui/Button';
 import { Flag } from '../../ui/icons';
-import { Text } from '../../ui/Text';
-import { ComplaintForm } from './ComplaintForm';
+import { ComplaintForm, type TypedComplaint } from './ComplaintForm';
 import { reportQuestion } from './reports';
 
-export function ReportForm({ bankId }: { bankId: string }): ReactNode {
+export function ReportForm({
+  bankId,
+  typed,
+}: {
+  bankId: string;
+  typed: TypedComplaint;
+}): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const report = useWrite(reportQuestion);
+  const [open, setOpen] = useState(typed.isChanged);
+  const report = useWrite(reportQuestion, typed.reset);
 
   if (report.isSuccess) {
     return (
-      <Text role="alert" color="quietText" centered>
+      <AlertText color="quietText" centered>
         {t('report.thanks')}
-      </Text>
+      </AlertText>
     );
   }
   if (open) {
     return (
       <ComplaintForm
+        typed={typed}
         busy={report.isPending}
         onSubmit={(complaint) => report.mutate({ ...complaint, bankId })}
       />

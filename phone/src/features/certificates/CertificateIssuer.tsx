@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useRead, useWrite } from '../../store/hooks';
+import { useRetried } from '../../store/useRetried';
 import { useAccount } from '../accounts/useAccounts';
 import { issueEarned, readEarned } from './certificates';
 
@@ -12,9 +12,6 @@ export default function CertificateIssuer(): null {
   const earnedCount = useRead(readEarned, useAccount().id).data?.length ?? 0;
   const { mutate: issue } = useWrite(issueEarned, () => toasts.done(t('certificate.earned')));
 
-  useEffect(() => {
-    if (earnedCount > 0) issue();
-  }, [earnedCount, issue]);
-
+  useRetried(issue, earnedCount > 0);
   return null;
 }

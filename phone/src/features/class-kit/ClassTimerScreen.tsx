@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@clicker/core/durations';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
+import { AlertText } from '../../ui/AlertText';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { Pause, Play } from '../../ui/icons';
@@ -79,9 +80,9 @@ export function ClassTimerScreen(): ReactNode {
     >
       <Stage>
         {isUp ? (
-          <Text variant="poster" color="accent" role="alert" centered>
+          <AlertText variant="poster" color="accent" centered>
             {t('countdown.timeUp')}
-          </Text>
+          </AlertText>
         ) : (
           <Text
             variant="clock"

@@ -1,8 +1,9 @@
 import { withNextPicked } from '@clicker/core/class-kit/name-picker';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
+import { AlertText } from '../../ui/AlertText';
 import { Button } from '../../ui/Button';
 import { Emblem } from '../../ui/Emblem';
 import { Dices } from '../../ui/icons';
@@ -19,13 +20,12 @@ export function NamePickerScreen({ route }: ScreenProps<'NamePicker'>): ReactNod
   const { t } = useTranslation();
   const present = useRead(readPresent, route.params);
   const pickedIds = useRead(readClassKit, classId).data?.pickedIds ?? [];
-  const changing = useWrite(changeClassKit);
+  const [hasPicked, setHasPicked] = useState(false);
+  const changing = useWrite(changeClassKit, () => setHasPicked(true));
   if (!present.data) return <LoadingScreen query={present} />;
 
   const presentIds = present.data.map(({ id }) => id);
-  const picked = changing.isIdle
-    ? undefined
-    : present.data.find(({ id }) => id === pickedIds.at(-1));
+  const picked = hasPicked ? present.data.find(({ id }) => id === pickedIds.at(-1)) : undefined;
   const turns = presentIds.filter((id) => pickedIds.includes(id)).length;
 
   function pick(): void {
@@ -50,9 +50,9 @@ export function NamePickerScreen({ route }: ScreenProps<'NamePicker'>): ReactNod
       <Stage>
         <Emblem />
         {picked && (
-          <Text variant="poster" color="accent" role="alert" centered>
+          <AlertText variant="poster" color="accent" centered>
             {picked.rosterName}
-          </Text>
+          </AlertText>
         )}
         {typeof picked?.rollNumber === 'number' && (
           <Text variant="heading" centered>

@@ -1,7 +1,7 @@
 import { GAMES } from '@clicker/core/class-kit/games';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/useDevice';
+import { useToday } from '../../device/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../../store/hooks';
 import { IconBadge } from '../../ui/Badge';
@@ -42,13 +42,12 @@ const GAME_ICONS = { tugOfWar: ArrowLeftRight, lastOneStanding: Crown, classReco
 
 export function ProScreen({ route, navigation }: ScreenProps<'Pro'>): ReactNode {
   const { t } = useTranslation();
-  const [openedAt] = useState(useDevice().now);
   const profile = useProfile();
   const classes = useClassesWithPupils();
   const [chosenId, setChosenId] = useState(route.params.classId);
   const classId = chosenId ?? classes?.[0]?.id ?? '';
   const [marked, mark] = useKept<Room>(`absentees ${classId}`);
-  const absentEarlier = useRead(readAbsentToday, classId, openedAt).data;
+  const absentEarlier = useRead(readAbsentToday, classId, useToday()).data;
   if (!profile.data) return <LoadingScreen query={profile} />;
 
   const locked = !profile.data.user.pro;
@@ -119,7 +118,7 @@ function ToolRow({ icon, title, locked, onPress }: ToolProps): ReactNode {
     <ListRow
       start={<IconBadge icon={icon} />}
       title={title}
-      end={locked && <Tag tone="warm" label={t('classKit.locked')} />}
+      status={locked && <Tag tone="warm" label={t('classKit.locked')} />}
       onPress={locked ? undefined : onPress}
     />
   );

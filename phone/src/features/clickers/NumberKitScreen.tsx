@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
+import { AlertText } from '../../ui/AlertText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Check, Info } from '../../ui/icons';
@@ -54,9 +55,9 @@ export function NumberKitScreen({ navigation }: ScreenProps<'NumberKit'>): React
               {number}
             </Text>
           </View>
-          <Text variant="heading" role="alert" centered>
+          <AlertText variant="heading" centered>
             {t('kit.press', { number })}
-          </Text>
+          </AlertText>
           <Text color="quietText" centered>
             {t('kit.write', { number })}
           </Text>

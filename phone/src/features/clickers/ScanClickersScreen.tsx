@@ -43,7 +43,7 @@ export function ScanClickersScreen({ route, navigation }: ScreenProps<'ScanClick
         start={number === null ? <IconBadge icon={Radio} /> : <NumberBadge number={number} />}
         title={clickerId}
         detail={holder ? pupilName(holder, t) : t('scan.unpaired')}
-        end={<Battery percent={battery} />}
+        status={<Battery percent={battery} />}
         onPress={() => setPairingId(clickerId)}
       />
     );

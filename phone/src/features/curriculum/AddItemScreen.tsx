@@ -43,18 +43,25 @@ export default function AddItemScreen({ route }: ScreenProps<'AddItem'>): ReactN
         />
       }
     >
-      <Column padded>
-        <TextField
-          control={control}
-          name="name"
-          label={t('curriculum.name')}
-          hint={level === 'topics' ? t('curriculum.topicHint') : undefined}
-          autoFocus
-        />
-      </Column>
       <List
         header={
-          bankTopics.length > 0 ? <ListHeading title={t('curriculum.fromBank')} /> : undefined
+          <>
+            {' '}
+            <Column padded>
+              <TextField
+                control={control}
+                name="name"
+                label={t('curriculum.name')}
+                hint={
+                  level === 'topics' && bankTopics.length === 0
+                    ? t('curriculum.topicHint')
+                    : undefined
+                }
+                autoFocus
+              />
+            </Column>
+            {bankTopics.length > 0 && <ListHeading title={t('curriculum.fromBank')} />}
+          </>
         }
         items={bankTopics}
         keyOf={({ id }) => id}

@@ -8,6 +8,7 @@ import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
 import { TextField } from '../../ui/form/TextField';
+import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { IconButton } from '../../ui/IconButton';
 import { Trash } from '../../ui/icons';
@@ -29,10 +30,12 @@ export function OwnBoardsScreen({ route, navigation }: ScreenProps<'OwnBoards'>)
   const { t } = useTranslation();
   const confirm = useConfirm();
   const boards = useRead(readOwnBoards).data ?? [];
-  const { control, handleSubmit } = useSchemaForm(boardSchema, { name: '' });
-  const start = useWrite(startEmptyBoard, (board) =>
-    navigation.popTo('Bank', { ...route.params, board }, { merge: true }),
-  );
+  const { control, formState, handleSubmit } = useSchemaForm(boardSchema, { name: '' });
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const start = useWrite(startEmptyBoard, (board) => {
+    allowLeaving();
+    navigation.popTo('Bank', { ...route.params, board }, { merge: true });
+  });
   const remove = useWrite(removeItem);
   const submit = handleSubmit((values) => start.mutate(values.name));
 

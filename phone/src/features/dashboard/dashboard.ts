@@ -61,7 +61,7 @@ export async function readDashboard(db: Database, filter: Filter): Promise<Dashb
     counts: figures.counts.get(each.id) ?? countsSumOf([]),
   }));
   const isOfNote = (each: ClassCounts): boolean =>
-    each.archivedAt === null || each.counts.asked > 0;
+    each.archivedAt === null || each.counts.asked > 0 || each.id === filter.classId;
   return { ...figures, allClasses, classes: classes.filter(isOfNote) };
 }
 

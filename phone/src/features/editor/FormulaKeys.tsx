@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '../../ui/Chips';
+import { Button } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
+import { Row } from '../../ui/layout';
 
 const EXAMPLES = [
   { name: 'fraction', formula: String.raw`\(\frac{1}{2}\)` },
@@ -14,15 +15,16 @@ export function FormulaKeys({ onPress }: { onPress: (formula: string) => void })
   const { t } = useTranslation();
   return (
     <Field label={t('formulas.add')}>
-      <Chips<string>
-        label={t('formulas.add')}
-        options={EXAMPLES.map(({ name, formula }) => ({
-          value: formula,
-          label: t(`formulas.${name}`),
-        }))}
-        value={undefined}
-        onChange={onPress}
-      />
+      <Row wraps gap="none">
+        {EXAMPLES.map(({ name, formula }) => (
+          <Button
+            key={name}
+            kind="plain"
+            label={t(`formulas.${name}`)}
+            onPress={() => onPress(formula)}
+          />
+        ))}
+      </Row>
     </Field>
   );
 }

@@ -1,14 +1,12 @@
 import { MAX_MEGAPIXELS } from '@clicker/core/pictures/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/useDevice';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
 import { Camera, Image, Trash } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { Picture } from '../results/Picture';
 import type { PicturePicker } from './usePicturePicker';
-import { useRecoveredPhoto } from './useRecoveredPhoto';
 
 const SOURCES = [
   { source: 'camera', icon: Camera },
@@ -24,9 +22,7 @@ interface Props {
 
 export function PictureField({ holder, picker, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { pictures } = useDevice();
-  const recovered = useRecoveredPhoto();
-  const { pending, problem } = picker;
+  const { pending, problem, takeRecovered } = picker;
 
   if (holder.pictureId !== null) {
     return (
@@ -58,19 +54,15 @@ export function PictureField({ holder, picker, onChange }: Props): ReactNode {
             onPress={() => picker.pick({ holderId: holder.id, source })}
           />
         ))}
-        {recovered && (
+        {takeRecovered && (
           <Button
             kind="plain"
             label={t('picture.recovered')}
-            onPress={() => onChange(recovered.take())}
+            onPress={() => takeRecovered(holder.id)}
           />
         )}
         {problem === 'blocked' && (
-          <Button
-            kind="plain"
-            label={t('bluetooth.blocked.fix')}
-            onPress={() => void pictures.openSettings()}
-          />
+          <Button kind="plain" label={t('bluetooth.blocked.fix')} onPress={picker.openSettings} />
         )}
       </Row>
     </Field>

@@ -1,3 +1,4 @@
+import type { OutlineItem } from '@clicker/core/curriculum/outline';
 import { DIFFICULTIES } from '@clicker/core/rows/question-details';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,7 @@ interface Props {
 export function QuestionDetailFields({ form, errors, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [pickingTopic, setPickingTopic] = useState(false);
+  const [opened, setOpened] = useState<OutlineItem[]>([]);
   const { inputOf, typeFormula } = useFormulaTyping(
     [form.solution, form.flashcard.front, form.flashcard.back],
     ([solution = '', front = '', back = '']) =>
@@ -35,6 +37,7 @@ export function QuestionDetailFields({ form, errors, onChange }: Props): ReactNo
 
   function change(changes: Partial<QuestionForm>): void {
     setPickingTopic(false);
+    setOpened([]);
     onChange({ ...form, ...changes });
   }
 
@@ -51,9 +54,13 @@ export function QuestionDetailFields({ form, errors, onChange }: Props): ReactNo
         onPress={() => setPickingTopic(true)}
       />
       {pickingTopic && (
-        <Picker title={t('quiz.topic')} onClose={() => setPickingTopic(false)}>
+        <Picker
+          title={t('quiz.topic')}
+          onClose={() => setPickingTopic(false)}
+          onBack={opened.length > 0 ? () => setOpened(opened.slice(0, -1)) : undefined}
+        >
           <Suspense fallback={<Spinner />}>
-            <TopicSearch onPick={change} />
+            <TopicSearch opened={opened} onOpen={setOpened} onPick={change} />
           </Suspense>
         </Picker>
       )}

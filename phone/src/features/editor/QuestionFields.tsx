@@ -67,7 +67,7 @@ export function QuestionFields({ number, form, errors, onChange, children }: Pro
                 <ChoiceMark button={buttonOf(index)} size={36} />
                 <Fill>
                   <Input
-                    kind="phrase"
+                    kind="exact"
                     label={t('quiz.option', { letter: buttonOf(index) })}
                     placeholder={index < MIN_OPTIONS ? undefined : t('form.optional')}
                     invalid={`options.${index}` in errors}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Direction } from '../../ui/Direction';
 import { Icon } from '../../ui/Icon';
 import { CircleAlert } from '../../ui/icons';
+import { useReducedMotion } from '../../ui/Motion';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -23,13 +24,14 @@ interface Props {
 export function QuestionStrip({ faults, shown, onShow }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
   const [stripWidth, setStripWidth] = useState(0);
   const offset = (stripWidth / faults.length) * Math.max(0, shown - LEAD);
 
   useEffect(() => {
-    strip.current?.scrollTo({ x: offset });
-  }, [offset]);
+    strip.current?.scrollTo({ x: offset, animated });
+  }, [offset, animated]);
 
   return (
     // Android counts a scroll position from the left, whatever the layout.

@@ -4,17 +4,19 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useWrite } from '../../store/hooks';
-import { Banner } from '../../ui/Banner';
+import { useStoredAsTyped } from '../../store/useStoredAsTyped';
 import { Button } from '../../ui/Button';
 import { checked, type Errors, errorsUnder } from '../../ui/form/errors';
+import { FieldError } from '../../ui/form/Field';
 import { InputField } from '../../ui/form/InputField';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
-import { CircleAlert, Plus } from '../../ui/icons';
+import { Plus } from '../../ui/icons';
 import { Column, Grow, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
-import { saveDraft } from './drafts';
+import { UnlessTyping } from '../../ui/UnlessTyping';
+import { keepDraft, saveDraft } from './drafts';
 import { PictureField } from './PictureField';
 import { isBlank, type QuestionForm, questionFormOf } from './question-form';
 import { QuestionActions } from './QuestionActions';
@@ -22,7 +24,6 @@ import { QuestionFields } from './QuestionFields';
 import { QuestionStrip } from './QuestionStrip';
 import { finishedQuizSchema, type QuizForm } from './quiz-form';
 import { QuizSettings } from './QuizSettings';
-import { useDraft } from './useDraft';
 import { usePicturePicker } from './usePicturePicker';
 
 interface Props {
@@ -40,7 +41,7 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
   const [shown, setShown] = useState(0);
   const [triedSaving, setTriedSaving] = useState(false);
   const [added, setAdded] = useState(fromBank);
-  const draft = useDraft(form);
+  const draft = useStoredAsTyped(form, keepDraft);
   const { close } = useDiscardGuard(draft.failed);
   const picker = usePicturePicker(setPicture);
   const save = useWrite(saveDraft, ({ asCopy }) => {
@@ -88,9 +89,14 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
     if (faulty !== -1) setShown(faulty);
   }
 
+  function footerError(): string | undefined {
+    if (draft.failed) return t('quiz.draftFailed');
+    return Object.keys(errors).length > 0 ? t('form.fixAbove') : undefined;
+  }
+
   return (
     <Screen
-      scrollKey={`${view} ${shown} ${String(triedSaving)}`}
+      scrollKey={`${view} ${shown}`}
       top={
         <>
           <BackBar title={form.exam ? t('exam.title') : t('quiz.one')}>
@@ -101,44 +107,50 @@ export function QuizEditor({ initial, fromBank }: Props): ReactNode {
               onChange={setQuestions}
             />
           </BackBar>
-          <Tabs
-            options={[
-              { value: 'questions', label: t('bank.questions') },
-              { value: 'settings', label: t('settings.title') },
-            ]}
-            value={view}
-            onChange={setView}
-          />
+          <UnlessTyping>
+            <Tabs
+              options={[
+                { value: 'questions', label: t('bank.questions') },
+                { value: 'settings', label: t('settings.title') },
+              ]}
+              value={view}
+              onChange={setView}
+            />
+          </UnlessTyping>
         </>
       }
       footer={
-        <Row wraps>
-          <Grow>
-            <Button
-              kind="tonal"
-              icon={Plus}
-              label={t('quiz.addQuestion')}
-              disabled={questions.length >= MAX_QUESTIONS}
-              onPress={() =>
-                setQuestions(
-                  [...questions, questionFormOf(newId(), filingOf(question))],
-                  questions.length,
-                )
-              }
-            />
-          </Grow>
-          <Grow>
-            <Button
-              label={t('common.save')}
-              busy={save.isPending}
-              disabled={picker.pending !== undefined}
-              onPress={submit}
-            />
-          </Grow>
-        </Row>
+        <>
+          <FieldError message={footerError()} />
+          <Row wraps>
+            <UnlessTyping>
+              <Grow>
+                <Button
+                  kind="tonal"
+                  icon={Plus}
+                  label={t('quiz.addQuestion')}
+                  disabled={questions.length >= MAX_QUESTIONS}
+                  onPress={() =>
+                    setQuestions(
+                      [...questions, questionFormOf(newId(), filingOf(question))],
+                      questions.length,
+                    )
+                  }
+                />
+              </Grow>
+            </UnlessTyping>
+            <Grow>
+              <Button
+                label={t('common.save')}
+                busy={save.isPending}
+                disabled={picker.pending !== undefined}
+                onPress={submit}
+              />
+            </Grow>
+          </Row>
+        </>
       }
     >
-      {draft.failed && <Banner icon={CircleAlert} message={t('quiz.draftFailed')} />}
       <Column padded gap="medium">
         <InputField
           label={t('quiz.title')}

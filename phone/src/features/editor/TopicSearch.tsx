@@ -2,8 +2,8 @@ import type { OutlineItem } from '@clicker/core/curriculum/outline';
 import type { QuestionDetails } from '@clicker/core/rows/question-details';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArrowLeft, X } from '../../ui/icons';
-import { IconRow } from '../../ui/ListRow';
+import { X } from '../../ui/icons';
+import { IconRow, ListHeading } from '../../ui/ListRow';
 import { Spinner } from '../../ui/Loading';
 import {
   type BoardAndGrade,
@@ -13,15 +13,17 @@ import {
 import { OutlineList } from '../bank/OutlineList';
 
 interface Props {
+  /** The subject and the chapter, as far as they have been chosen. */
+  opened: OutlineItem[];
+  onOpen: (opened: OutlineItem[]) => void;
   onPick: (filing: Pick<QuestionDetails, 'chapterName' | 'topicId' | 'topicName'>) => void;
 }
 
 /** Walks down the school's curriculum, from a subject to a topic. */
-export default function TopicSearch({ onPick }: Props): ReactNode {
+export default function TopicSearch({ opened, onOpen, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const usual = useUsualBoardAndGrade();
   const [chosen, setChosen] = useState<BoardAndGrade | null>(null);
-  const [opened, setOpened] = useState<OutlineItem[]>([]);
   const start = chosen ?? usual;
   if (!start) return <Spinner />;
 
@@ -30,7 +32,7 @@ export default function TopicSearch({ onPick }: Props): ReactNode {
 
   function pick(item: OutlineItem): void {
     if (chapter) onPick({ chapterName: chapter.name, topicId: item.key, topicName: item.name });
-    else setOpened([...opened, item]);
+    else onOpen([...opened, item]);
   }
 
   return (
@@ -47,11 +49,7 @@ export default function TopicSearch({ onPick }: Props): ReactNode {
       }
     >
       {above ? (
-        <IconRow
-          icon={ArrowLeft}
-          title={above.name}
-          onPress={() => setOpened(opened.slice(0, -1))}
-        />
+        <ListHeading title={above.name} />
       ) : (
         <BoardAndGradeFields value={start} onChange={setChosen} />
       )}

@@ -3,6 +3,7 @@ import type { PicturePick, PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
 import { useWrite } from '../../store/hooks';
 import { savePicture } from '../../store/pictures';
+import { useRecoveredPhoto } from './useRecoveredPhoto';
 
 interface Wanted {
   holderId: string;
@@ -16,6 +17,9 @@ export interface PicturePicker {
   /** Where a picture is coming from, until it has been shrunk and stored. */
   pending: PictureSource | undefined;
   problem: PictureProblem | undefined;
+  openSettings: () => void;
+  /** Null unless Android closed the app while the camera was open. */
+  takeRecovered: ((holderId: string) => void) | null;
 }
 
 /** Shrinking takes a while, and by then the teacher may have turned to another question. */
@@ -24,6 +28,7 @@ export function usePicturePicker(
 ): PicturePicker {
   const { pictures } = useDevice();
   const save = useWrite(savePicture);
+  const recovered = useRecoveredPhoto();
   const picking = useMutation({
     mutationFn: (wanted: Wanted) => pictures.pick(wanted.source),
     onSuccess(picked, { holderId }) {
@@ -32,10 +37,25 @@ export function usePicturePicker(
     },
   });
 
+  function takeRecovered(holderId: string): void {
+    if (!recovered) return;
+    save.mutate(recovered.base64, {
+      onSuccess(pictureId) {
+        recovered.markUsed();
+        onPicked(holderId, pictureId);
+      },
+    });
+  }
+
   return {
     pick: picking.mutate,
     pending: picking.isPending || save.isPending ? picking.variables?.source : undefined,
     problem: pictureProblemOf(picking),
+    openSettings() {
+      picking.reset();
+      void pictures.openSettings();
+    },
+    takeRecovered: recovered && takeRecovered,
   };
 }
 

@@ -1,11 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
-import { savePicture } from '../../store/pictures';
 
 interface RecoveredPhoto {
-  /** Gives the picture's id, after which it is no longer on offer. */
-  take: () => string;
+  base64: string;
+  /** After this it is no longer on offer. */
+  markUsed: () => void;
 }
 
 /** The photo that was being taken when Android closed the app to free memory, if any. */
@@ -14,22 +14,12 @@ export function useRecoveredPhoto(): RecoveredPhoto | null {
   const store = useAccountStore();
   const queries = useQueryClient();
   const queryKey = ['recovered photo', store.userId];
-  const { data: pictureId } = useQuery({
+  const { data: base64 } = useQuery({
     queryKey,
-    async queryFn() {
-      const base64 = await pictures.recover();
-      return base64 === null ? null : savePicture(store, base64);
-    },
-    // The system hands it over only once, and the teacher has yet to turn to its question.
+    queryFn: () => pictures.recover(),
+    // The system hands it over only once, and the user has yet to turn to its question.
     staleTime: 'static',
     gcTime: Infinity,
   });
-  if (!pictureId) return null;
-
-  return {
-    take() {
-      queries.setQueryData(queryKey, null);
-      return pictureId;
-    },
-  };
+  return base64 ? { base64, markUsed: () => queries.setQueryData(queryKey, null) } : null;
 }

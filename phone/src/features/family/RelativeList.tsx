@@ -2,8 +2,9 @@ import { schoolEndpoints } from '@clicker/core/api/school';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../../store/hooks';
-import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
+import { IconButton } from '../../ui/IconButton';
+import { UserX } from '../../ui/icons';
 import { Column, Fill, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Loading } from '../../ui/Loading';
@@ -46,10 +47,9 @@ export function RelativeList({ renderRelative, header, empty }: Props): ReactNod
       renderItem={(relative) => (
         <Row gap="none">
           <Fill>{renderRelative(relative)}</Fill>
-          <Button
-            kind="plain"
-            label={t('family.unlinkConfirm')}
-            spokenLabel={t('family.unlink', { name: relative.name })}
+          <IconButton
+            icon={UserX}
+            label={t('family.unlink', { name: relative.name })}
             onPress={() => confirmUnlinking(relative)}
           />
         </Row>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
+import { AlertText } from '../../ui/AlertText';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -62,9 +63,9 @@ export function GameScreen({ route, navigation }: ScreenProps<'Game'>): ReactNod
     >
       <Stage>
         <ActivityImage />
-        <Text variant="poster" color="accent" role="alert" centered>
+        <AlertText variant="poster" color="accent" centered>
           {headline}
-        </Text>
+        </AlertText>
         <Text variant="item" centered>
           {detail}
         </Text>

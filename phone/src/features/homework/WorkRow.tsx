@@ -21,7 +21,7 @@ export function WorkRow({ work, studentId }: { work: AssignedWork; studentId: st
       start={<IconBadge icon={KIND_ICONS[kindOf(assignment)]} />}
       title={assignment.title}
       detail={`${subject}\n${t('homework.dueDay', { at: assignment.dueAt })}`.trim()}
-      end={<WorkStatus work={work} />}
+      status={<WorkStatus work={work} />}
       onPress={() => navigation.navigate('Work', { assignmentId: assignment.id, studentId })}
     />
   );

@@ -1,8 +1,11 @@
+import type { QuizReading } from '@clicker/core/import/quiz-reading';
 import { readPastedQuiz, readQuizFile } from '@clicker/core/import/read-quiz';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
+import { useFormDraft } from '../../store/useFormDraft';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';
 import { InputField } from '../../ui/form/InputField';
@@ -13,29 +16,45 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
 import { Review } from './Review';
-import { useFileReading, whyUnreadable } from './useFileReading';
+import { beginReview, type Reviewed } from './reviewed';
+import { type FileReading, useFileReading, whyUnreadable } from './useFileReading';
+
+interface Draft {
+  text: string;
+  reviewed: Reviewed | null;
+}
 
 export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const { folderId = null } = route.params;
+  const { t, i18n } = useTranslation();
+  const { newId } = useDevice();
+  const draft = useFormDraft<Draft>('import');
+  const { text, reviewed } = draft.value ?? { text: '', reviewed: null };
   const file = useFileReading(readQuizFile);
   const paste = useMutation({
     mutationFn: () => Promise.resolve({ name: '', content: readPastedQuiz(text) }),
+    onSuccess: review,
   });
-  const reading = file.data ?? paste.data;
-  const { close } = useDiscardGuard(text.trim() !== '' || Boolean(reading));
+  const { close } = useDiscardGuard(text.trim() !== '' || reviewed !== null, {
+    onLeave: draft.discard,
+    stepBack: reviewed ? startOver : undefined,
+  });
 
-  function startOver(): void {
-    file.reset();
-    paste.reset();
+  function review(reading: FileReading<QuizReading> | null): void {
+    if (!reading) return;
+    const defaults = { title: reading.name, language: i18n.language, folderId };
+    draft.set({ text, reviewed: beginReview(reading.content, defaults, newId) });
   }
 
-  if (reading) {
+  function startOver(): void {
+    draft.set({ text, reviewed: null });
+  }
+
+  if (reviewed) {
     return (
       <Review
-        reading={reading.content}
-        title={reading.name}
-        folderId={route.params.folderId ?? null}
+        reviewed={reviewed}
+        onChange={(changed) => draft.set({ text, reviewed: changed })}
         onStartOver={startOver}
         onSaved={close}
       />
@@ -61,14 +80,14 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
           hint={t('import.pasteHint')}
           value={text}
           error={whyUnreadable(paste.error, t)}
-          onChange={setText}
+          onChange={(typed) => draft.set({ text: typed, reviewed: null })}
         />
         <Button
           kind="tonal"
           icon={FileUp}
           label={t('import.chooseFile')}
           busy={file.isPending}
-          onPress={file.mutate}
+          onPress={() => file.mutate(undefined, { onSuccess: review })}
         />
         <FieldError message={whyUnreadable(file.error, t)} />
         <Text variant="caption" color="quietText">

@@ -1,17 +1,14 @@
-import type { QuizReading } from '@clicker/core/import/quiz-reading';
-import type { ShownQuestion } from '@clicker/core/rows/question';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/useDevice';
 import { useWrite } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { checked, type Errors } from '../../ui/form/errors';
 import { FieldError } from '../../ui/form/Field';
 import { InputField } from '../../ui/form/InputField';
+import { useConfirmDiscard } from '../../ui/form/useDiscardGuard';
 import { Info } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
@@ -19,9 +16,10 @@ import { SwitchRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { LanguageField } from '../editor/LanguageField';
-import { type QuestionForm, questionFormOf } from '../editor/question-form';
-import { examFormOf, finishedQuizSchema, type QuizForm } from '../editor/quiz-form';
+import type { QuestionForm } from '../editor/question-form';
+import { finishedQuizSchema, type QuizForm } from '../editor/quiz-form';
 import { DraftQuestion } from './DraftQuestion';
+import type { Reviewed } from './reviewed';
 import { saveImport } from './save-import';
 import { SkippedBanner } from './SkippedBanner';
 
@@ -29,32 +27,21 @@ import { SkippedBanner } from './SkippedBanner';
 const FAULTS_NAMED = 5;
 
 interface Props {
-  reading: Omit<QuizReading, 'questions'> & { questions: ShownQuestion[] };
+  reviewed: Reviewed;
+  onChange: (reviewed: Reviewed) => void;
   notice?: string;
   /** Doubts about the keys, in the order of the questions. */
   warnings?: (string | undefined)[];
-  title: string;
-  folderId: string | null;
   onStartOver: () => void;
   onSaved: () => void;
 }
 
-/** Drafts for the teacher to look over and put right. Nothing is stored before Save. */
+/** Drafts for the teacher to look over and put right. None is in the library before Save. */
 export function Review(props: Props): ReactNode {
-  const { reading, notice, warnings = [], title, folderId, onStartOver, onSaved } = props;
-  const { t, i18n } = useTranslation();
-  const { newId } = useDevice();
-  const confirm = useConfirm();
-  const [form, setForm] = useState<QuizForm>(() => ({
-    id: newId(),
-    folderId,
-    begunFrom: null,
-    title: reading.heading?.title ?? title,
-    language: reading.questions[0]?.language ?? i18n.language,
-    exam: examFormOf(reading.heading?.exam ?? null),
-    questions: reading.questions.map((question) => questionFormOf(newId(), question)),
-  }));
-  const [original] = useState(form.questions);
+  const { reviewed, onChange, notice, warnings = [], onStartOver, onSaved } = props;
+  const { form, original, skipped } = reviewed;
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
   const [shuffle, setShuffle] = useState(false);
   const [errors, setErrors] = useState<Errors>({});
   const save = useWrite(saveImport, onSaved);
@@ -64,7 +51,7 @@ export function Review(props: Props): ReactNode {
   );
 
   function change(changes: Partial<QuizForm>): void {
-    setForm({ ...form, ...changes });
+    onChange({ ...reviewed, form: { ...form, ...changes } });
     setErrors({});
   }
 
@@ -81,15 +68,6 @@ export function Review(props: Props): ReactNode {
     return isForOldKey ? t('import.checkSolution') : undefined;
   }
 
-  function confirmStartOver(): void {
-    confirm({
-      title: t('form.discard.title'),
-      message: t('form.discard.message'),
-      confirmLabel: t('form.discard.confirm'),
-      onConfirm: onStartOver,
-    });
-  }
-
   function submit(): void {
     const result = checked(finishedQuizSchema, form, t);
     setErrors(result.errors);
@@ -103,7 +81,7 @@ export function Review(props: Props): ReactNode {
           <Button
             kind="plain"
             label={t('import.startOver')}
-            onPress={questions.length > 0 ? confirmStartOver : onStartOver}
+            onPress={questions.length > 0 ? () => confirmDiscard(onStartOver) : onStartOver}
           />
         </BackBar>
       }
@@ -137,7 +115,7 @@ export function Review(props: Props): ReactNode {
         header={
           <>
             {notice ? <Banner icon={Info} message={notice} /> : null}
-            <SkippedBanner skipped={reading.skipped} />
+            <SkippedBanner skipped={skipped} />
             {questions.length > MAX_QUESTIONS && (
               <Banner icon={Info} message={t('import.split', { limit: MAX_QUESTIONS })} />
             )}

@@ -57,7 +57,7 @@ function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
       start={<IconBadge icon={KIND_ICONS[kind]} />}
       title={title}
       detail={body}
-      end={!opened && <Tag label={t('inbox.unread')} />}
+      status={!opened && <Tag label={t('inbox.unread')} />}
       onPress={open}
     />
   );

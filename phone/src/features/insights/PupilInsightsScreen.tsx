@@ -86,7 +86,7 @@ function ResultRow({
     <ListRow
       title={result.title}
       detail={`${when} · ${t('results.answered', { ...result })}`}
-      end={<Accuracy tally={result} />}
+      status={<Accuracy tally={result} />}
       onPress={onPress}
     />
   );

@@ -43,7 +43,7 @@ export function DraftPlan({ plan, onDrop, onSaved }: Props): ReactNode {
     });
   }
 
-  if (editing) return <PlanEditor plan={plan} onSaved={open} />;
+  if (editing) return <PlanEditor plan={plan} onSaved={open} onBack={() => setEditing(false)} />;
   return (
     <Screen
       top={

@@ -4,14 +4,15 @@ import {
   planContentSchema,
   type PlanSection,
 } from '@clicker/core/rows/lesson-plan';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useWrite } from '../../store/hooks';
+import { useFormDraft } from '../../store/useFormDraft';
 import { Button } from '../../ui/Button';
+import { checked, type Errors } from '../../ui/form/errors';
 import { FieldError } from '../../ui/form/Field';
 import { InputField } from '../../ui/form/InputField';
-import { useCheckedForm } from '../../ui/form/useCheckedForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -35,16 +36,39 @@ const planFormSchema = z.preprocess(
 interface Props {
   plan: PlanContent & { id: string };
   onSaved: (planId: string) => void;
+  /** Where the editor is a step of another screen. */
+  onBack?: () => void;
 }
 
-export function PlanEditor({ plan, onSaved }: Props): ReactNode {
+export function PlanEditor({ plan, onSaved, onBack }: Props): ReactNode {
   const { t } = useTranslation();
-  const { form, errors, isChanged, change, submit } = useCheckedForm(planFormSchema, plan);
-  const { allowLeaving } = useDiscardGuard(isChanged);
+  const draft = useFormDraft<PlanContent>('plan', plan.id);
+  const form = draft.value ?? plan;
+  const [errors, setErrors] = useState<Errors>({});
+  const { allowLeaving } = useDiscardGuard(draft.value !== null, {
+    onLeave: draft.discard,
+    stepBack: onBack && stepBack,
+  });
   const save = useWrite(savePlan, (planId) => {
     allowLeaving();
     onSaved(planId);
   });
+
+  function stepBack(): void {
+    draft.discard();
+    onBack?.();
+  }
+
+  function change(changes: Partial<PlanContent>): void {
+    draft.set({ ...form, ...changes });
+    setErrors({});
+  }
+
+  function submit(): void {
+    const result = checked(planFormSchema, form, t);
+    setErrors(result.errors);
+    if (result.data) save.mutate({ ...result.data, id: plan.id });
+  }
 
   function write(section: PlanSection, typed: string): void {
     change({ body: { ...form.body, [section]: typed.split('\n') } });
@@ -55,12 +79,8 @@ export function PlanEditor({ plan, onSaved }: Props): ReactNode {
       top={<BackBar title={t('plans.edit')} />}
       footer={
         <>
-          <FieldError message={(errors.body ?? errors.topic) && t('plans.fixAbove')} />
-          <Button
-            label={t('common.save')}
-            busy={save.isPending}
-            onPress={() => submit((content) => save.mutate({ ...content, id: plan.id }))}
-          />
+          <FieldError message={(errors.body ?? errors.topic) && t('form.fixAbove')} />
+          <Button label={t('common.save')} busy={save.isPending} onPress={submit} />
         </>
       }
     >

@@ -36,6 +36,8 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode
         <EmptyState title={t('folders.none')} detail={t('folders.noneDetail')} />
       ) : (
         <Reorderable
+          // It keeps a dragged order, which must not stand once saving it has failed.
+          key={String(reorder.isError)}
           items={folders.data}
           keyOf={({ id }) => id}
           nameOf={({ name }) => name}

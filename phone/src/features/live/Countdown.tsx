@@ -9,6 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AlertText } from '../../ui/AlertText';
 import { IconButton } from '../../ui/IconButton';
 import { ClockPlus, Pause, Play } from '../../ui/icons';
 import { Row } from '../../ui/layout';
@@ -36,9 +37,7 @@ export function Countdown(): ReactNode {
   if (seconds === 0) {
     return (
       <Row gap="none">
-        <Text variant="heading" role="alert">
-          {t('countdown.timeUp')}
-        </Text>
+        <AlertText variant="heading">{t('countdown.timeUp')}</AlertText>
         {more}
       </Row>
     );

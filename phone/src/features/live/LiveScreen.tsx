@@ -1,6 +1,7 @@
 import type { Classroom } from '@clicker/core/live/state';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useAccountStore, useRead, useWrite } from '../../store/hooks';
 import { LoadingScreen } from '../../ui/Loading';
@@ -30,6 +31,12 @@ function Running({
     await session.end();
     return { sessionId, mirrored };
   });
+
+  useEffect(() => {
+    // The teacher may have been away freeing space.
+    const appState = AppState.addEventListener('change', () => session.catchUp());
+    return () => appState.remove();
+  }, [session]);
 
   useEffect(() => {
     if (ending.data) navigation.replace('Summary', ending.data);

@@ -1,6 +1,7 @@
 import { pause } from '@clicker/core/live/round';
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useOnLeavingApp } from '../../device/useOnLeavingApp';
 import { USUAL_ORIENTATION } from '../../navigation/orientation';
 import { useAppNavigation } from '../../navigation/routes';
@@ -35,13 +36,18 @@ export function LiveViews({
   hasEnded,
   onEnd,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const scanner = useScanner((event) => session.hear(event));
   const [onTv, setOnTv] = useState(startsOnTv);
   const [mirrored, setMirrored] = useState(startsOnTv);
   const finish = (): void => onEnd(mirrored);
-  const confirmEnd = (): void => confirm({ ...endQuestion, onConfirm: finish });
+
+  function confirmEnd(): void {
+    const message = session.shown.getState().unsaved ? t('live.unsaved') : endQuestion.message;
+    confirm({ ...endQuestion, message, onConfirm: finish });
+  }
 
   function showOnTv(): void {
     setOnTv(true);

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { ChoiceMark } from '../../ui/ChoiceMark';
-import { Column, Fill, Row } from '../../ui/layout';
+import { Column, WordsAndAction } from '../../ui/layout';
 import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
 import { choiceText } from '../results/choice-text';
@@ -50,19 +50,17 @@ export function MarkByHand(): ReactNode {
         <UnsavedBanner />
         <Column padded gap="none">
           <RichText variant="strong">{question.stem}</RichText>
-          <Row>
-            <Fill>
-              <Text variant="caption" color="quietText">
-                {t('byHand.hint', { letter, text: plainText(choiceText(question, choice, t)) })}
-              </Text>
-            </Fill>
+          <WordsAndAction>
+            <Text variant="caption" color="quietText">
+              {t('byHand.hint', { letter, text: plainText(choiceText(question, choice, t)) })}
+            </Text>
             <Button
               kind="plain"
               label={t('byHand.theRest', { letter })}
               disabled={silentIds.length === 0}
               onPress={() => mark(silentIds)}
             />
-          </Row>
+          </WordsAndAction>
         </Column>
       </PupilGrid>
       <ChoicePalette value={choice} onChange={setChoice} />

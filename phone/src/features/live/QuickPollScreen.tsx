@@ -70,7 +70,7 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
         <ListRow
           key={title}
           title={title}
-          end={
+          status={
             <Row gap="tiny">
               {options.map((option, index) => (
                 <ChoiceMark key={option} button={buttonOf(index)} size={32} />
@@ -82,7 +82,7 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
       ))}
       <Column padded gap="small">
         <InputField
-          kind="paragraph"
+          kind="exactLines"
           label={t('poll.ownOptions')}
           hint={t('poll.ownOptionsHint')}
           value={own.form.options}

@@ -1,12 +1,13 @@
 import { isLowBattery } from '@clicker/core/clickers/battery';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/useDevice';
+import { useToday } from '../../device/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { Field } from '../../ui/form/Field';
+import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Play } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { SwitchRow } from '../../ui/ListRow';
@@ -27,10 +28,10 @@ const COUNTDOWNS = [null, 15, 30, 60, 120];
 
 export function ReadyScreen({ route }: ScreenProps<'Ready'>): ReactNode {
   const { classId, quizId } = route.params;
-  const [openedAt] = useState(useDevice().now);
-  const setup = useRead(readQuizSetup, classId, quizId, openedAt);
+  const today = useToday();
+  const setup = useRead(readQuizSetup, classId, quizId, today);
   if (!setup.data) return <LoadingScreen query={setup} />;
-  return <Ready classId={classId} setup={setup.data} />;
+  return <Ready key={today} classId={classId} setup={setup.data} />;
 }
 
 /** Scans already, so that permissions and flat batteries come up before a countdown is running. */
@@ -41,7 +42,12 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
   const [countdownSeconds, setCountdownSeconds] = useState(setup.countdownSeconds);
   const [markedAbsentIds, setAbsentIds] = useState<string[] | null>(null);
   const [onTv, setOnTv] = useState(false);
-  const start = useWrite(startQuiz, useGoLive(classId, onTv));
+  const { allowLeaving } = useDiscardGuard(Boolean(markedAbsentIds?.length));
+  const goLive = useGoLive(classId, onTv);
+  const start = useWrite(startQuiz, () => {
+    allowLeaving();
+    goLive();
+  });
 
   function clickerOf({ held }: PairedPupil): HeardClicker | undefined {
     return held ? heard.get(held.clickerId) : undefined;

@@ -76,6 +76,7 @@ function Lending({
     <Picker
       title={t('clickers.whoHas', { name: numberInKit(state.kit, clickerId) ?? clickerId })}
       onClose={onClose}
+      onBack={clickerIds.length > 1 ? () => setClickerId(undefined) : undefined}
     >
       <PupilSearch
         pupils={owner ? [owner, ...others] : others}

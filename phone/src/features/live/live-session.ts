@@ -36,6 +36,11 @@ export class LiveSession extends RunningSession {
     if (next === this.state) return;
     this.unstoredAnswers.push(...changedAnswers(this.state, next));
     this.state = next;
+    this.catchUp();
+  }
+
+  /** Stores whatever is not yet stored. */
+  catchUp(): void {
     void this.writing.runExclusive(() => this.storeAndShow());
   }
 

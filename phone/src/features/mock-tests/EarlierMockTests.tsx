@@ -37,7 +37,7 @@ export function MockScoreRow(props: { sheet: PracticeSheet; onPress?: () => void
     <ListRow
       title={title}
       detail={`${t('common.date', { at: submittedAt })} · ${t('results.answered', { ...tally })}`}
-      end={<Text variant="heading">{t('exam.score', { ...scoreOf(tally, null) })}</Text>}
+      status={<Text variant="heading">{t('exam.score', { ...scoreOf(tally, null) })}</Text>}
       onPress={props.onPress}
     />
   );

@@ -1,4 +1,3 @@
-import { needsPin } from '@clicker/core/accounts/pin';
 import { accountEndpoints } from '@clicker/core/api/account';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -26,7 +25,6 @@ import { useSyncStatus } from '../sync/useSync';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
   const { t } = useTranslation();
-  const { role } = useAccount();
 
   return (
     <Screen top={<BackBar title={t('account.title')} />}>
@@ -41,14 +39,12 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode
         title={t('account.changePassword')}
         onPress={() => navigation.navigate('ChangePassword')}
       />
-      {needsPin(role) && (
-        <IconRow
-          icon={Lock}
-          title={t('pin.set')}
-          detail={t('pin.detail')}
-          onPress={() => navigation.navigate('SetPin', { thenSwitch: false })}
-        />
-      )}
+      <IconRow
+        icon={Lock}
+        title={t('pin.set')}
+        detail={t('pin.detail')}
+        onPress={() => navigation.navigate('SetPin', { thenSwitch: false })}
+      />
       <ListHeading title={t('account.yourData')} />
       <IconRow
         icon={Download}

@@ -4,7 +4,7 @@ import type { Api } from '../../api/api';
 import { hasProblem } from '../../api/api-error';
 import type { Sharing } from '../../device/device';
 import { aiJobs } from '../../store/ai-tables';
-import { quizDrafts } from '../../store/draft-tables';
+import { formDrafts, quizDrafts } from '../../store/draft-tables';
 import { attempts, inbox } from '../../store/homework-tables';
 import { unfinishedQuizzes } from '../../store/live-tables';
 import { pictureBytes } from '../../store/picture-tables';
@@ -16,6 +16,7 @@ import type { Account } from '../accounts/account';
 const EXPORTED = {
   ...syncedTables,
   quizDrafts,
+  formDrafts,
   unfinishedQuizzes,
   attempts,
   inbox,

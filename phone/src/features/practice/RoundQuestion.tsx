@@ -3,6 +3,7 @@ import { isCorrect } from '@clicker/core/results/marking';
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AlertText } from '../../ui/AlertText';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { CircleCheck, CircleX } from '../../ui/icons';
@@ -10,7 +11,6 @@ import { Column, Grow, Row } from '../../ui/layout';
 import { Meter } from '../../ui/Meter';
 import { RichText } from '../../ui/RichText';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
 import { QuestionCard } from '../attempts/QuestionCard';
 import { SolutionButton } from '../solutions/SolutionButton';
@@ -83,9 +83,9 @@ function Verdict(props: Pick<Props, 'question' | 'praise'> & { choice: number })
     <Column padded gap="none">
       <Row>
         <Icon shape={isRight ? CircleCheck : CircleX} color={color} />
-        <Text variant="strong" color={color} role="alert">
+        <AlertText variant="strong" color={color}>
           {isRight ? praise : t('practice.wrong', { letter: buttonOf(question.correctIndex ?? 0) })}
-        </Text>
+        </AlertText>
       </Row>
       {mistake && (
         <RichText color="quietText">

@@ -24,7 +24,7 @@ export function TopicRow({ name, mastery, onPress }: Props): ReactNode {
     <ListRow
       title={name}
       detail={masteryText(mastery, t)}
-      end={
+      status={
         mastery && (
           <Tag label={t(`mastery.levels.${mastery.level}`)} tone={MASTERY_TONES[mastery.level]} />
         )

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasProblem } from '../../api/api-error';
 import type { ScreenProps } from '../../navigation/routes';
-import { FieldError } from '../../ui/form/Field';
+import { AlertText } from '../../ui/AlertText';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { Text } from '../../ui/Text';
+import { ExplainedError } from '../accounts/RequestError';
 import { RequestScreen } from '../accounts/RequestScreen';
 import { useRequest } from '../accounts/useRequest';
 
@@ -22,7 +22,9 @@ export function ResetPupilPasswordScreen({
     password: '',
   });
   const reset = useRequest(resetPupilPassword);
-  const notFromSlip = hasProblem(reset.error, 'forbidden');
+  const error = hasProblem(reset.error, 'forbidden')
+    ? new ExplainedError(t('pupilAccount.notFromSlip'))
+    : reset.error;
 
   if (reset.data) {
     return (
@@ -32,7 +34,7 @@ export function ResetPupilPasswordScreen({
         request={reset}
         onSubmit={() => navigation.goBack()}
       >
-        <Text role="alert">{t('pupilAccount.resetDone', reset.data)}</Text>
+        <AlertText>{t('pupilAccount.resetDone', reset.data)}</AlertText>
       </RequestScreen>
     );
   }
@@ -41,12 +43,11 @@ export function ResetPupilPasswordScreen({
       title={t('pupilAccount.reset')}
       message={t('pupilAccount.resetMessage')}
       submitLabel={t('reset.save')}
-      request={{ isPending: reset.isPending, error: notFromSlip ? null : reset.error }}
+      request={{ isPending: reset.isPending, error }}
       onSubmit={handleSubmit((body) => reset.mutate(body))}
     >
       {/* Plain text, or the teacher's password manager would offer to replace their own. */}
       <TextField control={control} name="password" kind="exact" label={t('account.newPassword')} />
-      {notFromSlip && <FieldError message={t('pupilAccount.notFromSlip')} />}
     </RequestScreen>
   );
 }

@@ -1,7 +1,4 @@
-import { type Draft, type QuizOrder, quizOrderSchema } from '@clicker/core/ai/quiz-drafts';
-import { plainText } from '@clicker/core/bank/formulas';
-import { shortened } from '@clicker/core/rows/fields';
-import type { TFunction } from 'i18next';
+import { type QuizOrder, quizOrderSchema } from '@clicker/core/ai/quiz-drafts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,8 +13,8 @@ import { NoAiBanner } from '../ai/NoAiBanner';
 import { TopicFields, type TopicForm } from '../ai/TopicFields';
 import { type AiJob, useAiJob } from '../ai/useAiJob';
 import { CountStepper } from '../bank/DrawChoices';
-import { Review } from '../import/Review';
 import { useProfile } from '../settings/useProfile';
+import { DraftsReview } from './DraftsReview';
 
 const USUAL_COUNT = 5;
 
@@ -44,28 +41,16 @@ function Assistant({
     quizOrderSchema.omit({ board: true }),
     job?.input ?? { topic: '', language: i18n.language, count: USUAL_COUNT },
   );
-  const { close } = useDiscardGuard(
-    Boolean(job?.result) || form.topic.trim() !== (job?.input.topic ?? ''),
-  );
-
-  function finish(): void {
-    ai.drop();
-    close();
-  }
+  useDiscardGuard(!job?.result && form.topic.trim() !== (job?.input.topic ?? ''));
 
   if (job?.result) {
-    const { topic, language } = job.input;
-    const { questions } = job.result;
-    const warnings = questions.map((draft) => warningAbout(draft, t));
     return (
-      <Review
-        reading={{ questions: questions.map((draft) => ({ ...draft, language })), skipped: [] }}
-        notice={t('assistant.notice', { count: warnings.filter(Boolean).length })}
-        warnings={warnings}
-        title={shortened(topic)}
+      <DraftsReview
+        jobId={job.id}
+        order={job.input}
+        drafts={job.result.questions}
         folderId={folderId}
-        onStartOver={ai.drop}
-        onSaved={finish}
+        onDrop={ai.drop}
       />
     );
   }
@@ -87,13 +72,4 @@ function Assistant({
       </Column>
     </Screen>
   );
-}
-
-function warningAbout(
-  { options, correctIndex, secondAnswer }: Draft,
-  t: TFunction,
-): string | undefined {
-  if (secondAnswer === correctIndex) return undefined;
-  if (secondAnswer === null) return t('assistant.unclear');
-  return t('assistant.disagrees', { option: plainText(options[secondAnswer] ?? '') });
 }

@@ -1,5 +1,6 @@
 import { plainText } from '@clicker/core/bank/formulas';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useOnLeavingApp } from '../../device/useOnLeavingApp';
@@ -11,7 +12,7 @@ interface Voice {
   stop: () => void;
 }
 
-/** Reads aloud, and falls silent when its screen closes or the app leaves the screen. */
+/** Reads aloud, and falls silent when its screen or the app goes out of sight. */
 export function useVoice(): Voice {
   const { t, i18n } = useTranslation();
   const { speech, toasts } = useDevice();
@@ -25,7 +26,7 @@ export function useVoice(): Voice {
   }, [speech]);
 
   useOnLeavingApp(stop);
-  useEffect(() => stop, [stop]);
+  useFocusEffect(useCallback(() => stop, [stop]));
 
   async function say(text: string, language?: string | null): Promise<boolean> {
     speech.stop();

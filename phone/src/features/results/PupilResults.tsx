@@ -36,7 +36,7 @@ export function PupilResults({ summary, header }: Props): ReactNode {
               start={badge}
               title={pupil.rosterName}
               detail={t('results.answered', { ...result.tally })}
-              end={<Score session={summary.session} tally={result.tally} />}
+              status={<Score session={summary.session} tally={result.tally} />}
               onPress={() => setOpened(pupil)}
             />
           );

@@ -56,7 +56,7 @@ function SessionRow({ session }: { session: ListedSession }): ReactNode {
             })
           : `${when}\n`
       }
-      end={summary && !isPoll && <Accuracy tally={summary.tally} />}
+      status={summary && !isPoll && <Accuracy tally={summary.tally} />}
       onPress={() => navigation.navigate('Summary', { sessionId: session.id })}
     />
   );

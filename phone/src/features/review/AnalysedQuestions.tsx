@@ -44,7 +44,7 @@ export function AnalysedQuestions({
           return (
             <ListRow
               title={title}
-              end={<Tag label={t('correction.dropped')} tone="quiet" />}
+              status={<Tag label={t('correction.dropped')} tone="quiet" />}
               onPress={open}
             />
           );
@@ -60,7 +60,7 @@ export function AnalysedQuestions({
           <ListRow
             title={title}
             detail={lines.filter(Boolean).join('\n')}
-            end={isDoubted ? <Tag label={t('review.check')} /> : <Accuracy tally={tally} />}
+            status={isDoubted ? <Tag label={t('review.check')} /> : <Accuracy tally={tally} />}
             onPress={open}
           />
         );

@@ -12,13 +12,18 @@ import type { ShownRewards } from './useRewards';
 export function StreakCard({ streak, coins, week }: ShownRewards): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const activeDays = week.filter(({ isActive }) => isActive).length;
   return (
     <View style={[styles.card, { backgroundColor: colors.raised }]}>
       <Row wraps>
         <Counter icon={Flame} count={streak.days} label={t('rewards.streak')} />
         <Counter icon={CircleStar} count={coins} label={t('rewards.coins', { count: coins })} />
       </Row>
-      <View aria-hidden style={styles.week}>
+      <View
+        accessible
+        aria-label={t('rewards.activeDays', { days: activeDays })}
+        style={styles.week}
+      >
         {week.map(({ at, isActive }) => (
           <View key={at} style={styles.day}>
             <View

@@ -4,6 +4,7 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
+import { useFormDraft } from '../../store/useFormDraft';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
 import { Input } from '../../ui/form/Input';
@@ -13,6 +14,7 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
+import { UnlessTyping } from '../../ui/UnlessTyping';
 import type { ListedClass } from '../classes/classes';
 import { AdditionsPreview, faultsOf } from './AdditionsPreview';
 import { OtherClassField } from './OtherClassField';
@@ -25,7 +27,8 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
   const { classId } = route.params;
   const { t } = useTranslation();
   const [source, setSource] = useState<'text' | 'file' | 'class'>('text');
-  const [text, setText] = useState('');
+  const draft = useFormDraft<{ text: string }>('roster', classId);
+  const text = draft.value?.text ?? '';
   const [file, setFile] = useState<RosterFile | null>(null);
   const [otherClass, setOtherClass] = useState<ListedClass | null>(null);
 
@@ -36,7 +39,7 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
   const otherRoster = useRead(readPupils, otherClass?.id ?? '');
 
   const hasTyped = text.trim() !== '';
-  const { close } = useDiscardGuard(hasTyped);
+  const { close } = useDiscardGuard(hasTyped, { onLeave: draft.discard });
   const add = useWrite(addPupils, () => {
     if (hasTyped && source !== 'text') setSource('text');
     else close();
@@ -58,15 +61,17 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
       top={
         <>
           <BackBar title={t('roster.add')} />
-          <Tabs
-            options={[
-              { value: 'text', label: t('roster.typeOrPaste') },
-              { value: 'file', label: t('roster.fromFile') },
-              { value: 'class', label: t('roster.copyClass') },
-            ]}
-            value={source}
-            onChange={setSource}
-          />
+          <UnlessTyping>
+            <Tabs
+              options={[
+                { value: 'text', label: t('roster.typeOrPaste') },
+                { value: 'file', label: t('roster.fromFile') },
+                { value: 'class', label: t('roster.copyClass') },
+              ]}
+              value={source}
+              onChange={setSource}
+            />
+          </UnlessTyping>
         </>
       }
       scrolls={false}
@@ -87,7 +92,7 @@ export function AddPupilsScreen({ route }: ScreenProps<'AddPupils'>): ReactNode 
                 kind="nameList"
                 label={t('roster.names')}
                 value={text}
-                onChange={setText}
+                onChange={(changed) => draft.set({ text: changed })}
                 invalid={mustFixFirst}
               />
             </Field>

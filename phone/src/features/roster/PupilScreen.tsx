@@ -80,7 +80,7 @@ function EditPupil({ pupil, classmates }: PupilInClass): ReactNode {
         start={<IconBadge icon={Radio} />}
         title={clickerName(pupil.held, t)}
         detail={pupil.clickerId ? t('pupil.pairedByHand') : t('pupil.pairedByRoll')}
-        end={
+        status={
           pupil.clickerId !== null && (
             <Button
               kind="plain"

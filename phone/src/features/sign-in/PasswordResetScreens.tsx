@@ -3,6 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWhileMounted } from '../../store/useWhileMounted';
+import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { RequestScreen } from '../accounts/RequestScreen';
@@ -16,9 +18,12 @@ export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword
   const { t } = useTranslation();
   const { api } = useAccounts();
   const { control, handleSubmit } = useSchemaForm(forgotPassword.body, { email: '' });
+  const enterCode = useWhileMounted((body: { email: string }) =>
+    navigation.navigate('ResetPassword', body),
+  );
   const sending = useMutation({
     mutationFn: (body: { email: string }) => api.call(forgotPassword, body),
-    onSuccess: (_reply, body) => navigation.navigate('ResetPassword', body),
+    onSuccess: (_reply, body) => enterCode(body),
   });
 
   return (
@@ -30,6 +35,11 @@ export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword
       onSubmit={handleSubmit((body) => sending.mutate(body))}
     >
       <TextField control={control} name="email" kind="email" label={t('account.email')} />
+      <Button
+        kind="plain"
+        label={t('reset.haveCode')}
+        onPress={() => void handleSubmit((body) => enterCode(body))()}
+      />
     </RequestScreen>
   );
 }

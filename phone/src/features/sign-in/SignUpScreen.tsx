@@ -1,7 +1,6 @@
 import { personSchema } from '@clicker/core/accounts/credentials';
 import { ROLES } from '@clicker/core/rows/user';
-import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { Activity, type ReactNode, useState } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -27,14 +26,32 @@ export function SignUpScreen(): ReactNode {
   const { language } = useTranslation().i18n;
   const form = useSchemaForm(firstStepSchema, { email: '', password: '', name: '', language });
   const [firstStep, setFirstStep] = useState<FirstStep | null>(null);
-  usePreventRemove(firstStep !== null, () => setFirstStep(null));
-  if (!firstStep) return <PersonStep form={form} onDone={setFirstStep} />;
+  const [step, setStep] = useState<1 | 2>(1);
+  useDiscardGuard(step === 1 && form.formState.isDirty, {
+    stepBack: step === 2 ? () => setStep(1) : undefined,
+  });
 
-  const { role, ...person } = firstStep;
+  function goOn(values: FirstStep): void {
+    setFirstStep(values);
+    setStep(2);
+  }
+
+  return (
+    <>
+      {step === 1 && <PersonStep form={form} onDone={goOn} />}
+      {/* Only hidden, so that going back to mend the email loses nothing here. */}
+      <Activity mode={step === 2 ? 'visible' : 'hidden'}>
+        {firstStep && <RoleStep {...firstStep} />}
+      </Activity>
+    </>
+  );
+}
+
+function RoleStep({ role, ...person }: FirstStep): ReactNode {
   switch (role) {
     case 'teacher':
     case 'principal':
-      return <StaffStep person={person} role={role} />;
+      return <StaffStep key={role} person={person} role={role} />;
     case 'student':
       return <StudentStep person={person} />;
     case 'parent':
@@ -50,7 +67,6 @@ interface PersonStepProps {
 function PersonStep({ form, onDone }: PersonStepProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
-  useDiscardGuard(form.formState.isDirty);
   const submit = form.handleSubmit((values) => onDone(values));
 
   return (

@@ -2,6 +2,7 @@ import { authEndpoints } from '@clicker/core/api/auth';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../ui/form/TextField';
+import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { RequestScreen } from '../accounts/RequestScreen';
 import { useEnter } from '../accounts/useRequest';
@@ -10,12 +11,13 @@ import { NewPasswordField } from './NewPasswordField';
 export function UseSlipScreen(): ReactNode {
   const { t } = useTranslation();
   const endpoint = authEndpoints.signUpWithSlip;
-  const { control, handleSubmit } = useSchemaForm(endpoint.body, {
+  const { control, formState, handleSubmit } = useSchemaForm(endpoint.body, {
     slipCode: '',
     username: '',
     password: '',
   });
   const signUp = useEnter(endpoint);
+  useDiscardGuard(formState.isDirty);
 
   return (
     <RequestScreen

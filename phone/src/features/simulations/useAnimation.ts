@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../ui/Motion';
 
 /** A longer gap between frames means that the app was in the background. */
 const LONGEST_FRAME_MS = 250;

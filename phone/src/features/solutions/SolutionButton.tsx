@@ -7,6 +7,7 @@ import { Lightbulb } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
+import { useTypedComplaint } from '../bank/ComplaintForm';
 import { ReportForm } from '../bank/ReportForm';
 import { Illustration } from '../results/Illustration';
 import { Mistakes } from './Mistakes';
@@ -20,6 +21,7 @@ const ConceptCard = lazy(() => import('./ConceptCard'));
 export function SolutionButton({ question }: { question: ShownQuestion }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const complaint = useTypedComplaint();
   const { stem, solution = [], flashcard, bankId, youtubeId, topicId, language } = question;
   if (solution.length === 0 && !flashcard && !bankId && !youtubeId) return null;
 
@@ -50,7 +52,7 @@ export function SolutionButton({ question }: { question: ShownQuestion }): React
                 <ConceptCard topicId={topicId} language={language ?? ''} />
               </Suspense>
             ) : null}
-            {bankId ? <ReportForm bankId={bankId} /> : null}
+            {bankId ? <ReportForm bankId={bankId} typed={complaint} /> : null}
           </Column>
         </Picker>
       )}

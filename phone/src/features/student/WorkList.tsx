@@ -84,7 +84,7 @@ function ResultRow({ sessionId, enrollmentId }: Attendance): ReactNode {
       <ListRow
         title={title}
         detail={`${when} · ${t('results.answered', { ...result.tally })}`}
-        end={<Score session={summary.session} tally={result.tally} />}
+        status={<Score session={summary.session} tally={result.tally} />}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -19,6 +19,7 @@ import { LanguageField } from '../editor/LanguageField';
 import { Asked } from './Asked';
 import { Composer } from './Composer';
 import { deleteConversation } from './conversations';
+import { InputProblems } from './InputProblems';
 import { Reply } from './Reply';
 import { TalkBar } from './TalkBar';
 import { useChat } from './useChat';
@@ -41,7 +42,7 @@ export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): 
   const isNew = turns.length === 0;
   const material = isNew ? solved : null;
   const chat = useChat({ conversationId, ai, material, language });
-  const { close } = useDiscardGuard(chat.isUnsent);
+  const { close } = useDiscardGuard(chat.isUnsent, { onLeave: chat.discard });
   const remove = useWrite(deleteConversation, close);
 
   function cancel(): void {
@@ -57,6 +58,7 @@ export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): 
       confirmLabel: t('common.delete'),
       onConfirm() {
         ai.drop();
+        chat.discard();
         remove.mutate(conversationId);
       },
     });
@@ -67,15 +69,12 @@ export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): 
     if (['listening', 'speaking'].includes(chat.talk.phase))
       return <TalkBar talk={chat.talk} words={chat.text} />;
     return (
-      <>
-        <AiProblem job={ai.job} />
-        <Composer
-          {...chat}
-          sendLabel={ai.job?.problem ? t('common.tryAgain') : t('tutor.send')}
-          onChange={chat.type}
-          onSend={chat.send}
-        />
-      </>
+      <Composer
+        {...chat}
+        sendLabel={ai.job?.problem ? t('common.tryAgain') : t('tutor.send')}
+        onChange={chat.type}
+        onSend={chat.send}
+      />
     );
   }
 
@@ -111,6 +110,8 @@ export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): 
           </Fragment>
         ))}
         <Asked material={material} question={ai.wait && ai.job?.input.question} />
+        <AiProblem job={ai.job} />
+        <InputProblems photo={chat.photo} talk={chat.talk} onFixing={chat.forgetProblems} />
       </Column>
       {/* A provider's own filter may turn away the very child who needs this. */}
       {ai.job?.problem === 'refused' && (

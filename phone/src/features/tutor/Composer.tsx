@@ -1,9 +1,7 @@
-import { PICTURE_TYPE } from '@clicker/core/pictures/jpeg';
-import { MAX_MEGAPIXELS } from '@clicker/core/pictures/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { useDevice } from '../../device/useDevice';
+import { pictureUriOf } from '../../store/pictures';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';
 import { Input } from '../../ui/form/Input';
@@ -34,21 +32,9 @@ export function Composer({
   onSend,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { listening } = useDevice();
 
   return (
     <>
-      <FieldError
-        message={photo.problem && t(`picture.problems.${photo.problem}`, { limit: MAX_MEGAPIXELS })}
-      />
-      <FieldError message={talk.problem ? t(`tutor.microphone.${talk.problem}`) : undefined} />
-      {[photo.problem, talk.problem].includes('blocked') && (
-        <Button
-          kind="plain"
-          label={t('bluetooth.blocked.fix')}
-          onPress={() => void listening.openSettings()}
-        />
-      )}
       {photo.takeRecovered && (
         <Button kind="plain" label={t('picture.recovered')} onPress={photo.takeRecovered} />
       )}
@@ -65,8 +51,8 @@ export function Composer({
         {photo.base64 ? (
           <>
             <Image
-              aria-label={t('tutor.photo')}
-              source={{ uri: `data:${PICTURE_TYPE};base64,${photo.base64}` }}
+              alt={t('tutor.photo')}
+              source={{ uri: pictureUriOf(photo.base64) }}
               style={styles.photo}
             />
             <IconButton icon={X} label={t('picture.remove')} onPress={photo.remove} />

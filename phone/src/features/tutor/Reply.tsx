@@ -11,7 +11,7 @@ import { NumberedLines } from '../../ui/NumberedLines';
 import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
 import { Tag } from '../../ui/Tag';
-import { ComplaintForm } from '../bank/ComplaintForm';
+import { ComplaintForm, useTypedComplaint } from '../bank/ComplaintForm';
 import { ReadAloudButton } from '../reading-aloud/ReadAloudButton';
 import { reportTurn } from './conversations';
 
@@ -26,6 +26,7 @@ interface Props {
 export function Reply({ turn, stepsShown, hasControls, onNextStep }: Props): ReactNode {
   const { t } = useTranslation();
   const [reporting, setReporting] = useState(false);
+  const typed = useTypedComplaint();
   const report = useWrite(reportTurn, () => setReporting(false));
   const { kind, steps, language } = turn;
   const shown = kind === 'schoolwork' ? steps.slice(0, stepsShown) : steps;
@@ -64,6 +65,7 @@ export function Reply({ turn, stepsShown, hasControls, onNextStep }: Props): Rea
           <Column padded>
             <RichText color="quietText">{t('tutor.reportDetail')}</RichText>
             <ComplaintForm
+              typed={typed}
               busy={report.isPending}
               onSubmit={(complaint) => report.mutate({ turn, complaint })}
             />

@@ -5,14 +5,16 @@ import { plainText } from '@clicker/core/bank/formulas';
 import { useDevice } from '../../device/useDevice';
 import { useAppNavigation } from '../../navigation/routes';
 import { useReadInSight } from '../../store/hooks';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { MessageCircle, Sparkles } from '../../ui/icons';
+import { Lock, MessageCircle, Sparkles } from '../../ui/icons';
 import { List } from '../../ui/List';
 import { IconRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { TabTop } from '../accounts/TabTop';
+import { useAccount, useHasPin, useIsSharedPhone } from '../accounts/useAccounts';
 import { ClosedDuringTests } from './ClosedDuringTests';
 import { readConversations } from './conversations';
 
@@ -34,6 +36,7 @@ export function TutorScreen(): ReactNode {
       >
         {conversations.data ? (
           <List
+            header={<NoPinBanner />}
             items={conversations.data}
             keyOf={({ id }) => id}
             renderItem={({ id, opening, startedAt }) => (
@@ -51,5 +54,24 @@ export function TutorScreen(): ReactNode {
         )}
       </Screen>
     </ClosedDuringTests>
+  );
+}
+
+/** A child may tell the tutor what they would not want a sibling to read. */
+function NoPinBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isShared = useIsSharedPhone();
+  const hasPin = useHasPin(useAccount());
+  if (!isShared || hasPin) return null;
+
+  return (
+    <Banner icon={Lock} message={t('tutor.othersCanRead')}>
+      <Button
+        kind="plain"
+        label={t('pin.set')}
+        onPress={() => navigation.navigate('SetPin', { thenSwitch: false })}
+      />
+    </Banner>
   );
 }

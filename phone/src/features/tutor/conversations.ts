@@ -3,6 +3,7 @@ import type { Complaint } from '@clicker/core/rows/question-report';
 import { MAX_MATERIAL_LENGTH, type TutorTurn } from '@clicker/core/rows/tutor-turn';
 import { and, desc, eq, isNull, max, sql } from 'drizzle-orm';
 import { aiJobs, tutorTurns } from '../../store/ai-tables';
+import { formDrafts } from '../../store/draft-tables';
 import type { Database, Store } from '../../store/store';
 import { deleteJob, readJob, startJob } from '../ai/jobs';
 import { readUser } from '../settings/user';
@@ -18,7 +19,7 @@ export type Message = Pick<Doubt, 'question' | 'material' | 'photo' | 'audio' | 
 
 const isKept = isNull(tutorTurns.deletedAt);
 
-/** Newest first, with those whose first question still has no reply. */
+/** Newest first, with those whose first question is unsent or has no reply yet. */
 export async function readConversations(db: Database): Promise<Conversation[]> {
   // Beside min(), SQLite gives the other columns of the row that has that minimum.
   const answered = await db
@@ -38,8 +39,13 @@ export async function readConversations(db: Database): Promise<Conversation[]> {
     })
     .from(aiJobs)
     .where(eq(aiJobs.task, 'tutorSteps'));
+  const typed = sql<string>`${formDrafts.form} ->> 'text'`;
+  const unsent = await db
+    .select({ id: formDrafts.id, opening: typed, startedAt: formDrafts.editedAt })
+    .from(formDrafts)
+    .where(and(eq(formDrafts.kind, 'tutor'), sql`trim(${typed}) <> ''`));
 
-  const byId = new Map([...waiting, ...answered].map((each) => [each.id, each]));
+  const byId = new Map([...unsent, ...waiting, ...answered].map((each) => [each.id, each]));
   return [...byId.values()].sort((a, b) => b.startedAt - a.startedAt);
 }
 

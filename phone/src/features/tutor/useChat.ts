@@ -2,6 +2,7 @@ import { doubtSchema } from '@clicker/core/ai/tutor';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../store/hooks';
+import { useFormDraft } from '../../store/useFormDraft';
 import { checked } from '../../ui/form/errors';
 import type { AiJob } from '../ai/useAiJob';
 import { askTutor, keepReply } from './conversations';
@@ -30,12 +31,17 @@ interface Chat {
   showNextStep: () => void;
   type: (text: string) => void;
   send: () => void;
+  forgetProblems: () => void;
+  /** For when the pupil leaves, and gives up what is unsent. */
+  discard: () => void;
 }
 
 /** What the pupil is writing or saying. It stays as it is until its reply has been stored. */
 export function useChat({ conversationId, ai: { job }, material, language }: Options): Chat {
   const { t } = useTranslation();
-  const [text, setText] = useState(job?.input.question ?? '');
+  const [lastAsked] = useState(job?.input.question ?? '');
+  const draft = useFormDraft<{ text: string }>('tutor', conversationId);
+  const text = draft.value?.text ?? lastAsked;
   const [error, setError] = useState<string>();
   const [stepsShown, setStepsShown] = useState(Infinity);
   const photo = usePhoto(job?.input.photo);
@@ -48,8 +54,11 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
   const asking = useWrite(askTutor);
   const { mutate: keep, isError: cannotKeep } = useWrite(keepReply, (turn) => {
     if (!turn) return;
-    setText('');
-    photo.remove();
+    // The pupil may have begun another question while a full disk held this reply back.
+    if (['', turn.question].includes(text.trim())) {
+      type('');
+      photo.remove();
+    }
     setStepsShown(1);
     void talk.speak(turn);
   });
@@ -65,9 +74,15 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
     if (hasFailed) endTalk();
   }, [hasFailed, endTalk]);
 
+  function forgetProblems(): void {
+    photo.forgetProblem();
+    talk.forgetProblem();
+  }
+
   function type(typed: string): void {
-    setText(typed);
+    draft.set({ text: typed });
     setError(undefined);
+    forgetProblems();
   }
 
   function ask(words: string, audio: boolean): void {
@@ -101,5 +116,7 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
     showNextStep: () => setStepsShown(stepsShown + 1),
     type,
     send,
+    forgetProblems,
+    discard: draft.discard,
   };
 }

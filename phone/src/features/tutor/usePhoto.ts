@@ -1,8 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
 import { type PictureProblem, pictureProblemOf } from '../editor/usePicturePicker';
+import { useRecoveredPhoto } from '../editor/useRecoveredPhoto';
 
 export interface Photo {
   base64: string | null;
@@ -12,18 +13,14 @@ export interface Photo {
   problem: PictureProblem | undefined;
   pick: (source: PictureSource) => void;
   remove: () => void;
+  forgetProblem: () => void;
 }
 
 /** The photo that goes with the next message. */
 export function usePhoto(initial: string | null | undefined): Photo {
   const { pictures } = useDevice();
   const [chosen, setChosen] = useState(initial ?? null);
-  const [isTaken, setTaken] = useState(false);
-  const recovered = useQuery({
-    queryKey: ['recovered for the tutor'],
-    queryFn: pictures.recover,
-    staleTime: 'static',
-  });
+  const recovered = useRecoveredPhoto();
   const picking = useMutation({
     mutationFn: (source: PictureSource) => pictures.pick(source),
     onSuccess(picked) {
@@ -31,17 +28,20 @@ export function usePhoto(initial: string | null | undefined): Photo {
     },
   });
 
+  const problem = pictureProblemOf(picking);
+
   function takeRecovered(): void {
-    setChosen(recovered.data ?? null);
-    setTaken(true);
+    setChosen(recovered?.base64 ?? null);
+    recovered?.markUsed();
   }
 
   return {
     base64: chosen,
-    takeRecovered: recovered.data && !isTaken ? takeRecovered : null,
+    takeRecovered: recovered && takeRecovered,
     isPending: picking.isPending,
-    problem: pictureProblemOf(picking),
+    problem,
     pick: picking.mutate,
     remove: () => setChosen(null),
+    forgetProblem: () => problem && picking.reset(),
   };
 }

@@ -15,6 +15,7 @@ export interface Talk {
   /** In a voice conversation, reads a reply aloud and then listens again. */
   speak: (reply: Pick<TutorTurn, 'kind' | 'steps'>) => Promise<void>;
   end: () => void;
+  forgetProblem: () => void;
 }
 
 interface Listeners {
@@ -99,5 +100,5 @@ export function useTalk(language: string, listeners: Listeners): Talk {
     if (!signal.aborted) end();
   }
 
-  return { phase, problem, listen, speak, end };
+  return { phase, problem, listen, speak, end, forgetProblem: () => setProblem(null) };
 }

@@ -44,9 +44,10 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
   const ai = useAiJob('sketchShapes');
   const [open, setOpen] = useState<'add' | 'editText' | null>(null);
   const [typed, setTyped] = useState('');
+  const [prompt, setPrompt] = useState<string>();
   const sketch = ai.job?.result ? board.centred(sketchShapes(ai.job.result)) : undefined;
 
-  useDiscardGuard(isUnsaved);
+  useDiscardGuard(isUnsaved || typed.trim() !== '');
   useKeepAwake();
   useEffect(() => {
     if (fromBank) board.insert(board.centred([questionShape(fromBank)]));
@@ -54,7 +55,8 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
 
   function add(shape: Shape): void {
     setOpen(null);
-    if (board.insert(board.centred([shape]))) setTyped('');
+    const isAdded = board.insert(board.centred([shape]));
+    if (isAdded && shape.kind === 'text') setTyped('');
     if (shape.kind === 'solid') board.takeTool('hand');
   }
 
@@ -65,6 +67,7 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
 
   function dropSketch(): void {
     setOpen(null);
+    setPrompt(undefined);
     ai.drop();
   }
 
@@ -107,7 +110,6 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
             <Grow>
               <Button
                 label={t('whiteboard.keepSketch')}
-                disabled={ai.isDropping}
                 onPress={() => board.insert(sketch) && dropSketch()}
               />
             </Grow>
@@ -136,6 +138,8 @@ export function BoardEditor({ noteId, stored, fromBank }: Props): ReactNode {
           ai={ai}
           typed={typed}
           onType={setTyped}
+          prompt={prompt ?? ai.job?.input.prompt ?? ''}
+          onPrompt={setPrompt}
           onAdd={add}
           onOpenBank={openBank}
           onClose={() => setOpen(null)}

@@ -13,6 +13,7 @@ import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
+import { UnlessTyping } from '../../ui/UnlessTyping';
 import { TabTop } from '../accounts/TabTop';
 import { BoardPicture } from './canvas/BoardPicture';
 import { type ListedNote, readItems, searchNotes } from './notes';
@@ -41,11 +42,13 @@ export function NotesScreen(): ReactNode {
       }
       scrolls={false}
       footer={
-        <Button
-          icon={Plus}
-          label={t('whiteboard.new')}
-          onPress={() => navigation.navigate('Board', { noteId: newId() })}
-        />
+        <UnlessTyping>
+          <Button
+            icon={Plus}
+            label={t('whiteboard.new')}
+            onPress={() => navigation.navigate('Board', { noteId: newId() })}
+          />
+        </UnlessTyping>
       }
     >
       {!hasNone && <SearchBox label={t('whiteboard.search')} value={search} onChange={setSearch} />}

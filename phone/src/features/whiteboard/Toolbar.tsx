@@ -2,13 +2,13 @@ import { INKS } from '@clicker/core/rows/note';
 import { withChanged } from '@clicker/core/whiteboard/edits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Eraser, Hand, MousePointer2, Pen, Pencil, Plus, Trash } from '../../ui/icons';
 import { Text } from '../../ui/Text';
-import { radius, touchHeight } from '../../ui/theme';
+import { radius, space, touchHeight } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { type Board, type BoardState, PEN_WIDTHS, selectionOf } from './board';
@@ -33,13 +33,16 @@ export function Toolbar({ board, onAdd, onEditText }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const chosen = useStore(board.state, ({ tool }) => tool);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const row = [styles.row, isLandscape && styles.half];
 
   return (
-    <>
-      <View style={styles.row}>
+    <View style={[styles.toolbar, isLandscape && styles.sideBySide]}>
+      <View style={row}>
         <ToolOptions board={board} onEditText={onEditText} />
       </View>
-      <View style={styles.row}>
+      <View style={row}>
         {TOOLS.map(({ tool, icon }) => (
           <Touchable
             key={tool}
@@ -63,7 +66,7 @@ export function Toolbar({ board, onAdd, onEditText }: Props): ReactNode {
           <Icon shape={Plus} color="onAccent" />
         </Touchable>
       </View>
-    </>
+    </View>
   );
 }
 
@@ -136,6 +139,9 @@ function ToolOptions({ board, onEditText }: Omit<Props, 'onAdd'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  toolbar: { gap: space.tiny },
+  sideBySide: { flexDirection: 'row', gap: space.page },
+  half: { flex: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

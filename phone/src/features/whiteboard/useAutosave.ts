@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
 import { useOnLeavingApp } from '../../device/useOnLeavingApp';
 import { useAccountStore } from '../../store/hooks';
 import type { Store } from '../../store/store';
@@ -19,6 +20,7 @@ interface Autosave {
 
 export function useAutosave(board: Board, noteId: string): Autosave {
   const { t } = useTranslation();
+  const { toasts } = useDevice();
   const store = useAccountStore();
   const [isUnsaved, setUnsaved] = useState(false);
   const [saveNow] = useState(() =>
@@ -32,10 +34,13 @@ export function useAutosave(board: Board, noteId: string): Autosave {
 
   useOnLeavingApp(() => void saveNow());
 
+  const saveOnLeaving = useEffectEvent(async () => {
+    if (!(await saveNow())) toasts.error(t('errors.cannotSave'));
+  });
+
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     function save(): void {
-      clearTimeout(timer);
       timer = undefined;
       void saveNow();
     }
@@ -44,7 +49,8 @@ export function useAutosave(board: Board, noteId: string): Autosave {
     });
     return () => {
       unsubscribe();
-      save();
+      clearTimeout(timer);
+      void saveOnLeaving();
     };
   }, [board, saveNow]);
 

@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
+import { View } from 'react-native';
+import { AlertText } from '../AlertText';
 import { Icon } from '../Icon';
 import { CircleAlert } from '../icons';
 import { Column, Row } from '../layout';
+import { RevealContext } from '../Scroller';
 import { Text } from '../Text';
 
 interface Props {
@@ -29,14 +32,24 @@ export function Field({ label, hint, error, children }: Props): ReactNode {
   );
 }
 
+/** Brings itself into sight, so that the button which led to it never seems dead. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  const view = useRef<View>(null);
+  const reveal = use(RevealContext);
+  const onShown = useEffectEvent(() => view.current && reveal?.(view.current));
+  useEffect(() => {
+    if (message) onShown();
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Row>
-      <Icon shape={CircleAlert} color="wrong" size={18} />
-      <Text variant="caption" color="wrong" role="alert">
-        {message}
-      </Text>
-    </Row>
+    <View ref={view} collapsable={false}>
+      <Row>
+        <Icon shape={CircleAlert} color="wrong" size={18} />
+        <AlertText variant="caption" color="wrong">
+          {message}
+        </AlertText>
+      </Row>
+    </View>
   );
 }

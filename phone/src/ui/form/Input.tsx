@@ -11,9 +11,9 @@ const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 /** The keyboard and the autofill for each kind of text. */
 const KINDS = {
   text: { autoCapitalize: 'sentences' },
-  /** Case matters in an option such as "x" or "cm". */
-  phrase: { autoCapitalize: 'none' },
+  /** An option may be "cm", or misspelt on purpose. */
   exact: AS_TYPED,
+  exactLines: { ...AS_TYPED, multiline: true },
   name: { autoCapitalize: 'words', autoCorrect: false },
   paragraph: { multiline: true },
   /** Starts as one line, and grows. */

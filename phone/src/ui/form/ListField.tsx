@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '../EmptyState';
 import { FilterButton } from '../FilterButton';
-import { Icon } from '../Icon';
-import { Check } from '../icons';
 import { List } from '../List';
-import { ListRow } from '../ListRow';
+import { RadioRow } from '../ListRow';
 import { Picker } from '../Picker';
 import { PickerField } from './PickerField';
 
@@ -67,10 +65,10 @@ function OptionPicker<Value extends Plain>(
         items={options}
         keyOf={(option) => String(option.value)}
         renderItem={(option) => (
-          <ListRow
+          <RadioRow
             title={option.label}
             detail={option.detail}
-            end={option.value === value && <Icon shape={Check} color="accent" />}
+            on={option.value === value}
             onPress={() => pick(option.value)}
           />
         )}

@@ -36,7 +36,6 @@ export function TextField<Values extends FieldValues, Parsed>(
           autoFocus={autoFocus}
           value={field.value}
           onChange={field.onChange}
-
           onSubmit={onSubmit}
         />
       )}

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { checked, type Errors } from './errors';
 
-interface CheckedForm<Values, Parsed> {
+export interface CheckedForm<Values, Parsed> {
   form: Values;
   errors: Errors;
   isChanged: boolean;
   change: (changes: Partial<Values>) => void;
+  reset: () => void;
   /** Shows what is wrong, or calls back with the parsed values. */
   submit: (onValid: (parsed: Parsed) => void) => void;
 }
@@ -30,6 +31,7 @@ export function useCheckedForm<Values, Parsed>(
       setForm((current) => ({ ...current, ...changes }));
       setErrors({});
     },
+    reset: () => setForm(opened),
     submit(onValid) {
       const result = checked(schema, form, t);
       setErrors(result.errors);

@@ -3,6 +3,13 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../Confirm';
 
+interface Options {
+  /** Called as the screen closes, once its changes have been saved or given up. */
+  onLeave?: () => void;
+  /** For a later step of a screen. Back calls it, and the screen stays open. */
+  stepBack?: () => void;
+}
+
 /** Both are for after saving. */
 interface Guard {
   /** Goes back without asking. */
@@ -12,24 +19,20 @@ interface Guard {
 }
 
 /** Asks before Back, by button or by gesture, throws typed text away. */
-export function useDiscardGuard(hasChanges: boolean): Guard {
-  const { t } = useTranslation();
+export function useDiscardGuard(hasChanges: boolean, { onLeave, stepBack }: Options = {}): Guard {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const saved = useRef(false);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
-    if (saved.current) {
-      leave();
-      return;
+  usePreventRemove(hasChanges || stepBack !== undefined, ({ data }) => {
+    function leave(): void {
+      onLeave?.();
+      navigation.dispatch(data.action);
     }
-    confirm({
-      title: t('form.discard.title'),
-      message: t('form.discard.message'),
-      confirmLabel: t('form.discard.confirm'),
-      onConfirm: leave,
-    });
+
+    if (saved.current) leave();
+    else if (hasChanges) confirmDiscard(stepBack ?? leave);
+    else stepBack?.();
   });
 
   function allowLeaving(): void {
@@ -42,4 +45,16 @@ export function useDiscardGuard(hasChanges: boolean): Guard {
   }
 
   return { close, allowLeaving };
+}
+
+export function useConfirmDiscard(): (onConfirm: () => void) => void {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return (onConfirm) =>
+    confirm({
+      title: t('form.discard.title'),
+      message: t('form.discard.message'),
+      confirmLabel: t('form.discard.confirm'),
+      onConfirm,
+    });
 }

@@ -12,6 +12,8 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
   const { t } = useTranslation();
   return useForm({
     defaultValues,
+    // Focus would bring the keyboard back over the error.
+    shouldFocusError: false,
     resolver: zodResolver(schema, { error: (issue) => describeIssue(issue, t) }),
   });
 }

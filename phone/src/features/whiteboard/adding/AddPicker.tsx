@@ -27,9 +27,11 @@ const SOLID_ICONS = { cube: Box, cylinder: Cylinder, cone: Cone, sphere: Globe }
 interface Props {
   ink: Ink;
   ai: AiJob<'sketchShapes'>;
-  /** The board keeps it, so that closing this loses no words. */
+  /** The board keeps this and the prompt, so that closing this loses no words. */
   typed: string;
   onType: (text: string) => void;
+  prompt: string;
+  onPrompt: (prompt: string) => void;
   onAdd: (shape: Shape) => void;
   onOpenBank: () => void;
   onClose: () => void;
@@ -41,6 +43,8 @@ export function AddPicker({
   ai,
   typed,
   onType,
+  prompt,
+  onPrompt,
   onAdd,
   onOpenBank,
   onClose,
@@ -48,6 +52,7 @@ export function AddPicker({
   const { t } = useTranslation();
   const { clipboard } = useDevice();
   const [page, setPage] = useState<'add' | 'text' | 'fromLibrary' | 'sketch'>('add');
+  const [quizId, setQuizId] = useState<string | null>(null);
   const paste = useMutation({
     mutationFn: () => clipboard.read(),
     onSuccess(pasted) {
@@ -57,15 +62,29 @@ export function AddPicker({
     },
   });
 
+  function stepBack(): void {
+    if (quizId) setQuizId(null);
+    else setPage('add');
+  }
+
   return (
-    <Picker title={t(`whiteboard.${page}`)} scrolls={page !== 'fromLibrary'} onClose={onClose}>
+    <Picker
+      title={t(`whiteboard.${page}`)}
+      scrolls={page !== 'fromLibrary'}
+      onClose={onClose}
+      onBack={page === 'add' ? undefined : stepBack}
+    >
       {page === 'text' && (
         <TextForm text={typed} onChange={onType} onDone={(text) => onAdd(textShape(text, ink))} />
       )}
       {page === 'fromLibrary' && (
-        <LibraryQuestions onPick={(question) => onAdd(questionShape(question))} />
+        <LibraryQuestions
+          quizId={quizId}
+          onOpen={setQuizId}
+          onPick={(question) => onAdd(questionShape(question))}
+        />
       )}
-      {page === 'sketch' && <SketchForm ai={ai} />}
+      {page === 'sketch' && <SketchForm ai={ai} prompt={prompt} onChange={onPrompt} />}
       {page === 'add' && (
         <>
           <IconRow icon={Type} title={t('whiteboard.text')} onPress={() => setPage('text')} />

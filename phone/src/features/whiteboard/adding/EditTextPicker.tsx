@@ -25,6 +25,8 @@ export function EditTextPicker({
   function finish(): void {
     const { items, selectedIds } = board.state.getState();
     const { data: text } = boardText.safeParse(typed);
+    // The form is already saying what is wrong with it.
+    if (!text && typed.trim() !== '') return;
     if (text && text !== before)
       board.commit(withChanged(items, selectedIds, (shape) => ({ ...shape, text })));
     onClose();

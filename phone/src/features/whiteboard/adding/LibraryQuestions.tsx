@@ -10,13 +10,14 @@ import { ListRow } from '../../../ui/ListRow';
 import { readQuiz, searchQuizzes } from '../../library/quizzes';
 
 interface Props {
+  quizId: string | null;
+  onOpen: (quizId: string) => void;
   onPick: (question: ShownQuestion) => void;
 }
 
-export function LibraryQuestions({ onPick }: Props): ReactNode {
+export function LibraryQuestions({ quizId, onOpen, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const [quizId, setQuizId] = useState<string>();
   const quizzes = useRead(searchQuizzes, search).data;
   if (quizId) return <Questions quizId={quizId} onPick={onPick} />;
 
@@ -30,7 +31,7 @@ export function LibraryQuestions({ onPick }: Props): ReactNode {
           <ListRow
             title={title}
             detail={t('quiz.questionCount', { count: questionIds.length })}
-            onPress={() => setQuizId(id)}
+            onPress={() => onOpen(id)}
           />
         )}
         empty={quizzes && <EmptyState title={t('whiteboard.noQuiz')} />}
@@ -39,7 +40,7 @@ export function LibraryQuestions({ onPick }: Props): ReactNode {
   );
 }
 
-function Questions({ quizId, onPick }: Props & { quizId: string }): ReactNode {
+function Questions({ quizId, onPick }: Pick<Props, 'onPick'> & { quizId: string }): ReactNode {
   const questions = useRead(readQuiz, quizId).data?.questions ?? [];
   return (
     <List

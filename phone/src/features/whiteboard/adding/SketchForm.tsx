@@ -1,19 +1,28 @@
 import { sketchOrderSchema } from '@clicker/core/ai/sketch';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { checked } from '../../../ui/form/errors';
 import { InputField } from '../../../ui/form/InputField';
-import { useCheckedForm } from '../../../ui/form/useCheckedForm';
 import { Column } from '../../../ui/layout';
 import { AiButton } from '../../ai/AiButton';
 import { NoAiBanner } from '../../ai/NoAiBanner';
 import type { AiJob } from '../../ai/useAiJob';
 
-export function SketchForm({ ai }: { ai: AiJob<'sketchShapes'> }): ReactNode {
+interface Props {
+  ai: AiJob<'sketchShapes'>;
+  prompt: string;
+  onChange: (prompt: string) => void;
+}
+
+export function SketchForm({ ai, prompt, onChange }: Props): ReactNode {
   const { t, i18n } = useTranslation();
-  const { form, errors, change, submit } = useCheckedForm(
-    sketchOrderSchema,
-    ai.job?.input ?? { prompt: '', language: i18n.language },
-  );
+  const [error, setError] = useState<string>();
+
+  function submit(): void {
+    const { data, errors } = checked(sketchOrderSchema, { prompt, language: i18n.language }, t);
+    setError(errors.prompt);
+    if (data) ai.start(data);
+  }
 
   return (
     <>
@@ -22,11 +31,11 @@ export function SketchForm({ ai }: { ai: AiJob<'sketchShapes'> }): ReactNode {
         <InputField
           label={t('whiteboard.sketchWhat')}
           placeholder={t('whiteboard.sketchExample')}
-          value={form.prompt}
-          error={errors.prompt}
-          onChange={(prompt) => change({ prompt })}
+          value={prompt}
+          error={error}
+          onChange={onChange}
         />
-        <AiButton ai={ai} label={t('whiteboard.sketchIt')} onPress={() => submit(ai.start)} />
+        <AiButton ai={ai} label={t('whiteboard.sketchIt')} onPress={submit} />
       </Column>
     </>
   );

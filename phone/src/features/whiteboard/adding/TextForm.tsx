@@ -17,12 +17,13 @@ interface Props {
 
 export function TextForm({ text, onChange, onDone }: Props): ReactNode {
   const { t } = useTranslation();
-  const [error, setError] = useState<string>();
+  const [triedEmpty, setTriedEmpty] = useState(false);
+  const { data, errors } = checked(textFormSchema, { text }, t);
+  const error = triedEmpty || text.trim() !== '' ? errors.text : undefined;
 
   function submit(): void {
-    const { data, errors } = checked(textFormSchema, { text }, t);
-    setError(errors.text);
     if (data) onDone(data.text);
+    else setTriedEmpty(true);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { plainText } from '@clicker/core/bank/formulas';
 import type { Shape } from '@clicker/core/rows/note';
 import { boundsOfAll } from '@clicker/core/whiteboard/bounds';
 import type { Camera } from '@clicker/core/whiteboard/camera';
@@ -69,18 +70,23 @@ export function Canvas({ board, draft = [] }: Props): ReactNode {
 
   function layOut(size: Size): void {
     // On iOS, the keyboard of a picker squeezes the board under it too.
-    if (size.height > 0 && !Keyboard.isVisible()) board.layOut(size);
+    const isSqueezed = Keyboard.isVisible() && board.state.getState().screen !== null;
+    if (size.height > 0 && !isSqueezed) board.layOut(size);
   }
 
   const selection = selectionOf({ items, selectedIds });
   const others = items.filter(({ id }) => !selectedIds.has(id));
   const inked = others.filter(isInk);
   const settled = inked.length - (inked.length % RECENT_SHAPES);
+  const texts = items.flatMap(({ shape }) => (shape.kind === 'text' ? plainText(shape.text) : []));
   const selectedBox = boundsOfAll(selection);
 
   return (
     <View
+      accessible
+      role="img"
       aria-label={t('whiteboard.canvas', { count: items.length })}
+      accessibilityHint={texts.join('\n')}
       style={styles.canvas}
       onLayout={({ nativeEvent }) => layOut(nativeEvent.layout)}
       onStartShouldSetResponder={() => true}

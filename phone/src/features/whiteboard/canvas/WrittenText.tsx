@@ -4,12 +4,11 @@ import type { Camera } from '@clicker/core/whiteboard/camera';
 import { place } from '@clicker/core/whiteboard/geometry';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useRead } from '../../../store/hooks';
-import { readPicture } from '../../../store/pictures';
 import { FigureView } from '../../../ui/FigureView';
 import { RichText } from '../../../ui/RichText';
 import { FixedTextSize } from '../../../ui/Text';
 import { INK_COLORS } from './inks';
+import { useBoardPicture } from './useBoardPicture';
 
 /** Ordinary text, since SVG text is drawn letter by letter and that breaks Indic scripts. */
 export function WrittenText({ shape, camera }: { shape: TextShape; camera: Camera }): ReactNode {
@@ -30,7 +29,7 @@ export function WrittenText({ shape, camera }: { shape: TextShape; camera: Camer
 }
 
 function QuestionPicture({ id }: { id: string }): ReactNode {
-  const uri = useRead(readPicture, id).data;
+  const uri = useBoardPicture(id);
   return uri ? <Image source={{ uri }} resizeMode="contain" style={styles.picture} /> : null;
 }
 

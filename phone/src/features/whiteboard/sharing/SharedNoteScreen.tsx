@@ -17,6 +17,7 @@ import { RequestError } from '../../accounts/RequestError';
 import { useAccount } from '../../accounts/useAccounts';
 import { Board } from '../board';
 import { Canvas } from '../canvas/Canvas';
+import { NoteCodeContext } from '../canvas/useBoardPicture';
 
 const codeSchema = noteEndpoints.open.body.pick({ code: true });
 
@@ -32,7 +33,13 @@ export default function SharedNoteScreen(): ReactNode {
   const { form, errors, change, submit } = useCheckedForm(codeSchema, { code: '' });
   const opening = useMutation({ mutationFn: (code: string) => fetchNote(server, code, null) });
   const open = (): void => submit(({ code }) => opening.mutate(code));
-  if (opening.data) return <Viewer {...opening.data} />;
+  if (opening.isSuccess) {
+    return (
+      <NoteCodeContext value={opening.variables}>
+        <Viewer {...opening.data} />
+      </NoteCodeContext>
+    );
+  }
 
   return (
     <Screen

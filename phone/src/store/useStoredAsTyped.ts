@@ -1,21 +1,23 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { useAccountStore } from '../../store/hooks';
-import { keepDraft } from './drafts';
-import type { QuizForm } from './quiz-form';
+import { useAccountStore } from './hooks';
+import type { Store } from './store';
 
 const TYPING_PAUSE_MS = 300;
 
-interface Draft {
+interface Storing {
   /** Stores what is still unstored. Call it before saving, so that no draft is written after. */
   flush: () => void;
   /** Storage refused it, so leaving now would lose the typing. */
   failed: boolean;
 }
 
-/** Stores the form as a draft at each pause in typing, on leaving the app, and on leaving the screen. */
-export function useDraft(form: QuizForm): Draft {
+/** Writes a changed form at each pause in typing, on leaving the app, and on leaving the screen. */
+export function useStoredAsTyped<Form>(
+  form: Form,
+  write: (store: Store, form: Form) => Promise<void>,
+): Storing {
   const store = useAccountStore();
   const queries = useQueryClient();
   const stored = useRef(form);
@@ -24,7 +26,7 @@ export function useDraft(form: QuizForm): Draft {
   function flush(): void {
     if (form === stored.current && !failed) return;
     stored.current = form;
-    keepDraft(store, form).then(
+    write(store, form).then(
       () => setFailed(false),
       () => setFailed(true),
     );
@@ -41,7 +43,7 @@ export function useDraft(form: QuizForm): Draft {
     return () => {
       appState.remove();
       flushLatest();
-      // The library lists drafts, but need not read them again at every keystroke.
+      // Other screens list drafts, but need not read them again at every keystroke.
       void queries.invalidateQueries();
     };
   }, [queries]);

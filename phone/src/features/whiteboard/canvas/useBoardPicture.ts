@@ -1,0 +1,23 @@
+import { noteEndpoints } from '@clicker/core/api/notes';
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { useRead } from '../../../store/hooks';
+import { pictureUriOf, readPicture } from '../../../store/pictures';
+import { useAccount } from '../../accounts/useAccounts';
+
+/** Set for a note that was opened by its code, whose photos are not on this phone. */
+export const NoteCodeContext = createContext('');
+
+/** The URI of a question's photo, once there is one. */
+export function useBoardPicture(pictureId: string): string | null | undefined {
+  const { server } = useAccount();
+  const code = use(NoteCodeContext);
+  const stored = useRead(readPicture, pictureId).data;
+  const { data: fetched } = useQuery({
+    queryKey: ['shared picture', code, pictureId],
+    queryFn: () => server.call(noteEndpoints.picture, { code, pictureId }),
+    enabled: code !== '' && stored === null,
+    staleTime: 'static',
+  });
+  return fetched?.base64 ? pictureUriOf(fetched.base64) : stored;
+}
