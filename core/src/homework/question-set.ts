@@ -1,6 +1,6 @@
-import type { BankQuestion } from '../bank/bank-question';
 import { type Random, randomBelow, shuffled } from '../bank/random';
 import { DAY } from '../durations';
+import type { AskedQuestion } from '../rows/question';
 import type { Difficulty } from '../rows/question-details';
 
 const WEAK_PERCENT = 60;
@@ -8,7 +8,12 @@ const WEAK_PERCENT = 60;
 /** A question that a pupil got right is not set for them again within this time. */
 export const RESTED_FOR = 14 * DAY;
 
-type Candidate = Pick<BankQuestion, 'bankId' | 'difficulty'>;
+type Candidate = Pick<AskedQuestion, 'id' | 'bankId' | 'difficulty'>;
+
+/** What a question is known by from one activity to the next. Each copy from the bank has a new id. */
+export function lastingIdOf({ id, bankId }: Candidate): string {
+  return bankId ?? id;
+}
 
 /** Questions to choose from, for each topic of one chapter. */
 export type Stock<Question> = ReadonlyMap<string, readonly Question[]>;
@@ -23,7 +28,7 @@ export interface Order {
 
 export interface Needs {
   weakTopicIds: readonly string[];
-  /** The bank ids of the questions that the pupil got right within `RESTED_FOR`. */
+  /** The lasting ids of the questions that the pupil got right within `RESTED_FOR`. */
   knownIds: ReadonlySet<string>;
 }
 
@@ -49,7 +54,7 @@ export function chooseSet<Question extends Candidate>(
     if (wanted === 0) return;
     const fits = (question: Question): boolean =>
       (level === null || question.difficulty === level) &&
-      !knownIds.has(question.bankId) &&
+      !knownIds.has(lastingIdOf(question)) &&
       !set.has(question);
     const piles = topicIds.map((id) => stock.get(id)?.filter(fits) ?? []);
     for (const question of dealInTurn(piles, wanted, random)) set.add(question);

@@ -1,6 +1,5 @@
 import { canBeDueAt } from '@clicker/core/homework/status';
 import type { Class } from '@clicker/core/rows/class';
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
@@ -8,6 +7,7 @@ import { type Routes, type ScreenProps, useAppNavigation } from '../../navigatio
 import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';
+import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Column } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
@@ -47,7 +47,7 @@ function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabu
   const { now } = useDevice();
   const navigation = useAppNavigation();
   const [source, setSource] = useState<'chapter' | 'quiz'>(given.quizId ? 'quiz' : 'chapter');
-  const chapterForm = useChapterOrder(taught, syllabuses, given.focus);
+  const chapterForm = useChapterOrder(taught, syllabuses, { focus: given.focus, offersOwn: true });
   const [quizId, setQuizId] = useState(given.quizId);
   const [terms, setTerms] = useState<Terms>(() => ({
     classId: taught.id,
@@ -57,10 +57,15 @@ function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabu
   const [problem, setProblem] = useState<string>();
   const planning = useWrite(planFrom);
 
-  // From the preview, Back returns to the form.
-  usePreventRemove(planning.isSuccess, ({ data: { action } }) =>
-    action.type === 'REPLACE' ? navigation.dispatch(action) : planning.reset(),
-  );
+  const hasChosen = chapterForm.chosen.chapterKey !== undefined;
+  const { allowLeaving } = useDiscardGuard(hasChosen && !planning.isSuccess, {
+    stepBack: planning.isSuccess ? planning.reset : undefined,
+  });
+
+  function open(assignmentId: string): void {
+    allowLeaving();
+    navigation.replace('Assignment', { assignmentId });
+  }
 
   function preview(): void {
     const { order } = chapterForm;
@@ -71,7 +76,7 @@ function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabu
     else setProblem(t(`assign.choose.${source}`));
   }
 
-  if (planning.data) return <Preview plan={planning.data} terms={terms} />;
+  if (planning.data) return <Preview plan={planning.data} terms={terms} onAssigned={open} />;
   return (
     <Screen
       top={

@@ -8,6 +8,7 @@ import { SwitchRow } from '../../ui/ListRow';
 import { languageAmong, readLanguages } from '../bank/bank';
 import { DrawChoices } from '../bank/DrawChoices';
 import { type Syllabus, syllabusOfClass } from '../curriculum/syllabus';
+import { readOwnQuestions } from './own-questions';
 import type { ChapterOrder } from './plan';
 
 interface Chosen extends Omit<ChapterOrder, 'chapter' | 'language'> {
@@ -21,15 +22,22 @@ interface ChapterForm {
   syllabuses: Syllabus[] | null;
   chosen: Chosen & { language: string };
   languages: string[];
+  ownCount: number;
   /** Null until a chapter is chosen. */
   order: ChapterOrder | null;
   change: (change: Partial<Chosen>) => void;
 }
 
+interface Options {
+  focus?: ChapterOrder['chapter'];
+  /** Whether the teacher's own questions can be drawn. */
+  offersOwn: boolean;
+}
+
 export function useChapterOrder(
   taught: Class,
   syllabuses: Syllabus[],
-  focus: ChapterOrder['chapter'] | undefined,
+  { focus, offersOwn }: Options,
 ): ChapterForm {
   const [typed, setTyped] = useState<Chosen>({
     subject: syllabusOfClass(taught, syllabuses)?.course.subject,
@@ -37,24 +45,31 @@ export function useChapterOrder(
     difficulty: null,
     count: 10,
     personalised: focus !== undefined,
+    withOwn: offersOwn,
   });
   const chapter =
     focus ??
     syllabuses.flatMap(({ chapters }) => chapters).find(({ key }) => key === typed.chapterKey);
-  const languages = useRead(readLanguages, chapter?.topics.map(({ id }) => id) ?? []).data ?? [];
+  const topicIds = chapter?.topics.map(({ id }) => id) ?? [];
+  const banksLanguages = useRead(readLanguages, topicIds).data ?? [];
+  const own = useRead(readOwnQuestions, offersOwn ? topicIds : []).data ?? [];
+  const languages = [
+    ...new Set([...banksLanguages, ...own.flatMap(({ language }) => language ?? [])]),
+  ];
   const chosen = { ...typed, language: languageAmong(languages, typed.language) };
 
   return {
     syllabuses: focus ? null : syllabuses,
     chosen,
     languages,
+    ownCount: own.filter(({ language }) => language === chosen.language).length,
     order: chapter ? { ...chosen, chapter } : null,
     change: (change) => setTyped({ ...typed, ...change }),
   };
 }
 
 export function ChapterFields({ form }: { form: ChapterForm }): ReactNode {
-  const { chosen, languages, change } = form;
+  const { chosen, languages, ownCount, change } = form;
   const { t } = useTranslation();
 
   return (
@@ -63,6 +78,14 @@ export function ChapterFields({ form }: { form: ChapterForm }): ReactNode {
         <ChapterPickers form={form} />
       </Column>
       <DrawChoices choices={chosen} languages={languages} onChange={change} />
+      {ownCount > 0 && (
+        <SwitchRow
+          title={t('assign.withOwn')}
+          detail={t('assign.withOwnDetail', { number: ownCount })}
+          on={chosen.withOwn}
+          onChange={(withOwn) => change({ withOwn })}
+        />
+      )}
       <SwitchRow
         title={t('assign.personalised')}
         detail={t('assign.personalisedDetail')}

@@ -4,7 +4,6 @@ import type { AskedQuestion } from '@clicker/core/rows/question';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
-import { useAppNavigation } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
 import { NumberBadge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
@@ -20,13 +19,16 @@ import { QuestionPreview } from '../bank/QuestionPreview';
 import { factsOf } from '../homework/facts';
 import { assign, type Plan, type PupilsSet, type Terms } from './plan';
 
-export function Preview({ plan, terms }: { plan: Plan; terms: Terms }): ReactNode {
+interface Props {
+  plan: Plan;
+  terms: Terms;
+  onAssigned: (assignmentId: string) => void;
+}
+
+export function Preview({ plan, terms, onAssigned }: Props): ReactNode {
   const { t } = useTranslation();
   const { now, toasts } = useDevice();
-  const navigation = useAppNavigation();
-  const save = useWrite(assign, (assignmentId) =>
-    navigation.replace('Assignment', { assignmentId }),
-  );
+  const save = useWrite(assign, onAssigned);
 
   function confirm(): void {
     if (canBeDueAt(terms.dueAt, now())) save.mutate({ plan, terms });

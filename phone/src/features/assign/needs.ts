@@ -1,5 +1,5 @@
 import { groupedBy } from '@clicker/core/grouped';
-import { type Needs, RESTED_FOR } from '@clicker/core/homework/question-set';
+import { lastingIdOf, type Needs, RESTED_FOR } from '@clicker/core/homework/question-set';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import { inArray } from 'drizzle-orm';
 import type { Database } from '../../store/store';
@@ -26,17 +26,17 @@ export async function readNeeds(
     const records = await readTopicRecords(db, pupilIds, topicIds);
     const weakTopicIds = topicIds.filter((id) => records.get(id)?.level === 'weak');
     const known = pupilIds.flatMap((id) => knownBy.get(id) ?? []);
-    needs.push({ pupil, weakTopicIds, knownIds: new Set(known.map(({ bankId }) => bankId)) });
+    needs.push({ pupil, weakTopicIds, knownIds: new Set(known.map(({ id }) => id)) });
   }
   return needs;
 }
 
-/** The bank's questions that were answered correctly, by roster entry or student. */
+/** The questions that were answered correctly, by roster entry or student. */
 async function readKnownQuestions(
   db: Database,
   pupils: Enrollment[],
   since: number,
-): Promise<Map<string, { bankId: string }[]>> {
+): Promise<Map<string, { id: string }[]>> {
   const entryIds = pupils.map(({ id }) => id);
   const studentIds = pupils.flatMap(({ studentId }) => studentId ?? []);
   const merged = await db
@@ -45,15 +45,15 @@ async function readKnownQuestions(
     .where(inArray(enrollments.mergedIntoId, entryIds));
   const mergedInto = new Map(merged.map(({ id, mergedIntoId }) => [id, mergedIntoId]));
 
-  const known: { pupilId: string; bankId: string }[] = [];
+  const known: { pupilId: string; id: string }[] = [];
   const inClass = await readRecentAnswers(db, [...entryIds, ...mergedInto.keys()], since);
   for (const { enrollmentId, question, answer } of inClass) {
     const pupilId = mergedInto.get(enrollmentId) ?? enrollmentId;
-    if (answer.correct && question.bankId) known.push({ pupilId, bankId: question.bankId });
+    if (answer.correct) known.push({ pupilId, id: lastingIdOf(question) });
   }
   for (const { studentId, answers } of await readRecentPractice(db, studentIds, since)) {
     for (const { correct, answeredAt, bankId } of answers) {
-      if (correct && answeredAt >= since) known.push({ pupilId: studentId, bankId });
+      if (correct && answeredAt >= since) known.push({ pupilId: studentId, id: bankId });
     }
   }
   return groupedBy(known, ({ pupilId }) => pupilId);

@@ -1,4 +1,3 @@
-import type { BankQuestion } from '@clicker/core/bank/bank-question';
 import { seededRandom } from '@clicker/core/bank/random';
 import { chooseSet, type Needs, NO_NEEDS, type Order } from '@clicker/core/homework/question-set';
 import type { Topic } from '@clicker/core/results/topics';
@@ -12,6 +11,7 @@ import { easiestFirst, readQuestions } from '../bank/bank';
 import { readQuiz } from '../library/quizzes';
 import { readPupils } from '../roster/roster';
 import { readNeeds } from './needs';
+import { readOwnQuestions } from './own-questions';
 
 /** Enough that neighbours get different questions, and few enough to generate at once. */
 const STOCK_PER_TOPIC = 80;
@@ -21,6 +21,8 @@ export interface ChapterOrder extends Order {
   chapter: { name: string; topics: Topic[] };
   language: string;
   personalised: boolean;
+  /** Whether the teacher's own questions are drawn as well as the bank's. */
+  withOwn: boolean;
 }
 
 export interface PupilsSet {
@@ -88,14 +90,14 @@ function isAsOrdered(question: AskedQuestion, { topicId, difficulty }: Order): b
   return isOnTopic && (difficulty === null || question.difficulty === difficulty);
 }
 
-type Stocked = AskedQuestion & BankQuestion;
-
 async function readStock(
   db: Database,
-  { chapter, language, difficulty }: ChapterOrder,
+  { chapter, language, difficulty, withOwn }: ChapterOrder,
   newId: () => string,
-): Promise<Map<string, Stocked[]>> {
-  const stock = new Map<string, Stocked[]>();
+): Promise<Map<string, AskedQuestion[]>> {
+  const stock = new Map<string, AskedQuestion[]>();
+  const topicIds = chapter.topics.map(({ id }) => id);
+  const own = withOwn ? await readOwnQuestions(db, topicIds) : [];
   for (const topic of chapter.topics) {
     const wanted = { topicIds: [topic.id], language, difficulty, count: STOCK_PER_TOPIC };
     const drawn = await readQuestions(db, wanted, newId());
@@ -104,10 +106,11 @@ async function readStock(
       drawn.push(...mixed.filter((question) => question.difficulty !== difficulty));
     }
     const filing = { chapterName: chapter.name, topicName: topic.name };
-    stock.set(
-      topic.id,
-      drawn.map((question) => ({ ...NO_DETAILS, ...question, ...filing, id: newId() })),
-    );
+    const written = own.filter((each) => each.topicId === topic.id && each.language === language);
+    stock.set(topic.id, [
+      ...drawn.map((question) => ({ ...NO_DETAILS, ...question, ...filing, id: newId() })),
+      ...written.map((question) => askedQuestionSchema.parse({ ...question, ...filing })),
+    ]);
   }
   return stock;
 }

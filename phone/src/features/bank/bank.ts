@@ -3,7 +3,7 @@ import type { BankQuestion } from '@clicker/core/bank/bank-question';
 import { type Random, randomBelow, seededRandom } from '@clicker/core/bank/random';
 import type { OutlineItem } from '@clicker/core/curriculum/outline';
 import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
-import { DIFFICULTIES } from '@clicker/core/rows/question-details';
+import { DIFFICULTIES, type QuestionDetails } from '@clicker/core/rows/question-details';
 import { and, eq, inArray } from 'drizzle-orm';
 import { i18n } from '../../i18n/i18n';
 import { downloadedQuestions } from '../../store/content-tables';
@@ -52,10 +52,11 @@ export async function readQuestions(
   return easiestFirst(drawQuestions(wanted, await readSomeDownloaded(db, wanted, random), random));
 }
 
-export function easiestFirst<Question extends BankQuestion>(questions: Question[]): Question[] {
-  return [...questions].sort(
-    (a, b) => DIFFICULTIES.indexOf(a.difficulty) - DIFFICULTIES.indexOf(b.difficulty),
-  );
+export function easiestFirst<Question extends Pick<QuestionDetails, 'difficulty'>>(
+  questions: Question[],
+): Question[] {
+  const rankOf = ({ difficulty }: Question): number => DIFFICULTIES.indexOf(difficulty ?? 'medium');
+  return [...questions].sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 /** Picks among ids, so that a chapter of thousands is never parsed whole. */

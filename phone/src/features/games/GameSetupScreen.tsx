@@ -33,7 +33,7 @@ function Setup(setup: Routes['GameSetup'] & GameSetup): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { scanner } = useHeardClickers();
-  const form = useChapterOrder(taught, syllabuses, undefined);
+  const form = useChapterOrder(taught, syllabuses, { offersOwn: false });
   const [seed] = useState(useDevice().newId);
   const [onTv, setOnTv] = useState(false);
   const start = useWrite(planGame, (plan) => plan && navigation.replace('Game', { plan, onTv }));
