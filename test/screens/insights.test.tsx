@@ -184,7 +184,7 @@ describe('class insights', () => {
     await tap('Class insights');
 
     await tap('Dates: All time');
-    await tap('Last 7 days');
+    await tap('Last 7 days', 'radio');
 
     expect(await text('No results yet')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Fill, Row } from './layout';
+import { Beside } from './layout';
 import { Meter } from './Meter';
 import { Text } from './Text';
 import { space } from './theme';
@@ -23,12 +23,10 @@ export function MeterRow({ title, figure, detail, value, max, start, onPress }: 
     <>
       {start}
       <View style={styles.words}>
-        <Row>
-          <Fill>
-            <Text variant="item">{title}</Text>
-          </Fill>
+        <Beside>
+          <Text variant="item">{title}</Text>
           <Text variant="strong">{figure}</Text>
-        </Row>
+        </Beside>
         <Meter value={value} max={max} />
         {detail ? (
           <Text variant="caption" color="quietText">

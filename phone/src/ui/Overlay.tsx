@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use } from 'react';
 import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { Direction, DirectionContext } from './Direction';
 import { RevealContext } from './Scroller';
+import { AS_SET, TextScaleContext } from './text-size';
 
 /** True below something that covers the screens. A native modal would show through it. */
 export const CoveredContext = createContext(false);
@@ -24,7 +25,10 @@ export function Overlay({ onClose, transparent, children }: Props): ReactNode {
       supportedOrientations={[width > height ? 'landscape' : 'portrait']}
     >
       <Direction direction={use(DirectionContext)} style={StyleSheet.absoluteFill}>
-        <RevealContext value={null}>{children}</RevealContext>
+        {/* It may have been opened from a bar, or from inside something that scrolls. */}
+        <TextScaleContext value={AS_SET}>
+          <RevealContext value={null}>{children}</RevealContext>
+        </TextScaleContext>
       </Direction>
     </Modal>
   );

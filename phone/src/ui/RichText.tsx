@@ -1,10 +1,11 @@
 import { hasFormula, plainText, splitFormulas, type TextPart } from '@clicker/core/bank/formulas';
 import { lazy, memo, type ReactNode, Suspense } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { directionOf, type TextDirection } from '../i18n/direction';
 import { Direction } from './Direction';
 import { Text } from './Text';
-import { type ColorName, type TextVariant, textVariants } from './theme';
+import { useTextSize } from './text-size';
+import type { ColorName, TextVariant } from './theme';
 
 /** MathJax takes a while to start, so it waits for the first formula. */
 const Formula = lazy(() => import('./formula/Formula'));
@@ -26,6 +27,7 @@ export const RichText = memo(function RichText({
   variant = 'body',
   color = 'text',
 }: Props): ReactNode {
+  const { fontSize, maxScale } = useTextSize(variant);
   const direction = directionOf(children);
   if (!hasFormula(children)) {
     return (
@@ -36,6 +38,8 @@ export const RichText = memo(function RichText({
       </Direction>
     );
   }
+
+  const columnGap = SPACE_EM * fontSize * Math.min(PixelRatio.getFontScale(), maxScale);
 
   // Laid out word by word, because Android clips a view inside text when it is taller than the line.
   const drawPart = ({ isFormula, text }: TextPart, key: number): ReactNode =>
@@ -52,11 +56,7 @@ export const RichText = memo(function RichText({
   return (
     <View accessible aria-label={plainText(children)} style={styles.block}>
       {children.split('\n').map((line, lineKey) => (
-        <Direction
-          direction={direction}
-          key={lineKey}
-          style={[styles.line, { columnGap: SPACE_EM * textVariants[variant].fontSize }]}
-        >
+        <Direction direction={direction} key={lineKey} style={[styles.line, { columnGap }]}>
           {wordsOf(line, direction).map((word, wordKey) => (
             <View key={wordKey} style={styles.word}>
               {word.map(drawPart)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Scroller, type ScrollOptions } from './Scroller';
+import { IN_A_BAR, TextScaleContext } from './text-size';
 import { MAX_CONTENT_WIDTH, space } from './theme';
 import { useColors } from './useColors';
 
@@ -34,7 +35,9 @@ export function Screen({
   return (
     <View style={[styles.fill, { paddingBottom: insets.bottom, backgroundColor: colors.ground }]}>
       <View style={[sides, { paddingTop: insets.top, backgroundColor: colors.band }]}>
-        <View style={width}>{top}</View>
+        <TextScaleContext value={IN_A_BAR}>
+          <View style={width}>{top}</View>
+        </TextScaleContext>
       </View>
       {/* Android draws edge to edge, so there too the window keeps its size under a keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, sides]}>

@@ -1,6 +1,7 @@
-import { createContext, type ReactNode, use } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { DirectionContext } from './Direction';
+import { useTextSize } from './text-size';
 import { type ColorName, type TextVariant, textVariants } from './theme';
 import { useColors } from './useColors';
 
@@ -14,12 +15,6 @@ const ARABIC_SCRIPT = /[\u0600-\u06FF]/;
 /** A line takes the direction of its first letter, which may be that of an English name. */
 const RIGHT_TO_LEFT_MARK = '\u200F';
 
-/** Large text settings enlarge text up to this size. Counts start close to it. */
-const LARGEST_FONT_SIZE = 48;
-
-/** True for words that are part of a drawing, which must be the same on every phone. */
-export const FixedTextSize = createContext(false);
-
 interface Props {
   children: string | number;
   variant?: TextVariant;
@@ -32,9 +27,9 @@ interface Props {
 export function Text(props: Props): ReactNode {
   const { children, variant = 'body', color = 'text', centered, lines, role } = props;
   const colors = useColors();
-  const font = textVariants[variant];
-  const lineHeight = lineHeightOf(String(children), variant);
+  const { fontSize, maxScale } = useTextSize(variant);
   const isArabicScript = ARABIC_SCRIPT.test(String(children));
+  const lineHeight = isArabicScript ? undefined : lineHeightOf(variant, fontSize);
   const isFromRight = use(DirectionContext) === 'rtl' && isArabicScript;
   // An iPhone set to Urdu would otherwise swap the halves of "123 456".
   const writingDirection = isArabicScript ? 'auto' : 'ltr';
@@ -42,13 +37,13 @@ export function Text(props: Props): ReactNode {
   return (
     <NativeText
       role={role}
-      allowFontScaling={!use(FixedTextSize)}
+      allowFontScaling={maxScale > 1}
       numberOfLines={lines}
-      maxFontSizeMultiplier={Math.max(1, LARGEST_FONT_SIZE / font.fontSize)}
+      maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
-        font,
-        { lineHeight, writingDirection, color: colors[color] },
+        textVariants[variant],
+        { fontSize, lineHeight, writingDirection, color: colors[color] },
         centered && styles.centered,
       ]}
     >
@@ -57,10 +52,9 @@ export function Text(props: Props): ReactNode {
   );
 }
 
-function lineHeightOf(text: string, variant: TextVariant): number | undefined {
-  if (ARABIC_SCRIPT.test(text)) return undefined;
+function lineHeightOf(variant: TextVariant, fontSize: number): number {
   const ratio = variant === 'count' || variant === 'clock' ? DIGITS_LINE_HEIGHT : LINE_HEIGHT;
-  return Math.round(textVariants[variant].fontSize * ratio);
+  return Math.round(fontSize * ratio);
 }
 
 const styles = StyleSheet.create({

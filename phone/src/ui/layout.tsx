@@ -37,20 +37,20 @@ export function Grow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.grow}>{children}</View>;
 }
 
-/** Words with a button beside them, or below them when text is large. */
-export function WordsAndAction({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const [words, action] = children;
+/** Words, and something smaller beside them. It goes below them when text is large. */
+export function Beside({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const [words, aside] = children;
   if (useHasLargeText())
     return (
       <Column gap="none">
         {words}
-        {action}
+        <Row>{aside}</Row>
       </Column>
     );
   return (
     <Row>
       <Fill>{words}</Fill>
-      {action}
+      {aside}
     </Row>
   );
 }

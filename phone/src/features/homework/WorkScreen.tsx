@@ -9,7 +9,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Smartphone, Timer } from '../../ui/icons';
-import { Column, Fill, Row } from '../../ui/layout';
+import { Beside, Column } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
@@ -73,8 +73,8 @@ function Heading({ work }: { work: WholeWork }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column padded>
-      <Row gap="page">
-        <Fill>
+      <Beside>
+        <Column gap="none">
           <Text variant="strong">{factsOf({ ...assignment, questions }, t)}</Text>
           <Text variant="caption" color="quietText">
             {t('homework.due', { at: assignment.dueAt })}
@@ -84,9 +84,9 @@ function Heading({ work }: { work: WholeWork }): ReactNode {
               {t('homework.handedIn', { at: submittedAt })}
             </Text>
           )}
-        </Fill>
+        </Column>
         <WorkStatus work={work} />
-      </Row>
+      </Beside>
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { FilterButton } from '../../ui/FilterButton';
 import { PickerField } from '../../ui/form/PickerField';
 import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
+import { RadioRow } from '../../ui/ListRow';
 import { Picker } from '../../ui/Picker';
 import { lastDays, type Period, periodBetween, periodText } from './period';
 
@@ -38,10 +38,11 @@ export function PeriodButton({ value, onChange }: Props): ReactNode {
       />
       {open && (
         <Picker title={t('period.title')} scrolls onClose={() => setOpen(false)}>
-          <ListRow title={t('period.all')} onPress={() => pick(null)} />
+          <RadioRow on={value === null} title={t('period.all')} onPress={() => pick(null)} />
           {USUAL_DAYS.map((days) => (
-            <ListRow
+            <RadioRow
               key={days}
+              on={periodText(lastDays(days, now()), t) === periodText(value, t)}
               title={t('period.last', { days })}
               onPress={() => pick(lastDays(days, now()))}
             />

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { ChoiceMark } from '../../ui/ChoiceMark';
-import { Column, WordsAndAction } from '../../ui/layout';
+import { Column, Beside } from '../../ui/layout';
 import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
 import { choiceText } from '../results/choice-text';
@@ -50,7 +50,7 @@ export function MarkByHand(): ReactNode {
         <UnsavedBanner />
         <Column padded gap="none">
           <RichText variant="strong">{question.stem}</RichText>
-          <WordsAndAction>
+          <Beside>
             <Text variant="caption" color="quietText">
               {t('byHand.hint', { letter, text: plainText(choiceText(question, choice, t)) })}
             </Text>
@@ -60,7 +60,7 @@ export function MarkByHand(): ReactNode {
               disabled={silentIds.length === 0}
               onPress={() => mark(silentIds)}
             />
-          </WordsAndAction>
+          </Beside>
         </Column>
       </PupilGrid>
       <ChoicePalette value={choice} onChange={setChoice} />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Eye, Tv } from '../../ui/icons';
-import { Column, Fill, Grow, Row } from '../../ui/layout';
+import { Beside, Column, Grow, Row } from '../../ui/layout';
 import { RichText } from '../../ui/RichText';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
@@ -102,14 +102,12 @@ function Answers(): ReactNode {
         {!choicesShown && (
           <Button kind="plain" icon={Eye} label={t('live.showBars')} onPress={stopMirroring} />
         )}
-        <Row>
-          <Fill>
-            <Text variant="strong" role="heading">
-              {t('live.whoAnswered')}
-            </Text>
-          </Fill>
+        <Beside>
+          <Text variant="strong" role="heading">
+            {t('live.whoAnswered')}
+          </Text>
           <AttendanceButton />
-        </Row>
+        </Beside>
         {grid}
       </Column>
       <LowBatteryBanner

@@ -1,8 +1,9 @@
-import { type ReactNode, use, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { FixedTextSize, Text } from '../Text';
-import { type ColorName, type TextVariant, textVariants } from '../theme';
+import { Text } from '../Text';
+import { useTextSize } from '../text-size';
+import type { ColorName, TextVariant } from '../theme';
 import { useColors } from '../useColors';
 import { typeset } from './typeset';
 
@@ -20,13 +21,13 @@ interface Props {
 
 export default function Formula({ tex, variant, color }: Props): ReactNode {
   const colors = useColors();
-  const window = useWindowDimensions();
-  const fontScale = use(FixedTextSize) ? 1 : window.fontScale;
+  const { fontScale } = useWindowDimensions();
+  const { fontSize, maxScale } = useTextSize(variant);
   const drawn = useMemo(() => typeset(tex), [tex]);
   if (!drawn) return <Text variant={variant} color={color}>{`\\(${tex}\\)`}</Text>;
 
   const { svg, width, height, depth } = drawn;
-  const em = textVariants[variant].fontSize * fontScale * ENLARGEMENT;
+  const em = fontSize * Math.min(fontScale, maxScale) * ENLARGEMENT;
   // Its row centres it. Padding the shorter side puts its baseline on the text's.
   const lopsidedness = (height - 2 * (depth + MIDDLE_OF_LINE)) * em;
   const padding = {

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { FigureView } from '../../../ui/FigureView';
 import { RichText } from '../../../ui/RichText';
-import { FixedTextSize } from '../../../ui/Text';
+import { FIXED, TextScaleContext } from '../../../ui/text-size';
 import { INK_COLORS } from './inks';
 import { useBoardPicture } from './useBoardPicture';
 
@@ -17,11 +17,11 @@ export function WrittenText({ shape, camera }: { shape: TextShape; camera: Camer
 
   return (
     <View style={[styles.text, { transform: [{ translateX }, { translateY }, { scale }] }]}>
-      <FixedTextSize value>
+      <TextScaleContext value={FIXED}>
         <RichText variant="heading" color={INK_COLORS[shape.ink]}>
           {shape.text}
         </RichText>
-      </FixedTextSize>
+      </TextScaleContext>
       <FigureView figure={shape.figure} />
       {shape.pictureId ? <QuestionPicture id={shape.pictureId} /> : null}
     </View>
