@@ -19,7 +19,6 @@ import { NewPlanScreen } from '../features/lesson-plans/NewPlanScreen';
 import { PlansScreen } from '../features/lesson-plans/PlansScreen';
 import { EditFolderScreen } from '../features/library/EditFolderScreen';
 import { FolderScreen } from '../features/library/FolderScreen';
-import { FoldersScreen } from '../features/library/FoldersScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { QuizActionsScreen } from '../features/library/QuizActionsScreen';
 import { SearchQuizzesScreen } from '../features/library/SearchQuizzesScreen';
@@ -50,6 +49,7 @@ import { staffScreens } from './staff-screens';
 // These import the question bank, MathJax or Reanimated, which are too large to load while the app starts.
 const AssignScreen = lazy(() => import('../features/assign/AssignScreen'));
 const BoardScreen = lazy(() => import('../features/whiteboard/BoardScreen'));
+const FoldersScreen = lazy(() => import('../features/library/FoldersScreen'));
 const PlanScreen = lazy(() => import('../features/lesson-plans/PlanScreen'));
 
 export function TeacherNavigator(): ReactNode {

@@ -1,16 +1,16 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
-import { type ReactNode, useState } from 'react';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useConfirm } from '../../ui/Confirm';
 import { IconButton } from '../../ui/IconButton';
 import { ArrowUpDown, BookOpen, Trash } from '../../ui/icons';
-import { Column } from '../../ui/layout';
+import { Spinner } from '../../ui/Loading';
 import { Picker } from '../../ui/Picker';
-import { Reorderable } from '../../ui/Reorderable';
-import { Text } from '../../ui/Text';
 import { isBlank, type QuestionForm } from './question-form';
+
+/** It imports Reanimated, which is too large to load while the app starts. */
+const ReorderQuestions = lazy(() => import('./ReorderQuestions'));
 
 interface Props {
   quizId: string;
@@ -26,7 +26,6 @@ export function QuestionActions({ quizId, questions, shown, onChange }: Props): 
   const confirm = useConfirm();
   const [reordering, setReordering] = useState(false);
   const room = MAX_QUESTIONS - questions.filter((question) => !isBlank(question)).length;
-  const nameOf = ({ stem }: QuestionForm): string => plainText(stem) || t('quiz.emptyQuestion');
 
   function confirmRemoval(): void {
     confirm({
@@ -62,17 +61,12 @@ export function QuestionActions({ quizId, questions, shown, onChange }: Props): 
       )}
       {reordering && (
         <Picker title={t('quiz.reorder')} onClose={() => setReordering(false)}>
-          <Reorderable
-            items={questions}
-            keyOf={({ id }) => id}
-            nameOf={nameOf}
-            renderItem={(question) => (
-              <Column padded>
-                <Text lines={2}>{nameOf(question)}</Text>
-              </Column>
-            )}
-            onReorder={(reordered) => onChange(reordered, shown)}
-          />
+          <Suspense fallback={<Spinner />}>
+            <ReorderQuestions
+              questions={questions}
+              onReorder={(reordered) => onChange(reordered, shown)}
+            />
+          </Suspense>
         </Picker>
       )}
     </>

@@ -13,7 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { readFolders, reorderFolders } from './folders';
 
-export function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode {
+export default function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode {
   const { t } = useTranslation();
   const folders = useRead(readFolders);
   const reorder = useWrite(reorderFolders);
