@@ -15,8 +15,12 @@ const UNCOMPILED = [
   'uuid',
 ];
 
-/** The screens are the same code on both systems, so iOS repeats only the acceptance and device tests. */
-const ON_IOS = ['**/test/acceptance/*.test.tsx', '**/phone/src/**/*.test.tsx'];
+/** The screens are the same code on both systems, so iOS repeats only the lesson and the device tests. */
+const ON_IOS = [
+  '**/acceptance/{offline-live-session,sync-on-reconnect,bluetooth-denied}.test.tsx',
+  '**/acceptance/{duplicate-press,second-response,idk-answer}.test.tsx',
+  '**/phone/src/**/*.test.tsx',
+];
 
 function project(platform, testMatch) {
   const babel = {

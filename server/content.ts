@@ -1,15 +1,3 @@
-import { UnreadableFile } from '@clicker/core/spreadsheets/unreadable-file';
-import { program } from './src/content-team/commands';
-import { ContentError } from './src/content-team/content-error';
-import { describeFileProblem } from './src/content-team/problem-messages';
-import { remark } from './src/content-team/terminal';
+import { runContentCommand } from './src/content-team/run-command';
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (error instanceof ContentError) remark(error.message);
-  else if (error instanceof UnreadableFile)
-    remark(`Nothing was imported. ${describeFileProblem(error.problem)}`);
-  else throw error;
-  process.exitCode = 1;
-}
+process.exitCode = await runContentCommand(process.argv.slice(2));

@@ -1,6 +1,7 @@
 import { MINUTE } from '@clicker/core/durations';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { aDoubt, jobOutcome, startJob } from '../support/ai';
+import { inProcess } from '../support/content-in-process';
 import { contentTeamOf } from '../support/content-team';
 import { anAssignment, aStart } from '../support/homework';
 import { modelAnswering } from '../support/model-server';
@@ -81,7 +82,7 @@ test('the content team reads reported replies, and no others', async () => {
     ],
   });
 
-  const { stdout } = await contentTeamOf(server).run('tutor-reports');
+  const { stdout } = await contentTeamOf(server, inProcess).run('tutor-reports');
 
   expect(stdout).toMatch(/Wrong answer.*1\. It is 5\./s);
   expect(stdout).not.toMatch(/Private|Asha/);

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { commandFor } from '@clicker/server/admin/commands';
 import { readRow } from '@clicker/server/sync/read-rows';
 import { classRules } from '@clicker/server/tables/classes';
 import { afterAll, expect, test } from 'vitest';
@@ -15,7 +16,11 @@ const server = await startServer();
 const { signUp } = callerOf(server);
 afterAll(server.stop);
 
-async function admin(...words) {
+function admin(...words) {
+  return commandFor(words).run(server.db, words[1]);
+}
+
+async function throughNpm(...words) {
   const env = { ...process.env, DATABASE_URL: server.databaseUrl };
   const command = ['run', '--silent', 'admin', '--', ...words];
   return (await promisify(execFile)('npm', command, { env })).stdout;
@@ -25,7 +30,7 @@ test('granted Pro reaches a phone that has already synced', async () => {
   const teacher = await signUpTeacher(server);
   const { cursor } = await teacher.pull();
 
-  await admin('grant-pro', teacher.credentials.email.toUpperCase());
+  await throughNpm('grant-pro', teacher.credentials.email.toUpperCase());
 
   const { rows } = await teacher.pull({ since: cursor });
   expect(rows.users).toEqual([{ ...teacher.user, pro: true }]);
@@ -126,7 +131,7 @@ test.each([
   [['find-school', 'Atlantis'], /^No school's name/],
   [['invite-principal', 'Hill View'], /^No school has the id/],
 ])('%j fails with advice', async (words, advice) => {
-  await expect(admin(...words)).rejects.toMatchObject({
+  await expect(throughNpm(...words)).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringMatching(advice),
   });

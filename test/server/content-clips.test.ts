@@ -4,6 +4,7 @@ import { drawQuestions } from '@clicker/content/bank';
 import { contentEndpoints } from '@clicker/core/api/content';
 import { seededRandom } from '@clicker/core/bank/random';
 import { afterAll, describe, expect, test } from 'vitest';
+import { inProcess } from '../support/content-in-process';
 import { contentTeamOf, downloadPages } from '../support/content-team';
 import { startServer } from '../support/server';
 import { signUpTeacher } from '../support/server-client';
@@ -11,7 +12,7 @@ import { csv } from '../support/spreadsheets';
 
 const server = await startServer();
 const teacher = await signUpTeacher(server);
-const { run, runOn } = contentTeamOf(server);
+const { run, runOn } = contentTeamOf(server, inProcess);
 afterAll(server.stop);
 
 const MP4 = Buffer.concat([Buffer.from('\0\0\0\x10ftypisom\0\0\0\0'), randomBytes(4000)]);

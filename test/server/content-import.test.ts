@@ -2,6 +2,7 @@ import { contentEndpoints } from '@clicker/core/api/content';
 import { importedChapters } from '@clicker/server/tables/imported-chapters';
 import { importedQuestions } from '@clicker/server/tables/imported-questions';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { inProcess } from '../support/content-in-process';
 import { contentTeamOf, downloadPages } from '../support/content-team';
 import { startServer } from '../support/server';
 import { signUpTeacher } from '../support/server-client';
@@ -9,7 +10,7 @@ import { csv, xlsx } from '../support/spreadsheets';
 
 const server = await startServer();
 const teacher = await signUpTeacher(server);
-const { run, runOn } = contentTeamOf(server);
+const { run, runOn } = contentTeamOf(server, inProcess);
 afterAll(server.stop);
 
 beforeEach(async () => {

@@ -3,6 +3,7 @@ import { seededRandom } from '@clicker/core/bank/random';
 import { MAX_REPORTS_PER_ACCOUNT } from '@clicker/core/rows/question-report';
 import { questionReports } from '@clicker/server/tables/question-reports';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { inProcess } from '../support/content-in-process';
 import { contentTeamOf, downloadPages } from '../support/content-team';
 import { aReport, edited, several } from '../support/rows';
 import { erase, openClass } from '../support/school';
@@ -12,7 +13,7 @@ import { csv } from '../support/spreadsheets';
 
 const server = await startServer();
 const teacher = await signUpTeacher(server);
-const { run, runOn } = contentTeamOf(server);
+const { run, runOn } = contentTeamOf(server, inProcess);
 afterAll(server.stop);
 
 beforeEach(async () => {

@@ -6,23 +6,24 @@ import { contentEndpoints } from '@clicker/core/api/content';
 import type { TestServer } from './server';
 import type { Client } from './server-client';
 
-/** Runs `npm run content` with the server's database and files. */
-export function contentTeamOf(server: Pick<TestServer, 'databaseUrl' | 'filesFolder'>) {
-  const env = {
-    ...process.env,
-    DATABASE_URL: server.databaseUrl,
-    FILES_FOLDER: server.filesFolder,
-  };
+function throughNpm(words: string[], settings: Record<string, string>) {
+  return new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) => {
+    execFile(
+      'npm',
+      ['run', '--silent', 'content', '--', ...words],
+      { env: { ...process.env, ...settings } },
+      (error, stdout, stderr) => resolve({ code: error ? error.code : 0, stdout, stderr }),
+    );
+  });
+}
 
+/** Runs the content team's commands with the server's database and files. */
+export function contentTeamOf(
+  server: Pick<TestServer, 'databaseUrl' | 'filesFolder'>,
+  runner = throughNpm,
+) {
   function run(...words: string[]) {
-    return new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) => {
-      execFile(
-        'npm',
-        ['run', '--silent', 'content', '--', ...words],
-        { env },
-        (error, stdout, stderr) => resolve({ code: error ? error.code : 0, stdout, stderr }),
-      );
-    });
+    return runner(words, { DATABASE_URL: server.databaseUrl, FILES_FOLDER: server.filesFolder });
   }
 
   async function runOn(bytes: Uint8Array, ...words: string[]) {

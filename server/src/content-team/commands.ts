@@ -10,14 +10,12 @@ import { withStorage } from './storage';
 import { printTutorReports } from './tutor-reports';
 import { withdraw } from './withdraw';
 
-const WRONG_USAGE = 2;
-
 // A command that needs the templates loads them when it runs, so that the others start without.
 
 export const program = new Command('npm run content --')
   .description("The content team's commands. See docs/content-team.md.")
   .showHelpAfterError()
-  .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : WRONG_USAGE));
+  .exitOverride();
 
 program
   .command('import <file>')

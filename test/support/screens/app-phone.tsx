@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { authEndpoints } from '@clicker/core/api/auth';
 import { App } from '@clicker/phone/src/App';
+import { Accounts } from '@clicker/phone/src/features/accounts/accounts';
 import { syncInBackground } from '@clicker/phone/src/features/accounts/accounts-in-use';
 import { formDrafts } from '@clicker/phone/src/store/draft-tables';
 import { Store } from '@clicker/phone/src/store/store';
@@ -148,6 +150,14 @@ export class AppPhone {
 
   constructor() {
     phones.push(this);
+  }
+
+  /** Signs in and syncs with no screen, which most tests have no need to draw. */
+  async signInUnseen(credentials) {
+    const accounts = new Accounts(this.device, () => undefined);
+    await accounts.enter(await accounts.api.call(authEndpoints.signIn, credentials));
+    await accounts.sync();
+    await accounts.close();
   }
 
   /** Only one app is on the screen at a time, so this kills any other with no chance to save. */

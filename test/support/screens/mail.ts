@@ -4,7 +4,7 @@
  */
 export async function mailedCode(email: string) {
   const response = await fetch(
-    `${process.env.TEST_MAIL_URL}/code?email=${encodeURIComponent(email)}`,
+    `${process.env.TEST_BACKSTAGE_URL}/code?email=${encodeURIComponent(email)}`,
   );
   const text = await response.text();
   if (!response.ok) throw new Error(text);

@@ -1,12 +1,8 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { aTeacherWithAClass } from './teacher';
 import { openTab, tap, text } from './user';
 
-/** Through the operator's own command. */
 async function grantPro({ credentials, phone }) {
-  const env = { ...process.env, DATABASE_URL: process.env.TEST_DATABASE_URL };
-  await promisify(execFile)('npm', ['run', 'admin', '--', 'grant-pro', credentials.email], { env });
+  await fetch(`${process.env.TEST_BACKSTAGE_URL}/pro`, { method: 'POST', body: credentials.email });
   phone.network.connect();
 }
 

@@ -1,7 +1,7 @@
 import { aClass, aKit, anEnrollment, aQuestion, aQuiz } from '../rows';
 import { signUpTeacher } from '../server-client';
 import { AppPhone, server } from './app-phone';
-import { openTab, signIn, tap, text, screen, waitFor } from './user';
+import { openTab, tap, text, screen, waitFor } from './user';
 
 export function upTo(count: number) {
   return Array.from({ length: count }, (_empty, index) => index + 1);
@@ -46,8 +46,8 @@ export async function aTeacher(rowsOf = () => ({})) {
 
 export async function aPhoneSignedIn(credentials) {
   const phone = new AppPhone();
+  await phone.signInUnseen(credentials);
   await phone.launch();
-  await signIn(credentials);
   await text('Up to date');
   return phone;
 }
