@@ -201,7 +201,7 @@ describe('import-chapters', () => {
 test.each([[[]], [['publish']], [['import']], [['attach-clip', 'clip.mp4']]])(
   '%j is answered with the usage',
   async (words) => {
-    expect(await run(...words)).toEqual({
+    expect(await contentTeamOf(server).run(...words)).toEqual({
       code: 2,
       stdout: '',
       stderr: expect.stringContaining('Usage: npm run content'),
