@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { AppState, StyleSheet } from 'react-native';
+import { AppState, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Device } from './device/device';
@@ -23,6 +23,7 @@ import { ErrorScreen } from './ui/ErrorScreen';
 import { Loading } from './ui/Loading';
 import { MotionProvider } from './ui/Motion';
 import { Screen } from './ui/Screen';
+import { FontScaleContext } from './ui/text-size';
 
 /** Screens read SQLite, not the network: there is nothing to wait for, retry or keep in a cache. */
 const LOCAL = { networkMode: 'always', retry: false, gcTime: 0 } as const;
@@ -64,16 +65,22 @@ export function App({ device }: { device: Device }): ReactNode {
 }
 
 function Frame(): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const { language } = useTranslation().i18n;
   const accounts = useAccounts();
   return (
-    <Direction direction={i18n.dir(language)} style={StyleSheet.absoluteFill}>
-      <ErrorBoundary FallbackComponent={ErrorScreen} onError={() => void accounts.endLiveSession()}>
-        <ConfirmProvider>
-          <Root />
-        </ConfirmProvider>
-      </ErrorBoundary>
-    </Direction>
+    <FontScaleContext value={fontScale}>
+      <Direction direction={i18n.dir(language)} style={StyleSheet.absoluteFill}>
+        <ErrorBoundary
+          FallbackComponent={ErrorScreen}
+          onError={() => void accounts.endLiveSession()}
+        >
+          <ConfirmProvider>
+            <Root />
+          </ConfirmProvider>
+        </ErrorBoundary>
+      </Direction>
+    </FontScaleContext>
   );
 }
 

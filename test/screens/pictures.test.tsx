@@ -68,6 +68,8 @@ test('a camera denied for good offers the settings', async () => {
 describe('a photo taken while Android killed the app', () => {
   async function takeUpTheOffer() {
     const { phone } = await editOffline();
+    await tap('Camera');
+    await waitFor(() => expect(phone.picked).toEqual(['camera']));
     phone.strandedPhoto = PHOTO;
     await phone.launch();
     await openTab('Library');
@@ -79,6 +81,19 @@ describe('a photo taken while Android killed the app', () => {
     await takeUpTheOffer();
 
     expect(await spoken(PICTURE)).toBeOnTheScreen();
+  });
+
+  test('is not offered to someone who did not take it', async () => {
+    const { phone } = await editOffline();
+    phone.strandedPhoto = PHOTO;
+
+    await phone.launch();
+    await openTab('Library');
+    await tap('Times tables');
+    await tap('Add question');
+    await text('Camera');
+
+    expect(screen.queryByText('Use the photo you took')).toBeNull();
   });
 
   test('is not offered for a second question', async () => {

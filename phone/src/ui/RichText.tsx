@@ -1,10 +1,10 @@
 import { hasFormula, plainText, splitFormulas, type TextPart } from '@clicker/core/bank/formulas';
 import { lazy, memo, type ReactNode, Suspense } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { directionOf, type TextDirection } from '../i18n/direction';
 import { Direction } from './Direction';
 import { Text } from './Text';
-import { useTextSize } from './text-size';
+import { useFontSize } from './text-size';
 import type { ColorName, TextVariant } from './theme';
 
 /** MathJax takes a while to start, so it waits for the first formula. */
@@ -27,7 +27,7 @@ export const RichText = memo(function RichText({
   variant = 'body',
   color = 'text',
 }: Props): ReactNode {
-  const { fontSize, maxScale } = useTextSize(variant);
+  const columnGap = SPACE_EM * useFontSize(variant);
   const direction = directionOf(children);
   if (!hasFormula(children)) {
     return (
@@ -38,8 +38,6 @@ export const RichText = memo(function RichText({
       </Direction>
     );
   }
-
-  const columnGap = SPACE_EM * fontSize * Math.min(PixelRatio.getFontScale(), maxScale);
 
   // Laid out word by word, because Android clips a view inside text when it is taller than the line.
   const drawPart = ({ isFormula, text }: TextPart, key: number): ReactNode =>

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Scroller, type ScrollOptions } from './Scroller';
+import { Scroller, type ScrollerHandle, type ScrollOptions } from './Scroller';
 import { IN_A_BAR, TextScaleContext } from './text-size';
 import { MAX_CONTENT_WIDTH, space } from './theme';
 import { useColors } from './useColors';
@@ -31,6 +31,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const sides = { paddingHorizontal: Math.max(insets.left, insets.right) };
   const width = !wide && styles.readable;
+  const scroller = useRef<ScrollerHandle>(null);
+  // A second press of Save finds the same errors, which may have been scrolled away since.
+  const revealFirstError = (): void => scroller.current?.revealFirstError();
 
   return (
     <View style={[styles.fill, { paddingBottom: insets.bottom, backgroundColor: colors.ground }]}>
@@ -42,13 +45,17 @@ export function Screen({
       {/* Android draws edge to edge, so there too the window keeps its size under a keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, sides]}>
         {scrolls ? (
-          <Scroller {...scrollOptions} style={width}>
+          <Scroller ref={scroller} {...scrollOptions} style={width}>
             {children}
           </Scroller>
         ) : (
           <View style={[styles.fill, width]}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, width]}>{footer}</View> : null}
+        {footer ? (
+          <View onTouchEnd={revealFirstError} style={[styles.footer, width]}>
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,4 +1,11 @@
-import { createContext, type ReactNode, useLayoutEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import {
   type LayoutChangeEvent,
   RefreshControl,
@@ -15,10 +22,15 @@ import { space } from './theme';
 /** Room above an error for the field that it is about. */
 const FIELD_HEIGHT = 100;
 
-/** Scrolls a view into sight. Null where nothing scrolls. */
-export const RevealContext = createContext<((view: View) => void) | null>(null);
+/** Takes an error that has appeared, and gives a function for when it goes. Null where nothing scrolls. */
+export const RevealContext = createContext<((error: View) => () => void) | null>(null);
+
+export interface ScrollerHandle {
+  revealFirstError: () => void;
+}
 
 interface Props {
+  ref: Ref<ScrollerHandle>;
   children: ReactNode;
   style: StyleProp<ViewStyle>;
   /** Each change of it scrolls back to the top. */
@@ -28,16 +40,18 @@ interface Props {
   pullToRefresh?: PullToRefresh;
 }
 
-export type ScrollOptions = Omit<Props, 'children' | 'style'>;
+export type ScrollOptions = Omit<Props, 'ref' | 'children' | 'style'>;
 
 /** The part of a `Screen` that scrolls. */
 export function Scroller(props: Props): ReactNode {
-  const { children, style, scrollKey, keepsEndInSight, pullToRefresh } = props;
+  const { ref, children, style, scrollKey, keepsEndInSight, pullToRefresh } = props;
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const inSight = useRef({ top: 0, height: Infinity });
+  const errors = useRef(new Set<View>());
 
+  useImperativeHandle(ref, () => ({ revealFirstError: () => void revealFirstError() }));
   useLayoutEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [scrollKey]);
 
   function followEnd(): void {
@@ -49,14 +63,26 @@ export function Scroller(props: Props): ReactNode {
     followEnd();
   }
 
-  function reveal(view: View): void {
-    if (!content.current) return;
-    view.measureLayout(content.current, (_x, y, _width, height) => {
-      const highest = y - FIELD_HEIGHT;
-      const lowest = y + height + space.page - inSight.current.height;
-      const top = Math.max(0, lowest, Math.min(inSight.current.top, highest));
-      scroller.current?.scrollTo({ y: top, animated });
-    });
+  async function revealFirstError(): Promise<void> {
+    const parent = content.current;
+    if (!parent) return;
+    const spans = await Promise.all([...errors.current].map((error) => spanOf(error, parent)));
+    const [first] = spans.sort((a, b) => a.top - b.top);
+    if (!first) return;
+
+    const { top, height } = inSight.current;
+    const y = Math.max(
+      0,
+      first.bottom + space.page - height,
+      Math.min(top, first.top - FIELD_HEIGHT),
+    );
+    scroller.current?.scrollTo({ y, animated });
+  }
+
+  function reveal(error: View): () => void {
+    errors.current.add(error);
+    void revealFirstError();
+    return () => errors.current.delete(error);
   }
 
   return (
@@ -75,6 +101,14 @@ export function Scroller(props: Props): ReactNode {
       </View>
     </ScrollView>
   );
+}
+
+function spanOf(view: View, parent: View): Promise<{ top: number; bottom: number }> {
+  return new Promise((resolve) => {
+    view.measureLayout(parent, (_left, top, _width, height) =>
+      resolve({ top, bottom: top + height }),
+    );
+  });
 }
 
 const styles = StyleSheet.create({

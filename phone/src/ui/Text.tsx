@@ -1,7 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { DirectionContext } from './Direction';
-import { useTextSize } from './text-size';
+import { useFontSize } from './text-size';
 import { type ColorName, type TextVariant, textVariants } from './theme';
 import { useColors } from './useColors';
 
@@ -27,7 +27,7 @@ interface Props {
 export function Text(props: Props): ReactNode {
   const { children, variant = 'body', color = 'text', centered, lines, role } = props;
   const colors = useColors();
-  const { fontSize, maxScale } = useTextSize(variant);
+  const fontSize = useFontSize(variant);
   const isArabicScript = ARABIC_SCRIPT.test(String(children));
   const lineHeight = isArabicScript ? undefined : lineHeightOf(variant, fontSize);
   const isFromRight = use(DirectionContext) === 'rtl' && isArabicScript;
@@ -37,9 +37,9 @@ export function Text(props: Props): ReactNode {
   return (
     <NativeText
       role={role}
-      allowFontScaling={maxScale > 1}
+      // The size has the phone's setting in it. Android would cap the letters but not the line.
+      allowFontScaling={false}
       numberOfLines={lines}
-      maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
         textVariants[variant],

@@ -21,8 +21,12 @@ export const IN_A_BAR: TextScale = { zoom: 1, limit: 1.3 };
 
 export const TextScaleContext = createContext(AS_SET);
 
-export function useTextSize(variant: TextVariant): { fontSize: number; maxScale: number } {
+/** The phone's large text setting, as a multiple of the usual size. */
+export const FontScaleContext = createContext(1);
+
+export function useFontSize(variant: TextVariant): number {
   const { zoom, limit } = use(TextScaleContext);
-  const fontSize = textVariants[variant].fontSize * zoom;
-  return { fontSize, maxScale: Math.max(1, Math.min(limit, LARGEST_FONT_SIZE / fontSize)) };
+  const usual = textVariants[variant].fontSize * zoom;
+  const most = Math.max(usual, Math.min(usual * limit, LARGEST_FONT_SIZE));
+  return limit === 1 ? usual : Math.min(usual * use(FontScaleContext), most);
 }

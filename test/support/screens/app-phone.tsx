@@ -64,6 +64,8 @@ export class AppPhone {
   nextFile = { outcome: 'cancelled' };
   nextPicture = { outcome: 'cancelled' };
   strandedPhoto = null;
+  /** Where the app has asked for a picture from. */
+  picked = [];
 
   private folder = mkdtempSync(join(tmpdir(), 'clicker-app-'));
   private connections = [];
@@ -112,7 +114,10 @@ export class AppPhone {
       openSettings: () => this.radio.openSettings('app'),
     },
     pictures: {
-      pick: async () => this.nextPicture,
+      pick: async (source) => {
+        this.picked.push(source);
+        return this.nextPicture;
+      },
       recover: async () => this.strandedPhoto,
       openSettings: () => this.radio.openSettings('app'),
     },

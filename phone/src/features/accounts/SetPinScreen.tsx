@@ -1,4 +1,4 @@
-import { pin } from '@clicker/core/accounts/pin';
+import { needsPin, pin } from '@clicker/core/accounts/pin';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -25,7 +25,12 @@ export function SetPinScreen({ route, navigation }: ScreenProps<'SetPin'>): Reac
   const { t } = useTranslation();
   const accounts = useAccounts();
   const account = useAccount();
-  const [mayChange, setMayChange] = useState(!useHasPin(account));
+  const hasPin = useHasPin(account);
+  const [mayChange, setMayChange] = useState(!hasPin);
+  const remove = useWrite(
+    () => accounts.removePin(account),
+    () => navigation.goBack(),
+  );
   const lock = useWrite(() => accounts.lock());
 
   if (!mayChange) {
@@ -41,7 +46,11 @@ export function SetPinScreen({ route, navigation }: ScreenProps<'SetPin'>): Reac
     <PinForm
       top={<BackBar title={t('pin.set')} />}
       onSet={() => (route.params.thenSwitch ? lock.mutate() : navigation.goBack())}
-    />
+    >
+      {hasPin && !needsPin(account.role) && (
+        <Button kind="plain" label={t('pin.remove')} onPress={remove.mutate} />
+      )}
+    </PinForm>
   );
 }
 
@@ -61,7 +70,13 @@ export function RequiredPinScreen(): ReactNode {
   );
 }
 
-function PinForm({ top, onSet }: { top: ReactNode; onSet?: () => void }): ReactNode {
+interface FormProps {
+  top: ReactNode;
+  onSet?: () => void;
+  children?: ReactNode;
+}
+
+function PinForm({ top, onSet, children }: FormProps): ReactNode {
   const { t } = useTranslation();
   const accounts = useAccounts();
   const account = useAccount();
@@ -84,6 +99,7 @@ function PinForm({ top, onSet }: { top: ReactNode; onSet?: () => void }): ReactN
           hint={t('pin.hint')}
         />
         <TextField control={form.control} name="again" kind="pin" label={t('pin.again')} />
+        {children}
       </Column>
     </Screen>
   );

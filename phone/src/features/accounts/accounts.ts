@@ -24,6 +24,12 @@ interface AccountsState {
   /** Null while the phone asks who is using it. */
   current: Account | null;
   idsWithPin: string[];
+  /** Signed in, but their files did not open. They are tried again at the next launch. */
+  unopenedIds: string[];
+}
+
+export function isShared({ all, unopenedIds }: AccountsState): boolean {
+  return all.length + unopenedIds.length > 1;
 }
 
 /** An adult's account always is, on a shared phone. A student's is once they have set one. */
@@ -33,13 +39,16 @@ export function isBehindPin({ id, role }: Account, { idsWithPin }: AccountsState
 
 /** Everyone who is signed in on this phone. All of them sync, whoever is using it. */
 export class Accounts {
-  readonly state = createStore<AccountsState>(() => ({ all: [], current: null, idsWithPin: [] }));
+  readonly state = createStore<AccountsState>(() => ({
+    all: [],
+    current: null,
+    idsWithPin: [],
+    unopenedIds: [],
+  }));
   readonly api: Api;
 
   private readonly device: AccountDevice;
   private readonly surroundings: Surroundings;
-  /** Signed in, but their files did not open. They are tried again at the next launch. */
-  private readonly unopenedIds = new Set<string>();
 
   constructor(device: AccountDevice, onRowsChanged: () => void) {
     this.device = device;
@@ -53,30 +62,31 @@ export class Accounts {
     await applyLanguage(this.device);
     const { ids, currentId } = await recallAccounts(this.device.secrets);
     const all: Account[] = [];
-    this.unopenedIds.clear();
+    const unopenedIds: string[] = [];
     for (const id of ids) {
       try {
         const account = await reopenAccount(this.surroundings, id);
         if (account) all.push(account);
       } catch (error) {
-        this.unopenedIds.add(id);
+        unopenedIds.push(id);
         // One damaged file must not shut the others out.
         if (all.length === 0 && id === ids.at(-1)) throw error;
       }
     }
     const last = all.find(({ id }) => id === currentId) ?? null;
-    this.state.setState({ all });
+    this.state.setState({ all, unopenedIds });
     await this.findPins();
 
     // On a shared phone, whoever opens the app may not be who closed it.
-    const isLocked = last !== null && all.length > 1 && isBehindPin(last, this.state.getState());
+    const state = this.state.getState();
+    const isLocked = last !== null && isShared(state) && isBehindPin(last, state);
     this.state.setState({ current: isLocked ? null : last });
     for (const { syncer } of all) syncer.start();
   }
 
   /** Takes the server's reply to any way of signing up or in. */
   async enter({ user, ...tokens }: SignedIn): Promise<void> {
-    const { all, current } = this.state.getState();
+    const { all, current, unopenedIds } = this.state.getState();
     const known = all.find(({ id }) => id === user.id);
     await saveTokens(this.device.secrets, user.id, tokens);
     // The password is the way back in for someone who has forgotten their PIN.
@@ -85,7 +95,7 @@ export class Accounts {
 
     if (known) await endLeftSession(known.store);
     const account = known ?? (await openAccount(this.surroundings, user));
-    this.unopenedIds.delete(user.id);
+    this.state.setState({ unopenedIds: unopenedIds.filter((id) => id !== user.id) });
     await this.become(account, known ? all : [...all, account]);
     if (known) void account.syncer.sync();
     else account.syncer.start();
@@ -114,19 +124,27 @@ export class Accounts {
     await this.findPins();
   }
 
+  async removePin(account: Account): Promise<void> {
+    await forgetPin(this.device.secrets, account.id);
+    await this.findPins();
+  }
+
   /** The account's file stays, so unsent work uploads at its next sign-in. */
   async signOut(account: Account): Promise<void> {
-    await this.shut(account);
-    await this.forget(account);
+    await this.become(null, this.allBut(account));
+    await closeAccount(account);
+    await this.forgetSecrets(account);
   }
 
   /** Signs out, and removes the account's file with whatever it holds. */
   async erase(account: Account): Promise<void> {
-    await this.shut(account);
-    // Before anything is written, since this may be how a full disk is being freed.
+    // The file goes before anything is written, since this may be how a full disk is being freed.
+    this.state.setState({ all: this.allBut(account), current: null });
+    await closeAccount(account);
     await Store.remove(this.device, account.id);
     this.device.sharing.eraseFiles();
-    await this.forget(account);
+    await this.forgetSecrets(account);
+    await this.become(null);
   }
 
   async sync(): Promise<void> {
@@ -139,19 +157,16 @@ export class Accounts {
     await Promise.all(all.map(closeAccount));
   }
 
-  private async shut(account: Account): Promise<void> {
-    const all = this.state.getState().all.filter((other) => other !== account);
-    this.state.setState({ all, current: null });
-    await closeAccount(account);
+  private allBut(account: Account): Account[] {
+    return this.state.getState().all.filter((other) => other !== account);
   }
 
-  private async forget({ id }: Account): Promise<void> {
+  private async forgetSecrets({ id }: Account): Promise<void> {
     const { secrets } = this.device;
     const refreshToken = (await loadTokens(secrets, id))?.refreshToken;
     // Offline, the server is not told. Nobody holds the token any more, and it expires unused.
     if (refreshToken) this.api.call(authEndpoints.signOut, { refreshToken }).catch(() => undefined);
     await forgetTokens(secrets, id);
-    await this.become(this.state.getState().current);
     await forgetPin(secrets, id);
   }
 
@@ -162,7 +177,7 @@ export class Accounts {
   }
 
   private async become(current: Account | null, all = this.state.getState().all): Promise<void> {
-    const ids = [...all.map(({ id }) => id), ...this.unopenedIds];
+    const ids = [...all.map(({ id }) => id), ...this.state.getState().unopenedIds];
     await rememberAccounts(this.device.secrets, { ids, currentId: current?.id ?? null });
     this.state.setState({ all, current });
   }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { StoreContext } from '../../store/hooks';
 import { useSyncToasts } from '../sync/useSyncToasts';
 import type { Account } from './account';
-import { type Accounts, isBehindPin } from './accounts';
+import { type Accounts, isBehindPin, isShared } from './accounts';
 
 export const AccountsContext = createContext<Accounts | null>(null);
 const AccountContext = createContext<Account | null>(null);
@@ -36,7 +36,7 @@ export function useIsBehindPin(account: Account): boolean {
 }
 
 export function useIsSharedPhone(): boolean {
-  return useStore(useAccounts().state).all.length > 1;
+  return isShared(useStore(useAccounts().state));
 }
 
 interface Props {

@@ -8,11 +8,12 @@ import type { Job } from './jobs';
 export function AiProblem({ job }: { job: Job | null | undefined }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  // Yesterday's limit or lack of a connection says nothing about today.
-  if (!job?.problem || job.createdAt < today) return null;
+  if (!job?.problem) return null;
 
   const { problem } = job;
   if (problem === 'tooManyAttempts') {
+    // Yesterday's limit says nothing about today.
+    if (job.createdAt < today) return null;
     return <FieldError message={t('ai.dailyLimit', { limit: MAX_DAILY_AI_REQUESTS })} />;
   }
   return (

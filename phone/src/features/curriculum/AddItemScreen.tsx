@@ -46,7 +46,6 @@ export default function AddItemScreen({ route }: ScreenProps<'AddItem'>): ReactN
       <List
         header={
           <>
-            {' '}
             <Column padded>
               <TextField
                 control={control}

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { PicturePick, PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
-import { useWrite } from '../../store/hooks';
+import { useAccountStore, useWrite } from '../../store/hooks';
 import { savePicture } from '../../store/pictures';
+import { pickAs } from './photo-owner';
 import { useRecoveredPhoto } from './useRecoveredPhoto';
 
 interface Wanted {
@@ -26,11 +27,12 @@ export interface PicturePicker {
 export function usePicturePicker(
   onPicked: (holderId: string, pictureId: string) => void,
 ): PicturePicker {
-  const { pictures } = useDevice();
+  const device = useDevice();
+  const { userId } = useAccountStore();
   const save = useWrite(savePicture);
   const recovered = useRecoveredPhoto();
   const picking = useMutation({
-    mutationFn: (wanted: Wanted) => pictures.pick(wanted.source),
+    mutationFn: (wanted: Wanted) => pickAs(userId, wanted.source, device),
     onSuccess(picked, { holderId }) {
       if (picked.outcome !== 'picked') return;
       save.mutate(picked.base64, { onSuccess: (pictureId) => onPicked(holderId, pictureId) });
@@ -53,7 +55,7 @@ export function usePicturePicker(
     problem: pictureProblemOf(picking),
     openSettings() {
       picking.reset();
-      void pictures.openSettings();
+      void device.pictures.openSettings();
     },
     takeRecovered: recovered && takeRecovered,
   };

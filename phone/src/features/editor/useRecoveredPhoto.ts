@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
+import { recoverFor } from './photo-owner';
 
 interface RecoveredPhoto {
   base64: string;
@@ -10,13 +11,13 @@ interface RecoveredPhoto {
 
 /** The photo that was being taken when Android closed the app to free memory, if any. */
 export function useRecoveredPhoto(): RecoveredPhoto | null {
-  const { pictures } = useDevice();
+  const device = useDevice();
   const store = useAccountStore();
   const queries = useQueryClient();
   const queryKey = ['recovered photo', store.userId];
   const { data: base64 } = useQuery({
     queryKey,
-    queryFn: () => pictures.recover(),
+    queryFn: () => recoverFor(store.userId, device),
     // The system hands it over only once, and the user has yet to turn to its question.
     staleTime: 'static',
     gcTime: Infinity,

@@ -53,7 +53,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
   if (reviewed) {
     return (
       <Review
-        reviewed={reviewed}
+        reviewed={{ ...reviewed, form: { ...reviewed.form, folderId } }}
         onChange={(changed) => draft.set({ text, reviewed: changed })}
         onStartOver={startOver}
         onSaved={close}

@@ -2,7 +2,8 @@ import type { PlanContent } from '@clicker/core/rows/lesson-plan';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { useWrite } from '../../store/hooks';
+import { readFormDraft } from '../../store/form-drafts';
+import { useRead, useWrite } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
@@ -25,7 +26,8 @@ export function DraftPlan({ plan, onDrop, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const [editing, setEditing] = useState(false);
+  const wasBeingEdited = Boolean(useRead(readFormDraft, plan.id).data);
+  const [editing, setEditing] = useState<boolean>();
   const save = useWrite(savePlan, open);
 
   function open(planId: string): void {
@@ -43,7 +45,8 @@ export function DraftPlan({ plan, onDrop, onSaved }: Props): ReactNode {
     });
   }
 
-  if (editing) return <PlanEditor plan={plan} onSaved={open} onBack={() => setEditing(false)} />;
+  if (editing ?? wasBeingEdited)
+    return <PlanEditor plan={plan} onSaved={open} onBack={() => setEditing(false)} />;
   return (
     <Screen
       top={

@@ -2,6 +2,7 @@ import type { LessonPlan, PlanContent } from '@clicker/core/rows/lesson-plan';
 import { eq, isNull } from 'drizzle-orm';
 import { lessonPlans } from '../../store/ai-tables';
 import { firstRow } from '../../store/first-row';
+import { deleteFormDraft } from '../../store/form-drafts';
 import type { Database, Store } from '../../store/store';
 
 export type ListedPlan = Pick<LessonPlan, 'id' | 'topic' | 'grade' | 'language'>;
@@ -28,7 +29,8 @@ export async function savePlan(store: Store, plan: PlanContent & { id: string })
 }
 
 export function deletePlan(store: Store, planId: string): Promise<void> {
-  return store.edit(async ({ db, save }) =>
-    save('lessonPlans', [{ ...(await readPlan(db, planId)), deletedAt: store.now() }]),
-  );
+  return store.edit(async ({ db, save }) => {
+    await save('lessonPlans', [{ ...(await readPlan(db, planId)), deletedAt: store.now() }]);
+    await deleteFormDraft(db, planId);
+  });
 }

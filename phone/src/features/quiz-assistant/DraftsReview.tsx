@@ -35,7 +35,7 @@ export function DraftsReview({ jobId, order, drafts, folderId, onDrop }: Props):
   const warnings = drafts.map((draft) => warningAbout(draft, t));
 
   function startOver(): void {
-    edited.set(null);
+    edited.discard();
     onDrop();
   }
 

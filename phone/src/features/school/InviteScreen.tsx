@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../ui/Chips';
 import { Field } from '../../ui/form/Field';
+import { Text } from '../../ui/Text';
 import { RequestScreen } from '../accounts/RequestScreen';
 import { useAccount } from '../accounts/useAccounts';
 import { useRequest } from '../accounts/useRequest';
@@ -23,7 +24,7 @@ export function InviteScreen(): ReactNode {
       request={invite}
       onSubmit={() => invite.mutate({ role })}
     >
-      {isPrincipal && (
+      {isPrincipal ? (
         <Field label={t('invite.role')}>
           <Chips
             label={t('invite.role')}
@@ -32,6 +33,8 @@ export function InviteScreen(): ReactNode {
             onChange={setRole}
           />
         </Field>
+      ) : (
+        <Text color="quietText">{t('invite.onlyTeachers')}</Text>
       )}
       {invite.data && (
         <CodeCard

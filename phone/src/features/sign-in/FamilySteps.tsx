@@ -1,14 +1,13 @@
 import { type Person, signUpSteps } from '@clicker/core/accounts/credentials';
-import { authEndpoints } from '@clicker/core/api/auth';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { RequestScreen } from '../accounts/RequestScreen';
-import { useEnter } from '../accounts/useRequest';
 import { BoardField } from '../classes/BoardField';
 import { GradeField } from '../classes/GradeField';
+import { useSignUp } from './useSignUp';
 
 const studentFormSchema = signUpSteps.student.extend({
   classCode: z
@@ -24,7 +23,7 @@ export function StudentStep({ person }: { person: Person }): ReactNode {
     board: '',
     classCode: '',
   });
-  const signUp = useEnter(authEndpoints.signUp);
+  const signUp = useSignUp(person);
 
   return (
     <RequestScreen
@@ -52,7 +51,7 @@ export function ParentStep({ person }: { person: Person }): ReactNode {
     role: 'parent',
     linkCode: '',
   });
-  const signUp = useEnter(authEndpoints.signUp);
+  const signUp = useSignUp(person);
 
   return (
     <RequestScreen

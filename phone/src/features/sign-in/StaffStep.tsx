@@ -1,5 +1,4 @@
 import { type Person, signUpSteps } from '@clicker/core/accounts/credentials';
-import { authEndpoints } from '@clicker/core/api/auth';
 import type { STAFF_ROLES } from '@clicker/core/rows/user';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +8,8 @@ import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RequestScreen } from '../accounts/RequestScreen';
-import { useEnter } from '../accounts/useRequest';
 import { BoardField } from '../classes/BoardField';
+import { useSignUp } from './useSignUp';
 
 interface Props {
   person: Person;
@@ -25,7 +24,7 @@ export function StaffStep({ person, role }: Props): ReactNode {
     school: { name: '', country: '', board: '' },
   });
   const invited = useSchemaForm(signUpSteps.invited, { role, invitationCode: '' });
-  const signUp = useEnter(authEndpoints.signUp);
+  const signUp = useSignUp(person);
   const submit = (isInvited ? invited : newSchool).handleSubmit((step) =>
     signUp.mutate({ ...person, ...step }),
   );
@@ -52,7 +51,7 @@ export function StaffStep({ person, role }: Props): ReactNode {
           name="invitationCode"
           kind="code"
           label={t('signUp.invitationCode')}
-          hint={t('signUp.invitationHint')}
+          hint={role === 'principal' ? t('invite.onlyTeachers') : t('signUp.invitationHint')}
         />
       ) : (
         <Column>

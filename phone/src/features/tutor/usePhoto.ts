@@ -2,6 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
+import { useAccountStore } from '../../store/hooks';
+import { pickAs } from '../editor/photo-owner';
 import { type PictureProblem, pictureProblemOf } from '../editor/usePicturePicker';
 import { useRecoveredPhoto } from '../editor/useRecoveredPhoto';
 
@@ -18,11 +20,12 @@ export interface Photo {
 
 /** The photo that goes with the next message. */
 export function usePhoto(initial: string | null | undefined): Photo {
-  const { pictures } = useDevice();
+  const device = useDevice();
+  const { userId } = useAccountStore();
   const [chosen, setChosen] = useState(initial ?? null);
   const recovered = useRecoveredPhoto();
   const picking = useMutation({
-    mutationFn: (source: PictureSource) => pictures.pick(source),
+    mutationFn: (source: PictureSource) => pickAs(userId, source, device),
     onSuccess(picked) {
       if (picked.outcome === 'picked') setChosen(picked.base64);
     },

@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Text } from '../Text';
-import { useTextSize } from '../text-size';
+import { useFontSize } from '../text-size';
 import type { ColorName, TextVariant } from '../theme';
 import { useColors } from '../useColors';
 import { typeset } from './typeset';
@@ -21,13 +21,12 @@ interface Props {
 
 export default function Formula({ tex, variant, color }: Props): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const { fontSize, maxScale } = useTextSize(variant);
+  const fontSize = useFontSize(variant);
   const drawn = useMemo(() => typeset(tex), [tex]);
   if (!drawn) return <Text variant={variant} color={color}>{`\\(${tex}\\)`}</Text>;
 
   const { svg, width, height, depth } = drawn;
-  const em = fontSize * Math.min(fontScale, maxScale) * ENLARGEMENT;
+  const em = fontSize * ENLARGEMENT;
   // Its row centres it. Padding the shorter side puts its baseline on the text's.
   const lopsidedness = (height - 2 * (depth + MIDDLE_OF_LINE)) * em;
   const padding = {

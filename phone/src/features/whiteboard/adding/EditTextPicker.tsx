@@ -2,6 +2,7 @@ import { withChanged } from '@clicker/core/whiteboard/edits';
 import { boardText } from '@clicker/core/rows/note';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/Button';
 import { Picker } from '../../../ui/Picker';
 import { type Board, selectionOf } from '../board';
 import { TextForm } from './TextForm';
@@ -35,6 +36,7 @@ export function EditTextPicker({
   return (
     <Picker title={t('whiteboard.editText')} scrolls onClose={finish}>
       <TextForm text={typed} onChange={setTyped} onDone={finish} />
+      <Button kind="plain" label={t('drafts.discardConfirm')} onPress={onClose} />
     </Picker>
   );
 }
