@@ -1,7 +1,7 @@
+import { DAY } from '@clicker/core/durations';
 import { aFamilyInAClass, choose, handIn } from '../support/screens/family';
 import { aPhoneSignedIn } from '../support/screens/teacher';
 import { openTab, tap, text, waitFor } from '../support/screens/user';
-import { DAY } from '../support/server-clock';
 
 async function submitOverdueWork() {
   const { teacher, student, assign } = await aFamilyInAClass();

@@ -1,10 +1,10 @@
+import { DAY } from '@clicker/core/durations';
 import { aPracticeSheet } from '../support/homework';
 import { server } from '../support/screens/app-phone';
 import { answer, goHomeFromRound, practiseWordClasses } from '../support/screens/practice';
 import { aPhoneSignedIn } from '../support/screens/teacher';
 import { spoken } from '../support/screens/user';
 import { signUpStudent } from '../support/server-client';
-import { DAY } from '../support/server-clock';
 
 async function answerAfterABrokenStreakOfThree(how) {
   const student = await signUpStudent(server);

@@ -3,7 +3,7 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MIGRATIONS } from '@clicker/phone/src/store/migrate';
-import { syncedTables } from '@clicker/phone/src/store/tables';
+import { syncedTables } from '@clicker/phone/src/store/synced-tables';
 import { summedTally, tallies } from '@clicker/phone/src/store/tally-tables';
 import { connect } from '@clicker/server/database/connect';
 import { readRows } from '@clicker/server/sync/read-rows';

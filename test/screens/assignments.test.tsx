@@ -1,10 +1,10 @@
+import { DAY } from '@clicker/core/durations';
 import { fireEvent } from '@testing-library/react-native';
 import { anAssignment, anItem } from '../support/homework';
 import { aQuestion, aQuiz } from '../support/rows';
 import { aFamilyInAClass } from '../support/screens/family';
 import { aPhoneSignedIn } from '../support/screens/teacher';
 import { spoken, tap, text, waitFor } from '../support/screens/user';
-import { DAY } from '../support/server-clock';
 
 async function openAssignments(prepare = () => undefined) {
   const family = await aFamilyInAClass();

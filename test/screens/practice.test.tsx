@@ -1,4 +1,5 @@
 import { NCERT_CHAPTERS } from '@clicker/content/curriculum';
+import { DAY } from '@clicker/core/durations';
 import { fireEvent } from '@testing-library/react-native';
 import { aPracticeSheet } from '../support/homework';
 import { anAskedQuestion, aSheet } from '../support/rows';
@@ -13,7 +14,6 @@ import {
 import { aPhoneSignedIn } from '../support/screens/teacher';
 import { openTab, screen, spoken, tap, text, waitFor } from '../support/screens/user';
 import { signUpStudent } from '../support/server-client';
-import { DAY } from '../support/server-clock';
 
 /** In no class, and offline. */
 async function aStudent(practice = []) {

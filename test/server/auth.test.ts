@@ -1,10 +1,10 @@
 import { authEndpoints } from '@clicker/core/api/auth';
+import { DAY, MINUTE } from '@clicker/core/durations';
 import { accounts } from '@clicker/server/tables/accounts';
 import { refreshTokens } from '@clicker/server/tables/refresh-tokens';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startServer } from '../support/server';
 import { apiOf, signUpTeacher } from '../support/server-client';
-import { DAY, MINUTE } from '../support/server-clock';
 
 const server = await startServer();
 const api = apiOf(server);

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE } from '@clicker/core/durations';
 import { issueCodes, redeemCode, revokeCodes } from '@clicker/server/codes/codes';
 import { codes } from '@clicker/server/tables/codes';
 import { afterAll, describe, expect, test } from 'vitest';
 import { several } from '../support/rows';
 import { startServer } from '../support/server';
 import { outcomesOf } from '../support/server-caller';
-import { DAY, MINUTE } from '../support/server-clock';
 
 const { db, stop } = await startServer();
 afterAll(stop);

@@ -1,12 +1,12 @@
 import { accountEndpoints, exportEndpoint } from '@clicker/core/api/account';
 import { authEndpoints } from '@clicker/core/api/auth';
+import { MINUTE } from '@clicker/core/durations';
 import { GUESS_LIMITS } from '@clicker/server/limits/guessing';
 import { limitRate, RATE_LIMITS } from '@clicker/server/limits/rate';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { aSignUp, several } from '../support/rows';
 import { startServer } from '../support/server';
 import { BEHIND_PROXY, callerOf, outcomesOf } from '../support/server-caller';
-import { MINUTE } from '../support/server-clock';
 import { schoolWithCodes, STUDENT_STEP } from '../support/server-codes';
 
 const server = await startServer(BEHIND_PROXY);

@@ -1,5 +1,6 @@
 import { accountEndpoints } from '@clicker/core/api/account';
 import { authEndpoints } from '@clicker/core/api/auth';
+import { DAY } from '@clicker/core/durations';
 import { queueJob } from '@clicker/server/jobs/queue';
 import { smtpMailer } from '@clicker/server/mail/smtp-mailer';
 import { attempts } from '@clicker/server/tables/attempts';
@@ -9,7 +10,6 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from '../support/server';
 import { callerOf } from '../support/server-caller';
-import { DAY } from '../support/server-clock';
 import { codeIn } from '../support/server-mailbox';
 import { startSmtpServer } from '../support/smtp';
 

@@ -1,4 +1,5 @@
 import { schoolEndpoints } from '@clicker/core/api/school';
+import { DAY, MINUTE } from '@clicker/core/durations';
 import { digestOf } from '@clicker/server/database/digest';
 import { drawLinkCode } from '@clicker/server/families/link-codes';
 import { HttpError } from '@clicker/server/http/errors';
@@ -9,7 +10,6 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { several } from '../support/rows';
 import { startServer } from '../support/server';
 import { BEHIND_PROXY, callerOf, outcomesOf } from '../support/server-caller';
-import { DAY, MINUTE } from '../support/server-clock';
 import { STUDENT_STEP } from '../support/server-codes';
 
 const server = await startServer(BEHIND_PROXY);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, rm } from 'node:fs/promises';
 import { lookUpPicturesEndpoint } from '@clicker/core/api/pictures';
+import { DAY } from '@clicker/core/durations';
 import { MAX_PICTURE_BYTES, MAX_PICTURES_PER_TEACHER } from '@clicker/core/pictures/limits';
 import { removeUnusedPictures } from '@clicker/server/pictures/remove-pictures';
 import { pictures } from '@clicker/server/tables/pictures';
@@ -11,7 +12,6 @@ import { aQuestion, several } from '../support/rows';
 import { erase, openClass, outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpTeacher } from '../support/server-client';
-import { DAY } from '../support/server-clock';
 
 const server = await startServer();
 afterAll(server.stop);

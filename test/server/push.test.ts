@@ -1,3 +1,4 @@
+import { DAY } from '@clicker/core/durations';
 import { IDK } from '@clicker/core/rows/sheet';
 import { afterAll, describe, expect, test } from 'vitest';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../support/rows';
 import { startServer } from '../support/server';
 import { signUpTeacher } from '../support/server-client';
-import { DAY } from '../support/server-clock';
 
 const server = await startServer();
 afterAll(server.stop);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { drawQuestions } from '@clicker/content/bank';
+import { DAY } from '@clicker/core/durations';
 import { practiceWorkOf } from '@clicker/core/practice/practice-work';
 import { certificateId } from '@clicker/core/rows/certificate';
 import { flashcardId } from '@clicker/core/rows/flashcard';
@@ -13,7 +14,6 @@ import {
 } from '@clicker/phone/src/features/attempts/attempts';
 import { beginWork } from '@clicker/phone/src/features/homework/whole-work';
 import { anAskedQuestion, newRow, several } from './rows';
-import { DAY } from './server-clock';
 
 const MATHS_6 = { board: 'CBSE', grade: 6, subject: 'Mathematics' };
 

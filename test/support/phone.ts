@@ -9,7 +9,7 @@ import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
 import { createApi } from '@clicker/phone/src/api/api';
 import { saveTokens } from '@clicker/phone/src/api/tokens';
 import { Store } from '@clicker/phone/src/store/store';
-import { syncedTables } from '@clicker/phone/src/store/tables';
+import { syncedTables } from '@clicker/phone/src/store/synced-tables';
 import { Syncer } from '@clicker/phone/src/sync/syncer';
 import { onTestFinished, vi } from 'vitest';
 import { nodeDatabases } from '../../dev/node/databases';

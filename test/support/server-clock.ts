@@ -1,6 +1,3 @@
-export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
-
 /** Runs with another clock, and can be set ahead of it or behind it. */
 export class TestClock {
   private readonly source: () => number;

@@ -1,8 +1,8 @@
+import { DAY, MINUTE } from '@clicker/core/durations';
 import { afterAll, describe, expect, test } from 'vitest';
 import { syncInTurn, teacherWithTwoDevices } from '../support/phone';
 import { aLesson, aQuiz } from '../support/rows';
 import { startServer } from '../support/server';
-import { DAY, MINUTE } from '../support/server-clock';
 
 const server = await startServer();
 afterAll(server.stop);

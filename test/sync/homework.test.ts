@@ -1,3 +1,4 @@
+import { DAY } from '@clicker/core/durations';
 import { statusOf } from '@clicker/core/homework/status';
 import { rewardsOf } from '@clicker/core/rewards/rewards';
 import { localDateOf } from '@clicker/phone/src/device/local-date';
@@ -12,7 +13,6 @@ import { syncedPhoneOf, syncInTurn } from '../support/phone';
 import { aSheet, edited } from '../support/rows';
 import { openClass } from '../support/school';
 import { startServer } from '../support/server';
-import { DAY } from '../support/server-clock';
 
 const server = await startServer();
 afterAll(server.stop);

@@ -1,3 +1,4 @@
+import { DAY } from '@clicker/core/durations';
 import { readPicture, savePicture } from '@clicker/phone/src/store/pictures';
 import { removeUnusedPictures } from '@clicker/server/pictures/remove-pictures';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -7,7 +8,6 @@ import { aJpeg, aSessionShowing } from '../support/pictures';
 import { aLesson, aQuestion } from '../support/rows';
 import { openClass } from '../support/school';
 import { startServer } from '../support/server';
-import { DAY } from '../support/server-clock';
 
 const server = await startServer();
 afterAll(server.stop);

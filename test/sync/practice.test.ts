@@ -1,3 +1,4 @@
+import { DAY } from '@clicker/core/durations';
 import { planFrom } from '@clicker/phone/src/features/assign/plan';
 import { afterAll, expect, test } from 'vitest';
 import { aCertificate, aFlashcard, aPracticeSheet } from '../support/homework';
@@ -6,7 +7,6 @@ import { edited } from '../support/rows';
 import { erase, openClass } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpColleague } from '../support/server-client';
-import { DAY } from '../support/server-clock';
 
 const server = await startServer();
 afterAll(server.stop);

@@ -1,10 +1,10 @@
+import { DAY } from '@clicker/core/durations';
 import { PROTOCOL_HEADER } from '@clicker/core/sync/protocol';
 import { forgetTokens, loadTokens } from '@clicker/phone/src/api/tokens';
 import { afterAll, expect, test } from 'vitest';
 import { syncInTurn, teacherWithTwoDevices } from '../support/phone';
 import { aLesson } from '../support/rows';
 import { startServer } from '../support/server';
-import { DAY } from '../support/server-clock';
 
 const server = await startServer();
 afterAll(server.stop);

@@ -1,5 +1,6 @@
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { staffEndpoints } from '@clicker/core/api/staff';
+import { DAY, MINUTE } from '@clicker/core/durations';
 import { deleteSession } from '@clicker/phone/src/features/results/sessions';
 import { retryRefusals } from '@clicker/phone/src/sync/refusals';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -9,7 +10,6 @@ import { aSession, aSheet, edited } from '../support/rows';
 import { openClass, outcomeOf } from '../support/school';
 import { startServer } from '../support/server';
 import { signUpTeacher } from '../support/server-client';
-import { DAY, MINUTE } from '../support/server-clock';
 import { aStaff } from '../support/staff';
 
 const server = await startServer();

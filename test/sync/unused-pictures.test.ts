@@ -1,3 +1,4 @@
+import { DAY } from '@clicker/core/durations';
 import { quizDrafts } from '@clicker/phone/src/store/draft-tables';
 import { livePlans, unfinishedQuizzes } from '@clicker/phone/src/store/live-tables';
 import { readPicture, savePicture } from '@clicker/phone/src/store/pictures';
@@ -7,7 +8,6 @@ import { aJpeg, aSessionShowing } from '../support/pictures';
 import { aQuestion } from '../support/rows';
 import { openClass } from '../support/school';
 import { startServer } from '../support/server';
-import { DAY } from '../support/server-clock';
 
 const server = await startServer();
 afterAll(server.stop);

@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { MINUTE } from '../durations';
 import type { Role } from '../rows/user';
 
 const FREE_TRIES = 5;
-const FIRST_WAIT_MS = 60_000;
+const FIRST_WAIT_MS = MINUTE;
 
 /** Short enough that a pupil who guesses on purpose cannot cost the teacher a lesson. */
-const LONGEST_WAIT_MS = 15 * 60_000;
+const LONGEST_WAIT_MS = 15 * MINUTE;
 
 /** Long enough to send a code by message and come back. */
-const SHORT_ABSENCE_MS = 60_000;
+const SHORT_ABSENCE_MS = MINUTE;
 
 export const pin = z
   .string()

@@ -1,4 +1,5 @@
-export const BUTTONS = ['A', 'B', 'C', 'D', 'IDK'] as const;
+export const LETTERS = ['A', 'B', 'C', 'D'] as const;
+export const BUTTONS = [...LETTERS, 'IDK'] as const;
 export type Button = (typeof BUTTONS)[number];
 
 /** One press of a button, however many times the clicker repeated it. */

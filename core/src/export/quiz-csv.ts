@@ -2,6 +2,7 @@ import { optionsWithText } from '../import/answer-key';
 import { solutionText } from '../import/detail-cells';
 import type { QuizColumn } from '../import/quiz-columns';
 import { youtubeLink } from '../import/youtube';
+import { buttonOf } from '../live/choice';
 import type { Question } from '../rows/question';
 import type { QuizHeading } from '../rows/quiz';
 import { appDataOf } from './app-data';
@@ -39,7 +40,7 @@ export function quizCsv({ title, exam }: QuizHeading, questions: Question[]): st
 
 /** The key's letter, written in a way that is not also the text of one of the three other options. */
 function answerOf({ options, correctIndex }: Question): string | undefined {
-  const letter = 'ABCD'.charAt(correctIndex);
+  const letter = buttonOf(correctIndex);
   return [letter, `Option ${letter}`, `(${letter})`, `${letter})`].find((answer) =>
     optionsWithText(answer, options).every((index) => index === correctIndex),
   );

@@ -1,7 +1,7 @@
 import { marksOf } from '../results/exam';
 import type { Tally } from '../results/tally';
 import type { Assignment } from '../rows/assignment';
-import type { Enrollment } from '../rows/enrollment';
+import { type Enrollment, isOnRoster } from '../rows/enrollment';
 
 /** `overdue` and `submittedLate` are the two ways of being late. */
 export type Status = 'assigned' | 'started' | 'submitted' | 'overdue' | 'submittedLate';
@@ -23,8 +23,7 @@ export function isSetFor(
   { dueAt, withdrawnAt }: Pick<Assignment, 'dueAt' | 'withdrawnAt'>,
   pupil: Pick<Enrollment, 'joinedAt' | 'deletedAt' | 'mergedIntoId'>,
 ): boolean {
-  const isOnRoster = pupil.deletedAt === null && pupil.mergedIntoId === null;
-  return withdrawnAt === null && isOnRoster && pupil.joinedAt <= dueAt;
+  return withdrawnAt === null && isOnRoster(pupil) && pupil.joinedAt <= dueAt;
 }
 
 export function canBeDueAt(dueAt: number, now: number): boolean {

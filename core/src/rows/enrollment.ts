@@ -28,3 +28,11 @@ export const enrollmentSchema = syncedRow.extend({
 });
 
 export type Enrollment = z.infer<typeof enrollmentSchema>;
+
+/** Whether an entry stands for a pupil of its class: it is neither removed nor merged away. */
+export function isOnRoster({
+  deletedAt,
+  mergedIntoId,
+}: Pick<Enrollment, 'deletedAt' | 'mergedIntoId'>): boolean {
+  return deletedAt === null && mergedIntoId === null;
+}

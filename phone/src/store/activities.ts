@@ -2,8 +2,9 @@ import { activitiesOf, type Activity } from '@clicker/core/results/activity';
 import type { Correction } from '@clicker/core/rows/correction';
 import { inArray, isNotNull, or, type SQLWrapper } from 'drizzle-orm';
 import { assignmentItems, assignments } from './homework-tables';
+import { corrections, sessions, sheets } from './result-tables';
+import { enrollments } from './school-tables';
 import type { Database } from './store';
-import { corrections, enrollments, sessions, sheets } from './tables';
 
 /** As they were asked, before any correction. An id that is no activity's is passed over. */
 export async function readActivities(db: Database, ids: string[]): Promise<Activity[]> {

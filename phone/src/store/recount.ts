@@ -10,8 +10,8 @@ import { and, inArray, isNull } from 'drizzle-orm';
 import { readActivities, readCorrections } from './activities';
 import { attempts } from './homework-tables';
 import { practiceSheets } from './practice-tables';
+import { sessions } from './result-tables';
 import type { Database } from './store';
-import { sessions } from './tables';
 import { changedActivities, classTallies, tallies, topicNames } from './tally-tables';
 import { inPages, insertAll, upsert } from './upsert';
 

@@ -6,7 +6,7 @@ import type { Device, SqlConnection, SqlValue } from '../device/device';
 import { migrate } from './migrate';
 import { recountChangedActivities } from './recount';
 import { pendingSync } from './sync-tables';
-import { syncedTables } from './tables';
+import { syncedTables } from './synced-tables';
 import { inPages, upsert } from './upsert';
 
 /** The connection, or a transaction on it. */

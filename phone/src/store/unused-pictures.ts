@@ -1,3 +1,4 @@
+import { DAY } from '@clicker/core/durations';
 import { and, inArray, isNotNull, isNull, lte, not, sql } from 'drizzle-orm';
 import { quizDrafts } from './draft-tables';
 import { livePlans, unfinishedQuizzes } from './live-tables';
@@ -5,7 +6,7 @@ import { pictureBytes, pictures, pictureUses } from './picture-tables';
 import type { Database } from './store';
 
 /** Spares a picture that was just picked, and one whose removal the user may yet undo. */
-const KEEP_UNUSED_MS = 7 * 24 * 60 * 60 * 1000;
+const KEEP_UNUSED_MS = 7 * DAY;
 
 /** Notes which pictures nothing names, and removes those for which that has been so for a week. */
 export async function removeUnusedPictures(db: Database, now: number): Promise<void> {

@@ -1,5 +1,7 @@
+import { MINUTE } from '@clicker/core/durations';
+
 const FIRST_DELAY_MS = 2000;
-const LONGEST_DELAY_MS = 5 * 60 * 1000;
+const LONGEST_DELAY_MS = 5 * MINUTE;
 
 /**
  * How long to wait after `failures` failures in a row. `random`, from 0 to 1, takes off up to half,

@@ -4,7 +4,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { ApiError, hasProblem } from '../api/api-error';
 import type { Database, Store } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
-import { syncedTables } from '../store/tables';
+import { syncedTables } from '../store/synced-tables';
 import { upsert } from '../store/upsert';
 import { forgetFormerPupils } from './former-pupils';
 import { requeueChildren } from './settle';

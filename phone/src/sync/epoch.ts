@@ -2,9 +2,11 @@ import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
 import { eq, inArray, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { assignmentStarts } from '../store/homework-tables';
 import { practiceSheets } from '../store/practice-tables';
+import { sheets } from '../store/result-tables';
+import { classes, enrollments } from '../store/school-tables';
 import type { Database } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
-import { classes, enrollments, sheets, syncedTables } from '../store/tables';
+import { syncedTables } from '../store/synced-tables';
 
 /**
  * Records the server's epoch. A new one means that the server was restored from a backup, and that

@@ -4,7 +4,7 @@ import type { SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../store/store';
 import { pendingSync } from '../store/sync-tables';
-import { syncedTables } from '../store/tables';
+import { syncedTables } from '../store/synced-tables';
 
 export interface QueuedRow {
   entryId: number;

@@ -3,7 +3,7 @@ import type { RefusalReason } from '@clicker/core/sync/protocol';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Database, Store } from '../store/store';
 import { pendingSync, syncState } from '../store/sync-tables';
-import { syncedTables } from '../store/tables';
+import { syncedTables } from '../store/synced-tables';
 import { upsert } from '../store/upsert';
 import { isEntryOf } from './queue';
 

@@ -4,7 +4,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { ApiError } from '../api/api-error';
 import type { Database } from '../store/store';
 import { pendingSync } from '../store/sync-tables';
-import { syncedTables } from '../store/tables';
+import { syncedTables } from '../store/synced-tables';
 import { upsert } from '../store/upsert';
 import type { QueuedRow } from './queue';
 

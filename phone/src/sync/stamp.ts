@@ -1,9 +1,11 @@
 import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { assignmentStarts } from '../store/homework-tables';
+import { sheets } from '../store/result-tables';
+import { enrollments } from '../store/school-tables';
 import type { Database } from '../store/store';
 import { pendingSync } from '../store/sync-tables';
-import { enrollments, sheets, syncedTables } from '../store/tables';
+import { syncedTables } from '../store/synced-tables';
 import { isEntryOf } from './queue';
 
 /** The two clocks at one moment. */

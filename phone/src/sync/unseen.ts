@@ -2,7 +2,7 @@ import { TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
 import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { Database } from '../store/store';
 import { pendingSync, unseenRows } from '../store/sync-tables';
-import { syncedTables } from '../store/tables';
+import { syncedTables } from '../store/synced-tables';
 import { isEntryOf } from './queue';
 
 /** Begins a restarted pull. Rows stay usable while it runs, which may be over several days. */

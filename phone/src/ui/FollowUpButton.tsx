@@ -1,14 +1,9 @@
-import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Button } from './Button';
-
-const DOUBLE_TAP_MS = 400;
+import { useIsNew } from './useIsNew';
 
 /** For a button that appears where another was just pressed. It sits out the rest of a double tap. */
 export function FollowUpButton(props: ComponentProps<typeof Button>): ReactNode {
-  const [isNew, setNew] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setNew(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isNew = useIsNew(props.label);
   return <Button {...props} disabled={isNew || props.disabled} />;
 }

@@ -1,4 +1,5 @@
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
+import { buttonOf } from '@clicker/core/live/choice';
 import { desc, isNull } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { questionReports } from '../tables/question-reports';
@@ -49,7 +50,7 @@ async function readReportedQuestions(db: Database): Promise<ReportedQuestion[]> 
 function linesOf({ bankId, question, reports }: ReportedQuestion): string[] {
   const options = question?.options.map(
     (option, index) =>
-      `  ${index === question.correctIndex ? '✓' : ' '} ${'ABCD'.charAt(index)}. ${option}`,
+      `  ${index === question.correctIndex ? '✓' : ' '} ${buttonOf(index)}. ${option}`,
   );
   return [
     `${bankId}  ${question?.stem ?? '(not in the bank)'}`,

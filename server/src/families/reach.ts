@@ -1,7 +1,8 @@
+import { isOnRoster } from '@clicker/core/rows/enrollment';
 import { inArray } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { assignmentStarts } from '../tables/assignment-starts';
-import { enrollments, isOnRoster } from '../tables/enrollments';
+import { enrollments } from '../tables/enrollments';
 import { sheets } from '../tables/sheets';
 import { users } from '../tables/users';
 import { readLinksOf } from './links';

@@ -1,6 +1,5 @@
-import type { Enrollment } from '@clicker/core/rows/enrollment';
+import { type Enrollment, isOnRoster } from '@clicker/core/rows/enrollment';
 import { HttpError } from '../http/errors';
-import { isOnRoster } from '../tables/enrollments';
 import { awaitsAccount, entryOf } from './roster';
 
 // Each of these takes all of a class's entries and gives those that change. It gives none when

@@ -1,10 +1,10 @@
+import { isOnRoster } from '@clicker/core/rows/enrollment';
 import { and, eq } from 'drizzle-orm';
 import type { Actor } from '../auth/actor';
 import { setPassword } from '../auth/passwords';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { accounts } from '../tables/accounts';
-import { isOnRoster } from '../tables/enrollments';
 import { users } from '../tables/users';
 import { requireOwnEntry } from './own-class';
 import { takesPupils } from './roster';

@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import type { Class } from '@clicker/core/rows/class';
-import { type Enrollment, MAX_ROSTER_SIZE } from '@clicker/core/rows/enrollment';
+import { type Enrollment, isOnRoster, MAX_ROSTER_SIZE } from '@clicker/core/rows/enrollment';
 import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connect';
 import { HttpError } from '../http/errors';
@@ -9,7 +9,7 @@ import { lockScopes } from '../sync/locks';
 import { readRow, readRows } from '../sync/read-rows';
 import { writeRows } from '../sync/write-rows';
 import { classRules } from '../tables/classes';
-import { enrollmentRules, enrollments, isOnRoster } from '../tables/enrollments';
+import { enrollmentRules, enrollments } from '../tables/enrollments';
 import { passAccountsOn, withoutInheritedAccounts } from './inherited-accounts';
 
 /** A class and its entries, which nobody else can change until the transaction ends. */

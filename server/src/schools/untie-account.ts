@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { isOnRoster } from '@clicker/core/rows/enrollment';
 import type { User } from '@clicker/core/rows/user';
 import { desc, eq } from 'drizzle-orm';
 import type { Actor } from '../auth/actor';
@@ -6,7 +7,7 @@ import type { Transaction } from '../database/connect';
 import type { Services } from '../services';
 import { lockAccounts, lockScopes } from '../sync/locks';
 import { readRow } from '../sync/read-rows';
-import { enrollments, isOnRoster } from '../tables/enrollments';
+import { enrollments } from '../tables/enrollments';
 import { userRules } from '../tables/users';
 import { untie } from './merges';
 import { findSchoolsOf, moveToSchool } from './move-to-school';

@@ -3,9 +3,10 @@ import type { AskedQuestion } from '@clicker/core/rows/question';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
 import { syncedColumns } from '../sync/synced-table';
-import { alters, type Change, type TableRules } from '../sync/table-rules';
-import { classes, inClassTaughtBy, loadAuthorCheck, loadClassRefusals } from './classes';
-import { isActivityIn, pictureIdsIn } from './sessions';
+import type { Change, TableRules } from '../sync/table-rules';
+import { isActivityIn, loadActivityRefusals } from './activity-rules';
+import { classes, inClassTaughtBy } from './classes';
+import { pictureIdsIn } from './sessions';
 import { users } from './users';
 
 export const assignments = pgTable(
@@ -47,15 +48,8 @@ export const assignmentRules: TableRules<Assignment> = {
     family: (reach) => isActivityIn(reach, assignments),
   },
   async writeCheck(actor, batch, db) {
-    const refusalIn = await loadClassRefusals(actor, batch, db);
-    const mayBeAuthor = await loadAuthorCheck(actor, batch, db);
-
-    return (change) => {
-      const { pushed, stored } = change;
-      if (!stored && !mayBeAuthor(pushed)) return 'forbidden';
-      if (alters(change, 'classId', 'teacherId')) return 'forbidden';
-      return refusalIn(change) ?? keepWhatWasSet(change);
-    };
+    const refusalOf = await loadActivityRefusals(actor, batch, db);
+    return (change) => refusalOf(change) ?? keepWhatWasSet(change);
   },
 };
 

@@ -131,27 +131,3 @@ export async function loadClassRefusals(
     return isFromBefore ? null : 'forbidden';
   };
 }
-
-/**
- * The result says whether the actor may add an activity in the name that it bears: their own, or
- * that of a teacher whom they followed, whose work only they can give back after a restore.
- */
-export async function loadAuthorCheck(
-  actor: Actor,
-  batch: Change<ClassRow & { teacherId: string }>[],
-  db: Database,
-): Promise<(activity: { classId: string; teacherId: string }) => boolean> {
-  const inherited = batch
-    .map(({ pushed }) => pushed)
-    .filter(({ teacherId }) => teacherId !== actor.id);
-  if (inherited.length === 0) return () => true;
-
-  const classIds = inherited.map(({ classId }) => classId);
-  const former = await db
-    .select()
-    .from(formerTeachers)
-    .where(inArray(formerTeachers.classId, classIds));
-  return ({ classId, teacherId }) =>
-    teacherId === actor.id ||
-    former.some((each) => each.classId === classId && each.teacherId === teacherId);
-}

@@ -3,9 +3,10 @@ import { index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { readRowsById } from '../sync/read-rows';
 import { syncedColumns } from '../sync/synced-table';
 import type { TableRules } from '../sync/table-rules';
+import { isActivityIn } from './activity-rules';
 import { assignmentRules } from './assignments';
 import { classes, inClassTaughtBy, loadClassRefusals } from './classes';
-import { isActivityIn, sessionRules } from './sessions';
+import { sessionRules } from './sessions';
 
 export const corrections = pgTable(
   'corrections',

@@ -1,4 +1,4 @@
-import { type Enrollment, MAX_ROSTER_SIZE } from '@clicker/core/rows/enrollment';
+import { type Enrollment, isOnRoster, MAX_ROSTER_SIZE } from '@clicker/core/rows/enrollment';
 import { and, count, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import { type AnyPgColumn, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Actor } from '../auth/actor';
@@ -66,21 +66,18 @@ export const enrollmentRules: TableRules<Enrollment> = {
   },
 };
 
+/** `isOnRoster`, in SQL. */
+const onRoster = and(isNull(enrollments.deletedAt), isNull(enrollments.mergedIntoId));
+
 /** The read filter for a student's own rows that their present teachers may see. */
 export function isPupilOf(teacher: Actor, studentId: AnyPgColumn): SQL {
   const isTaught = and(
     eq(classes.id, enrollments.classId),
     eq(classes.teacherId, teacher.id),
     isNull(classes.archivedAt),
-    isNull(enrollments.deletedAt),
-    isNull(enrollments.mergedIntoId),
+    onRoster,
   );
   return sql`${studentId} IN (SELECT ${enrollments.studentId} FROM ${enrollments}, ${classes} WHERE ${isTaught})`;
-}
-
-/** Whether an entry stands for a pupil of its class: it is neither removed nor merged away. */
-export function isOnRoster({ deletedAt, mergedIntoId }: Enrollment): boolean {
-  return deletedAt === null && mergedIntoId === null;
 }
 
 function placesTakenBy(entry: Enrollment | undefined): number {
@@ -88,11 +85,11 @@ function placesTakenBy(entry: Enrollment | undefined): number {
 }
 
 async function countPupils(db: Database, classIds: string[]): Promise<Map<string, number>> {
-  const { classId, deletedAt, mergedIntoId } = enrollments;
+  const { classId } = enrollments;
   const rosters = await db
     .select({ classId, size: count() })
     .from(enrollments)
-    .where(and(inArray(classId, [...new Set(classIds)]), isNull(deletedAt), isNull(mergedIntoId)))
+    .where(and(inArray(classId, [...new Set(classIds)]), onRoster))
     .groupBy(classId);
   return new Map(rosters.map((roster) => [roster.classId, roster.size]));
 }

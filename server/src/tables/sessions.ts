@@ -1,13 +1,13 @@
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import type { Exam } from '@clicker/core/rows/quiz';
 import type { Session } from '@clicker/core/rows/session';
-import { inArray, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { boolean, index, jsonb, type PgColumn, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMilliseconds } from '../database/columns';
-import type { Reach } from '../families/reach';
 import { syncedColumns } from '../sync/synced-table';
-import { alters, type Change, type TableRules } from '../sync/table-rules';
-import { classes, inClassTaughtBy, loadAuthorCheck, loadClassRefusals } from './classes';
+import type { Change, TableRules } from '../sync/table-rules';
+import { isActivityIn, loadActivityRefusals } from './activity-rules';
+import { classes, inClassTaughtBy } from './classes';
 import { users } from './users';
 
 export const sessions = pgTable(
@@ -43,14 +43,6 @@ export function pictureIdsIn(questions: PgColumn): SQL {
   return sql`jsonb_path_query_array(${questions}, '$[*].pictureId ? (@ != null)')`;
 }
 
-/** The read filter for a family's sessions and assignments. */
-export function isActivityIn(
-  { classIds, keptActivityIds }: Reach,
-  { id, classId }: { id: PgColumn; classId: PgColumn },
-): SQL {
-  return sql`(${inArray(classId, classIds)} OR ${id} = ANY(${sql.param(keptActivityIds)}))`;
-}
-
 /**
  * A class's teacher reads and changes its sessions, and adds them in their own name. Its pupils and their
  * parents read them, and after a removal keep those that the pupil has a sheet in.
@@ -62,15 +54,8 @@ export const sessionRules: TableRules<Session> = {
     family: (reach) => isActivityIn(reach, sessions),
   },
   async writeCheck(actor, batch, db) {
-    const refusalIn = await loadClassRefusals(actor, batch, db);
-    const mayBeAuthor = await loadAuthorCheck(actor, batch, db);
-
-    return (change) => {
-      const { pushed, stored } = change;
-      if (!stored && !mayBeAuthor(pushed)) return 'forbidden';
-      if (alters(change, 'classId', 'teacherId')) return 'forbidden';
-      return refusalIn(change, startOf(pushed)) ?? keepWhatWasAsked(change);
-    };
+    const refusalOf = await loadActivityRefusals(actor, batch, db);
+    return (change) => refusalOf(change, startOf(change.pushed)) ?? keepWhatWasAsked(change);
   },
 };
 

@@ -8,7 +8,7 @@ import { Accounts } from '@clicker/phone/src/features/accounts/accounts';
 import { syncInBackground } from '@clicker/phone/src/features/accounts/accounts-in-use';
 import { formDrafts } from '@clicker/phone/src/store/draft-tables';
 import { Store } from '@clicker/phone/src/store/store';
-import { syncedTables } from '@clicker/phone/src/store/tables';
+import { syncedTables } from '@clicker/phone/src/store/synced-tables';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { AppState, BackHandler, View } from 'react-native';
 import { nodeDatabases } from '../../../dev/node/databases';

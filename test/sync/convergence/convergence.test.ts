@@ -1,8 +1,8 @@
+import { DAY } from '@clicker/core/durations';
 import { discardRefusal, readRefusals } from '@clicker/phone/src/sync/refusals';
 import { afterAll, test } from 'vitest';
 import { syncInTurn } from '../../support/phone';
 import { startServer } from '../../support/server';
-import { DAY } from '../../support/server-clock';
 import { EDITS } from './edits';
 import { expectEachAnswerStoredOrRefused, expectToMatchServer } from './expectations';
 import { REQUESTS } from './requests';

@@ -1,5 +1,5 @@
+import { DAY, MINUTE } from '@clicker/core/durations';
 import { expect } from 'vitest';
-import { DAY, MINUTE } from '../../support/server-clock';
 import { EDITS } from './edits';
 import { expectToMatchServer } from './expectations';
 import { REQUESTS } from './requests';

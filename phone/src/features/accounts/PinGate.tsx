@@ -1,4 +1,5 @@
 import { pin } from '@clicker/core/accounts/pin';
+import { MINUTE } from '@clicker/core/durations';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +12,6 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { checkPin } from './pins';
 import { RequestError } from './RequestError';
-
-const MINUTE_MS = 60_000;
 
 const pinFormSchema = z.object({ pin });
 
@@ -40,7 +39,7 @@ export function PinGate({ userId, top, onRight, children }: Props): ReactNode {
     form.setError('pin', {
       message:
         check.outcome === 'wait'
-          ? t('pin.wait', { count: Math.ceil(check.waitMs / MINUTE_MS) })
+          ? t('pin.wait', { count: Math.ceil(check.waitMs / MINUTE) })
           : t('pin.wrong'),
     });
   }

@@ -1,8 +1,8 @@
 import { groupedBy } from '@clicker/core/grouped';
 import type { Question } from '@clicker/core/rows/question';
 import { and, inArray, isNull } from 'drizzle-orm';
+import { questions } from '../../store/library-tables';
 import type { Database } from '../../store/store';
-import { questions } from '../../store/tables';
 import { readQuizzes } from '../library/quizzes';
 
 /**

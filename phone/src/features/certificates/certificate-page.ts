@@ -1,3 +1,4 @@
+import { LETTERS } from '@clicker/core/clickers/press';
 import type { Certificate } from '@clicker/core/rows/certificate';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
@@ -20,10 +21,9 @@ const STYLE = `
   .course { color: ${text}; font-size: 22pt; font-weight: 600; }
 `;
 
-const EMBLEM = (['A', 'B', 'C', 'D'] as const)
-  .map(
-    (button) => `<path d="${CHOICE_SHAPES[button].outline}" fill="${choiceColors[button].fill}"/>`,
-  )
+const EMBLEM = LETTERS.map(
+  (button) => `<path d="${CHOICE_SHAPES[button].outline}" fill="${choiceColors[button].fill}"/>`,
+)
   .map((shape) => `<svg viewBox="0 0 40 40">${shape}</svg>`)
   .join('');
 

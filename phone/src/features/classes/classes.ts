@@ -1,9 +1,9 @@
 import type { Class, ClassDetails } from '@clicker/core/rows/class';
 import { and, count, eq, getTableColumns, isNull, max, sql } from 'drizzle-orm';
 import { firstRow } from '../../store/first-row';
+import { sessions } from '../../store/result-tables';
+import { classes, enrollments, isOnRoster } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
-import { classes, enrollments, sessions } from '../../store/tables';
-import { isOnRoster } from '../roster/roster';
 import { readUser } from '../settings/user';
 
 export interface ListedClass extends Class {

@@ -1,7 +1,7 @@
 import { addToKit, numberInKit } from '@clicker/core/clickers/kit';
 import type { KitClicker } from '@clicker/core/rows/kit';
+import { kits } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
-import { kits } from '../../store/tables';
 
 /** A store holds no kit but its own teacher's. */
 export async function readKit(db: Database): Promise<KitClicker[]> {

@@ -4,8 +4,8 @@ import {
   type CurriculumPath,
 } from '@clicker/core/rows/curriculum-entry';
 import { and, eq, isNull } from 'drizzle-orm';
+import { curriculumEntries } from '../../store/school-tables';
 import type { Database, Edit, Store } from '../../store/store';
-import { curriculumEntries } from '../../store/tables';
 import { readUser } from '../settings/user';
 
 /** The boards that the school has started from nothing. */

@@ -1,8 +1,8 @@
 import { type Cell, csvOf } from '@clicker/core/export/csv';
 import { weakestFirst } from '@clicker/core/insights/next-steps';
 import type { TFunction } from 'i18next';
+import { schools } from '../../store/school-tables';
 import type { Database } from '../../store/store';
-import { schools } from '../../store/tables';
 import { periodText } from '../insights/period';
 import { headerOf } from '../printing/document';
 import { countCells, countHeadings } from '../reports/columns';

@@ -1,7 +1,7 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import { quizDrafts } from '../../store/draft-tables';
+import { quizzes } from '../../store/library-tables';
 import type { Database, Store } from '../../store/store';
-import { quizzes } from '../../store/tables';
 import { upsert } from '../../store/upsert';
 import { readQuiz, writeCopy, writeQuiz } from '../library/quizzes';
 import { type FinishedQuiz, type QuizForm, quizFormOf, quizFormSchema } from './quiz-form';

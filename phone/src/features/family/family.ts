@@ -1,6 +1,6 @@
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import { parentLinks, schools, users } from '../../store/school-tables';
 import type { Database } from '../../store/store';
-import { parentLinks, schools, users } from '../../store/tables';
 
 export interface Relative {
   linkId: string;

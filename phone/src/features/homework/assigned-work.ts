@@ -6,8 +6,9 @@ import type { Enrollment } from '@clicker/core/rows/enrollment';
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { firstRow } from '../../store/first-row';
 import { assignments, assignmentStarts } from '../../store/homework-tables';
+import { sheets } from '../../store/result-tables';
+import { classes, enrollments, users } from '../../store/school-tables';
 import type { Database } from '../../store/store';
-import { classes, enrollments, sheets, users } from '../../store/tables';
 import { summedTally, tallies } from '../../store/tally-tables';
 
 export type AssignmentHeading = Omit<Assignment, 'questions'>;

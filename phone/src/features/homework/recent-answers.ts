@@ -6,8 +6,8 @@ import type { Answer } from '@clicker/core/rows/sheet';
 import { and, gte, inArray, isNull } from 'drizzle-orm';
 import { readCorrections } from '../../store/activities';
 import { assignmentItems, assignments } from '../../store/homework-tables';
+import { sessions, sheets } from '../../store/result-tables';
 import type { Database } from '../../store/store';
-import { sessions, sheets } from '../../store/tables';
 
 export interface RecentAnswer {
   enrollmentId: string;

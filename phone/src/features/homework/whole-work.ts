@@ -6,8 +6,9 @@ import { eq } from 'drizzle-orm';
 import { readCorrections } from '../../store/activities';
 import { firstRow } from '../../store/first-row';
 import { assignmentItems, assignments, attempts } from '../../store/homework-tables';
+import { sheets } from '../../store/result-tables';
+import { users } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
-import { sheets, users } from '../../store/tables';
 import { type AssignedWork, readAssignedWork } from './assigned-work';
 
 interface MarkedWork {

@@ -1,8 +1,8 @@
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { assignments } from '../../store/homework-tables';
+import { sessions } from '../../store/result-tables';
 import type { Database } from '../../store/store';
-import { sessions } from '../../store/tables';
 import { summedAttendance, summedTally, tallies } from '../../store/tally-tables';
 import { readPupil } from '../roster/roster';
 import { type Counts, type Figures, isCounted, readFigures } from './figures';

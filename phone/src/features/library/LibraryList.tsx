@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRead } from '../../store/hooks';
-import { EmptyState } from '../../ui/EmptyState';
 import { BookOpen, Folder } from '../../ui/icons';
 import { List } from '../../ui/List';
-import { IconRow, ListHeading } from '../../ui/ListRow';
+import { IconRow, ListHeading, ListRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { usePullToSync } from '../sync/useSync';
 import { Drafts } from './Drafts';
@@ -57,7 +56,7 @@ export function LibraryList({ classId, children }: Props): ReactNode {
       renderItem={(quiz) => <QuizRow quiz={quiz} classId={classId} />}
       empty={
         folders.length === 0 ? (
-          <EmptyState title={t('library.empty')} detail={t('library.emptyDetail')} />
+          <ListRow title={t('library.empty')} detail={t('library.emptyDetail')} />
         ) : undefined
       }
       pullToRefresh={pullToSync}

@@ -2,8 +2,8 @@ import type { Folder } from '@clicker/core/rows/folder';
 import type { Quiz } from '@clicker/core/rows/quiz';
 import { eq, getTableColumns, isNull } from 'drizzle-orm';
 import { firstRow } from '../../store/first-row';
+import { folders, placements } from '../../store/library-tables';
 import type { Database, Edit, Store } from '../../store/store';
-import { folders, placements } from '../../store/tables';
 import { readQuizzes } from './quizzes';
 
 export interface FullFolder extends Folder {

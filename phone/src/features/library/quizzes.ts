@@ -3,8 +3,8 @@ import type { Quiz } from '@clicker/core/rows/quiz';
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { quizDrafts } from '../../store/draft-tables';
 import { firstRow } from '../../store/first-row';
+import { placements, questions, quizzes } from '../../store/library-tables';
 import type { Database, Edit, Store } from '../../store/store';
-import { placements, questions, quizzes } from '../../store/tables';
 
 /** What a teacher decides about a quiz. */
 export interface QuizContent extends Pick<Quiz, 'id' | 'title' | 'language' | 'exam'> {

@@ -1,4 +1,5 @@
 import type { Classroom } from '@clicker/core/live/state';
+import { activityIdOf } from '@clicker/core/results/activity';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -26,7 +27,7 @@ function Running({
   const navigation = useAppNavigation();
   const store = useAccountStore();
   const [session] = useState(() => new LiveSession(store, classroom));
-  const sessionId = classroom.plan.session.firstSessionId ?? classroom.plan.session.id;
+  const sessionId = activityIdOf(classroom.plan.session);
   const ending = useWrite(async (_store, mirrored: boolean) => {
     await session.end();
     return { sessionId, mirrored };

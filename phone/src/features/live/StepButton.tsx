@@ -1,15 +1,14 @@
 import { reveal } from '@clicker/core/live/round';
 import { moveOn, moveOnTo } from '@clicker/core/live/state';
 import { MAX_QUESTIONS } from '@clicker/core/rows/quiz';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { Button } from '../../ui/Button';
 import { Grow, Row } from '../../ui/layout';
+import { useIsNew } from '../../ui/useIsNew';
 import { ExamStepButton } from './ExamStepButton';
 import { useLive } from './useLive';
-
-const DOUBLE_TAP_MS = 500;
 
 /** The live screen's main button: Reveal, then Next, and Finish after the last question. */
 export function StepButton(): ReactNode {
@@ -53,14 +52,4 @@ export function StepButton(): ReactNode {
       </Grow>
     </Row>
   );
-}
-
-/** True for as long as a double tap takes, each time `step` changes. */
-function useIsNew(step: string): boolean {
-  const [settledStep, setSettledStep] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledStep(step), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [step]);
-  return step !== settledStep;
 }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { unfinishedQuizzes } from '../../store/live-tables';
+import { classes } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
-import { classes } from '../../store/tables';
 
 export interface UnfinishedQuiz {
   id: string;

@@ -9,7 +9,7 @@ import { attempts, inbox } from '../../store/homework-tables';
 import { unfinishedQuizzes } from '../../store/live-tables';
 import { pictureBytes } from '../../store/picture-tables';
 import type { Store } from '../../store/store';
-import { syncedTables } from '../../store/tables';
+import { syncedTables } from '../../store/synced-tables';
 import { findMissingPictures } from '../../sync/pictures/queue';
 import type { Account } from '../accounts/account';
 

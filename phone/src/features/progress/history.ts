@@ -3,8 +3,8 @@ import { masteryOf } from '@clicker/core/results/mastery';
 import type { DayOfWork } from '@clicker/core/rewards/days';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import { and, countDistinct, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { enrollments } from '../../store/school-tables';
 import type { Database } from '../../store/store';
-import { enrollments } from '../../store/tables';
 import { summedTally, tallies } from '../../store/tally-tables';
 
 /** A student's history is under their account, and under each roster entry that is tied to it. */

@@ -1,8 +1,8 @@
 import type { TopicRecord } from '@clicker/core/practice/recommendations';
 import { eq } from 'drizzle-orm';
 import { practiceSheets } from '../../store/practice-tables';
+import { classes, enrollments } from '../../store/school-tables';
 import type { Database } from '../../store/store';
-import { classes, enrollments } from '../../store/tables';
 import { readSyllabuses, type Syllabus } from '../curriculum/syllabus';
 import { readUser } from '../settings/user';
 import { readOwnRecords } from './history';

@@ -3,6 +3,7 @@ import type { Slip } from '@clicker/core/api/school';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
+import { documentOf } from '../printing/document';
 import { pupilName } from '../roster/pupil-name';
 
 // Inline blocks, because they are the one layout that neither phone's printer splits between pages.
@@ -37,10 +38,5 @@ export function slipsPage(
     </article>`;
   });
 
-  return `<!doctype html>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width">
-    <title>${escapeHtml(className)}</title>
-    <style>${STYLE}</style>
-    <body>${articles.join('')}</body>`;
+  return documentOf({ title: className, style: STYLE, body: articles.join('') });
 }

@@ -9,9 +9,10 @@ import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm';
 import { readCorrections } from '../../store/activities';
 import { firstRow } from '../../store/first-row';
 import { unfinishedQuizzes } from '../../store/live-tables';
+import { sessions, sheets } from '../../store/result-tables';
+import { enrollments } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
 import { pendingSync } from '../../store/sync-tables';
-import { enrollments, sessions, sheets } from '../../store/tables';
 
 export type ListedSession = Pick<Session, 'id' | 'quizId' | 'title' | 'startedAt'>;
 

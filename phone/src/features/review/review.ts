@@ -7,8 +7,8 @@ import type { Unstamped } from '@clicker/core/rows/tables';
 import { eq } from 'drizzle-orm';
 import { readActivities, readCorrections } from '../../store/activities';
 import { firstRow } from '../../store/first-row';
+import { enrollments } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
-import { enrollments } from '../../store/tables';
 
 export interface Review {
   /** With its corrections made. */

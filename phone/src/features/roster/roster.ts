@@ -1,13 +1,10 @@
 import { planAdditions } from '@clicker/core/roster/additions';
 import { inRollOrder } from '@clicker/core/roster/order';
 import type { Enrollment, RosterEntry } from '@clicker/core/rows/enrollment';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { firstRow } from '../../store/first-row';
+import { enrollments, isOnRoster } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
-import { enrollments } from '../../store/tables';
-
-/** Neither removed, nor merged into another entry. */
-export const isOnRoster = and(isNull(enrollments.deletedAt), isNull(enrollments.mergedIntoId));
 
 /** Joined by the class code, and not yet numbered or merged by the teacher. */
 export function isNewcomer({ studentId, rollNumber }: Enrollment): boolean {

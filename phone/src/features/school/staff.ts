@@ -1,7 +1,7 @@
 import { STAFF_ROLES, type User } from '@clicker/core/rows/user';
 import { and, inArray, isNull } from 'drizzle-orm';
+import { users } from '../../store/school-tables';
 import type { Database } from '../../store/store';
-import { users } from '../../store/tables';
 import { type ListedClass, readClasses } from '../classes/classes';
 
 export interface SchoolOverview {

@@ -2,8 +2,8 @@ import type { School } from '@clicker/core/rows/school';
 import type { User } from '@clicker/core/rows/user';
 import { eq } from 'drizzle-orm';
 import { firstRow } from '../../store/first-row';
+import { schools, users } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
-import { schools, users } from '../../store/tables';
 
 export async function readUser(db: Database, userId: string): Promise<User> {
   return firstRow(await db.select().from(users).where(eq(users.id, userId)));

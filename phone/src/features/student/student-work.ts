@@ -1,9 +1,9 @@
 import type { Class } from '@clicker/core/rows/class';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { sessions, sheets } from '../../store/result-tables';
+import { classes, enrollments, isOnRoster, users } from '../../store/school-tables';
 import type { Database } from '../../store/store';
-import { classes, enrollments, sessions, sheets, users } from '../../store/tables';
 import { type AssignedWork, readAssignedWork } from '../homework/assigned-work';
-import { isOnRoster } from '../roster/roster';
 
 /** A session that a student has a sheet in. */
 export interface Attendance {

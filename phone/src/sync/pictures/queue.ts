@@ -1,3 +1,4 @@
+import { DAY } from '@clicker/core/durations';
 import {
   and,
   eq,
@@ -14,7 +15,7 @@ import { pictures, pictureUses } from '../../store/picture-tables';
 import type { Database } from '../../store/store';
 
 /** A full quota frees up only slowly, and each attempt costs a whole upload. */
-const RETRY_REFUSED_AFTER_MS = 24 * 60 * 60 * 1000;
+const RETRY_REFUSED_AFTER_MS = DAY;
 
 /** A refused picture still counts, since this phone has the only copy. */
 export function countWaitingPictures(db: Database): Promise<number> {

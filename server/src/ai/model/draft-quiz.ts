@@ -5,9 +5,10 @@ import {
   quizDraftsSchema,
   type QuizOrder,
 } from '@clicker/core/ai/quiz-drafts';
+import { LETTERS } from '@clicker/core/clickers/press';
 import { shuffleOptions } from '@clicker/core/import/shuffle-options';
 import { quizDraftsPrompt } from '../prompts/quiz-drafts';
-import { answersShape, LETTERS, solveQuestionsPrompt } from '../prompts/solve-questions';
+import { answersShape, solveQuestionsPrompt } from '../prompts/solve-questions';
 import type { Work } from '../provider';
 import type { Ask } from './ask';
 

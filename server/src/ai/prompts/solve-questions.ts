@@ -1,9 +1,8 @@
 import type { Audience } from '@clicker/core/ai/fields';
 import type { Draft } from '@clicker/core/ai/quiz-drafts';
+import { LETTERS } from '@clicker/core/clickers/press';
 import { z } from 'zod';
 import { DATA_RULE, type Prompt, pupilsRule } from './prompt';
-
-export const LETTERS = ['A', 'B', 'C', 'D'] as const;
 
 export const answersShape = z.object({
   answers: z.array(z.object({ working: z.string(), answer: z.enum([...LETTERS, 'unclear']) })),
