@@ -2,7 +2,8 @@ import { SetPinScreen } from '../features/accounts/SetPinScreen';
 import { LanguageScreen } from '../features/language/LanguageScreen';
 import { AccountScreen } from '../features/my-account/AccountScreen';
 import { ChangePasswordScreen } from '../features/my-account/ChangePasswordScreen';
-import { DeleteAccountScreen, ExportScreen } from '../features/my-account/DataScreens';
+import { DeleteAccountScreen } from '../features/my-account/DeleteAccountScreen';
+import { ExportScreen } from '../features/my-account/ExportScreen';
 import { ProfileScreen } from '../features/my-account/ProfileScreen';
 import { VerifyEmailScreen } from '../features/my-account/VerifyEmailScreen';
 import {

@@ -26,6 +26,18 @@ export function useRequest<Body, Reply>(
   });
 }
 
+export function useSignedOutRequest<Body, Reply>(
+  endpoint: Endpoint<Body, Reply>,
+  onDone: (body: Body) => void,
+): UseMutationResult<Reply, Error, Body> {
+  const { api } = useAccounts();
+  const done = useWhileMounted(onDone);
+  return useMutation({
+    mutationFn: (body) => api.call(endpoint, body),
+    onSuccess: (_reply, body) => done(body),
+  });
+}
+
 /**
  * Calls an endpoint that signs somebody in, and opens their account. That replaces every screen,
  * unless the account is open already: then `onRenewed` is called.

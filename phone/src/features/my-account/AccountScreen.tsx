@@ -1,4 +1,3 @@
-import { accountEndpoints } from '@clicker/core/api/account';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -22,6 +21,7 @@ import { BackBar } from '../../ui/TopBar';
 import { useAccount, useAccounts } from '../accounts/useAccounts';
 import { readDrafts } from '../editor/drafts';
 import { useSyncStatus } from '../sync/useSync';
+import { fetchDetails } from './requests';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
   const { t } = useTranslation();
@@ -65,10 +65,10 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode
 function LoginRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, server } = useAccount();
+  const account = useAccount();
   const { data: details } = useQuery({
-    queryKey: ['account details', id],
-    queryFn: () => server.call(accountEndpoints.details, {}),
+    queryKey: ['account details', account.id],
+    queryFn: () => fetchDetails(account),
     enabled: useIsFocused(),
   });
   if (!details) return null;

@@ -2,7 +2,6 @@ import { accountEndpoints } from '@clicker/core/api/account';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveTokens } from '../../api/tokens';
 import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { TextField } from '../../ui/form/TextField';
@@ -10,20 +9,19 @@ import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { RequestScreen } from '../accounts/RequestScreen';
 import { useAccount } from '../accounts/useAccounts';
 import { NewPasswordField } from '../sign-in/NewPasswordField';
-
-const { changePassword } = accountEndpoints;
+import { changePassword } from './requests';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
   const { t } = useTranslation();
   const { secrets, toasts } = useDevice();
-  const { id, server } = useAccount();
-  const { control, handleSubmit } = useSchemaForm(changePassword.body, {
+  const account = useAccount();
+  const { control, handleSubmit } = useSchemaForm(accountEndpoints.changePassword.body, {
     password: '',
     newPassword: '',
   });
   const change = useMutation({
     async mutationFn(body: { password: string; newPassword: string }) {
-      await saveTokens(secrets, id, await server.call(changePassword, body));
+      await changePassword(account, secrets, body);
       toasts.done(t('account.passwordChanged'));
     },
   });

@@ -1,30 +1,21 @@
 import { authEndpoints } from '@clicker/core/api/auth';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
-import { useWhileMounted } from '../../store/useWhileMounted';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { RequestScreen } from '../accounts/RequestScreen';
-import { useAccounts } from '../accounts/useAccounts';
-import { useEnter } from '../accounts/useRequest';
+import { useEnter, useSignedOutRequest } from '../accounts/useRequest';
 import { NewPasswordField } from './NewPasswordField';
 
 const { forgotPassword, resetPassword } = authEndpoints;
 
 export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword'>): ReactNode {
   const { t } = useTranslation();
-  const { api } = useAccounts();
   const { control, handleSubmit } = useSchemaForm(forgotPassword.body, { email: '' });
-  const enterCode = useWhileMounted((body: { email: string }) =>
-    navigation.navigate('ResetPassword', body),
-  );
-  const sending = useMutation({
-    mutationFn: (body: { email: string }) => api.call(forgotPassword, body),
-    onSuccess: (_reply, body) => enterCode(body),
-  });
+  const enterCode = (body: { email: string }): void => navigation.navigate('ResetPassword', body);
+  const sending = useSignedOutRequest(forgotPassword, enterCode);
 
   return (
     <RequestScreen

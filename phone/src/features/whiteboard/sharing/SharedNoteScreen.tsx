@@ -1,9 +1,7 @@
 import { noteEndpoints } from '@clicker/core/api/notes';
-import type { Item } from '@clicker/core/rows/note';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AuthorizedApi } from '../../../api/authorized';
 import { useDevice } from '../../../device/useDevice';
 import { Button } from '../../../ui/Button';
 import { InputField } from '../../../ui/form/InputField';
@@ -18,13 +16,9 @@ import { useAccount } from '../../accounts/useAccounts';
 import { Board } from '../board';
 import { Canvas } from '../canvas/Canvas';
 import { NoteCodeContext } from '../canvas/useBoardPicture';
+import { fetchNote, type SharedNote } from './shared-note';
 
 const codeSchema = noteEndpoints.open.body.pick({ code: true });
-
-interface SharedNote {
-  title: string;
-  items: Item[];
-}
 
 /** The note is not stored, so that it is gone from here too once its owner stops sharing it. */
 export default function SharedNoteScreen(): ReactNode {
@@ -94,14 +88,4 @@ function Viewer({ title, items }: SharedNote): ReactNode {
       <Canvas board={board} />
     </Screen>
   );
-}
-
-async function fetchNote(
-  server: AuthorizedApi,
-  code: string,
-  after: string | null,
-): Promise<SharedNote> {
-  const { title, items, next } = await server.call(noteEndpoints.open, { code, after });
-  const rest = next === null ? [] : (await fetchNote(server, code, next)).items;
-  return { title, items: [...items, ...rest] };
 }
