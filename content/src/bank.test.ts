@@ -1,4 +1,4 @@
-import { seededRandom } from '@clicker/core/bank/random';
+import { seededRandom } from '@clicker/core/random';
 import { DIFFICULTIES } from '@clicker/core/rows/question-details';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';

@@ -1,5 +1,5 @@
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
-import { type Random, randomBelow, shuffled } from '@clicker/core/bank/random';
+import { type Random, randomBelow, shuffled } from '@clicker/core/random';
 import type { Difficulty } from '@clicker/core/rows/question-details';
 import { TEMPLATE_LANGUAGES } from './bilingual';
 import type { Template } from './generator/template';

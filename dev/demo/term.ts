@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { drawQuestions } from '@clicker/content/bank';
 import { NCERT_CHAPTERS } from '@clicker/content/curriculum';
-import { randomBelow, seededRandom } from '@clicker/core/bank/random';
 import type { Chapter } from '@clicker/core/curriculum/chapter';
 import { DAY, MINUTE } from '@clicker/core/durations';
+import { randomBelow, seededRandom } from '@clicker/core/random';
 import { markAnswers } from '@clicker/core/results/marking';
 import type { Assignment } from '@clicker/core/rows/assignment';
 import type { Class } from '@clicker/core/rows/class';

@@ -1,5 +1,5 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
+import { plainText } from '@clicker/core/text/formulas';
 import { bankQuestions } from '../support/homework';
 import { WORD_CLASSES } from '../support/screens/practice';
 import { aTeacherWithPro } from '../support/screens/pro';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { drawQuestions } from '@clicker/content/bank';
 import { contentEndpoints } from '@clicker/core/api/content';
-import { seededRandom } from '@clicker/core/bank/random';
+import { seededRandom } from '@clicker/core/random';
 import { afterAll, describe, expect, test } from 'vitest';
 import { inProcess } from '../support/content-in-process';
 import { contentTeamOf, downloadPages } from '../support/content-team';

@@ -1,5 +1,5 @@
 import { drawQuestions } from '@clicker/content/bank';
-import { seededRandom } from '@clicker/core/bank/random';
+import { seededRandom } from '@clicker/core/random';
 import { MAX_REPORTS_PER_ACCOUNT } from '@clicker/core/rows/question-report';
 import { questionReports } from '@clicker/server/tables/question-reports';
 import { afterAll, beforeEach, expect, test } from 'vitest';

@@ -3,8 +3,8 @@ import { authEndpoints } from '@clicker/core/api/auth';
 import { DAY } from '@clicker/core/durations';
 import { queueJob } from '@clicker/server/jobs/queue';
 import { smtpMailer } from '@clicker/server/mail/smtp-mailer';
-import { attempts } from '@clicker/server/tables/attempts';
 import { codes } from '@clicker/server/tables/codes';
+import { limitCounters } from '@clicker/server/tables/limit-counters';
 import { refreshTokens } from '@clicker/server/tables/refresh-tokens';
 import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -92,16 +92,20 @@ describe('pruning', () => {
     return {
       codes: await server.db.$count(codes),
       refreshTokens: await server.db.$count(refreshTokens),
-      attempts: await server.db.$count(attempts),
+      limitCounters: await server.db.$count(limitCounters),
     };
   }
 
   test('keeps what is still in force', async () => {
-    expect(await rowsLeftAfter(0)).toEqual({ codes: 1, refreshTokens: 1, attempts: 2 });
+    expect(await rowsLeftAfter(0)).toEqual({ codes: 1, refreshTokens: 1, limitCounters: 2 });
   });
 
   test('removes what has expired', async () => {
-    expect(await rowsLeftAfter(180 * DAY)).toEqual({ codes: 0, refreshTokens: 0, attempts: 0 });
+    expect(await rowsLeftAfter(180 * DAY)).toEqual({
+      codes: 0,
+      refreshTokens: 0,
+      limitCounters: 0,
+    });
   });
 });
 

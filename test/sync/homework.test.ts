@@ -2,7 +2,10 @@ import { DAY } from '@clicker/core/durations';
 import { statusOf } from '@clicker/core/homework/status';
 import { rewardsOf } from '@clicker/core/rewards/rewards';
 import { localDateOf } from '@clicker/phone/src/device/local-date';
-import { enterFromPaper, readFollowUp } from '@clicker/phone/src/features/assignments/assignments';
+import {
+  enterFromPaper,
+  readAssignmentProgress,
+} from '@clicker/phone/src/features/assignments/assignments';
 import { readAssignedWork } from '@clicker/phone/src/features/homework/assigned-work';
 import { beginWork } from '@clicker/phone/src/features/homework/whole-work';
 import { readDaysOfWork } from '@clicker/phone/src/features/progress/history';
@@ -124,7 +127,7 @@ test("an entry from paper loses to the pupil's earlier submission", async () => 
   const teachersPhone = await syncedPhoneOf(server, teacher);
   const { store } = teachersPhone;
   const pupilsWork = async () =>
-    (await store.read((db) => readFollowUp(db, assignment.id))).pupils.find(
+    (await store.read((db) => readAssignmentProgress(db, assignment.id))).pupils.find(
       ({ pupil }) => pupil.id === entry.id,
     );
   await doHomework(phone, assignment, 7);

@@ -1,6 +1,6 @@
 import { type BankQuestion, bankQuestionSchema } from '@clicker/core/bank/bank-question';
-import { splitFormulas } from '@clicker/core/bank/formulas';
 import { allDifferent } from '@clicker/core/rows/fields';
+import { splitFormulas } from '@clicker/core/text/formulas';
 import { TEMPLATE_LANGUAGES } from '../bilingual';
 import type { Problem } from '../generator/template';
 

@@ -1,5 +1,5 @@
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
-import { type Random, randomBelow } from '@clicker/core/bank/random';
+import { type Random, randomBelow } from '@clicker/core/random';
 import type { Problem, Template } from '../generator/template';
 
 export function allProblemsOf({ serials, problem }: Template): Problem[] {

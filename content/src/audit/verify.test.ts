@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { seededRandom } from '@clicker/core/bank/random';
+import { seededRandom } from '@clicker/core/random';
 import { expect, test } from 'vitest';
 import { TEMPLATES } from '../templates/index';
 import { sampleOf } from './problems';

@@ -1,4 +1,4 @@
-import { type Random, randomBelow, shuffled } from '@clicker/core/bank/random';
+import { type Random, randomBelow, shuffled } from '@clicker/core/random';
 import { MAX_OPTIONS } from '@clicker/core/rows/question';
 import type { Wording } from '../bilingual';
 import { Fraction } from '../maths/fraction';

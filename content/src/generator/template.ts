@@ -1,5 +1,5 @@
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
-import { seededRandom } from '@clicker/core/bank/random';
+import { seededRandom } from '@clicker/core/random';
 import type { Figure } from '@clicker/core/rows/figure';
 import type { Difficulty } from '@clicker/core/rows/question-details';
 import { type Bilingual, inLanguage, type TemplateLanguage, type Wording } from '../bilingual';

@@ -1,4 +1,4 @@
-import { seededRandom, shuffled } from '@clicker/core/bank/random';
+import { seededRandom, shuffled } from '@clicker/core/random';
 
 export function copies<Item>(count: number, item: Item): Item[] {
   return Array.from({ length: count }, () => item);

@@ -1,5 +1,5 @@
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
-import { seededRandom, shuffled } from '@clicker/core/bank/random';
+import { seededRandom, shuffled } from '@clicker/core/random';
 import { DIFFICULTIES } from '@clicker/core/rows/question-details';
 
 /** By language. Not every topic has every language. */

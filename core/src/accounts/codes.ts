@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { valueOfDigits } from '../roster/digits';
+import { valueOfDigits } from '../text/digits';
 
 /** Leaves out 0, 1, I, L and O, which are misread on paper. */
 const LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

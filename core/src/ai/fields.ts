@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { splitFormulas } from '../bank/formulas';
 import { grade, name, text } from '../rows/fields';
+import { splitFormulas } from '../text/formulas';
 
 /** Whom a request's answer is for. */
 export const audienceSchema = z.object({

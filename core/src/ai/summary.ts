@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { valueOfDigits } from '../roster/digits';
 import { name } from '../rows/fields';
+import { valueOfDigits } from '../text/digits';
 import { audienceSchema, modelText } from './fields';
 
 export const MAX_SUMMED_TOPICS = 10;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { seededRandom } from '../bank/random';
+import { seededRandom } from '../random';
 import { leadOf, scoreOf, standingAfter } from './games';
 import { mixedGroups, randomGroups } from './groups';
 import { withNextPicked } from './name-picker';

@@ -1,4 +1,4 @@
-import { type Random, shuffled } from '../bank/random';
+import { type Random, shuffled } from '../random';
 
 /** Where a pupil with no results is taken to stand. */
 const UNKNOWN_MASTERY = 60;

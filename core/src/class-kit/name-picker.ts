@@ -1,4 +1,4 @@
-import { type Random, randomBelow } from '../bank/random';
+import { type Random, randomBelow } from '../random';
 
 /**
  * Gives the round with one more pupil at its end. Nobody is picked again until everyone present has

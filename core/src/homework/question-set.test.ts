@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { seededRandom } from '../bank/random';
+import { seededRandom } from '../random';
 import { chooseSet } from './question-set';
 
 /** Every other question is hard, and the rest easy. */

@@ -1,5 +1,5 @@
-import { type Random, randomBelow, shuffled } from '../bank/random';
 import { DAY } from '../durations';
+import { type Random, randomBelow, shuffled } from '../random';
 import type { AskedQuestion } from '../rows/question';
 import type { Difficulty } from '../rows/question-details';
 

@@ -1,4 +1,4 @@
-import { anySpelling, URDU_COMMA, URDU_SEMICOLON } from '../roster/urdu-script';
+import { anySpelling, URDU_COMMA, URDU_SEMICOLON } from '../text/urdu-script';
 import { URDU } from './urdu-words';
 
 const KANNADA_LETTERS = ['ಎ ಬಿ ಸಿ ಡಿ ಇ ಎಫ್', 'ಅ ಆ ಇ ಈ ಉ ಊ', 'ಅ ಬ ಕ ಡ ಇ ಫ', 'ಕ ಖ ಗ ಘ ಙ ಚ'];

@@ -1,4 +1,4 @@
-import { URDU_STOP, urduDigits } from '../roster/urdu-script';
+import { URDU_STOP, urduDigits } from '../text/urdu-script';
 import { isNumber, KANNADA_LETTER_NAME, placesOfLetter, URDU_LETTER_NAME } from './alphabets';
 import type { OptionHeadings } from './question-columns';
 import { skipRow } from './row-problem';

@@ -1,7 +1,7 @@
 import { v5 as uuidFromName } from 'uuid';
 import { type Chapter, MAX_TOPICS_PER_CHAPTER } from '../curriculum/chapter';
-import { nameKey } from '../roster/name-key';
 import type { FileBytes } from '../spreadsheets/file-bytes';
+import { nameKey } from '../text/name-key';
 import { type ChapterRow, readChapterRows } from './chapter-rows';
 import { boardKey, subjectKey } from './course';
 import type { SkippedRow } from './row-problem';

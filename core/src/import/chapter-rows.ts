@@ -1,9 +1,9 @@
 import { v5 as uuidFromName } from 'uuid';
 import type { Chapter } from '../curriculum/chapter';
-import { nameKey } from '../roster/name-key';
 import { name } from '../rows/fields';
 import type { FileBytes } from '../spreadsheets/file-bytes';
 import { readTable } from '../spreadsheets/read-table';
+import { nameKey } from '../text/name-key';
 import { GRADE_HEADING, gradeOf, subjectKey } from './course';
 import { checked, readEachRow, type RowResult, skipRow } from './row-problem';
 import type { FindTopic } from './topic-finder';

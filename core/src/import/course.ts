@@ -1,6 +1,6 @@
-import { valueOfDigits } from '../roster/digits';
-import { nameKey } from '../roster/name-key';
 import { GRADES } from '../rows/fields';
+import { valueOfDigits } from '../text/digits';
+import { nameKey } from '../text/name-key';
 import { skipRow } from './row-problem';
 
 export const GRADE_HEADING = /^(grade|class|standard|std)$/;

@@ -1,11 +1,11 @@
-import { visibleText } from '../roster/visible-text';
 import {
   DIFFICULTIES,
   type Difficulty,
-  flashcardSchema,
+  questionCardSchema,
   type QuestionDetails,
   questionDetailsSchema,
 } from '../rows/question-details';
+import { visibleText } from '../text/visible-text';
 import { checked, skipRow } from './row-problem';
 import { URDU } from './urdu-words';
 
@@ -71,7 +71,7 @@ export function flashcardOf(
 ): QuestionDetails['flashcard'] {
   if (front === undefined && back === undefined) return null;
   return {
-    front: checked('Flashcard front', flashcardSchema.shape.front, front),
-    back: checked('Flashcard back', flashcardSchema.shape.back, back),
+    front: checked('Flashcard front', questionCardSchema.shape.front, front),
+    back: checked('Flashcard back', questionCardSchema.shape.back, back),
   };
 }

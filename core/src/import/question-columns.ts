@@ -1,8 +1,8 @@
-import { anySpelling, URDU_LETTER, urduDigits } from '../roster/urdu-script';
 import type { FileBytes } from '../spreadsheets/file-bytes';
 import type { Column, Header } from '../spreadsheets/header';
 import { readTable, type Table } from '../spreadsheets/read-table';
 import { UnreadableFile } from '../spreadsheets/unreadable-file';
+import { anySpelling, URDU_LETTER, urduDigits } from '../text/urdu-script';
 import { URDU } from './urdu-words';
 
 /** What the templates of Kahoot and Blooket add to a heading. */

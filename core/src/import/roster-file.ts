@@ -1,11 +1,11 @@
 import { classColumnsOf, isParentHeading, readHeader } from '../roster/headings';
 import { type Line, lineOfCells } from '../roster/lines';
-import { nameKey } from '../roster/name-key';
 import { type PastedRoster, readRosterLines } from '../roster/pasted-roster';
 import type { Reading } from '../roster/pupil-line';
 import { MAX_ROLL_NUMBER } from '../rows/enrollment';
-import { readSheets, type Sheet } from '../spreadsheets/read-sheets';
+import { readTabs, type SpreadsheetTab } from '../spreadsheets/read-tabs';
 import { UnreadableFile } from '../spreadsheets/unreadable-file';
+import { nameKey } from '../text/name-key';
 import { checkImportSize } from './limits';
 
 export interface RosterGroup {
@@ -25,7 +25,7 @@ interface Part {
  */
 export function readRosterFile(bytes: Uint8Array): { groups: RosterGroup[] } {
   checkImportSize(bytes);
-  const sheets = readSheets(bytes).map((sheet) => ({ name: sheet.name, lines: linesOf(sheet) }));
+  const sheets = readTabs(bytes).map((sheet) => ({ name: sheet.name, lines: linesOf(sheet) }));
   // Beside sheets that have a header, one that has none is notes or instructions.
   const headed = sheets.filter(({ lines }) => lines.some(({ cells }) => readHeader(cells)));
   const lists = headed.length > 0 ? headed : sheets;
@@ -48,7 +48,7 @@ export function readRosterFile(bytes: Uint8Array): { groups: RosterGroup[] } {
 }
 
 /** In a table, a row with one cell gets a second, so that it is still read by its column. */
-function linesOf({ rows, separator }: Sheet): Line[] {
+function linesOf({ rows, separator }: SpreadsheetTab): Line[] {
   const isTable = rows.some(({ cells }) => cells.length > 1);
   const mayBePunctuation = separator === ',' || separator === ';';
   return rows.map(({ number, cells }) => {

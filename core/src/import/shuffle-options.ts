@@ -1,5 +1,5 @@
-import { type Random, shuffled } from '../bank/random';
-import { URDU_COMMA, urduDigits } from '../roster/urdu-script';
+import { type Random, shuffled } from '../random';
+import { URDU_COMMA, urduDigits } from '../text/urdu-script';
 import { AND_OR, LETTER_NAME } from './alphabets';
 import type { ImportedQuestion } from './quiz-reading';
 import { withPlainLabels } from './turned-brackets';

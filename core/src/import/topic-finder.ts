@@ -1,4 +1,4 @@
-import { nameKey } from '../roster/name-key';
+import { nameKey } from '../text/name-key';
 import { subjectKey } from './course';
 import { skipRow } from './row-problem';
 

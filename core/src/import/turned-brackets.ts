@@ -1,5 +1,5 @@
-import { URDU_LETTER } from '../roster/urdu-script';
-import { visibleText } from '../roster/visible-text';
+import { URDU_LETTER } from '../text/urdu-script';
+import { visibleText } from '../text/visible-text';
 import { URDU_LETTER_NAME } from './alphabets';
 
 const NEVER_CLOSED = '\\((?![^()]*\\))';

@@ -5,13 +5,16 @@ import type { Activity } from './activity';
 import { markAnswer } from './marking';
 import { sumOf, type Tally, tallyOf } from './tally';
 
-export type Ruling = Pick<Correction, 'activityId' | 'questionId' | 'correctIndex' | 'deletedAt'>;
+export type CorrectionFields = Pick<
+  Correction,
+  'activityId' | 'questionId' | 'correctIndex' | 'deletedAt'
+>;
 
 /** An activity's questions as they now count: with corrected keys, and without the dropped ones. */
 export function correctedQuestions(
   activityId: string,
   questions: readonly AskedQuestion[],
-  corrections: readonly Ruling[],
+  corrections: readonly CorrectionFields[],
 ): AskedQuestion[] {
   const own = corrections.filter(
     (each) => each.activityId === activityId && each.deletedAt === null,
@@ -37,7 +40,10 @@ export function markerOf(
       .map((answer) => markAnswer(answer, byId.get(answer.questionId)));
 }
 
-export function correctedActivity(activity: Activity, corrections: readonly Ruling[]): Activity {
+export function correctedActivity(
+  activity: Activity,
+  corrections: readonly CorrectionFields[],
+): Activity {
   const questions = correctedQuestions(activity.id, activity.questions, corrections);
   const keptIds = new Set(questions.map(({ id }) => id));
   const mark = markerOf(questions);
@@ -58,8 +64,12 @@ export interface Effect {
 }
 
 /** What one more correction would do to an activity, which is given as it was asked. */
-export function effectOf(correction: Ruling, asked: Activity, earlier: readonly Ruling[]): Effect {
-  const talliesWith = (corrections: readonly Ruling[]): Tally[] =>
+export function effectOf(
+  correction: CorrectionFields,
+  asked: Activity,
+  earlier: readonly CorrectionFields[],
+): Effect {
+  const talliesWith = (corrections: readonly CorrectionFields[]): Tally[] =>
     correctedActivity(asked, corrections).papers.map((paper) =>
       tallyOf(paper.questionIds.length, paper.answers),
     );

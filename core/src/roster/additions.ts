@@ -1,5 +1,5 @@
 import { MAX_ROLL_NUMBER, MAX_ROSTER_SIZE, type RosterEntry } from '../rows/enrollment';
-import { nameKey } from './name-key';
+import { nameKey } from '../text/name-key';
 
 export interface Additions {
   /** The new pupils in the order given, each with a roll number. Empty when over the limit. */

@@ -1,4 +1,4 @@
-import { nameKey } from './name-key';
+import { nameKey } from '../text/name-key';
 import { URDU } from './urdu-words';
 
 /** Where a table keeps what we want, as positions among a line's cells. */

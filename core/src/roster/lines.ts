@@ -1,5 +1,5 @@
-import { URDU_COMMA } from './urdu-script';
-import { visibleText } from './visible-text';
+import { URDU_COMMA } from '../text/urdu-script';
+import { visibleText } from '../text/visible-text';
 
 export interface Line {
   /** Counts from 1, blank lines included. */

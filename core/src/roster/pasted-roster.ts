@@ -1,8 +1,8 @@
 import { rosterEntrySchema, type RosterEntry } from '../rows/enrollment';
 import { MAX_NAME_LENGTH } from '../rows/fields';
+import { nameKey } from '../text/name-key';
 import { isCaption, isClassLabel, readHeader, type Columns } from './headings';
 import { splitLines, type Line } from './lines';
-import { nameKey } from './name-key';
 import { hasName, isRunOfNames, readPupilLine, type Reading } from './pupil-line';
 
 /** In characters: room for the largest class with a wide spreadsheet row for each pupil. */

@@ -1,8 +1,7 @@
 import { MAX_ROLL_NUMBER } from '../rows/enrollment';
-import { valueOfDigits } from './digits';
+import { valueOfDigits } from '../text/digits';
 import type { Columns } from './headings';
 import type { Line } from './lines';
-import { URDU_STOP } from './urdu-script';
 import { URDU } from './urdu-words';
 
 /** What a line says, not yet checked. The name may be empty, and an unreadable roll is NaN. */

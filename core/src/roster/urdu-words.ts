@@ -1,4 +1,4 @@
-import { anySpelling } from './urdu-script';
+import { anySpelling } from '../text/urdu-script';
 
 /** Parts of patterns. They stand apart, as right-to-left text scrambles the code around it. */
 export const URDU = {

@@ -18,13 +18,13 @@ const scheduleSchema = z.object({
 export type Schedule = z.infer<typeof scheduleSchema>;
 
 /** A card that a student has reviewed. One that is only waiting for its first review has no row. */
-export const flashcardRowSchema = syncedRow.extend({
+export const flashcardSchema = syncedRow.extend({
   ...cardSidesSchema.shape,
   ...scheduleSchema.shape,
   studentId: id,
 });
 
-export type Flashcard = z.infer<typeof flashcardRowSchema>;
+export type Flashcard = z.infer<typeof flashcardSchema>;
 
 /** Many questions share one card, and so have one key. */
 export function cardKey({ front, back }: CardSides): string {

@@ -8,7 +8,7 @@ export type Difficulty = (typeof DIFFICULTIES)[number];
 export const topicId = text(100);
 export const bankId = text(120);
 
-export const flashcardSchema = z.object({ front: text(300), back: text(500) });
+export const questionCardSchema = z.object({ front: text(300), back: text(500) });
 
 /** What a question in the bank may have besides its stem, options and key. */
 export const bankDetailsSchema = z.object({
@@ -24,7 +24,7 @@ export const bankDetailsSchema = z.object({
   mistakes: z
     .array(z.object({ option: z.int().min(0).max(3), id: text(200), text: text(300) }))
     .max(3),
-  flashcard: flashcardSchema.nullable(),
+  flashcard: questionCardSchema.nullable(),
 });
 
 /** A question in a quiz may have these too. */

@@ -14,7 +14,7 @@ import { type ClassTally, classTallySchema, type SyncTime, syncTimeSchema } from
 import { type Correction, correctionSchema } from './correction';
 import { type CurriculumEntry, curriculumEntrySchema } from './curriculum-entry';
 import { type Enrollment, enrollmentSchema } from './enrollment';
-import { type Flashcard, flashcardRowSchema } from './flashcard';
+import { type Flashcard, flashcardSchema } from './flashcard';
 import { type Folder, folderSchema } from './folder';
 import { type Kit, kitSchema } from './kit';
 import { type LessonPlan, lessonPlanSchema } from './lesson-plan';
@@ -122,7 +122,7 @@ export const rowSchemas: { [Table in TableName]: z.ZodType<Rows[Table]> } = {
   classTallies: classTallySchema,
   syncTimes: syncTimeSchema,
   practiceSheets: practiceSheetSchema,
-  flashcards: flashcardRowSchema,
+  flashcards: flashcardSchema,
   certificates: certificateSchema,
   tutorTurns: tutorTurnSchema,
   lessonPlans: lessonPlanSchema,

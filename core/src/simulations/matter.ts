@@ -1,4 +1,4 @@
-import { seededRandom } from '../bank/random';
+import { seededRandom } from '../random';
 
 /** In °C, at ordinary air pressure. */
 export const SUBSTANCES = {

@@ -1,6 +1,6 @@
-import { plainText } from '../bank/formulas';
 import { FIGURE_WIDTH } from '../rows/figure';
 import type { Item, Shape, TextShape } from '../rows/note';
+import { plainText } from '../text/formulas';
 import {
   type Box,
   boxAround,

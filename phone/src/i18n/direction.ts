@@ -1,4 +1,4 @@
-import { plainText } from '@clicker/core/bank/formulas';
+import { plainText } from '@clicker/core/text/formulas';
 
 export type TextDirection = 'ltr' | 'rtl';
 

@@ -25,7 +25,7 @@ export const INITIAL_STATUS: SyncStatus = {
   lastSyncedAt: null,
 };
 
-export async function readProgress(db: Database): Promise<Omit<SyncStatus, 'phase'>> {
+export async function readStoredStatus(db: Database): Promise<Omit<SyncStatus, 'phase'>> {
   const [waiting] = await db
     .select({ rows: count(), answers: sum(pendingSync.answerCount).mapWith(Number) })
     .from(pendingSync)

@@ -12,7 +12,7 @@ import { download } from './download';
 import { adoptEpoch } from './epoch';
 import { Loop } from './loop';
 import { downloadPictures, uploadPictures } from './pictures/exchange';
-import { INITIAL_STATUS, phaseAfter, readProgress, type SyncStatus } from './status';
+import { INITIAL_STATUS, phaseAfter, readStoredStatus, type SyncStatus } from './status';
 import type { Transfer } from './transfer';
 import { giveWay, inTurn } from './turns';
 import { upload } from './upload';
@@ -158,7 +158,7 @@ export class Syncer {
   }
 
   private async recount(): Promise<void> {
-    this.status.setState(await this.options.store.read(readProgress));
+    this.status.setState(await this.options.store.read(readStoredStatus));
   }
 
   private handleFailure(loop: Loop, error: unknown, signal: AbortSignal): void {

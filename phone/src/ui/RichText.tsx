@@ -1,4 +1,4 @@
-import { hasFormula, plainText, splitFormulas, type TextPart } from '@clicker/core/bank/formulas';
+import { hasFormula, plainText, splitFormulas, type TextPart } from '@clicker/core/text/formulas';
 import { lazy, memo, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { directionOf, type TextDirection } from '../i18n/direction';

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { digestOf } from '../database/digest';
 import { HttpError } from '../http/errors';
-import { attempts } from '../tables/attempts';
+import { limitCounters } from '../tables/limit-counters';
 import { networkOf } from './network';
 
 export interface Attempt<Kind extends string> {
@@ -12,17 +12,17 @@ export interface Attempt<Kind extends string> {
   subject?: string;
 }
 
-/** How many attempts one window allows. A limit applies when the attempt names what it counts by. */
+/** How many limitCounters one window allows. A limit applies when the attempt names what it counts by. */
 export interface Limits {
   perSubjectAtAddress?: number;
   perSubject?: number;
   perAddress?: number;
   inAll?: number;
-  /** Past `after` attempts in all, an address gets fewer, so that a few cannot use up the rest. */
+  /** Past `after` limitCounters in all, an address gets fewer, so that a few cannot use up the rest. */
   reserve?: { after: number; perAddress: number };
 }
 
-export type Counter = typeof attempts.$inferSelect;
+export type Counter = typeof limitCounters.$inferSelect;
 
 /** Adds an attempt to all its counters, or refuses it and adds it to none. */
 export async function countAttempt(
@@ -32,19 +32,19 @@ export async function countAttempt(
   limits: Limits,
   windowMs: number,
 ): Promise<Counter[]> {
-  // Locking rows in one order keeps parallel attempts from deadlocking.
+  // Locking rows in one order keeps parallel limitCounters from deadlocking.
   const keys = [...limitsOn(attempt, limits).keys()].sort();
-  const isCurrent = sql`${attempts.expiresAt} > ${now}`;
+  const isCurrent = sql`${limitCounters.expiresAt} > ${now}`;
 
   return db.transaction(async (transaction) => {
     const counters = await transaction
-      .insert(attempts)
+      .insert(limitCounters)
       .values(keys.map((key) => ({ key, count: 1, expiresAt: now + windowMs })))
       .onConflictDoUpdate({
-        target: attempts.key,
+        target: limitCounters.key,
         set: {
-          count: sql`CASE WHEN ${isCurrent} THEN ${attempts.count} + 1 ELSE 1 END`,
-          expiresAt: sql`CASE WHEN ${isCurrent} THEN ${attempts.expiresAt} ELSE excluded.expires_at END`,
+          count: sql`CASE WHEN ${isCurrent} THEN ${limitCounters.count} + 1 ELSE 1 END`,
+          expiresAt: sql`CASE WHEN ${isCurrent} THEN ${limitCounters.expiresAt} ELSE excluded.expires_at END`,
         },
       })
       .returning();
@@ -63,9 +63,9 @@ export async function uncountAttempt(db: Database, counters: Counter[]): Promise
   // One at a time, since a single UPDATE locks its rows in no set order.
   for (const { key, expiresAt } of counters) {
     await db
-      .update(attempts)
-      .set({ count: sql`${attempts.count} - 1` })
-      .where(and(eq(attempts.key, key), eq(attempts.expiresAt, expiresAt)));
+      .update(limitCounters)
+      .set({ count: sql`${limitCounters.count} - 1` })
+      .where(and(eq(limitCounters.key, key), eq(limitCounters.expiresAt, expiresAt)));
   }
 }
 

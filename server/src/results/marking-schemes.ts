@@ -44,7 +44,7 @@ export async function loadMarkingSchemes(
     others.map(({ id }) => id),
   );
   const correctedIds = [...[...sessions.values()].map(activityIdOf), ...assignments.keys()];
-  const rulings = await readRows(
+  const storedCorrections = await readRows(
     db,
     correctionRules,
     inArray(corrections.activityId, correctedIds),
@@ -56,7 +56,11 @@ export async function loadMarkingSchemes(
     if (!activity) return undefined;
     const asked = (items.get(id) ?? activity).questions;
     const correctedId = session ? activityIdOf(session) : activityId;
-    return { activity, asked, corrected: correctedQuestions(correctedId, asked, rulings) };
+    return {
+      activity,
+      asked,
+      corrected: correctedQuestions(correctedId, asked, storedCorrections),
+    };
   };
 }
 

@@ -55,7 +55,7 @@ async function countActivities(
 ): Promise<ClassTally[]> {
   const rows = await readActivityRows(transaction, changedIds);
   const ids = [...changedIds, ...rows.sessions.map(activityIdOf)];
-  const rulings = await readRows(
+  const storedCorrections = await readRows(
     transaction,
     correctionRules,
     inArray(corrections.activityId, ids),
@@ -65,7 +65,7 @@ async function countActivities(
   const tallies = await readRowsById(transaction, classTallyRules, ids);
   for (const [id, stored] of tallies) tallies.set(id, { ...stored, topics: [] });
   for (const activity of activitiesOf(rows)) {
-    tallies.set(activity.id, classTallyOf(correctedActivity(activity, rulings), now));
+    tallies.set(activity.id, classTallyOf(correctedActivity(activity, storedCorrections), now));
   }
   return [...tallies.values()];
 }

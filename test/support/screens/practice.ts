@@ -1,5 +1,5 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
+import { plainText } from '@clicker/core/text/formulas';
 import { bankQuestions } from '../homework';
 import { openTab, screen, tap, text } from './user';
 

@@ -1,4 +1,4 @@
-import { visibleText } from '../../roster/visible-text';
+import { visibleText } from '../../text/visible-text';
 import { maskEscapes } from './text';
 
 /** The source of one question. */

@@ -1,10 +1,5 @@
-import { valueOfDigits } from '../../roster/digits';
-import {
-  URDU_COMMA,
-  URDU_QUESTION_MARK,
-  URDU_SEMICOLON,
-  URDU_STOP,
-} from '../../roster/urdu-script';
+import { valueOfDigits } from '../../text/digits';
+import { URDU_COMMA, URDU_QUESTION_MARK, URDU_SEMICOLON, URDU_STOP } from '../../text/urdu-script';
 import { isFirst, isNumber, LABEL_NAME, LETTER_NAME } from '../alphabets';
 import { URDU } from '../urdu-words';
 import { readLabel, STOP } from './label';

@@ -1,5 +1,5 @@
-import { valueOfDigits } from '../../roster/digits';
-import { inUrduSpelling, URDU_STOP } from '../../roster/urdu-script';
+import { valueOfDigits } from '../../text/digits';
+import { inUrduSpelling, URDU_STOP } from '../../text/urdu-script';
 import { comesAfter, isNumber, LABEL_NAME, LETTER_NAME } from '../alphabets';
 
 /** What stands before an option, a question or a listed statement: (a), B), iii. or ४. */

@@ -1,5 +1,5 @@
-import { URDU_QUESTION_MARK, URDU_STOP } from '../../roster/urdu-script';
-import { visibleText } from '../../roster/visible-text';
+import { URDU_QUESTION_MARK, URDU_STOP } from '../../text/urdu-script';
+import { visibleText } from '../../text/visible-text';
 import { URDU_LETTER_NAME } from '../alphabets';
 import { withBracketsRighted } from '../turned-brackets';
 

@@ -1,5 +1,5 @@
-import { valueOfDigits } from '../../roster/digits';
-import { URDU_STOP } from '../../roster/urdu-script';
+import { valueOfDigits } from '../../text/digits';
+import { URDU_STOP } from '../../text/urdu-script';
 import { isLetter, LABEL_NAME } from '../alphabets';
 import { URDU } from '../urdu-words';
 import { findKeyLists, type ListedKey } from './key-list';

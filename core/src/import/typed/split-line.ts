@@ -1,5 +1,5 @@
-import { URDU_COMMA, URDU_QUESTION_MARK, URDU_STOP } from '../../roster/urdu-script';
 import { MAX_OPTIONS } from '../../rows/question';
+import { URDU_COMMA, URDU_QUESTION_MARK, URDU_STOP } from '../../text/urdu-script';
 import {
   AND_OR,
   isFirst,

@@ -1,4 +1,4 @@
-import { URDU_COMMA, URDU_STOP } from '../../roster/urdu-script';
+import { URDU_COMMA, URDU_STOP } from '../../text/urdu-script';
 import { AND_OR, LETTER_NAME, isLetter, isUrduLetter } from '../alphabets';
 import { URDU } from '../urdu-words';
 import type { Block } from './block';

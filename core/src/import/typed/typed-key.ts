@@ -1,5 +1,5 @@
-import { nameKey } from '../../roster/name-key';
-import { URDU_COMMA, URDU_STOP } from '../../roster/urdu-script';
+import { nameKey } from '../../text/name-key';
+import { URDU_COMMA, URDU_STOP } from '../../text/urdu-script';
 import {
   isLetter,
   isSeveralLabels,

@@ -10,8 +10,8 @@ import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { RequestError } from '../requests/RequestError';
 import { checkPin } from './pins';
-import { RequestError } from './RequestError';
 
 const pinFormSchema = z.object({ pin });
 

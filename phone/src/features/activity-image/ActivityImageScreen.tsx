@@ -12,8 +12,8 @@ import { space } from '../../ui/theme';
 import { BackBar } from '../../ui/TopBar';
 import { Touchable } from '../../ui/Touchable';
 import { useAccount } from '../accounts/useAccounts';
-import { PictureField } from '../editor/PictureField';
-import { usePicturePicker } from '../editor/usePicturePicker';
+import { PictureField } from '../pictures/PictureField';
+import { usePicturePicker } from '../pictures/usePicturePicker';
 import { chooseActivityImage, type ChosenImage, readActivityImage } from './activity-image';
 import { FramedImage } from './ActivityImage';
 

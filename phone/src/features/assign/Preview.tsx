@@ -8,7 +8,7 @@ import { useWrite } from '../../store/hooks';
 import { NumberBadge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
-import { FollowUpButton } from '../../ui/FollowUpButton';
+import { GuardedButton } from '../../ui/GuardedButton';
 import { Info } from '../../ui/icons';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
@@ -49,7 +49,7 @@ export function Preview({ plan, terms, onAssigned }: Props): ReactNode {
       top={<BackBar title={plan.title} detail={t('assign.preview')} />}
       scrolls={false}
       footer={
-        <FollowUpButton
+        <GuardedButton
           label={t('assign.confirm')}
           busy={save.isPending}
           disabled={plan.questions.length === 0 || save.isSuccess}

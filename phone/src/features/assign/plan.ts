@@ -1,5 +1,5 @@
-import { seededRandom } from '@clicker/core/bank/random';
 import { chooseSet, type Needs, NO_NEEDS, type Order } from '@clicker/core/homework/question-set';
+import { seededRandom } from '@clicker/core/random';
 import type { Topic } from '@clicker/core/results/topics';
 import type { Assignment } from '@clicker/core/rows/assignment';
 import type { Enrollment } from '@clicker/core/rows/enrollment';

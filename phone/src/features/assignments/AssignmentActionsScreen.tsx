@@ -15,7 +15,7 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { DueField } from '../assign/DueField';
-import { changeAssignment, readFollowUp } from './assignments';
+import { changeAssignment, readAssignmentProgress } from './assignments';
 import { WorksheetRows } from './WorksheetRows';
 
 export function AssignmentActionsScreen({ route }: ScreenProps<'AssignmentActions'>): ReactNode {
@@ -23,13 +23,13 @@ export function AssignmentActionsScreen({ route }: ScreenProps<'AssignmentAction
   const { t } = useTranslation();
   const { now } = useDevice();
   const confirm = useConfirm();
-  const followUp = useRead(readFollowUp, id);
+  const progress = useRead(readAssignmentProgress, id);
   const [dueAt, setDueAt] = useState<number | null>(null);
   const { close } = useDiscardGuard(dueAt !== null);
   const change = useWrite(changeAssignment, close);
-  if (!followUp.data) return <LoadingScreen query={followUp} />;
+  if (!progress.data) return <LoadingScreen query={progress} />;
 
-  const { assignment } = followUp.data;
+  const { assignment } = progress.data;
   const isInPast = dueAt !== null && !canBeDueAt(dueAt, now());
 
   function assignAgain(): void {
@@ -63,7 +63,7 @@ export function AssignmentActionsScreen({ route }: ScreenProps<'AssignmentAction
         <DueField value={dueAt ?? assignment.dueAt} onChange={setDueAt} />
         <FieldError message={isInPast ? t('assign.dueInPast') : undefined} />
       </Column>
-      <WorksheetRows {...followUp.data} />
+      <WorksheetRows {...progress.data} />
       {assignment.withdrawnAt === null ? (
         <IconRow icon={Ban} title={t('assignment.withdraw')} onPress={confirmWithdrawal} />
       ) : (

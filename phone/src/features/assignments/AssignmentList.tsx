@@ -13,7 +13,7 @@ import type { AssignmentHeading } from '../homework/assigned-work';
 import { KIND_ICONS } from '../homework/kind-icons';
 import { Accuracy } from '../results/Accuracy';
 import { usePullToSync } from '../sync/useSync';
-import { readAssignments, readFollowUp } from './assignments';
+import { readAssignments, readAssignmentProgress } from './assignments';
 
 export function AssignmentList({ classId }: { classId: string }): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ function AssignmentRow({ assignment }: { assignment: AssignmentHeading }): React
   const { id: assignmentId, title, dueAt, withdrawnAt } = assignment;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const pupils = useReadInSight(readFollowUp, assignmentId).data?.pupils;
+  const pupils = useReadInSight(readAssignmentProgress, assignmentId).data?.pupils;
   const handedIn = pupils?.flatMap(({ tally }) => tally ?? []) ?? [];
   const lines = [
     withdrawnAt === null ? t('homework.due', { at: dueAt }) : t('homework.withdrawn'),

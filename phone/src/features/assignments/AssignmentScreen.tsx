@@ -21,20 +21,20 @@ import { factsOf } from '../homework/facts';
 import { StatusMark } from '../homework/StatusMark';
 import { SyncLine } from '../sync/SyncLine';
 import { usePullToSync } from '../sync/useSync';
-import { readFollowUp } from './assignments';
+import { readAssignmentProgress } from './assignments';
 import { ShareMessageButton } from './ShareMessageButton';
 
 export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'>): ReactNode {
   const { assignmentId } = route.params;
   const { t } = useTranslation();
   const now = useTime(MINUTE);
-  const followUp = useRead(readFollowUp, assignmentId);
+  const progress = useRead(readAssignmentProgress, assignmentId);
   const pullToSync = usePullToSync();
-  if (!followUp.data) return <LoadingScreen query={followUp} />;
+  if (!progress.data) return <LoadingScreen query={progress} />;
 
-  const { assignment } = followUp.data;
+  const { assignment } = progress.data;
   const { title, dueAt, marks, withdrawnAt } = assignment;
-  const pupils = followUp.data.pupils
+  const pupils = progress.data.pupils
     .filter(({ sheet }) => withdrawnAt === null || sheet)
     .map((work) => ({ ...work, status: statusOf(dueAt, work, now) }));
   const countOf = (...statuses: Status[]): number =>

@@ -10,8 +10,8 @@ import { useWrite } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChoiceMark } from '../../ui/ChoiceMark';
-import { FollowUpButton } from '../../ui/FollowUpButton';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
+import { GuardedButton } from '../../ui/GuardedButton';
 import { Smartphone } from '../../ui/icons';
 import { List } from '../../ui/List';
 import { ListNote, SwitchRow } from '../../ui/ListRow';
@@ -62,7 +62,7 @@ export function PaperEntryForm({ assignment, work, questions, nextId }: Props): 
       scrolls={false}
       footer={
         choices.size === 0 && nextId ? (
-          <FollowUpButton kind="tonal" label={t('paperEntry.skip')} onPress={moveOn} />
+          <GuardedButton kind="tonal" label={t('paperEntry.skip')} onPress={moveOn} />
         ) : (
           <Button
             label={nextId ? t('paperEntry.saveAndNext') : t('common.save')}

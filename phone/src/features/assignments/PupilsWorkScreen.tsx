@@ -12,17 +12,17 @@ import { BackBar } from '../../ui/TopBar';
 import { readMarkedWork, readSetQuestions } from '../homework/whole-work';
 import { AnswerList } from '../results/PupilAnswers';
 import { pupilName } from '../roster/pupil-name';
-import { isFromPaper, type PupilsWork, readFollowUp, sheetIdOf } from './assignments';
+import { isFromPaper, type PupilsWork, readAssignmentProgress, sheetIdOf } from './assignments';
 import { PaperEntryForm } from './PaperEntryForm';
 
 /** One pupil's answers, to read once they are handed in, and until then to enter from paper. */
 export function PupilsWorkScreen({ route }: ScreenProps<'PupilsWork'>): ReactNode {
   const { assignmentId, enrollmentId } = route.params;
   const { t } = useTranslation();
-  const followUp = useRead(readFollowUp, assignmentId);
-  if (!followUp.data) return <LoadingScreen query={followUp} />;
+  const progress = useRead(readAssignmentProgress, assignmentId);
+  if (!progress.data) return <LoadingScreen query={progress} />;
 
-  const { assignment, pupils } = followUp.data;
+  const { assignment, pupils } = progress.data;
   const work = pupils.find(({ pupil }) => pupil.id === enrollmentId);
   if (!work) {
     return (

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
 import { Printer } from '../../ui/icons';
-import { RequestRow } from '../accounts/RequestRow';
 import { readSetQuestions } from '../homework/whole-work';
 import { fileNameOf } from '../printing/file-name';
 import type { Worksheet } from '../printing/pages';
 import { readPrintedPictures } from '../printing/printed-pictures';
+import { RequestRow } from '../requests/RequestRow';
 import { pupilName } from '../roster/pupil-name';
-import { type FollowUp, type PupilsWork, sheetIdOf } from './assignments';
+import { type AssignmentProgress, type PupilsWork, sheetIdOf } from './assignments';
 
 /** Personalised work is printed for each pupil by name. Other work is one worksheet, to be copied. */
-export function WorksheetRows({ assignment, pupils }: FollowUp): ReactNode {
+export function WorksheetRows({ assignment, pupils }: AssignmentProgress): ReactNode {
   const { t } = useTranslation();
   if (!assignment.personalised) {
     return <PrintRow assignment={assignment} pupils={null} title={t('worksheets.one')} />;

@@ -33,13 +33,16 @@ export interface PupilsWork {
   tally: Tally | null;
 }
 
-export interface FollowUp {
+export interface AssignmentProgress {
   assignment: Assignment;
   /** In roll order: those for whom it was set, and any others who have handed it in. */
   pupils: PupilsWork[];
 }
 
-export async function readFollowUp(db: Database, assignmentId: string): Promise<FollowUp> {
+export async function readAssignmentProgress(
+  db: Database,
+  assignmentId: string,
+): Promise<AssignmentProgress> {
   const assignment = await readAssignment(db, assignmentId);
   const entries = await db
     .select()

@@ -1,6 +1,6 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
 import type { ShownQuestion } from '@clicker/core/rows/question';
+import { plainText } from '@clicker/core/text/formulas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,8 +14,8 @@ import { RichText } from '../../ui/RichText';
 import { radius, space, touchHeight } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
+import { Illustration } from '../questions/Illustration';
 import { ReadAloudButton } from '../reading-aloud/ReadAloudButton';
-import { Illustration } from '../results/Illustration';
 
 const LOOKS = {
   open: { ground: 'ground', line: 'divider', icon: null },

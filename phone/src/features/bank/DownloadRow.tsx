@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Download } from '../../ui/icons';
-import { RequestRow } from '../accounts/RequestRow';
 import { useAccount } from '../accounts/useAccounts';
+import { RequestRow } from '../requests/RequestRow';
 import { downloadQuestions } from './downloads';
 
 interface Props {

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Divider } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { ChoiceBars } from '../results/ChoiceBars';
-import { Stem } from '../results/Stem';
+import { ChoiceBars } from '../questions/ChoiceBars';
+import { Stem } from '../questions/Stem';
 import { SolutionButton } from '../solutions/SolutionButton';
 
 export function QuestionPreview({

@@ -1,7 +1,7 @@
 import { drawQuestions, languagesOn, type Wanted } from '@clicker/content/bank';
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
-import { type Random, randomBelow, seededRandom } from '@clicker/core/bank/random';
 import type { OutlineItem } from '@clicker/core/curriculum/outline';
+import { type Random, randomBelow, seededRandom } from '@clicker/core/random';
 import type { CurriculumPath } from '@clicker/core/rows/curriculum-entry';
 import { DIFFICULTIES, type QuestionDetails } from '@clicker/core/rows/question-details';
 import { and, eq, inArray } from 'drizzle-orm';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
 import { Award } from '../../ui/icons';
-import { RequestRow } from '../accounts/RequestRow';
 import { fileNameOf } from '../printing/file-name';
+import { RequestRow } from '../requests/RequestRow';
 import { readProfile } from '../settings/user';
 import { certificatePage } from './certificate-page';
 

@@ -1,5 +1,5 @@
-import { seededRandom } from '@clicker/core/bank/random';
 import { mixedGroups, randomGroups } from '@clicker/core/class-kit/groups';
+import { seededRandom } from '@clicker/core/random';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

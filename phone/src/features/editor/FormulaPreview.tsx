@@ -1,4 +1,4 @@
-import { hasFormula } from '@clicker/core/bank/formulas';
+import { hasFormula } from '@clicker/core/text/formulas';
 import type { ReactNode } from 'react';
 import { RichText } from '../../ui/RichText';
 

@@ -16,15 +16,15 @@ import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
 import { UnlessTyping } from '../../ui/UnlessTyping';
+import { PictureField } from '../pictures/PictureField';
+import { usePicturePicker } from '../pictures/usePicturePicker';
 import { keepDraft, saveDraft } from './drafts';
-import { PictureField } from './PictureField';
 import { isBlank, type QuestionForm, questionFormOf } from './question-form';
 import { QuestionActions } from './QuestionActions';
 import { QuestionFields } from './QuestionFields';
 import { QuestionStrip } from './QuestionStrip';
 import { finishedQuizSchema, type QuizForm } from './quiz-form';
 import { QuizSettings } from './QuizSettings';
-import { usePicturePicker } from './usePicturePicker';
 
 interface Props {
   initial: QuizForm;

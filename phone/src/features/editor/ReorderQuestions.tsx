@@ -1,4 +1,4 @@
-import { plainText } from '@clicker/core/bank/formulas';
+import { plainText } from '@clicker/core/text/formulas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';

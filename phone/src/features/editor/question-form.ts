@@ -7,7 +7,7 @@ import {
   type ShownQuestion,
 } from '@clicker/core/rows/question';
 import {
-  flashcardSchema,
+  questionCardSchema,
   NO_DETAILS,
   questionDetailsSchema,
 } from '@clicker/core/rows/question-details';
@@ -47,7 +47,7 @@ export const finishedQuestionSchema: z.ZodType<OwnQuestion, QuestionForm> = ques
       ...pickedDetails.shape,
       id: z.string(),
       solution: questionDetailsSchema.shape.solution,
-      flashcard: flashcardSchema.nullable(),
+      flashcard: questionCardSchema.nullable(),
       videoLink: z.string().refine((link) => !isFilled(link) || youtubeIdOf(link) !== null, {
         params: { problem: 'youtubeLink' },
       }),

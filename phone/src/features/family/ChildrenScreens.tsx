@@ -10,10 +10,10 @@ import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Plus } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
-import { RequestScreen } from '../accounts/RequestScreen';
-import { useRequest } from '../accounts/useRequest';
-import { AlertsBanner } from '../inbox/AlertsBanner';
 import { TabTop } from '../accounts/TabTop';
+import { AlertsBanner } from '../inbox/AlertsBanner';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useRequest } from '../requests/useRequest';
 import { RelativeList } from './RelativeList';
 
 export function ChildrenScreen(): ReactNode {

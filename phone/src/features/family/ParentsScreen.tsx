@@ -7,8 +7,8 @@ import { HeartHandshake } from '../../ui/icons';
 import { IconRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
-import { RequestError } from '../accounts/RequestError';
-import { useRequest } from '../accounts/useRequest';
+import { RequestError } from '../requests/RequestError';
+import { useRequest } from '../requests/useRequest';
 import { CodeCard } from '../school/CodeCard';
 import { RelativeList } from './RelativeList';
 

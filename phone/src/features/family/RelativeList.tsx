@@ -8,9 +8,9 @@ import { UserX } from '../../ui/icons';
 import { Column, Fill, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Loading } from '../../ui/Loading';
-import { RequestError } from '../accounts/RequestError';
 import { useAccount } from '../accounts/useAccounts';
-import { useRequest } from '../accounts/useRequest';
+import { RequestError } from '../requests/RequestError';
+import { useRequest } from '../requests/useRequest';
 import { usePullToSync } from '../sync/useSync';
 import { readRelatives, type Relative } from './family';
 

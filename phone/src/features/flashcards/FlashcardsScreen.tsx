@@ -6,7 +6,7 @@ import { useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { FollowUpButton } from '../../ui/FollowUpButton';
+import { GuardedButton } from '../../ui/GuardedButton';
 import { Column, Grow, Row } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { RichText } from '../../ui/RichText';
@@ -36,7 +36,7 @@ function Review({ card, left }: { card: DueCard; left: number }): ReactNode {
 
   const ratings = RECALLS.map((recall) => (
     <Grow key={recall}>
-      <FollowUpButton
+      <GuardedButton
         kind={recall === 'knew' ? 'main' : 'tonal'}
         label={t(`flashcards.recalls.${recall}`)}
         disabled={review.isPending}

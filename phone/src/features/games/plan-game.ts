@@ -1,7 +1,7 @@
 import type { Wanted } from '@clicker/content/bank';
-import { seededRandom, shuffled } from '@clicker/core/bank/random';
 import { type Game, QUESTIONS_IN, type Teams } from '@clicker/core/class-kit/games';
 import { openNextQuestion } from '@clicker/core/live/plan';
+import { seededRandom, shuffled } from '@clicker/core/random';
 import type { Class } from '@clicker/core/rows/class';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import { NO_DETAILS } from '@clicker/core/rows/question-details';

@@ -16,8 +16,8 @@ import {
   withoutEmptyEnd,
 } from '../editor/question-form';
 import { QuestionFields } from '../editor/QuestionFields';
-import { ChoiceBars } from '../results/ChoiceBars';
-import { Stem } from '../results/Stem';
+import { ChoiceBars } from '../questions/ChoiceBars';
+import { Stem } from '../questions/Stem';
 import { SolutionButton } from '../solutions/SolutionButton';
 
 interface Props {

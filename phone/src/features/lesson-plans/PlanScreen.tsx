@@ -1,7 +1,7 @@
+import type { LessonPlan } from '@clicker/core/rows/lesson-plan';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LessonPlan } from '@clicker/core/rows/lesson-plan';
 import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
@@ -12,8 +12,8 @@ import { Pencil, Share2, Trash } from '../../ui/icons';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
-import { RequestError } from '../accounts/RequestError';
 import { shareReport } from '../reports/report';
+import { RequestError } from '../requests/RequestError';
 import { deletePlan, readPlan } from './lesson-plans';
 import { planReport } from './plan-page';
 import { PlanView } from './PlanView';

@@ -1,7 +1,7 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
 import { choicesOf } from '@clicker/core/results/marking';
 import { countChoices } from '@clicker/core/results/tally';
+import { plainText } from '@clicker/core/text/formulas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
-import { choiceText } from '../results/choice-text';
+import { choiceText } from '../questions/choice-text';
 import { useLive } from './useLive';
 
 interface Props {

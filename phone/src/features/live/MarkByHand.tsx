@@ -1,7 +1,7 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
 import { markByHand, presentPupils, unmark } from '@clicker/core/live/state';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
+import { plainText } from '@clicker/core/text/formulas';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
@@ -9,7 +9,7 @@ import { ChoiceMark } from '../../ui/ChoiceMark';
 import { Column, Beside } from '../../ui/layout';
 import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
-import { choiceText } from '../results/choice-text';
+import { choiceText } from '../questions/choice-text';
 import { ChoicePalette } from './ChoicePalette';
 import { PupilGrid, type TileLook } from './PupilGrid';
 import { UnsavedBanner } from './Troubles';

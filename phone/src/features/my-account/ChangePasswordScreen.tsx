@@ -6,8 +6,8 @@ import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { RequestScreen } from '../accounts/RequestScreen';
 import { useAccount } from '../accounts/useAccounts';
+import { RequestScreen } from '../requests/RequestScreen';
 import { NewPasswordField } from '../sign-in/NewPasswordField';
 import { changePassword } from './requests';
 

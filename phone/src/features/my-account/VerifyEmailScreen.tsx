@@ -6,9 +6,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { RequestError } from '../accounts/RequestError';
-import { RequestScreen } from '../accounts/RequestScreen';
-import { useRequest } from '../accounts/useRequest';
+import { RequestError } from '../requests/RequestError';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useRequest } from '../requests/useRequest';
 
 const { verifyEmail, sendVerification } = accountEndpoints;
 

@@ -5,7 +5,7 @@ import type { Secrets } from '../../device/device';
 import { countRefusedPictures } from '../../sync/pictures/queue';
 import type { Account } from '../accounts/account';
 import type { Accounts } from '../accounts/accounts';
-import { ExplainedError } from '../accounts/RequestError';
+import { ExplainedError } from '../requests/explained-error';
 
 export function fetchDetails({ server }: Account): Promise<AccountDetails> {
   return server.call(accountEndpoints.details, {});

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { FollowUpButton } from '../../ui/FollowUpButton';
+import { GuardedButton } from '../../ui/GuardedButton';
 import { Column, Grow, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Stars } from '../../ui/Stars';
@@ -43,7 +43,7 @@ export function RoundEnd({ title, tally, onAnother, children }: Props): ReactNod
             <Button kind="plain" label={t('common.done')} onPress={() => navigation.goBack()} />
           </Grow>
           <Grow>
-            <FollowUpButton label={t('practice.another')} onPress={onAnother} />
+            <GuardedButton label={t('practice.another')} onPress={onAnother} />
           </Grow>
         </Row>
       }

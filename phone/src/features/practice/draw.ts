@@ -1,6 +1,6 @@
 import type { BankQuestion } from '@clicker/core/bank/bank-question';
-import { seededRandom, shuffled } from '@clicker/core/bank/random';
 import { RESTED_FOR } from '@clicker/core/homework/question-set';
+import { seededRandom, shuffled } from '@clicker/core/random';
 import type { Course } from '@clicker/core/rows/course';
 import type { AskedQuestion } from '@clicker/core/rows/question';
 import { type Difficulty, NO_DETAILS } from '@clicker/core/rows/question-details';

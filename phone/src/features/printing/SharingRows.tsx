@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
 import { KeyRound, Printer, Share2 } from '../../ui/icons';
-import { RequestRow } from '../accounts/RequestRow';
 import type { WholeQuiz } from '../library/quizzes';
+import { RequestRow } from '../requests/RequestRow';
 import { fileNameOf } from './file-name';
 import { readPrintedPictures } from './printed-pictures';
 

@@ -1,5 +1,5 @@
-import { splitFormulas } from '@clicker/core/bank/formulas';
 import { type Figure, FIGURE_WIDTH, type Shape } from '@clicker/core/rows/figure';
+import { splitFormulas } from '@clicker/core/text/formulas';
 import escapeHtml from 'escape-html';
 import { svgPaintOf } from '../../ui/figure-paint';
 import { typeset } from '../../ui/formula/typeset';

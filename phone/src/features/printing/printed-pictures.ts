@@ -2,7 +2,7 @@ import type { AskedQuestion } from '@clicker/core/rows/question';
 import type { TFunction } from 'i18next';
 import { readPicture } from '../../store/pictures';
 import type { Store } from '../../store/store';
-import { ExplainedError } from '../accounts/RequestError';
+import { ExplainedError } from '../requests/explained-error';
 
 /** The questions' pictures as data URIs, by id. A paper is not printed with one missing. */
 export async function readPrintedPictures(

@@ -1,6 +1,6 @@
 import { schoolEndpoints } from '@clicker/core/api/school';
-import { nameKey } from '@clicker/core/roster/name-key';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
+import { nameKey } from '@clicker/core/text/name-key';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
@@ -8,9 +8,9 @@ import { useRead } from '../../store/hooks';
 import { PickerField } from '../../ui/form/PickerField';
 import { LoadingScreen } from '../../ui/Loading';
 import { Picker } from '../../ui/Picker';
-import { RequestScreen } from '../accounts/RequestScreen';
-import { useRequest } from '../accounts/useRequest';
 import { type PupilInClass, readPupilInClass } from '../clickers/pairings';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useRequest } from '../requests/useRequest';
 import { pupilName } from '../roster/pupil-name';
 import { PupilSearch } from '../roster/PupilSearch';
 

@@ -7,8 +7,8 @@ import { useRead } from '../../store/hooks';
 import { useConfirm } from '../../ui/Confirm';
 import { KeyRound, Merge, Printer, Undo2, Unlink } from '../../ui/icons';
 import { IconRow, ListHeading } from '../../ui/ListRow';
-import { RequestRow } from '../accounts/RequestRow';
-import { useRequest } from '../accounts/useRequest';
+import { RequestRow } from '../requests/RequestRow';
+import { useRequest } from '../requests/useRequest';
 import { isNewcomer, readMergedInto } from '../roster/roster';
 import { useSlips } from './useSlips';
 

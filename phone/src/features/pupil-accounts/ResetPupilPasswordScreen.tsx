@@ -6,9 +6,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { AlertText } from '../../ui/AlertText';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { ExplainedError } from '../accounts/RequestError';
-import { RequestScreen } from '../accounts/RequestScreen';
-import { useRequest } from '../accounts/useRequest';
+import { ExplainedError } from '../requests/explained-error';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useRequest } from '../requests/useRequest';
 
 const { resetPupilPassword } = schoolEndpoints;
 

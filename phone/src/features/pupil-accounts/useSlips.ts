@@ -3,8 +3,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { useAccount } from '../accounts/useAccounts';
-import { useRequest } from '../accounts/useRequest';
 import { readClass } from '../classes/classes';
+import { useRequest } from '../requests/useRequest';
 import { readPupils } from '../roster/roster';
 import { slipsPage } from './slips-page';
 

@@ -1,6 +1,6 @@
 import type { Draft, QuizOrder } from '@clicker/core/ai/quiz-drafts';
-import { plainText } from '@clicker/core/bank/formulas';
 import { shortened } from '@clicker/core/rows/fields';
+import { plainText } from '@clicker/core/text/formulas';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { plainText } from '@clicker/core/bank/formulas';
+import { plainText } from '@clicker/core/text/formulas';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -4,7 +4,7 @@ import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
 import type { Database } from '../../store/store';
 import type { IconShape } from '../../ui/icons';
-import { RequestRow } from '../accounts/RequestRow';
+import { RequestRow } from '../requests/RequestRow';
 import { type Report, shareReport } from './report';
 
 interface Props {

@@ -11,10 +11,10 @@ import { List } from '../../ui/List';
 import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
+import { choiceText } from '../questions/choice-text';
+import { Stem } from '../questions/Stem';
 import { SolutionButton } from '../solutions/SolutionButton';
 import { AskTutorButton } from '../tutor/AskTutorButton';
-import { choiceText } from './choice-text';
-import { Stem } from './Stem';
 
 interface Props {
   title: string;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Column, Fill, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
+import { ChoiceBars } from '../questions/ChoiceBars';
+import { Stem } from '../questions/Stem';
 import { SolutionButton } from '../solutions/SolutionButton';
 import { Accuracy } from './Accuracy';
-import { ChoiceBars } from './ChoiceBars';
 import type { Summary } from './sessions';
-import { Stem } from './Stem';
 
 interface Props {
   summary: Summary;

@@ -1,9 +1,9 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import {
   analyseQuestions,
   ANSWERS_TO_JUDGE,
   reliabilityOf,
 } from '@clicker/core/insights/question-analysis';
+import { plainText } from '@clicker/core/text/formulas';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';

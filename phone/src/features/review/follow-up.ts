@@ -1,6 +1,6 @@
-import { seededRandom, shuffled } from '@clicker/core/bank/random';
 import { groupedBy } from '@clicker/core/grouped';
 import { analyseQuestions } from '@clicker/core/insights/question-analysis';
+import { seededRandom, shuffled } from '@clicker/core/random';
 import { correctedActivity } from '@clicker/core/results/corrections';
 import { accuracyOf } from '@clicker/core/results/tally';
 import { type Topic, topicsOf } from '@clicker/core/results/topics';

@@ -9,8 +9,8 @@ import { ArrowLeftRight } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { IconRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { RequestError } from '../accounts/RequestError';
-import { useRequest } from '../accounts/useRequest';
+import { RequestError } from '../requests/RequestError';
+import { useRequest } from '../requests/useRequest';
 import { readSchool } from './staff';
 
 export function HandOverRow({ taught }: { taught: Class }): ReactNode {

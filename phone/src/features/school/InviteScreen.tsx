@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Chips } from '../../ui/Chips';
 import { Field } from '../../ui/form/Field';
 import { Text } from '../../ui/Text';
-import { RequestScreen } from '../accounts/RequestScreen';
 import { useAccount } from '../accounts/useAccounts';
-import { useRequest } from '../accounts/useRequest';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useRequest } from '../requests/useRequest';
 import { CodeCard } from './CodeCard';
 
 export function InviteScreen(): ReactNode {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { RequestScreen } from '../accounts/RequestScreen';
-import { useRequest } from '../accounts/useRequest';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useRequest } from '../requests/useRequest';
 
 export function JoinSchoolScreen({ navigation }: ScreenProps<'JoinSchool'>): ReactNode {
   const { t } = useTranslation();

@@ -13,11 +13,11 @@ import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
-import { RequestError } from '../accounts/RequestError';
 import { ROLE_ICONS } from '../accounts/role-icons';
 import { TabTop } from '../accounts/TabTop';
 import { useAccount } from '../accounts/useAccounts';
-import { useRequest } from '../accounts/useRequest';
+import { RequestError } from '../requests/RequestError';
+import { useRequest } from '../requests/useRequest';
 import { usePullToSync } from '../sync/useSync';
 import { readSchool } from './staff';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { RequestScreen } from '../accounts/RequestScreen';
 import { BoardField } from '../classes/BoardField';
 import { GradeField } from '../classes/GradeField';
+import { RequestScreen } from '../requests/RequestScreen';
 import { useSignUp } from './useSignUp';
 
 const studentFormSchema = signUpSteps.student.extend({

@@ -5,8 +5,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { RequestScreen } from '../accounts/RequestScreen';
-import { useEnter, useSignedOutRequest } from '../accounts/useRequest';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useEnter, useSignedOutRequest } from '../requests/useRequest';
 import { NewPasswordField } from './NewPasswordField';
 
 const { forgotPassword, resetPassword } = authEndpoints;

@@ -8,8 +8,8 @@ import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Column } from '../../ui/layout';
-import { RequestError } from '../accounts/RequestError';
-import { useEnter } from '../accounts/useRequest';
+import { RequestError } from '../requests/RequestError';
+import { useEnter } from '../requests/useRequest';
 
 const login = z
   .string()

@@ -7,8 +7,8 @@ import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { RequestScreen } from '../accounts/RequestScreen';
 import { BoardField } from '../classes/BoardField';
+import { RequestScreen } from '../requests/RequestScreen';
 import { useSignUp } from './useSignUp';
 
 interface Props {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../ui/form/TextField';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { RequestScreen } from '../accounts/RequestScreen';
-import { useEnter } from '../accounts/useRequest';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useEnter } from '../requests/useRequest';
 import { NewPasswordField } from './NewPasswordField';
 
 export function UseSlipScreen(): ReactNode {

@@ -9,7 +9,7 @@ import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
 import { useTypedComplaint } from '../bank/ComplaintForm';
 import { ReportForm } from '../bank/ReportForm';
-import { Illustration } from '../results/Illustration';
+import { Illustration } from '../questions/Illustration';
 import { Mistakes } from './Mistakes';
 import { Steps } from './Steps';
 import { Videos } from './Videos';

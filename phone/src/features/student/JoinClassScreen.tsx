@@ -5,8 +5,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useConfirm } from '../../ui/Confirm';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
-import { RequestScreen } from '../accounts/RequestScreen';
-import { useRequest } from '../accounts/useRequest';
+import { RequestScreen } from '../requests/RequestScreen';
+import { useRequest } from '../requests/useRequest';
 import { useProfile } from '../settings/useProfile';
 
 export function JoinClassScreen({ navigation }: ScreenProps<'JoinClass'>): ReactNode {

@@ -1,7 +1,7 @@
+import { shortened } from '@clicker/core/rows/fields';
+import { plainText } from '@clicker/core/text/formulas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shortened } from '@clicker/core/rows/fields';
-import { plainText } from '@clicker/core/bank/formulas';
 import { useDevice } from '../../device/useDevice';
 import { useAppNavigation } from '../../navigation/routes';
 import { useReadInSight } from '../../store/hooks';

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import type { PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
-import { pickAs } from '../editor/photo-owner';
-import { type PictureProblem, pictureProblemOf } from '../editor/usePicturePicker';
-import { useRecoveredPhoto } from '../editor/useRecoveredPhoto';
+import { pickAs } from '../pictures/photo-owner';
+import { type PictureProblem, pictureProblemOf } from '../pictures/usePicturePicker';
+import { useRecoveredPhoto } from '../pictures/useRecoveredPhoto';
 
 export interface Photo {
   base64: string | null;

@@ -1,4 +1,4 @@
-import { valueOfDigits } from '@clicker/core/roster/digits';
+import { valueOfDigits } from '@clicker/core/text/digits';
 
 /** A Hindi or Urdu keypad types its own script's digits. NaN for anything but a whole number. */
 export function typedNumber(typed: string): number {

@@ -2,8 +2,8 @@ import { textsOf } from '@clicker/content/audit/faults';
 import { sampleOf } from '@clicker/content/audit/problems';
 import { TEMPLATES } from '@clicker/content/templates/index';
 import { TOPICS } from '@clicker/content/topics/index';
-import { splitFormulas } from '@clicker/core/bank/formulas';
-import { seededRandom } from '@clicker/core/bank/random';
+import { seededRandom } from '@clicker/core/random';
+import { splitFormulas } from '@clicker/core/text/formulas';
 import { expect, test } from 'vitest';
 import { typeset } from './typeset';
 

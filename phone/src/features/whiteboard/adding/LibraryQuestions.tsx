@@ -1,5 +1,5 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import type { ShownQuestion } from '@clicker/core/rows/question';
+import { plainText } from '@clicker/core/text/formulas';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../../../store/hooks';

@@ -1,5 +1,5 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import type { Shape } from '@clicker/core/rows/note';
+import { plainText } from '@clicker/core/text/formulas';
 import { boundsOfAll } from '@clicker/core/whiteboard/bounds';
 import type { Camera } from '@clicker/core/whiteboard/camera';
 import { isInk } from '@clicker/core/whiteboard/edits';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { KeyRound, Unlink } from '../../../ui/icons';
 import { Column } from '../../../ui/layout';
-import { RequestError } from '../../accounts/RequestError';
-import { RequestRow } from '../../accounts/RequestRow';
-import { useRequest } from '../../accounts/useRequest';
+import { RequestError } from '../../requests/RequestError';
+import { RequestRow } from '../../requests/RequestRow';
+import { useRequest } from '../../requests/useRequest';
 import { CodeCard } from '../../school/CodeCard';
 
 export function ShareCode({

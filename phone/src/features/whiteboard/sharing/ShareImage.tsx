@@ -10,8 +10,8 @@ import { useRead } from '../../../store/hooks';
 import { Image } from '../../../ui/icons';
 import { Loading } from '../../../ui/Loading';
 import { MAX_CONTENT_WIDTH, space } from '../../../ui/theme';
-import { RequestRow } from '../../accounts/RequestRow';
 import { fileNameOf } from '../../printing/file-name';
+import { RequestRow } from '../../requests/RequestRow';
 import { BoardPicture } from '../canvas/BoardPicture';
 import { readItems } from '../notes';
 

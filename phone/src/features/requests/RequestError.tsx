@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/api-error';
 import { FieldError } from '../../ui/form/Field';
-
-/** Its message is already in the user's words. */
-export class ExplainedError extends Error {}
+import { ExplainedError } from './explained-error';
 
 /** Why a step that needs the server failed. Anything but the server's answer is the phone's storage. */
 export function RequestError({ error }: { error: Error | null }): ReactNode {

@@ -4,7 +4,7 @@ import type { RawRow } from './raw-row';
 import { UnreadableFile } from './unreadable-file';
 import { readWorksheets } from './xlsx/workbook';
 
-export interface Sheet {
+export interface SpreadsheetTab {
   /** Null for a CSV file. */
   name: string | null;
   /** Null for a workbook. */
@@ -13,14 +13,14 @@ export interface Sheet {
 }
 
 /** Every row of a small file, for a reader that cannot count on a header. Throws `UnreadableFile`. */
-export function readSheets(file: FileBytes): Sheet[] {
+export function readTabs(file: FileBytes): SpreadsheetTab[] {
   return kindOf(file) === 'xlsx'
     ? readWorksheets(file).map((sheet) => ({ ...sheet, separator: null }))
-    : [readCsvSheet(file)];
+    : [readCsvTab(file)];
 }
 
 /** The separator is the one that divides the most rows. */
-function readCsvSheet(file: FileBytes): Sheet {
+function readCsvTab(file: FileBytes): SpreadsheetTab {
   const { separator, rows, refusal } = SEPARATORS.map((tried) => attempt(file, tried)).reduce(
     (best, other) => (other.dividedRows > best.dividedRows ? other : best),
   );

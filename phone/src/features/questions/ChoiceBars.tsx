@@ -1,6 +1,6 @@
-import { plainText } from '@clicker/core/bank/formulas';
 import { buttonOf } from '@clicker/core/live/choice';
 import type { ShownQuestion } from '@clicker/core/rows/question';
+import { plainText } from '@clicker/core/text/formulas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

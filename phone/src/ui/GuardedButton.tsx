@@ -3,7 +3,7 @@ import { Button } from './Button';
 import { useIsNew } from './useIsNew';
 
 /** For a button that appears where another was just pressed. It sits out the rest of a double tap. */
-export function FollowUpButton(props: ComponentProps<typeof Button>): ReactNode {
+export function GuardedButton(props: ComponentProps<typeof Button>): ReactNode {
   const isNew = useIsNew(props.label);
   return <Button {...props} disabled={isNew || props.disabled} />;
 }

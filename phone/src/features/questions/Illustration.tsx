@@ -1,7 +1,7 @@
 import type { ShownQuestion } from '@clicker/core/rows/question';
 import type { ReactNode } from 'react';
 import { FigureView } from '../../ui/FigureView';
-import { Picture } from './Picture';
+import { Picture } from '../pictures/Picture';
 
 /** A question's drawing and picture, where it has them. */
 export function Illustration({

@@ -3,8 +3,8 @@ import type { Endpoint, SignedInEndpoint } from '@clicker/core/api/endpoint';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useWhileMounted } from '../../store/useWhileMounted';
-import { ExplainedError } from './RequestError';
-import { useAccount, useAccounts } from './useAccounts';
+import { useAccount, useAccounts } from '../accounts/useAccounts';
+import { ExplainedError } from './explained-error';
 
 /**
  * Calls the server as the current account. It syncs first, so that the server knows the rows that

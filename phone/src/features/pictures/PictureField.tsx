@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
 import { Camera, Image, Trash } from '../../ui/icons';
 import { Row } from '../../ui/layout';
-import { Picture } from '../results/Picture';
+import { Picture } from './Picture';
 import type { PicturePicker } from './usePicturePicker';
 
 const SOURCES = [
