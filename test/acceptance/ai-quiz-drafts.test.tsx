@@ -1,7 +1,7 @@
 import { aTeacher } from '../support/screens/teacher';
 import { openTab, screen, tap, text, type } from '../support/screens/user';
 
-test('five drafts can be edited, and nothing is saved until the teacher confirms', async () => {
+async function draftInANewFolder() {
   const { phone, user } = await aTeacher();
   await openTab('Library');
   await tap('Folders');
@@ -16,13 +16,38 @@ test('five drafts can be edited, and nothing is saved until the teacher confirms
   await type('Topic', 'The eight times table');
   await tap('3', 'radio');
   await tap('Draft the questions');
+  await text('Save 5 questions');
+  return { phone, user };
+}
 
-  expect(await screen.findAllByRole('button', { name: /^Edit question/ })).toHaveLength(5);
+test('five editable drafts appear', async () => {
+  await draftInANewFolder();
+
+  expect(screen.getAllByRole('button', { name: /^Edit question/ })).toHaveLength(5);
+});
+
+test('nothing is saved until the teacher confirms', async () => {
+  const { phone, user } = await draftInANewFolder();
+
+  expect(await phone.storedRows(user, 'questions')).toEqual([]);
+  expect(await phone.storedRows(user, 'quizzes')).toEqual([]);
+});
+
+test('the quiz is saved in the folder', async () => {
+  const { phone, user } = await draftInANewFolder();
+
+  await tap('Save 5 questions');
+
+  await text('The eight times table');
+  const [folder] = await phone.storedRows(user, 'folders');
+  expect(await phone.storedRows(user, 'placements')).toMatchObject([{ folderId: folder.id }]);
+});
+
+test('a draft is saved as it was edited', async () => {
+  const { phone, user } = await draftInANewFolder();
   await tap('Edit question 1');
   await type('Question 1', 'What is twice eight?');
   await tap('Done');
-  expect(await phone.storedRows(user, 'questions')).toEqual([]);
-  expect(await phone.storedRows(user, 'quizzes')).toEqual([]);
 
   await tap('Save 5 questions');
 

@@ -1,7 +1,7 @@
 import { aTeacherWithAClass, clickerId, listening } from '../support/screens/teacher';
 import { openTab, spoken, tap, text } from '../support/screens/user';
 
-test('a prediction is a clicker poll that marks nobody, and leads back to the experiment', async () => {
+async function pollTheClassOnAPrediction() {
   const { phone, user } = await aTeacherWithAClass();
   phone.network.disconnect();
   await openTab('More');
@@ -17,9 +17,20 @@ test('a prediction is a clicker poll that marks nobody, and leads back to the ex
   await tap('Reveal');
   await tap('Finish');
   await text(/3 present/);
+  return { phone, user };
+}
+
+test('Back from the poll leads to the experiment', async () => {
+  await pollTheClassOnAPrediction();
+
   await tap('Back');
 
-  await spoken('One swing, there and back: 2.48 s');
+  expect(await spoken('One swing, there and back: 2.48 s')).toBeOnTheScreen();
+});
+
+test('a prediction marks nobody', async () => {
+  const { phone, user } = await pollTheClassOnAPrediction();
+
   const answers = await phone.storedAnswers(user);
   expect(answers.map(({ choice, correct }) => [choice, correct]).sort()).toEqual([
     [0, null],

@@ -28,7 +28,7 @@ async function playQuestion(phone, number, rollNumbers) {
   await tap(/^(Next|Finish)/);
 }
 
-test('a game on clickers has a winner, and counts in no results', async () => {
+async function playLastOneStanding() {
   const { phone, user } = await aTeacherWithPro();
   phone.network.disconnect();
   await setUp('Last one standing');
@@ -40,9 +40,21 @@ test('a game on clickers has a winner, and counts in no results', async () => {
   await playQuestion(phone, 2, [2, 3]);
 
   await text('We have a winner!');
+  return { phone, user };
+}
+
+test('the last pupil standing wins', async () => {
+  await playLastOneStanding();
+
   expect(await text('Pupil 3 (3)')).toBeVisible();
+});
+
+test('a game counts in no results', async () => {
+  const { phone, user } = await playLastOneStanding();
+
   await phone.launch();
   await text('6 A');
+
   expect(await phone.storedRows(user, 'sessions')).toEqual([]);
 });
 

@@ -184,7 +184,7 @@ test('with no provider, a request is told that AI is not set up', async () => {
   expect(await outcomeOf(startJob(teacher))).toBe('aiNotSetUp');
 });
 
-test("the log says that the key is wrong, and holds none of the user's text", async () => {
+async function logAfterAWrongKey() {
   const lines = [];
   const { teacher } = await serverAnswering(
     [{ status: 401 }],
@@ -193,9 +193,15 @@ test("the log says that the key is wrong, and holds none of the user's text", as
   );
 
   await jobOutcome(teacher, await startJob(teacher));
+  return lines.join();
+}
 
-  expect(lines.join()).toContain('Check AI_API_KEY');
-  expect(lines.join()).not.toContain('fractions');
+test('the log says that the key is wrong', async () => {
+  expect(await logAfterAWrongKey()).toContain('Check AI_API_KEY');
+});
+
+test("the log holds none of the user's text", async () => {
+  expect(await logAfterAWrongKey()).not.toContain('fractions');
 });
 
 describe('what is kept', () => {

@@ -81,17 +81,26 @@ describe('drafting a quiz', () => {
     expect(JSON.stringify(requests[1].body)).not.toMatch(/correctIndex|secret/);
   });
 
-  test('keys are spread over the places, and stay with their options', async () => {
+  function draftTenWithTheSameKey() {
     const questions = TEN.map((number) => ({
       ...aDraft(number),
       options: ['54', '56', '58', '64'],
     }));
 
-    const drafted = await draft(10, [{ json: { questions } }, answers(...'AAAAAAAAAA')]);
+    return draft(10, [{ json: { questions } }, answers(...'AAAAAAAAAA')]);
+  }
+
+  test('keys are spread over the places', async () => {
+    const drafted = await draftTenWithTheSameKey();
 
     expect(new Set(drafted.questions.map(({ correctIndex }) => correctIndex)).size).toBeGreaterThan(
       1,
     );
+  });
+
+  test('a key stays with its option', async () => {
+    const drafted = await draftTenWithTheSameKey();
+
     for (const { options, correctIndex } of drafted.questions)
       expect(options[correctIndex]).toBe('56');
   });

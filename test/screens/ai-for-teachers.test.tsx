@@ -30,17 +30,27 @@ describe('the quiz assistant', () => {
     expect(await text(/^Check this key/)).toHaveTextContent(/the AI chose “34”/);
   });
 
-  test('keeps the input when it is offline, and tries again', async () => {
+  async function askOffline() {
     const { phone } = await aTeacherAboutToAsk();
     phone.network.disconnect();
     await tap('Draft the questions');
     await text(/^Can't reach the server/);
+    return phone;
+  }
+
+  test('keeps the input when it is offline', async () => {
+    await askOffline();
+
     expect(await spoken('Topic')).toHaveDisplayValue('Fractions');
+  });
+
+  test('can try again once it is connected', async () => {
+    const phone = await askOffline();
 
     phone.network.connect();
     await tap('Try again');
 
-    await text('Save 5 questions');
+    expect(await text('Save 5 questions')).toBeVisible();
   });
 
   test('says when the AI is busy', async () => {
@@ -52,7 +62,7 @@ describe('the quiz assistant', () => {
     expect(await text(/^The AI is busy/)).toBeVisible();
   });
 
-  test('shows progress, and can be cancelled with the input kept', async () => {
+  test('keeps the input when it is cancelled halfway', async () => {
     const { phone } = await aTeacherAboutToAsk();
     answerNextAiRequest(phone, { state: 'running', progress: 0.5 });
     let answerPoll;
