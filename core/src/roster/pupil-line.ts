@@ -1,5 +1,6 @@
 import { MAX_ROLL_NUMBER } from '../rows/enrollment';
 import { valueOfDigits } from '../text/digits';
+import { URDU_STOP } from '../text/urdu-script';
 import type { Columns } from './headings';
 import type { Line } from './lines';
 import { URDU } from './urdu-words';
