@@ -27,7 +27,7 @@ function project(platform, testMatch) {
     presets: ['babel-preset-expo'],
     // Metro handles import() itself, and Jest does not.
     plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'metro', platform },
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
   };
   return {
     preset: `jest-expo/${platform}`,
@@ -42,6 +42,9 @@ function project(platform, testMatch) {
 
 // Leaves Node's fetch in place of Expo's native one, so that the app reaches the real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+// React makes so much short-lived garbage that the workers gain from more room for it.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
 module.exports = {
   projects: [project('android', ['**/*.test.tsx']), project('ios', ON_IOS)],

@@ -1,15 +1,24 @@
 import { availableParallelism } from 'node:os';
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const IN_BROWSER = 'test/browser/*.test.ts';
 
 export default defineConfig({
   test: {
-    // The `.test.tsx` files need React Native, so Jest runs those.
-    include: ['**/*.test.ts'],
+    // Projects start in the order of their names, and the browser's tests take the longest.
+    projects: [
+      { extends: true, test: { name: 'browser', include: [IN_BROWSER] } },
+      {
+        extends: true,
+        // The `.test.tsx` files need React Native, so Jest runs those.
+        test: { name: 'node', include: ['**/*.test.ts'], exclude: [...defaultExclude, IN_BROWSER] },
+      },
+    ],
     setupFiles: ['test/support/seed-properties.ts'],
     // No test here mocks a module, so files can share what they load.
     isolate: false,
     // Tests spend much of their time waiting for a timer, a slow link or the database.
-    maxWorkers: Math.min(availableParallelism() + 1, 6),
+    maxWorkers: Math.min(availableParallelism() + 2, 6),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

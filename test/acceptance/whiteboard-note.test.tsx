@@ -31,7 +31,7 @@ test('a board drawn offline is a note that opens whole after a restart', async (
   expect(await text('How many faces has a cube?')).toBeVisible();
 });
 
-test('a student opens it by its code, and cannot draw on it', async () => {
+test('a student with its code can only read it', async () => {
   const teacher = await aTeacherWhoDrew();
   teacher.phone.network.connect();
   await tap(/^Share by code/);

@@ -105,7 +105,7 @@ describe('drafting a quiz', () => {
       expect(options[correctIndex]).toBe('56');
   });
 
-  test('a long quiz is written ten at a time, and reports its progress', async () => {
+  test('a long quiz reports its progress, ten questions at a time', async () => {
     const progress = [];
     const replies = [drafts(...TEN), answers(...'BBBBBBBBBB'), drafts(11, 12), answers('B', 'B')];
 

@@ -35,7 +35,7 @@ describe.each(Object.keys(PROTOCOLS))('over the %s protocol', (protocol) => {
     expect(await planFrom([{ status: 529 }, { json: PLAN }])).toEqual(PLAN);
   });
 
-  test('a 401 tells the operator to check the key, and does not repeat it', async () => {
+  test('a 401 tells the operator to check the key, without repeating it', async () => {
     const error = await planFrom([{ status: 401, message: `Incorrect key: ${API_KEY}` }]);
 
     expect(error).toMatchObject({

@@ -78,7 +78,7 @@ test('a question that could not be sent outlasts a kill', async () => {
   expect(await text(/It is reply 1/)).toBeVisible();
 });
 
-test('a photo needs no words, and what the tutor read in it is shown', async () => {
+test('a photo with no words shows what the tutor read in it', async () => {
   const { phone } = await aPupilAtTheTutor();
   phone.nextPicture = { outcome: 'picked', base64: Buffer.from(aJpeg()).toString('base64') };
 

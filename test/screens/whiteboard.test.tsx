@@ -64,7 +64,7 @@ test('a selection is resized by its handle', async () => {
   expect(await storedShapes(teacher)).toMatchObject([{ scale: expect.closeTo(2, 1) }]);
 });
 
-test('two fingers zoom, and leave no mark', async () => {
+test('two fingers zoom without drawing', async () => {
   const teacher = await aTeacher();
   await openNewBoard();
 
