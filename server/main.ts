@@ -6,7 +6,7 @@ import { folderFiles } from './src/files/folder-files';
 import { smtpMailer } from './src/mail/smtp-mailer';
 
 const config = readEnvironment(configSchema);
-const ai = configuredAi(readEnvironment(aiConfigSchema));
+const ai = await configuredAi(readEnvironment(aiConfigSchema));
 const { db, close } = await connect(config.DATABASE_URL);
 const server = buildServer({
   db,

@@ -65,6 +65,6 @@ export async function modelAnswering(protocolName, answers, environment = {}) {
     AI_API_KEY: API_KEY,
     ...environment,
   });
-  const ai = configuredAi(config);
+  const ai = await configuredAi(config);
   return { ai, provider: ai.provider, requests };
 }

@@ -5,9 +5,12 @@ function adviceFor(environment) {
   return aiConfigSchema.safeParse(environment).error?.issues.map(({ message }) => message);
 }
 
-test.each([{}, { AI_PROVIDER: '', AI_MODEL: 'left over' }])('%j means no AI', (environment) => {
-  expect(configuredAi(aiConfigSchema.parse(environment))).toBeUndefined();
-});
+test.each([{}, { AI_PROVIDER: '', AI_MODEL: 'left over' }])(
+  '%j means no AI',
+  async (environment) => {
+    expect(await configuredAi(aiConfigSchema.parse(environment))).toBeUndefined();
+  },
+);
 
 test("a school's own model needs no key", () => {
   const environment = {

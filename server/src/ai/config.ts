@@ -1,15 +1,7 @@
-import { createAnthropic } from '@ai-sdk/anthropic';
-import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { SECOND } from '@clicker/core/durations';
 import { z } from 'zod';
-import type { ModelSettings } from './model/ask';
-import { modelProvider } from './model/model-provider';
 import type { Ai } from './provider';
 
 const ANTHROPIC_URL = 'https://api.anthropic.com/v1';
-
-/** Ten questions with their solutions, in a script that takes many tokens. */
-const MAX_OUTPUT_TOKENS = 16_000;
 
 const PROVIDER_ADVICE =
   'Set AI_PROVIDER to openai-compatible or anthropic, or leave it unset for no AI.';
@@ -52,25 +44,15 @@ export const aiConfigSchema = z.discriminatedUnion(
 
 type AiConfig = z.infer<typeof aiConfigSchema>;
 
-export function configuredAi(config: AiConfig): Ai | undefined {
+export type ModelConfig = Extract<AiConfig, { AI_MODEL: string }>;
+
+export async function configuredAi(config: AiConfig): Promise<Ai | undefined> {
   if (!('AI_MODEL' in config)) return undefined;
+  // A server with no AI need not hold the providers' libraries in memory.
+  const { configuredProvider } = await import('./model/configured-provider');
   return {
-    provider: modelProvider(modelOf(config), config.AI_TIMEOUT_SECONDS * SECOND),
+    provider: configuredProvider(config),
     concurrency: config.AI_CONCURRENCY,
     dailyRequests: config.AI_DAILY_REQUESTS,
   };
-}
-
-function modelOf(config: Extract<AiConfig, { AI_MODEL: string }>): ModelSettings {
-  const address = { baseURL: config.AI_URL, apiKey: config.AI_API_KEY };
-  if (config.AI_PROVIDER === 'anthropic') {
-    return { model: createAnthropic(address)(config.AI_MODEL), maxOutputTokens: MAX_OUTPUT_TOKENS };
-  }
-  // No `max_tokens`: some of these servers refuse it, and others one above their context.
-  const provider = createOpenAICompatible({
-    ...address,
-    name: 'configured',
-    supportsStructuredOutputs: true,
-  });
-  return { model: provider(config.AI_MODEL) };
 }
