@@ -1,8 +1,10 @@
-/** Prints the size of each bundle in an `expo export`, and fails if one holds development code. */
+/** Prints the size of each bundle in an `expo export`, and fails if one is too large or holds development code. */
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const PLATFORMS = ['android', 'ios'] as const;
+
+const MAX_MEGABYTES = 12;
 
 interface ExportMetadata {
   fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }>;
@@ -24,8 +26,12 @@ for (const platform of PLATFORMS) {
     throw new Error(`${bundle}.map does not name ${ENTRY_POINT}, so its paths cannot be checked.`);
   }
 
-  const megabytes = (statSync(bundle).size / 1e6).toFixed(2);
-  console.log(`${platform}: ${megabytes} MB from ${sources.length} files`);
+  const megabytes = statSync(bundle).size / 1e6;
+  console.log(`${platform}: ${megabytes.toFixed(2)} MB from ${sources.length} files`);
+  if (megabytes > MAX_MEGABYTES) {
+    console.error(`The ${platform} bundle must be at most ${MAX_MEGABYTES} MB`);
+    process.exitCode = 1;
+  }
 
   for (const source of sources.filter((path) => DEVELOPMENT_ONLY.test(path))) {
     console.error(`The ${platform} bundle must not contain ${source}`);
