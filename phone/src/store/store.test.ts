@@ -12,7 +12,7 @@ import * as liveTables from './live-tables';
 import * as pictureTables from './picture-tables';
 import { Store } from './store';
 import * as syncTables from './sync-tables';
-import * as tables from './tables';
+import { syncedTables } from './synced-tables';
 
 let device, store;
 
@@ -50,7 +50,7 @@ test('a rollback spares an edit that began meanwhile', async () => {
     store.edit(({ save }) => save('kits', [kit('kept')])),
   ]);
 
-  expect(await rowsOf(tables.kits)).toMatchObject([{ id: 'kept' }]);
+  expect(await rowsOf(syncedTables.kits)).toMatchObject([{ id: 'kept' }]);
 });
 
 test('the store works again after the disk has been full', async () => {
@@ -61,7 +61,7 @@ test('the store works again after the disk has been full', async () => {
   await store.read((db) => db.run(sql`PRAGMA max_page_count = 100000`));
   await store.edit(({ save }) => save('kits', many));
 
-  expect(await rowsOf(tables.kits)).toHaveLength(2000);
+  expect(await rowsOf(syncedTables.kits)).toHaveLength(2000);
 });
 
 test('a file from a newer app is refused, not altered', async () => {
@@ -71,7 +71,7 @@ test('a file from a newer app is refused, not altered', async () => {
 });
 
 const declared = Object.values({
-  ...tables,
+  ...syncedTables,
   ...syncTables,
   ...liveTables,
   ...contentTables,
