@@ -12,14 +12,14 @@ test.each([{}, { AI_PROVIDER: '', AI_MODEL: 'left over' }])(
   },
 );
 
-test("a school's own model needs no key", () => {
+test("a school's own model needs no key", async () => {
   const environment = {
     AI_PROVIDER: 'openai-compatible',
     AI_URL: 'http://127.0.0.1:8080/v1',
     AI_MODEL: 'any',
   };
 
-  expect(configuredAi(aiConfigSchema.parse(environment))).toMatchObject({ concurrency: 4 });
+  expect(await configuredAi(aiConfigSchema.parse(environment))).toMatchObject({ concurrency: 4 });
 });
 
 test.each([

@@ -12,13 +12,13 @@ export interface Attempt<Kind extends string> {
   subject?: string;
 }
 
-/** How many limitCounters one window allows. A limit applies when the attempt names what it counts by. */
+/** How many attempts one window allows. A limit applies when the attempt names what it counts by. */
 export interface Limits {
   perSubjectAtAddress?: number;
   perSubject?: number;
   perAddress?: number;
   inAll?: number;
-  /** Past `after` limitCounters in all, an address gets fewer, so that a few cannot use up the rest. */
+  /** Past `after` attempts in all, an address gets fewer, so that a few cannot use up the rest. */
   reserve?: { after: number; perAddress: number };
 }
 
@@ -32,7 +32,7 @@ export async function countAttempt(
   limits: Limits,
   windowMs: number,
 ): Promise<Counter[]> {
-  // Locking rows in one order keeps parallel limitCounters from deadlocking.
+  // Locking rows in one order keeps parallel attempts from deadlocking.
   const keys = [...limitsOn(attempt, limits).keys()].sort();
   const isCurrent = sql`${limitCounters.expiresAt} > ${now}`;
 

@@ -1,8 +1,9 @@
-import { type Rows, TABLE_NAMES, type TableName } from '@clicker/core/rows/tables';
+import type { Rows, TableName } from '@clicker/core/rows/tables';
 import { BULKY_TABLES, MAX_BULKY_ROWS } from '@clicker/core/sync/limits';
 import type { PerTable, SyncedRow } from '@clicker/core/sync/protocol';
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connect';
+import { findChangedTables, type VersionRange } from './changed-tables';
 import { NO_ROWS, type Reader, readFilter, readVisibleRows } from './reader';
 import { rulesByTable } from './rules-by-table';
 import type { Scope } from './scopes';
@@ -16,12 +17,6 @@ const MAX_VERSIONS_PER_PAGE = 20_000;
 
 interface Puller extends Reader {
   skippedWriterId: string | undefined;
-}
-
-interface VersionRange {
-  scopeId: string;
-  after: number;
-  upTo: number;
 }
 
 interface ScopePage {
@@ -65,7 +60,8 @@ async function findVersions(
   range: VersionRange,
   limit: number,
 ): Promise<{ tableName: TableName; version: number }[]> {
-  const selects = TABLE_NAMES.flatMap((tableName) => {
+  const changedTables = await findChangedTables(snapshot, range);
+  const selects = changedTables.flatMap((tableName) => {
     const { table, readBy } = rulesByTable[tableName];
     const isVisible = readFilter(readBy, puller);
     if (isVisible === NO_ROWS) return [];
@@ -75,8 +71,10 @@ async function findVersions(
       ORDER BY version LIMIT ${limit}
     )`;
   });
+  if (selects.length === 0) return [];
+
   const { rows } = await snapshot.execute<{ name: TableName; version: string }>(
-    sql`${sql.join(selects, sql` UNION ALL `)} ORDER BY version LIMIT ${limit}`,
+    sql`SELECT * FROM (${sql.join(selects, sql` UNION ALL `)}) AS found ORDER BY version LIMIT ${limit}`,
   );
   return rows.map(({ name, version }) => ({ tableName: name, version: Number(version) }));
 }
