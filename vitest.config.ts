@@ -18,7 +18,7 @@ export default defineConfig({
     // No test here mocks a module, so files can share what they load.
     isolate: false,
     // Tests spend much of their time waiting for a timer, a slow link or the database.
-    maxWorkers: Math.min(availableParallelism() + 2, 6),
+    maxWorkers: Math.min(availableParallelism() + 1, 6),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
