@@ -81,7 +81,8 @@ export function Scroller(props: Props): ReactNode {
 
   function reveal(error: View): () => void {
     errors.current.add(error);
-    void revealFirstError();
+    // A further one must not pull the form away from the field that is being mended.
+    if (errors.current.size === 1) void revealFirstError();
     return () => errors.current.delete(error);
   }
 

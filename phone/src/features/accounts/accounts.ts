@@ -131,6 +131,7 @@ export class Accounts {
 
   /** The account's file stays, so unsent work uploads at its next sign-in. */
   async signOut(account: Account): Promise<void> {
+    // First, and it may fail: an account that only seemed signed out would open at the next launch.
     await this.become(null, this.allBut(account));
     await closeAccount(account);
     await this.forgetSecrets(account);
@@ -144,7 +145,7 @@ export class Accounts {
     await Store.remove(this.device, account.id);
     this.device.sharing.eraseFiles();
     await this.forgetSecrets(account);
-    await this.become(null);
+    await this.become(this.state.getState().current);
   }
 
   async sync(): Promise<void> {
