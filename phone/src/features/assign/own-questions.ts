@@ -1,9 +1,8 @@
 import { groupedBy } from '@clicker/core/grouped';
 import type { Question } from '@clicker/core/rows/question';
-import { and, inArray, isNull } from 'drizzle-orm';
-import { questions } from '../../store/library-tables';
+import { and, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { questions, quizzes } from '../../store/library-tables';
 import type { Database } from '../../store/store';
-import { readQuizzes } from '../library/quizzes';
 
 /**
  * The questions that the teacher wrote and filed under these topics. An exam's stay secret, and a
@@ -16,7 +15,10 @@ export async function readOwnQuestions(db: Database, topicIds: string[]): Promis
     .from(questions)
     .where(and(inArray(topicId, topicIds), isNull(bankId), isNull(pictureId), isNull(deletedAt)))
     .orderBy(questions.id);
-  const exams = (await readQuizzes(db)).filter(({ exam }) => exam !== null);
+  const exams = await db
+    .select({ questionIds: quizzes.questionIds })
+    .from(quizzes)
+    .where(and(isNotNull(quizzes.exam), isNull(quizzes.deletedAt)));
   const idsInExams = new Set(exams.flatMap(({ questionIds }) => questionIds));
 
   // A duplicated quiz holds the same questions under other ids.
