@@ -8,7 +8,6 @@ const UNCOMPILED = [
   'standard-navigation',
   'expo',
   '@expo',
-  'lucide-react-native',
   'd3-',
   'internmap',
   'ky',
@@ -34,6 +33,9 @@ function project(platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     testMatch,
+    moduleNameMapper: {
+      '^lucide-react-native/icons/': '<rootDir>/test/support/screens/blank-icon.ts',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/support/screens/set-up.ts'],
     transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],

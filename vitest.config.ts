@@ -19,6 +19,7 @@ export default defineConfig({
     isolate: false,
     // Tests spend much of their time waiting for a timer, a slow link or the database.
     maxWorkers: Math.min(availableParallelism() + 1, 6),
+    execArgv: ['--max-semi-space-size=64'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -68,7 +68,7 @@ describe('with notifications denied for good', () => {
 
     await tap('Open settings');
 
-    await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen());
   });
 });
 

@@ -87,7 +87,7 @@ describe('from a chapter, with no network', () => {
   test('a report reaches the server at the next sync', async () => {
     const teacher = await inFractions();
     for (let count = 10; count > 1; count--) await tap('Fewer questions');
-    await waitFor(() => expect(screen.getAllByText('Solution')).toHaveLength(1));
+    await waitFor(() => expect(screen.getAllByText('Solution').length).toBe(1));
     await tap('Solution');
     await tap('Report this question');
     await tap('It is unclear', 'radio');

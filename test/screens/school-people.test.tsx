@@ -58,7 +58,7 @@ test('a changed class code no longer lets anyone in', async () => {
 
   await tap('Change code');
   await tap('Change');
-  await waitFor(() => expect(screen.queryByText(before)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(before)).not.toBeOnTheScreen());
 
   await expect(signUpStudent(server, classCode)).rejects.toMatchObject({ problem: 'wrongCode' });
 });
@@ -164,7 +164,7 @@ describe('a parent', () => {
     await type('6-digit link code', code);
     await tap('Link');
 
-    await waitFor(() => expect(screen.getAllByLabelText(/^Unlink /)).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByLabelText(/^Unlink /).length).toBe(2));
   });
 
   test("has none of a child's sheets left on the phone after unlinking", async () => {

@@ -185,7 +185,7 @@ describe('notes', () => {
 
     await type('Search your notes', 'photo');
 
-    await waitFor(() => expect(screen.getAllByText(/^(Mon|Tues)day$/)).toHaveLength(1));
+    await waitFor(() => expect(screen.getAllByText(/^(Mon|Tues)day$/).length).toBe(1));
     expect(await text('Tuesday')).toBeVisible();
   });
 

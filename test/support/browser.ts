@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { chromium } from 'playwright-core';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { startDevApi } from '../../dev/server/api';
 import { runExpo } from '../../dev/server/expo';
 import { createTestDatabase } from './database';
@@ -41,6 +41,7 @@ export async function startDevApp() {
     /** Each has its own storage, as a separate phone would. */
     async openDevice() {
       const context = await browser.newContext({ viewport: { width: 390, height: 844 } });
+      onTestFinished(() => context.close());
       const page = await context.newPage();
       // A screen that loads lazily is bundled when it is first opened.
       page.setDefaultTimeout(FIRST_BUNDLE_MS);

@@ -6,7 +6,10 @@ jest.mock(
 );
 
 // React records a stack for every element that it makes, and Jest asks for a hundred frames.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 4;
+
+// The preset's is a mock, which would record each of React's million calls.
+performance.now = Date.now;
 
 configure({ asyncUtilTimeout: 20_000 });
 
