@@ -6,7 +6,8 @@ jest.mock(
 );
 
 // React records a stack for every element that it makes, and Jest asks for a hundred frames.
-Error.stackTraceLimit = 4;
+// With many fewer than this, jest-expo cannot find its native mocks.
+Error.stackTraceLimit = 10;
 
 // The preset's is a mock, which would record each of React's million calls.
 performance.now = Date.now;
