@@ -1,3 +1,5 @@
+import { builtInTopic } from '@clicker/content/topics/index';
+import { writtenQuestionsOf } from '@clicker/content/topics/topic';
 import { planFrom } from '@clicker/phone/src/features/assign/plan';
 import { afterAll, expect, test } from 'vitest';
 import { syncedPhoneOf } from '../support/phone';
@@ -56,9 +58,29 @@ test('a question from a duplicated quiz is set once', async () => {
   expect(stems).toEqual(['First', 'Second']);
 });
 
-test('a question that the pupil has just got right in class is left out', async () => {
-  const stems = await planHomework(({ taught, pupil, first }) => {
-    const session = aSession(taught, { quizId: taught.id, questions: [first] });
+test('a question whose copies disagree on the key is left out', async () => {
+  const stems = await planHomework(({ filed }) => ({
+    questions: [{ ...filed('First'), correctIndex: 0 }],
+  }));
+
+  expect(stems).toEqual(['Second']);
+});
+
+test("the teacher's version of a question takes the place of the bank's", async () => {
+  const topic = builtInTopic('english-6-parts-of-speech');
+  const { stem, options } = writtenQuestionsOf(topic)[0];
+
+  const stems = await planHomework(
+    ({ filed }) => ({ questions: [{ ...filed(stem), options, topicId: topic.id }] }),
+    { ...ORDER, count: 50, chapter: { name: 'Words', topics: [{ id: topic.id, name: 'Words' }] } },
+  );
+
+  expect(stems.filter((each) => each === stem)).toHaveLength(1);
+});
+
+test('a question that the pupil has just got right, in any quiz, is left out', async () => {
+  const stems = await planHomework(({ taught, pupil, first, filed }) => {
+    const session = aSession(taught, { quizId: taught.id, questions: [filed('First')] });
     const sheet = aSheet(session, pupil, first.correctIndex);
     sheet.submittedAt = sheet.answers[0].answeredAt = Date.now();
     return { sessions: [session], sheets: [sheet] };

@@ -8,11 +8,17 @@ const WEAK_PERCENT = 60;
 /** A question that a pupil got right is not set for them again within this time. */
 export const RESTED_FOR = 14 * DAY;
 
-type Candidate = Pick<AskedQuestion, 'id' | 'bankId' | 'difficulty'>;
+type Worded = Pick<AskedQuestion, 'stem' | 'figure' | 'options'>;
+type Candidate = Worded & Pick<AskedQuestion, 'bankId' | 'difficulty'>;
 
-/** What a question is known by from one activity to the next. Each copy from the bank has a new id. */
-export function lastingIdOf({ id, bankId }: Candidate): string {
-  return bankId ?? id;
+/** The same for two questions that a pupil would take for one. */
+export function wordingOf({ stem, figure, options }: Worded): string {
+  return JSON.stringify([stem, figure, [...options].sort()]);
+}
+
+/** What a question is known by from one activity to the next, since each copy has a new id. */
+export function lastingIdOf(question: Candidate): string {
+  return question.bankId ?? wordingOf(question);
 }
 
 /** Questions to choose from, for each topic of one chapter. */

@@ -56,7 +56,9 @@ export function useChapterOrder(
   const languages = [
     ...new Set([...banksLanguages, ...own.flatMap(({ language }) => language ?? [])]),
   ];
-  const chosen = { ...typed, language: languageAmong(languages, typed.language) };
+  // One question in the teacher's own language must not take the place of the whole bank.
+  const usualLanguage = languageAmong(banksLanguages.length > 0 ? banksLanguages : languages);
+  const chosen = { ...typed, language: languageAmong(languages, typed.language ?? usualLanguage) };
 
   return {
     syllabuses: focus ? null : syllabuses,

@@ -1,4 +1,5 @@
 import { groupedBy } from '@clicker/core/grouped';
+import { wordingOf } from '@clicker/core/homework/question-set';
 import type { Question } from '@clicker/core/rows/question';
 import { and, inArray, isNotNull, isNull } from 'drizzle-orm';
 import { questions, quizzes } from '../../store/library-tables';
@@ -22,8 +23,13 @@ export async function readOwnQuestions(db: Database, topicIds: string[]): Promis
   const idsInExams = new Set(exams.flatMap(({ questionIds }) => questionIds));
 
   // A duplicated quiz holds the same questions under other ids.
-  const byWording = groupedBy(filed, ({ stem, options }) => JSON.stringify([stem, options]));
-  return [...byWording.values()]
+  return [...groupedBy(filed, wordingOf).values()]
+    .filter(agreeOnKey)
     .filter((copies) => copies.every(({ id }) => !idsInExams.has(id)))
     .flatMap((copies) => copies.slice(0, 1));
+}
+
+/** The teacher may have corrected one copy, and nothing tells which. */
+function agreeOnKey(copies: Question[]): boolean {
+  return new Set(copies.map(({ options, correctIndex }) => options[correctIndex])).size === 1;
 }

@@ -1,9 +1,20 @@
-import { chooseSet, type Needs, NO_NEEDS, type Order } from '@clicker/core/homework/question-set';
+import type { BankQuestion } from '@clicker/core/bank/bank-question';
+import {
+  chooseSet,
+  type Needs,
+  NO_NEEDS,
+  type Order,
+  wordingOf,
+} from '@clicker/core/homework/question-set';
 import { seededRandom } from '@clicker/core/random';
 import type { Topic } from '@clicker/core/results/topics';
 import type { Assignment } from '@clicker/core/rows/assignment';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
-import { type AskedQuestion, askedQuestionSchema } from '@clicker/core/rows/question';
+import {
+  type AskedQuestion,
+  askedQuestionSchema,
+  type Question,
+} from '@clicker/core/rows/question';
 import { NO_DETAILS } from '@clicker/core/rows/question-details';
 import { classSheetId } from '@clicker/core/rows/sheet';
 import type { Database, Store } from '../../store/store';
@@ -108,11 +119,23 @@ async function readStock(
     const filing = { chapterName: chapter.name, topicName: topic.name };
     const written = own.filter((each) => each.topicId === topic.id && each.language === language);
     stock.set(topic.id, [
-      ...drawn.map((question) => ({ ...NO_DETAILS, ...question, ...filing, id: newId() })),
+      ...withoutCopies(drawn, written).map((question) => ({
+        ...NO_DETAILS,
+        ...question,
+        ...filing,
+        id: newId(),
+      })),
       ...written.map((question) => askedQuestionSchema.parse({ ...question, ...filing })),
     ]);
   }
   return stock;
+}
+
+/** A question from the bank to which the teacher gave another key or solution is set as theirs. */
+function withoutCopies(drawn: BankQuestion[], written: Question[]): BankQuestion[] {
+  if (written.length === 0) return drawn;
+  const wordings = new Set(written.map(wordingOf));
+  return drawn.filter((question) => !wordings.has(wordingOf(question)));
 }
 
 /** A pupil for whom the chapter has nothing left gets no item, and so the class's questions. */
