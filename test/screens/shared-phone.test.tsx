@@ -258,6 +258,53 @@ describe('with a sibling on the phone', () => {
   });
 });
 
+describe("a pupil's PIN", () => {
+  async function reopenedByAPupilWithAPin() {
+    const student = await signUpStudent(server);
+    const phone = await aPhoneSignedIn(student.credentials);
+    await openTab('More');
+    await tap('Account');
+    await tap('Set a PIN');
+    await setPin('2468');
+    await text('Your data');
+    await phone.launch();
+    await tap(student.user.name);
+    return student;
+  }
+
+  test('is asked for though no other account is on the phone', async () => {
+    await reopenedByAPupilWithAPin();
+
+    expect(await text('Enter your PIN')).toBeOnTheScreen();
+  });
+
+  test('is set afresh after the password has been used instead', async () => {
+    const { credentials } = await reopenedByAPupilWithAPin();
+
+    await tap('Use my password instead');
+    await signIn(credentials);
+
+    expect(await spoken('New PIN')).toBeOnTheScreen();
+  });
+});
+
+test('a damaged account does not keep the app from opening once the others have left', async () => {
+  const damaged = await signUpStudent(server);
+  const phone = await aPhoneSignedIn(damaged.credentials);
+  await phone.close();
+  await phone.signInUnseen((await signUpStudent(server)).credentials);
+  phone.damageFileOf(damaged.user);
+  await phone.launch();
+
+  await openTab('More');
+  await tap('Sign out');
+  await tap('Sign out now');
+  await text('Forgot password');
+  await phone.launch();
+
+  expect(await text('Forgot password')).toBeOnTheScreen();
+});
+
 test('an account can be erased from a full disk', async () => {
   const { phone } = await aTeacher();
   await phone.setDiskFull(true);

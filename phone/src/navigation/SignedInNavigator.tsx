@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { isShared, locksItself } from '../features/accounts/accounts';
 import { LockAfterAbsence } from '../features/accounts/LockAfterAbsence';
 import { RequiredPinScreen } from '../features/accounts/SetPinScreen';
-import {
-  useAccount,
-  useIsBehindPin,
-  useIsSharedPhone,
-  useLacksPin,
-} from '../features/accounts/useAccounts';
+import { useAccount, useAccounts, useLacksPin } from '../features/accounts/useAccounts';
 import { ParentNavigator } from './ParentNavigator';
 import { PrincipalNavigator } from './PrincipalNavigator';
 import { StudentNavigator } from './StudentNavigator';
@@ -22,13 +19,13 @@ const NAVIGATORS = {
 export function SignedInNavigator(): ReactNode {
   const account = useAccount();
   const lacksPin = useLacksPin(account);
-  const isShared = useIsSharedPhone();
-  const isBehindPin = useIsBehindPin(account);
-  if (isShared && lacksPin) return <RequiredPinScreen />;
+  const state = useStore(useAccounts().state);
+  if ((isShared(state) && lacksPin) || state.idAwaitingPin === account.id)
+    return <RequiredPinScreen />;
 
   const Navigator = NAVIGATORS[account.role];
   return (
-    <LockAfterAbsence enabled={isShared && isBehindPin}>
+    <LockAfterAbsence enabled={locksItself(account, state)}>
       <Navigator />
     </LockAfterAbsence>
   );

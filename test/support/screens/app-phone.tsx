@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { authEndpoints } from '@clicker/core/api/auth';
@@ -160,6 +160,7 @@ export class AppPhone {
   /** Signs in and syncs with no screen, which most tests have no need to draw. */
   async signInUnseen(credentials) {
     const accounts = new Accounts(this.device, () => undefined);
+    await accounts.restore();
     await accounts.enter(await accounts.api.call(authEndpoints.signIn, credentials));
     await accounts.sync();
     await accounts.close();
@@ -214,6 +215,11 @@ export class AppPhone {
 
   files() {
     return readdirSync(this.folder).filter((name) => name.endsWith('.db'));
+  }
+
+  damageFileOf(user: { id: string }) {
+    for (const name of readdirSync(this.folder).filter((each) => each.includes(user.id)))
+      writeFileSync(join(this.folder, name), 'This is no database.');
   }
 
   /** As on an iPhone, where the files go and the keychain stays. */

@@ -54,11 +54,21 @@ export function SetPinScreen({ route, navigation }: ScreenProps<'SetPin'>): Reac
   );
 }
 
-/** Comes before everything else when an adult signs in on a phone that others use. */
+/** Comes first for an adult on a phone that others use, and for a student who forgot their PIN. */
 export function RequiredPinScreen(): ReactNode {
   const { t } = useTranslation();
   const accounts = useAccounts();
+  const account = useAccount();
   const lock = useWrite(() => accounts.lock());
+  const remove = useWrite(() => accounts.removePin(account));
+
+  if (!needsPin(account.role)) {
+    return (
+      <PinForm top={<TopBar title={t('pin.set')} />}>
+        <Button kind="plain" label={t('pin.remove')} onPress={remove.mutate} />
+      </PinForm>
+    );
+  }
   return (
     <PinForm
       top={

@@ -26,6 +26,8 @@ interface AccountsState {
   idsWithPin: string[];
   /** Signed in, but their files did not open. They are tried again at the next launch. */
   unopenedIds: string[];
+  /** A student who has just got past their PIN with the password, and has yet to set another. */
+  idAwaitingPin: string | null;
 }
 
 export function isShared({ all, unopenedIds }: AccountsState): boolean {
@@ -37,6 +39,11 @@ export function isBehindPin({ id, role }: Account, { idsWithPin }: AccountsState
   return needsPin(role) || idsWithPin.includes(id);
 }
 
+/** Whether it asks for its PIN at launch and after an absence. A sibling needs no account to pry. */
+export function locksItself({ id, role }: Account, state: AccountsState): boolean {
+  return needsPin(role) ? isShared(state) : state.idsWithPin.includes(id);
+}
+
 /** Everyone who is signed in on this phone. All of them sync, whoever is using it. */
 export class Accounts {
   readonly state = createStore<AccountsState>(() => ({
@@ -44,6 +51,7 @@ export class Accounts {
     current: null,
     idsWithPin: [],
     unopenedIds: [],
+    idAwaitingPin: null,
   }));
   readonly api: Api;
 
@@ -77,20 +85,23 @@ export class Accounts {
     this.state.setState({ all, unopenedIds });
     await this.findPins();
 
-    // On a shared phone, whoever opens the app may not be who closed it.
-    const state = this.state.getState();
-    const isLocked = last !== null && isShared(state) && isBehindPin(last, state);
+    // Whoever opens the app may not be who closed it.
+    const isLocked = last !== null && locksItself(last, this.state.getState());
     this.state.setState({ current: isLocked ? null : last });
     for (const { syncer } of all) syncer.start();
   }
 
   /** Takes the server's reply to any way of signing up or in. */
   async enter({ user, ...tokens }: SignedIn): Promise<void> {
-    const { all, current, unopenedIds } = this.state.getState();
+    const { all, current, unopenedIds, idsWithPin } = this.state.getState();
     const known = all.find(({ id }) => id === user.id);
     await saveTokens(this.device.secrets, user.id, tokens);
     // The password is the way back in for someone who has forgotten their PIN.
-    if (current?.id !== user.id) await forgetPin(this.device.secrets, user.id);
+    if (current?.id !== user.id) {
+      await forgetPin(this.device.secrets, user.id);
+      const isStudentWithPin = !needsPin(user.role) && idsWithPin.includes(user.id);
+      this.state.setState({ idAwaitingPin: isStudentWithPin ? user.id : null });
+    }
     await this.findPins();
 
     if (known) await endLeftSession(known.store);
@@ -122,11 +133,13 @@ export class Accounts {
   async setPin(account: Account, pin: string): Promise<void> {
     await savePin(this.device.secrets, account.id, pin);
     await this.findPins();
+    this.state.setState({ idAwaitingPin: null });
   }
 
   async removePin(account: Account): Promise<void> {
     await forgetPin(this.device.secrets, account.id);
     await this.findPins();
+    this.state.setState({ idAwaitingPin: null });
   }
 
   /** The account's file stays, so unsent work uploads at its next sign-in. */
@@ -178,9 +191,11 @@ export class Accounts {
   }
 
   private async become(current: Account | null, all = this.state.getState().all): Promise<void> {
-    const ids = [...all.map(({ id }) => id), ...this.state.getState().unopenedIds];
+    // Left by itself, a file that does not open would keep the app from starting.
+    const unopenedIds = all.length > 0 ? this.state.getState().unopenedIds : [];
+    const ids = [...all.map(({ id }) => id), ...unopenedIds];
     await rememberAccounts(this.device.secrets, { ids, currentId: current?.id ?? null });
-    this.state.setState({ all, current });
+    this.state.setState({ all, current, unopenedIds });
   }
 
   private async findPins(): Promise<void> {

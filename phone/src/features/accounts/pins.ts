@@ -8,6 +8,9 @@ const savedPinSchema = z.object({
   wrongTries: z.object({ count: z.int(), lastAt: z.int() }),
 });
 
+/** By user id: the wrong tries that a full disk has kept out of secure storage. */
+const unstoredTries = new Map<string, z.infer<typeof savedPinSchema>['wrongTries']>();
+
 export type PinCheck = { outcome: 'right' | 'wrong' } | { outcome: 'wait'; waitMs: number };
 
 export async function hasPin(secrets: Secrets, userId: string): Promise<boolean> {
@@ -15,6 +18,7 @@ export async function hasPin(secrets: Secrets, userId: string): Promise<boolean>
 }
 
 export function savePin(secrets: Secrets, userId: string, pin: string): Promise<void> {
+  unstoredTries.delete(userId);
   return secrets.set(keyOf(userId), JSON.stringify({ pin, wrongTries: { count: 0, lastAt: 0 } }));
 }
 
@@ -31,7 +35,8 @@ export async function checkPin(
   const saved = await secrets.get(keyOf(userId));
   if (saved === null) return { outcome: 'wrong' };
 
-  const { pin, wrongTries } = savedPinSchema.parse(JSON.parse(saved));
+  const { pin, wrongTries: storedTries } = savedPinSchema.parse(JSON.parse(saved));
+  const wrongTries = unstoredTries.get(userId) ?? storedTries;
   const waitMs = pinWaitMs(wrongTries, now);
   if (waitMs > 0) return { outcome: 'wait', waitMs };
 
@@ -40,8 +45,13 @@ export async function checkPin(
     if (wrongTries.count > 0) await savePin(secrets, userId, pin).catch(() => undefined);
     return { outcome: 'right' };
   }
-  const count = wrongTries.count + 1;
-  await secrets.set(keyOf(userId), JSON.stringify({ pin, wrongTries: { count, lastAt: now } }));
+  const raised = { count: wrongTries.count + 1, lastAt: now };
+  try {
+    await secrets.set(keyOf(userId), JSON.stringify({ pin, wrongTries: raised }));
+    unstoredTries.delete(userId);
+  } catch {
+    unstoredTries.set(userId, raised);
+  }
   return { outcome: 'wrong' };
 }
 
