@@ -1,5 +1,13 @@
 import { answerNextAiRequest, overhearNextAiRequest } from '../support/screens/ai';
-import { aClass, anAskedQuestion, anEnrollment, aPlan, aSession, aSheet } from '../support/rows';
+import {
+  aClass,
+  anAskedQuestion,
+  anEnrollment,
+  aPlan,
+  aSession,
+  aSheet,
+  edited,
+} from '../support/rows';
 import { aClassWithResults } from '../support/screens/school';
 import { aPhoneSignedIn, aTeacher } from '../support/screens/teacher';
 import { openTab, screen, spoken, tap, text, type, waitFor } from '../support/screens/user';
@@ -142,6 +150,18 @@ describe('lesson plans', () => {
     await tap('Edit the plan');
 
     expect(await screen.findByDisplayValue('Fold paper strips')).toBeOnTheScreen();
+  });
+
+  test('an edit is warned of a change that arrives from another device', async () => {
+    const teacher = await aTeacherReading();
+    await tap('Edit the plan');
+    await type('Activity', 'Fold paper strips');
+
+    const [plan] = await teacher.rows('lessonPlans');
+    await teacher.pushOne('lessonPlans', edited(plan, { topic: 'Unlike fractions' }));
+    teacher.phone.network.connect();
+
+    expect(await text(/changed on another device/)).toBeOnTheScreen();
   });
 
   test("a plan can be built on a class's weak topics", async () => {

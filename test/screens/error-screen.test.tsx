@@ -1,13 +1,24 @@
 import { fireEvent } from '@testing-library/react-native';
-import { aTeacherWithAClass, clickerId, startQuiz } from '../support/screens/teacher';
-import { spoken, tap, text } from '../support/screens/user';
+import { aFamilyInAClass } from '../support/screens/family';
+import {
+  aPhoneSignedIn,
+  aTeacherWithAClass,
+  clickerId,
+  startQuiz,
+} from '../support/screens/teacher';
+import { screen, spoken, tap, text, type } from '../support/screens/user';
+
+let quiet;
+beforeEach(() => {
+  quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+});
+afterEach(() => quiet.mockRestore());
 
 test('a fault in the middle of a lesson loses no answer', async () => {
   const { phone, user } = await aTeacherWithAClass();
   await startQuiz(phone);
   phone.clicker(clickerId(1)).press('B');
   await spoken('1 of 3 answered');
-  const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
 
   const projector = await spoken('Projector view');
   phone.isClockBroken = true;
@@ -16,6 +27,43 @@ test('a fault in the middle of a lesson loses no answer', async () => {
   await tap('Start again');
 
   await text('6 A');
-  quiet.mockRestore();
   expect(await phone.storedAnswers(user)).toMatchObject([{ choice: 1 }]);
+});
+
+test('a fault in one screen leaves the screen below it as it was', async () => {
+  const { phone } = await aTeacherWithAClass();
+  await tap('6 A');
+  await tap('Start a quiz');
+  await tap(/^Search/);
+  await type(/^Search/, 'tables');
+
+  const quiz = await text('Times tables');
+  phone.isClockBroken = true;
+  fireEvent.press(quiz);
+  await text('Something went wrong');
+  phone.isClockBroken = false;
+  await tap('Back');
+
+  expect(await screen.findByDisplayValue('tables')).toBeOnTheScreen();
+});
+
+test('answers being entered from paper outlast a fault in their own screen', async () => {
+  const { teacher, assign } = await aFamilyInAClass();
+  await assign();
+  const phone = await aPhoneSignedIn(teacher.credentials);
+  await tap('6 A');
+  await tap('Assignments', 'tab');
+  await tap('Tables at home');
+  await tap('Bala');
+  await tap('Question 1: B', 'radio');
+
+  const another = await spoken('Question 2: A');
+  phone.isClockBroken = true;
+  fireEvent.press(another);
+  phone.isClockBroken = false;
+  await tap('Try again');
+
+  expect(
+    await screen.findByRole('radio', { name: 'Question 1: B', checked: true }),
+  ).toBeOnTheScreen();
 });

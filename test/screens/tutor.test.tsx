@@ -247,3 +247,16 @@ test('an unsent question is there again after a restart', async () => {
 
   expect(await screen.findByDisplayValue('Why is the sky blue?')).toBeOnTheScreen();
 });
+
+test('an unsent photo is there again after a restart', async () => {
+  const { phone } = await aPupilAtTheTutor();
+  phone.nextPicture = { outcome: 'picked', base64: Buffer.from(aJpeg()).toString('base64') };
+  await tap('Camera');
+  await spoken('Remove the picture');
+
+  await phone.killInBackground();
+  await openTab('Tutor');
+  await tap('Your photo');
+
+  expect(await spoken('Remove the picture')).toBeOnTheScreen();
+});

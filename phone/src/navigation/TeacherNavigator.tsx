@@ -42,7 +42,14 @@ import { ChartLine, Ellipsis, Library, Presentation, Users } from '../ui/icons';
 import { commonScreens } from './common-screens';
 import { insightScreens } from './insight-screens';
 import { CANVAS_OPTIONS, lessonScreens } from './lesson-screens';
-import { Stack, StackNavigator, Tab, TabNavigator, tabOptions } from './navigators';
+import {
+  Stack,
+  StackNavigator,
+  Tab,
+  TabNavigator,
+  tabOptions,
+  uncontainedLayout,
+} from './navigators';
 import { proScreens } from './pro-screens';
 import { staffScreens } from './staff-screens';
 
@@ -85,7 +92,12 @@ export function TeacherNavigator(): ReactNode {
       <Stack.Screen name="ChooseQuiz" component={ChooseQuizScreen} />
       <Stack.Screen name="Ready" component={ReadyScreen} />
       <Stack.Screen name="QuickPoll" component={QuickPollScreen} />
-      <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen
+        name="Live"
+        component={LiveScreen}
+        layout={uncontainedLayout}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="Summary" component={SummaryScreen} />
       <Stack.Screen name="Assign" component={AssignScreen} />
       <Stack.Screen name="Assignment" component={AssignmentScreen} />

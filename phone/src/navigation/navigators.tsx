@@ -4,10 +4,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, Suspense, use } from 'react';
+import { type ReactElement, type ReactNode, Suspense, use } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DirectionContext } from '../ui/Direction';
+import { Contained } from '../ui/ErrorScreen';
 import { Icon } from '../ui/Icon';
 import type { IconShape } from '../ui/icons';
 import { Spinner } from '../ui/Loading';
@@ -56,10 +57,19 @@ export function StackNavigator(props: {
   return (
     <Stack.Navigator
       screenOptions={{ ...STACK_OPTIONS, animation }}
-      screenLayout={({ children }) => <StackedScreen>{children}</StackedScreen>}
+      screenLayout={({ children }) => (
+        <StackedScreen>
+          <Contained>{children}</Contained>
+        </StackedScreen>
+      )}
       {...props}
     />
   );
+}
+
+/** For a screen that cannot simply be drawn again. Its faults go to the error screen at the root. */
+export function uncontainedLayout({ children }: { children: ReactNode }): ReactElement {
+  return <StackedScreen>{children}</StackedScreen>;
 }
 
 /** A screen's open picker must not show through the screen that is pushed over it. */
@@ -92,7 +102,9 @@ export function TabNavigator({ children }: { children: ReactNode }): ReactNode {
       // Measured again inside the tab, where the tab bar already covers the home bar.
       screenLayout={(screen) => (
         <SafeAreaProvider>
-          <Suspense fallback={<Spinner />}>{screen.children}</Suspense>
+          <Contained>
+            <Suspense fallback={<Spinner />}>{screen.children}</Suspense>
+          </Contained>
         </SafeAreaProvider>
       )}
     >

@@ -12,9 +12,9 @@ export const quizDrafts = sqliteTable('quizDrafts', {
 
 /** What is typed in a long form, until its screen is left. It never syncs. */
 export const formDrafts = sqliteTable('formDrafts', {
-  /** That of the class, plan, AI job or conversation that the form is about. */
+  /** That of the class, plan, AI job, conversation or sheet that the form is about. */
   id: text().primaryKey(),
-  kind: text({ enum: ['roster', 'import', 'quizReview', 'plan', 'tutor'] }).notNull(),
+  kind: text({ enum: ['roster', 'import', 'quizReview', 'plan', 'tutor', 'paper'] }).notNull(),
   editedAt: integer().notNull(),
   form: text({ mode: 'json' }).notNull(),
 });

@@ -1,12 +1,13 @@
 import { buttonOf } from '@clicker/core/live/choice';
 import type { Assignment } from '@clicker/core/rows/assignment';
 import type { AskedQuestion } from '@clicker/core/rows/question';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/useDevice';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
+import { useFormDraft } from '../../store/useFormDraft';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChoiceMark } from '../../ui/ChoiceMark';
@@ -22,7 +23,7 @@ import { BackBar } from '../../ui/TopBar';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { pupilName } from '../roster/pupil-name';
-import { enterFromPaper, type PupilsWork } from './assignments';
+import { enterFromPaper, type PupilsWork, sheetIdOf } from './assignments';
 
 interface Props {
   assignment: Assignment;
@@ -32,28 +33,38 @@ interface Props {
   nextId: string | undefined;
 }
 
+interface Entered {
+  answers: { questionId: string; choice: number }[];
+  wasLate: boolean;
+}
+
 /** One tap for each answer on a pupil's worksheet. */
 export function PaperEntryForm({ assignment, work, questions, nextId }: Props): ReactNode {
   const { t } = useTranslation();
   const { now, toasts } = useDevice();
   const navigation = useAppNavigation();
-  const [stored] = useState(
-    () => new Map(work.sheet?.answers.map(({ questionId, choice }) => [questionId, choice])),
-  );
-  const [choices, setChoices] = useState(stored);
-  const [wasLate, setWasLate] = useState(false);
-  const { close } = useDiscardGuard(choices !== stored);
-  const moveOn = nextId ? () => navigation.setParams({ enrollmentId: nextId }) : close;
+  const draft = useFormDraft<Entered>('paper', sheetIdOf(assignment.id, work));
+  const { answers, wasLate } = draft.value ?? {
+    answers: work.sheet?.answers ?? [],
+    wasLate: false,
+  };
+  const choices = new Map(answers.map(({ questionId, choice }) => [questionId, choice]));
+  const { close } = useDiscardGuard(draft.value !== null, { onLeave: draft.discard });
   const save = useWrite(enterFromPaper, (isSaved) => {
     if (!isSaved) toasts.error(t('paperEntry.cameSecond'));
     moveOn();
   });
 
+  function moveOn(): void {
+    draft.discard();
+    if (nextId) navigation.setParams({ enrollmentId: nextId });
+    else close();
+  }
+
   function toggle(questionId: string, choice: number): void {
-    const changed = new Map(choices);
-    if (choices.get(questionId) === choice) changed.delete(questionId);
-    else changed.set(questionId, choice);
-    setChoices(changed);
+    const others = answers.filter((answer) => answer.questionId !== questionId);
+    const isTakenBack = choices.get(questionId) === choice;
+    draft.set({ answers: isTakenBack ? others : [...others, { questionId, choice }], wasLate });
   }
 
   return (
@@ -81,7 +92,11 @@ export function PaperEntryForm({ assignment, work, questions, nextId }: Props): 
             )}
             <ListNote>{t('paperEntry.hint')}</ListNote>
             {!work.sheet && now() > assignment.dueAt && (
-              <SwitchRow title={t('paperEntry.late')} on={wasLate} onChange={setWasLate} />
+              <SwitchRow
+                title={t('paperEntry.late')}
+                on={wasLate}
+                onChange={(late) => draft.set({ answers, wasLate: late })}
+              />
             )}
           </>
         }

@@ -9,11 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useWrite } from '../../store/hooks';
 import { useFormDraft } from '../../store/useFormDraft';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { checked, type Errors } from '../../ui/form/errors';
 import { FieldError } from '../../ui/form/Field';
 import { InputField } from '../../ui/form/InputField';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
+import { Smartphone } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
@@ -40,10 +42,16 @@ interface Props {
   onBack?: () => void;
 }
 
+interface Edited {
+  form: PlanContent;
+  /** The plan's words when these edits began. */
+  begunFrom: string;
+}
+
 export function PlanEditor({ plan, onSaved, onBack }: Props): ReactNode {
   const { t } = useTranslation();
-  const draft = useFormDraft<PlanContent>('plan', plan.id);
-  const form = draft.value ?? plan;
+  const draft = useFormDraft<Edited>('plan', plan.id);
+  const { form, begunFrom } = draft.value ?? { form: plan, begunFrom: wordsOf(plan) };
   const [errors, setErrors] = useState<Errors>({});
   const { allowLeaving } = useDiscardGuard(draft.value !== null, {
     onLeave: draft.discard,
@@ -60,7 +68,7 @@ export function PlanEditor({ plan, onSaved, onBack }: Props): ReactNode {
   }
 
   function change(changes: Partial<PlanContent>): void {
-    draft.set({ ...form, ...changes });
+    draft.set({ form: { ...form, ...changes }, begunFrom });
     setErrors({});
   }
 
@@ -84,6 +92,11 @@ export function PlanEditor({ plan, onSaved, onBack }: Props): ReactNode {
         </>
       }
     >
+      {save.isIdle && begunFrom !== wordsOf(plan) && (
+        <Banner icon={Smartphone} message={t('plans.changedElsewhere')}>
+          <Button kind="plain" label={t('plans.useNewer')} onPress={() => draft.set(null)} />
+        </Banner>
+      )}
       <Column padded>
         {PLAN_SECTIONS.map((section) => (
           <InputField
@@ -100,4 +113,8 @@ export function PlanEditor({ plan, onSaved, onBack }: Props): ReactNode {
       </Column>
     </Screen>
   );
+}
+
+function wordsOf({ topic, grade, body }: PlanContent): string {
+  return JSON.stringify([topic, grade, PLAN_SECTIONS.map((section) => body[section])]);
 }

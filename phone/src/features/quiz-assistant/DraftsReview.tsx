@@ -31,6 +31,7 @@ export function DraftsReview({ jobId, order, drafts, folderId, onDrop }: Props):
     ),
   );
   const edited = useFormDraft<Reviewed>('quizReview', jobId);
+  const reviewed = edited.value ?? unedited;
   const { close } = useDiscardGuard(true, { onLeave: edited.discard });
   const warnings = drafts.map((draft) => warningAbout(draft, t));
 
@@ -46,7 +47,7 @@ export function DraftsReview({ jobId, order, drafts, folderId, onDrop }: Props):
 
   return (
     <Review
-      reviewed={edited.value ?? unedited}
+      reviewed={{ ...reviewed, form: { ...reviewed.form, folderId } }}
       onChange={edited.set}
       notice={t('assistant.notice', { count: warnings.filter(Boolean).length })}
       warnings={warnings}

@@ -37,11 +37,9 @@ interface Props {
 export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const [solved] = useState(openedOn);
   const [language, setLanguage] = useState(openedIn);
   const isNew = turns.length === 0;
-  const material = isNew ? solved : null;
-  const chat = useChat({ conversationId, ai, material, language });
+  const chat = useChat({ conversationId, ai, openedOn, isNew, language });
   const { close } = useDiscardGuard(chat.isUnsent, { onLeave: chat.discard });
   const remove = useWrite(deleteConversation, close);
 
@@ -109,7 +107,7 @@ export function Chat({ conversationId, ai, turns, openedOn, openedIn }: Props): 
             />
           </Fragment>
         ))}
-        <Asked material={material} question={ai.wait && ai.job?.input.question} />
+        <Asked material={chat.material} question={ai.wait && ai.job?.input.question} />
         <AiProblem job={ai.job} />
         <InputProblems photo={chat.photo} talk={chat.talk} onFixing={chat.forgetProblems} />
       </Column>

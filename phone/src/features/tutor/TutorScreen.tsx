@@ -42,7 +42,7 @@ export function TutorScreen(): ReactNode {
             renderItem={({ id, opening, startedAt }) => (
               <IconRow
                 icon={MessageCircle}
-                title={shortened(plainText(opening).replace(/\s+/g, ' '))}
+                title={shortened(plainText(opening).replace(/\s+/g, ' ')) || t('tutor.photo')}
                 detail={t('common.dateTime', { at: startedAt })}
                 onPress={() => open(id)}
               />

@@ -43,7 +43,12 @@ export async function readConversations(db: Database): Promise<Conversation[]> {
   const unsent = await db
     .select({ id: formDrafts.id, opening: typed, startedAt: formDrafts.editedAt })
     .from(formDrafts)
-    .where(and(eq(formDrafts.kind, 'tutor'), sql`trim(${typed}) <> ''`));
+    .where(
+      and(
+        eq(formDrafts.kind, 'tutor'),
+        sql`(trim(${typed}) <> '' OR ${formDrafts.form} ->> 'photo' IS NOT NULL)`,
+      ),
+    );
 
   const byId = new Map([...unsent, ...waiting, ...answered].map((each) => [each.id, each]));
   return [...byId.values()].sort((a, b) => b.startedAt - a.startedAt);

@@ -14,13 +14,20 @@ const questionSchema = doubtSchema.pick({ question: true });
 interface Options {
   conversationId: string;
   ai: AiJob<'tutorSteps'>;
-  /** The solved question that the next message is about. */
-  material: string | null;
+  /** The solved question that it was opened from. */
+  openedOn: string | null;
+  isNew: boolean;
   language: string;
 }
 
-interface Chat {
+interface Unsent {
   text: string;
+  photo: string | null;
+  /** The solved question that it is about. */
+  material: string | null;
+}
+
+interface Chat extends Pick<Unsent, 'text' | 'material'> {
   error: string | undefined;
   /** Whether leaving would lose words or a photo. */
   isUnsent: boolean;
@@ -37,14 +44,20 @@ interface Chat {
 }
 
 /** What the pupil is writing or saying. It stays as it is until its reply has been stored. */
-export function useChat({ conversationId, ai: { job }, material, language }: Options): Chat {
+export function useChat({ conversationId, ai: { job }, openedOn, isNew, language }: Options): Chat {
   const { t } = useTranslation();
-  const [lastAsked] = useState(job?.input.question ?? '');
-  const draft = useFormDraft<{ text: string }>('tutor', conversationId);
-  const text = draft.value?.text ?? lastAsked;
+  const [lastAsked] = useState<Unsent>({
+    text: job?.input.question ?? '',
+    photo: job?.input.photo ?? null,
+    material: openedOn,
+  });
+  const draft = useFormDraft<Unsent>('tutor', conversationId);
+  const unsent = draft.value ?? lastAsked;
+  const { text } = unsent;
+  const material = isNew ? unsent.material : null;
   const [error, setError] = useState<string>();
   const [stepsShown, setStepsShown] = useState(Infinity);
-  const photo = usePhoto(job?.input.photo);
+  const photo = usePhoto(unsent.photo, (base64) => draft.set({ ...unsent, photo: base64 }));
   const talk = useTalk(language, {
     typed: text,
     onWords: type,
@@ -56,8 +69,7 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
     if (!turn) return;
     // The pupil may have begun another question while a full disk held this reply back.
     if (['', turn.question].includes(text.trim())) {
-      type('');
-      photo.remove();
+      draft.set({ text: '', photo: null, material: null });
     }
     setStepsShown(1);
     void talk.speak(turn);
@@ -80,7 +92,7 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
   }
 
   function type(typed: string): void {
-    draft.set({ text: typed });
+    draft.set({ ...unsent, text: typed });
     setError(undefined);
     forgetProblems();
   }
@@ -108,6 +120,7 @@ export function useChat({ conversationId, ai: { job }, material, language }: Opt
   const hasNewPhoto = ![null, job?.input.photo].includes(photo.base64);
   return {
     text,
+    material,
     error,
     isUnsent: hasNewText || hasNewPhoto,
     photo,

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import type { PictureSource } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
 import { useAccountStore } from '../../store/hooks';
@@ -19,32 +18,31 @@ export interface Photo {
 }
 
 /** The photo that goes with the next message. */
-export function usePhoto(initial: string | null | undefined): Photo {
+export function usePhoto(base64: string | null, onChange: (base64: string | null) => void): Photo {
   const device = useDevice();
   const { userId } = useAccountStore();
-  const [chosen, setChosen] = useState(initial ?? null);
   const recovered = useRecoveredPhoto();
   const picking = useMutation({
     mutationFn: (source: PictureSource) => pickAs(userId, source, device),
     onSuccess(picked) {
-      if (picked.outcome === 'picked') setChosen(picked.base64);
+      if (picked.outcome === 'picked') onChange(picked.base64);
     },
   });
 
   const problem = pictureProblemOf(picking);
 
   function takeRecovered(): void {
-    setChosen(recovered?.base64 ?? null);
+    onChange(recovered?.base64 ?? null);
     recovered?.markUsed();
   }
 
   return {
-    base64: chosen,
+    base64,
     takeRecovered: recovered && takeRecovered,
     isPending: picking.isPending,
     problem,
     pick: picking.mutate,
-    remove: () => setChosen(null),
+    remove: () => onChange(null),
     forgetProblem: () => problem && picking.reset(),
   };
 }
