@@ -19,11 +19,12 @@ export const FigureView = memo(function FigureView({
   if (!figure) return null;
 
   const { height, shapes } = figure;
+  const labels = shapes.flatMap((shape) => (shape.kind === 'label' ? shape.text : []));
   return (
     <View
       accessible
       role="img"
-      aria-label={t('common.figure')}
+      aria-label={[t('common.figure'), ...labels].join(', ')}
       onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / FIGURE_WIDTH || 1)}
       style={styles.figure}
     >

@@ -3,9 +3,11 @@ import { PICTURE_HEIGHT, TEXT_WIDTH } from '@clicker/core/whiteboard/bounds';
 import type { Camera } from '@clicker/core/whiteboard/camera';
 import { place } from '@clicker/core/whiteboard/geometry';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { FigureView } from '../../../ui/FigureView';
 import { RichText } from '../../../ui/RichText';
+import { Text } from '../../../ui/Text';
 import { FIXED, TextScaleContext } from '../../../ui/text-size';
 import { INK_COLORS } from './inks';
 import { useBoardPicture } from './useBoardPicture';
@@ -29,7 +31,9 @@ export function WrittenText({ shape, camera }: { shape: TextShape; camera: Camer
 }
 
 function QuestionPicture({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
   const uri = useBoardPicture(id);
+  if (uri === null) return <Text color="quietText">{t('picture.notYet')}</Text>;
   return uri ? <Image source={{ uri }} resizeMode="contain" style={styles.picture} /> : null;
 }
 

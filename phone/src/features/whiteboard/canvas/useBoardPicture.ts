@@ -1,4 +1,5 @@
 import { noteEndpoints } from '@clicker/core/api/notes';
+import { MINUTE } from '@clicker/core/durations';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { useRead } from '../../../store/hooks';
@@ -8,7 +9,7 @@ import { useAccount } from '../../accounts/useAccounts';
 /** Set for a note that was opened by its code, whose photos are not on this phone. */
 export const NoteCodeContext = createContext('');
 
-/** The URI of a question's photo, once there is one. */
+/** The URI of a question's photo. Null while the phone does not have it. */
 export function useBoardPicture(pictureId: string): string | null | undefined {
   const { server } = useAccount();
   const code = use(NoteCodeContext);
@@ -17,7 +18,9 @@ export function useBoardPicture(pictureId: string): string | null | undefined {
     queryKey: ['shared picture', code, pictureId],
     queryFn: () => server.call(noteEndpoints.picture, { code, pictureId }),
     enabled: code !== '' && stored === null,
-    staleTime: 'static',
+    staleTime: Infinity,
+    // The connection may have dropped, or the teacher's phone not have uploaded it yet.
+    refetchInterval: ({ state }) => (state.data?.base64 ? false : MINUTE),
   });
   return fetched?.base64 ? pictureUriOf(fetched.base64) : stored;
 }
