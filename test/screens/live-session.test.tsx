@@ -36,6 +36,18 @@ describe('the projector view', () => {
     expect(screen.queryByLabelText(/10 pupils/)).toBeNull();
   });
 
+  test('is still on for the rest of a quiz after a kill', async () => {
+    const { phone } = await aTeacherWithAClass();
+    await startQuiz(phone);
+    await tap('Projector view');
+    await spoken('Leave projector view');
+
+    await phone.launch();
+    await tap('Ask the rest');
+
+    expect(await spoken('Leave projector view')).toBeOnTheScreen();
+  });
+
   test('shows who has answered', async () => {
     await tenOfFiftyFiveAnswered();
 

@@ -111,7 +111,7 @@ export type Routes = {
   Scoreboard: Room;
   ClassTimer: undefined;
   GameSetup: Room & { game: Game };
-  Game: { plan: GamePlan; onTv: boolean };
+  Game: { plan: GamePlan };
 
   Bank: { use: BankUse; board?: string; grade?: number };
   BankSubject: NamedPlace & { use: BankUse };
@@ -124,7 +124,7 @@ export type Routes = {
   ChooseQuiz: { classId: string };
   Ready: { classId: string; quizId: string };
   QuickPoll: { classId: string };
-  Live: { onTv: boolean };
+  Live: undefined;
   Summary: { sessionId: string; mirrored?: boolean };
 
   ClassInsights: { classId: string };

@@ -48,3 +48,8 @@ export const lastCountdowns = sqliteTable('lastCountdowns', {
   id: text().primaryKey(),
   seconds: integer(),
 });
+
+/** Always one row: whether the teacher last had this phone mirrored for the class. */
+export const projector = sqliteTable('projector', {
+  isOn: integer({ mode: 'boolean' }).notNull(),
+});

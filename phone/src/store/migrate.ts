@@ -11,6 +11,7 @@ import { insights } from './migrations/009-insights';
 import { ai } from './migrations/010-ai';
 import { classroom } from './migrations/011-classroom';
 import { formDrafts } from './migrations/012-form-drafts';
+import { projector } from './migrations/013-projector';
 
 /** Append only: a file's `user_version` is the number of these that it has had. */
 export const MIGRATIONS = [
@@ -26,6 +27,7 @@ export const MIGRATIONS = [
   ai,
   classroom,
   formDrafts,
+  projector,
 ];
 
 export async function migrate(connection: SqlConnection): Promise<void> {

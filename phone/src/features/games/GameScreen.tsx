@@ -19,7 +19,7 @@ import { Players } from './Players';
 import { Standings } from './Standings';
 
 export function GameScreen({ route, navigation }: ScreenProps<'Game'>): ReactNode {
-  const { plan, onTv } = route.params;
+  const { plan } = route.params;
   const { t } = useTranslation();
   const { now } = useDevice();
   const [session] = useState(() => new GameSession(plan, now));
@@ -41,7 +41,6 @@ export function GameScreen({ route, navigation }: ScreenProps<'Game'>): ReactNod
     return (
       <LiveViews
         session={session}
-        startsOnTv={onTv}
         standings={<Standings session={session} />}
         grid={<Players session={session} />}
         endQuestion={{

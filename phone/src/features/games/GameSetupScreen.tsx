@@ -8,7 +8,6 @@ import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/form/Field';
 import { Play } from '../../ui/icons';
 import { Column } from '../../ui/layout';
-import { SwitchRow } from '../../ui/ListRow';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -18,6 +17,7 @@ import { ChapterPickers, useChapterOrder } from '../assign/ChapterFields';
 import { DifficultyChips, LanguageChips } from '../bank/DrawChoices';
 import { BluetoothBanner } from '../clickers/BluetoothBanner';
 import { useHeardClickers } from '../clickers/useHeardClickers';
+import { ProjectorSwitch } from '../live/ProjectorSwitch';
 import { nameList } from '../roster/pupil-name';
 import { type GameSetup, planGame, readGameSetup, teamsOf } from './plan-game';
 
@@ -35,8 +35,7 @@ function Setup(setup: Routes['GameSetup'] & GameSetup): ReactNode {
   const { scanner } = useHeardClickers();
   const form = useChapterOrder(taught, syllabuses, { offersOwn: false });
   const [seed] = useState(useDevice().newId);
-  const [onTv, setOnTv] = useState(false);
-  const start = useWrite(planGame, (plan) => plan && navigation.replace('Game', { plan, onTv }));
+  const start = useWrite(planGame, (plan) => plan && navigation.replace('Game', { plan }));
   const teams = teamsOf(roster, absentIds, seed);
   const present = roster.filter(({ id }) => !absentIds.includes(id));
   const { topicId, difficulty, language } = form.chosen;
@@ -87,12 +86,7 @@ function Setup(setup: Routes['GameSetup'] & GameSetup): ReactNode {
             </Card>
           ))}
       </Column>
-      <SwitchRow
-        title={t('live.showOnTv')}
-        detail={t('ready.onTvDetail')}
-        on={onTv}
-        onChange={setOnTv}
-      />
+      <ProjectorSwitch />
     </Screen>
   );
 }

@@ -3,26 +3,20 @@ import { activityIdOf } from '@clicker/core/results/activity';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAccountStore, useRead, useWrite } from '../../store/hooks';
 import { LoadingScreen } from '../../ui/Loading';
 import { LiveSession } from './live-session';
 import { LiveViews } from './LiveViews';
 import { readClassroom } from './start-session';
 
-export function LiveScreen({ route }: ScreenProps<'Live'>): ReactNode {
+export function LiveScreen(): ReactNode {
   const classroom = useRead(readClassroom);
   if (!classroom.data) return <LoadingScreen query={classroom} />;
-  return <Running classroom={classroom.data} startsOnTv={route.params.onTv} />;
+  return <Running classroom={classroom.data} />;
 }
 
-function Running({
-  classroom,
-  startsOnTv,
-}: {
-  classroom: Classroom;
-  startsOnTv: boolean;
-}): ReactNode {
+function Running({ classroom }: { classroom: Classroom }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useAccountStore();
@@ -46,7 +40,6 @@ function Running({
   return (
     <LiveViews
       session={session}
-      startsOnTv={startsOnTv}
       endQuestion={{
         title: t('live.endTitle'),
         message: t('live.endMessage'),

@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useOnLeavingApp } from '../../device/useOnLeavingApp';
 import { USUAL_ORIENTATION } from '../../navigation/orientation';
 import { useAppNavigation } from '../../navigation/routes';
+import { useRead, useWrite } from '../../store/hooks';
 import { useConfirm } from '../../ui/Confirm';
+import { LoadingScreen } from '../../ui/Loading';
 import { useScanner } from '../clickers/useScanner';
 import { AnsweredGrid } from './AnsweredGrid';
+import { readProjector, setProjector } from './projector';
 import type { RunningSession } from './running-session';
 import { TeacherView } from './TeacherView';
 import { TvView } from './TvView';
@@ -15,7 +18,6 @@ import { LiveContext } from './useLive';
 
 interface Props {
   session: RunningSession;
-  startsOnTv: boolean;
   /** How a game stands. */
   standings?: ReactNode;
   /** In place of the whole class's answered grid. */
@@ -27,7 +29,13 @@ interface Props {
 }
 
 /** Listens to the clickers, and shows a session or a game to the teacher or on the projector. */
-export function LiveViews({
+export function LiveViews(props: Props): ReactNode {
+  const projector = useRead(readProjector);
+  if (!projector.data) return <LoadingScreen query={projector} />;
+  return <Views {...props} startsOnTv={projector.data.isOn} />;
+}
+
+function Views({
   session,
   startsOnTv,
   standings,
@@ -35,13 +43,14 @@ export function LiveViews({
   endQuestion,
   hasEnded,
   onEnd,
-}: Props): ReactNode {
+}: Props & { startsOnTv: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const scanner = useScanner((event) => session.hear(event));
   const [onTv, setOnTv] = useState(startsOnTv);
   const [mirrored, setMirrored] = useState(startsOnTv);
+  const remember = useWrite(setProjector);
   const finish = (): void => onEnd(mirrored);
 
   function confirmEnd(): void {
@@ -52,6 +61,12 @@ export function LiveViews({
   function showOnTv(): void {
     setOnTv(true);
     setMirrored(true);
+    remember.mutate(true);
+  }
+
+  function stopMirroring(): void {
+    setMirrored(false);
+    remember.mutate(false);
   }
 
   usePreventRemove(!hasEnded, () => (onTv ? setOnTv(false) : confirmEnd()));
@@ -71,7 +86,7 @@ export function LiveViews({
         mirrored,
         standings,
         grid,
-        stopMirroring: () => setMirrored(false),
+        stopMirroring,
         finish,
       }}
     >

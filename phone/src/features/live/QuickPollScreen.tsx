@@ -16,6 +16,7 @@ import { Column, Row } from '../../ui/layout';
 import { ListHeading, ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
+import { ProjectorSwitch } from './ProjectorSwitch';
 import { startPoll } from './start-session';
 import { useGoLive } from './useGoLive';
 
@@ -93,8 +94,9 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
           kind="tonal"
           label={t('ready.start')}
           onPress={() => own.submit(({ options }) => startWith(options))}
-        />
+        />{' '}
       </Column>
+      <ProjectorSwitch />
     </Screen>
   );
 }

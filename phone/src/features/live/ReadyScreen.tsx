@@ -10,7 +10,6 @@ import { Field } from '../../ui/form/Field';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Play } from '../../ui/icons';
 import { Column } from '../../ui/layout';
-import { SwitchRow } from '../../ui/ListRow';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -21,6 +20,7 @@ import type { PairedPupil } from '../clickers/pairings';
 import { type HeardClicker, useHeardClickers } from '../clickers/useHeardClickers';
 import { AttendanceGrid } from './AttendanceGrid';
 import { LowBatteryBanner } from './LowBatteryBanner';
+import { ProjectorSwitch } from './ProjectorSwitch';
 import { type QuizSetup, readQuizSetup, startQuiz } from './start-session';
 import { useGoLive } from './useGoLive';
 
@@ -41,9 +41,8 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
   const { scanner, heard } = useHeardClickers();
   const [countdownSeconds, setCountdownSeconds] = useState(setup.countdownSeconds);
   const [markedAbsentIds, setAbsentIds] = useState<string[] | null>(null);
-  const [onTv, setOnTv] = useState(false);
   const { allowLeaving } = useDiscardGuard(Boolean(markedAbsentIds?.length));
-  const goLive = useGoLive(classId, onTv);
+  const goLive = useGoLive(classId);
   const start = useWrite(startQuiz, () => {
     allowLeaving();
     goLive();
@@ -103,12 +102,7 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
         <Column padded>
           <ActivityImage />
         </Column>
-        <SwitchRow
-          title={t('live.showOnTv')}
-          detail={t('ready.onTvDetail')}
-          on={onTv}
-          onChange={setOnTv}
-        />
+        <ProjectorSwitch />
         <Column padded>
           <Field
             label={t('ready.countdown')}

@@ -7,9 +7,10 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Radio } from '../../ui/icons';
 import { List } from '../../ui/List';
-import { ListRow, SwitchRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { Picker } from '../../ui/Picker';
 import { useClassesWithPupils } from '../classes/useClassesWithPupils';
+import { ProjectorSwitch } from '../live/ProjectorSwitch';
 import { startPoll } from '../live/start-session';
 
 interface Props {
@@ -23,9 +24,8 @@ export function AskClassButton({ question: { stem, options }, onAsked }: Props):
   const navigation = useAppNavigation();
   const classes = useClassesWithPupils() ?? [];
   const [choosing, setChoosing] = useState(false);
-  const [onTv, setOnTv] = useState(false);
   const start = useWrite(startPoll, () => {
-    navigation.navigate('Live', { onTv });
+    navigation.navigate('Live');
     onAsked();
   });
 
@@ -45,14 +45,7 @@ export function AskClassButton({ question: { stem, options }, onAsked }: Props):
       {choosing && (
         <Picker title={t('labs.whichClass')} onClose={() => setChoosing(false)}>
           <List
-            header={
-              <SwitchRow
-                title={t('live.showOnTv')}
-                detail={t('ready.onTvDetail')}
-                on={onTv}
-                onChange={setOnTv}
-              />
-            }
+            header={<ProjectorSwitch />}
             items={classes}
             keyOf={({ id }) => id}
             renderItem={({ id, name, subject }) => (
