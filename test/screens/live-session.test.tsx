@@ -134,6 +134,17 @@ describe('attendance', () => {
     expect(await text('1 present, 2 absent')).toBeOnTheScreen();
   });
 
+  test('by clicker leaves a pupil who has none present', async () => {
+    const { phone } = await aTeacherWithAClass({ clickers: 2 });
+    await getReady();
+    await listening(phone, '1 pupil has no clicker');
+
+    phone.clicker(clickerId(1)).press('A');
+    await tap('Mark the 1 not heard absent');
+
+    expect(await spoken('Pupil 3, roll 3: Present')).toBeOnTheScreen();
+  });
+
   test("carries over to the class's next session that day", async () => {
     await aTeacherWithAClass();
     await getReady();

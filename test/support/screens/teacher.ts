@@ -15,7 +15,7 @@ export function clickerId(number: number) {
  * A teacher, signed in on a fresh install. Their class "6 A" has "Pupil 1" and so on, each with a
  * numbered clicker. In their quiz "Times tables" the options are 54, 56, 58 and 64, and B is right.
  */
-export async function aTeacherWithAClass({ pupils = 3, questions = 2 } = {}) {
+export async function aTeacherWithAClass({ pupils = 3, clickers = pupils, questions = 2 } = {}) {
   return aTeacher((user) => {
     const taught = aClass(user);
     const asked = upTo(questions).map((number) =>
@@ -25,7 +25,7 @@ export async function aTeacherWithAClass({ pupils = 3, questions = 2 } = {}) {
       kits: [
         {
           ...aKit(user),
-          clickers: upTo(pupils).map((number) => ({ number, clickerId: clickerId(number) })),
+          clickers: upTo(clickers).map((number) => ({ number, clickerId: clickerId(number) })),
         },
       ],
       classes: [taught],

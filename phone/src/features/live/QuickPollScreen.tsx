@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { ScreenProps } from '../../navigation/routes';
-import { useWrite } from '../../store/hooks';
+import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { ChoiceMark } from '../../ui/ChoiceMark';
 import { InputField } from '../../ui/form/InputField';
@@ -16,6 +16,7 @@ import { Column, Row } from '../../ui/layout';
 import { ListHeading, ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
+import { readClass } from '../classes/classes';
 import { ProjectorSwitch } from './ProjectorSwitch';
 import { startPoll } from './start-session';
 import { useGoLive } from './useGoLive';
@@ -30,6 +31,7 @@ const ownOptionsSchema = z.object({
 export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode {
   const { classId } = route.params;
   const { t } = useTranslation();
+  const taught = useRead(readClass, classId).data;
   const goLive = useGoLive(classId);
   const stem = z
     .string()
@@ -57,7 +59,7 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
   }
 
   return (
-    <Screen top={<BackBar title={t('poll.title')} />}>
+    <Screen top={<BackBar title={t('poll.title')} detail={taught?.name} />}>
       <Column padded>
         <TextField
           control={form.control}

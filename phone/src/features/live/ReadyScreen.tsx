@@ -36,7 +36,7 @@ export function ReadyScreen({ route }: ScreenProps<'Ready'>): ReactNode {
 
 /** Scans already, so that permissions and flat batteries come up before a countdown is running. */
 function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): ReactNode {
-  const { quiz, roster } = setup;
+  const { className, quiz, roster } = setup;
   const { t } = useTranslation();
   const { scanner, heard } = useHeardClickers();
   const [countdownSeconds, setCountdownSeconds] = useState(setup.countdownSeconds);
@@ -55,17 +55,24 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
   const pressedIds = roster
     .filter((pupil) => clickerOf(pupil)?.lastPressAt)
     .map((pupil) => pupil.id);
-  const silentIds = roster.map((pupil) => pupil.id).filter((id) => !pressedIds.includes(id));
+  const notHeard = roster.filter(({ id }) => !pressedIds.includes(id));
+  const silentIds = notHeard.filter(({ held }) => held).map(({ id }) => id);
+  const withoutClickerIds = roster.filter(({ held }) => !held).map(({ id }) => id);
   // Until the teacher marks anyone, it is those absent earlier today who have not pressed since.
-  const absentIds = markedAbsentIds ?? silentIds.filter((id) => setup.absentIds.includes(id));
+  const absentIds =
+    markedAbsentIds ?? notHeard.map(({ id }) => id).filter((id) => setup.absentIds.includes(id));
   const present = roster.filter((pupil) => !absentIds.includes(pupil.id)).length;
+
+  function markSilentAbsent(): void {
+    setAbsentIds([...silentIds, ...withoutClickerIds.filter((id) => absentIds.includes(id))]);
+  }
 
   return (
     <Screen
       top={
         <BackBar
           title={quiz.title}
-          detail={t('quiz.questionCount', { count: quiz.questions.length })}
+          detail={`${className} · ${t('quiz.questionCount', { count: quiz.questions.length })}`}
         />
       }
       scrolls={false}
@@ -75,7 +82,7 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
             <Button
               kind="plain"
               label={t('ready.markSilentAbsent', { count: silentIds.length })}
-              onPress={() => setAbsentIds(silentIds)}
+              onPress={markSilentAbsent}
             />
           )}
           <Button
@@ -123,8 +130,13 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
               {t('results.attendance', { present, absent: roster.length - present })}
             </Text>
             <Text variant="caption" color="quietText">
-              {t('ready.attendanceHint')}
+              {t('ready.attendanceHint')}{' '}
             </Text>
+            {withoutClickerIds.length > 0 && (
+              <Text variant="caption" color="quietText">
+                {t('scan.withoutClicker', { count: withoutClickerIds.length })}
+              </Text>
+            )}
           </Column>
         </Column>
       </AttendanceGrid>

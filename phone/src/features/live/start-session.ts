@@ -13,6 +13,7 @@ import { lastCountdowns, livePlans, unfinishedQuizzes } from '../../store/live-t
 import { sessions, sheets } from '../../store/result-tables';
 import type { Database, Edit, Store } from '../../store/store';
 import { upsert } from '../../store/upsert';
+import { readClass } from '../classes/classes';
 import { readKit } from '../clickers/kit';
 import { type PairedPupil, readPairedPupils } from '../clickers/pairings';
 import { readQuiz, type WholeQuiz } from '../library/quizzes';
@@ -28,6 +29,7 @@ export interface QuizChoices {
 }
 
 export interface QuizSetup extends QuizChoices {
+  className: string;
   quiz: WholeQuiz;
   roster: PairedPupil[];
 }
@@ -41,6 +43,7 @@ export async function readQuizSetup(
 ): Promise<QuizSetup> {
   const quiz = await readQuiz(db, quizId);
   return {
+    className: (await readClass(db, classId)).name,
     quiz,
     roster: await readPairedPupils(db, classId),
     countdownSeconds: quiz.exam
