@@ -271,6 +271,19 @@ describe('a quick poll', () => {
   });
 });
 
+test('a quiz that is ended at the bell goes on from its next question', async () => {
+  const { phone } = await aTeacherWithAClass();
+  await startQuiz(phone);
+  phone.clicker(clickerId(1)).press('B');
+  await spoken('1 of 3 answered');
+  await endSession();
+
+  await tap('Back');
+  await tap('Ask the rest');
+
+  expect(await text('Question 2 of 2')).toBeOnTheScreen();
+});
+
 test('a past session can be deleted', async () => {
   const { phone } = await aTeacherWithAClass();
   await startQuiz(phone);

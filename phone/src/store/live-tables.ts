@@ -24,7 +24,7 @@ export const liveAnswers = sqliteTable('liveAnswers', {
   localDate: text().notNull(),
 });
 
-/** The questions that a session had not reached when the app was killed. */
+/** The questions that a session had not reached when it was ended, or the app killed. */
 export const unfinishedQuizzes = sqliteTable('unfinishedQuizzes', {
   id: text().primaryKey(),
   classId: text().notNull(),

@@ -12,7 +12,7 @@ import {
 } from './unfinished-quizzes';
 import { useGoLive } from './useGoLive';
 
-/** Offers the questions that were left when the app was killed, for one class or for all. */
+/** Offers the questions that sessions did not reach, for one class or for all. */
 export function UnfinishedQuizzes({ classId }: { classId?: string }): ReactNode {
   const quizzes = useRead(readUnfinishedQuizzes).data ?? [];
   return quizzes

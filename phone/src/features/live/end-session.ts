@@ -7,6 +7,7 @@ import {
   sheetsOf,
   withoutUnansweredLast,
 } from '@clicker/core/live/plan';
+import type { AskedQuestion } from '@clicker/core/rows/question';
 import { liveAnswers, livePlans, unfinishedQuizzes } from '../../store/live-tables';
 import type { Database, Edit } from '../../store/store';
 
@@ -21,39 +22,58 @@ export async function saveEndedSession(edit: Edit, endedAt: number): Promise<voi
   // In an exam, only Next closes a question. The one that it opens must not cost marks on End.
   const asked = exam && hasEarlierQuestions ? withoutUnansweredLast(plan, answers) : plan;
   if (asked.session.questions.length > 0) await saveSession(edit, asked, answers, endedAt);
+
+  const isFalseStart = answers.length === 0 && firstSessionId === null;
+  const left = [...questions.slice(asked.session.questions.length), ...plan.upcoming];
+  if (!isFalseStart) await offerTheRest(edit.db, { plan, asked, left, stoppedAt: endedAt });
 }
 
-/** Ends a session that was live when the app was killed, and keeps its other questions on offer. */
+/** Ends a session that was live when the app was killed. */
 export async function saveInterruptedSession(edit: Edit): Promise<void> {
   const live = await takeLiveSession(edit.db);
   if (!live) return;
 
-  const plan = withoutUnansweredLast(live.plan, live.answers);
-  const { id, classId, quizId, title, exam, secondResponse, showIdk, startedAt } = plan.session;
-  const interruptedAt = live.answers.reduce(
+  const { plan, answers } = live;
+  const asked = withoutUnansweredLast(plan, answers);
+  const stoppedAt = answers.reduce(
     (last, { answeredAt }) => Math.max(last, answeredAt),
-    startedAt,
+    plan.session.startedAt,
   );
-  const askedAnything = plan.session.questions.length > 0;
-  if (askedAnything) await saveSession(edit, plan, live.answers, interruptedAt);
+  if (asked.session.questions.length > 0) await saveSession(edit, asked, answers, stoppedAt);
+  await offerTheRest(edit.db, { plan, asked, left: questionsLeft(plan, answers), stoppedAt });
+}
 
-  const questions = questionsLeft(live.plan, live.answers);
-  if (quizId === null || questions.length === 0) return;
-  await edit.db.insert(unfinishedQuizzes).values({
+interface Stopped {
+  plan: LivePlan;
+  /** The plan with only the questions that count as asked. */
+  asked: LivePlan;
+  left: AskedQuestion[];
+  stoppedAt: number;
+}
+
+async function offerTheRest(
+  db: Database,
+  { plan, asked, left, stoppedAt }: Stopped,
+): Promise<void> {
+  const { id, classId, quizId, title, exam, secondResponse, showIdk, firstSessionId } =
+    plan.session;
+  if (quizId === null || left.length === 0) return;
+
+  await db.insert(unfinishedQuizzes).values({
     id,
     classId,
     quizId,
     title,
-    firstSessionId: plan.session.firstSessionId ?? (askedAnything ? id : null),
-    interruptedAt,
+    firstSessionId: firstSessionId ?? (asked.session.questions.length > 0 ? id : null),
+    interruptedAt: stoppedAt,
     exam,
     secondResponse,
     showIdk,
     countdownSeconds: plan.countdownSeconds,
     absentIds: plan.absentIds,
     spares: plan.spares,
-    askedBefore: progressOf(live.plan).total - questions.length,
-    questions,
+    askedBefore: progressOf(plan).total - left.length,
+    questions: left,
   });
 }
 

@@ -90,7 +90,7 @@ export function startPoll(
   });
 }
 
-/** Asks the questions that an interrupted session did not reach. */
+/** Asks the questions that an earlier session did not reach. */
 export function continueQuiz(store: Store, unfinishedId: string): Promise<void> {
   return store.edit(async (edit) => {
     const { db } = edit;
