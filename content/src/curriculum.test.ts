@@ -1,6 +1,7 @@
 import { chapterSchema } from '@clicker/core/curriculum/chapter';
 import { expect, test } from 'vitest';
 import { findTopics, NCERT_CHAPTERS } from './curriculum';
+import { SUBJECTS } from './subjects';
 import { TEMPLATES } from './templates/index';
 import { builtInTopic, TOPICS } from './topics/index';
 
@@ -30,6 +31,10 @@ test('the chapters use exactly the topics that there are', () => {
   const used = new Set(NCERT_CHAPTERS.flatMap(({ topics }) => idsOf(topics)));
 
   expect([...used].sort()).toEqual(idsOf(TOPICS).sort());
+});
+
+test('the chapters use exactly the listed subjects', () => {
+  expect(new Set(NCERT_CHAPTERS.map(({ subject }) => subject))).toEqual(new Set(SUBJECTS));
 });
 
 test('every topic has a concept card', () => {

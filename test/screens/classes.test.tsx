@@ -33,6 +33,16 @@ test('a class can have a board that is not listed', async () => {
   expect(await text('Grade 7 · Science · Kenya CBC')).toBeOnTheScreen();
 });
 
+test('a usual subject needs no typing', async () => {
+  await aTeacher();
+
+  await fillInClass();
+  await tap('Mathematics', 'radio');
+  await tap('Create class');
+
+  expect(await text('Grade 7 · Mathematics · CBSE')).toBeOnTheScreen();
+});
+
 test('an empty form names what is missing', async () => {
   await aTeacher();
 

@@ -284,6 +284,17 @@ test('a quiz that is ended at the bell goes on from its next question', async ()
   expect(await text('Question 2 of 2')).toBeOnTheScreen();
 });
 
+test('the list of quizzes says which the class has had', async () => {
+  const { phone } = await aTeacherWithAClass();
+  await startQuiz(phone);
+  await endSession();
+
+  await tap('Back');
+  await tap('Start a quiz');
+
+  expect(await text(/Asked in this class on/)).toBeOnTheScreen();
+});
+
 test('a past session can be deleted', async () => {
   const { phone } = await aTeacherWithAClass();
   await startQuiz(phone);

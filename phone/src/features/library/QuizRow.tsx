@@ -2,10 +2,12 @@ import type { Quiz } from '@clicker/core/rows/quiz';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
+import { useRead } from '../../store/hooks';
 import { IconButton } from '../../ui/IconButton';
 import { EllipsisVertical, FileText, ListChecks } from '../../ui/icons';
 import { Fill, Row } from '../../ui/layout';
 import { IconRow } from '../../ui/ListRow';
+import { readLastAskedAt } from '../results/sessions';
 
 interface Props {
   quiz: Quiz;
@@ -14,12 +16,14 @@ interface Props {
 }
 
 export function QuizRow({ quiz, classId }: Props): ReactNode {
-  const { id: quizId, title, exam, questionIds } = quiz;
+  const { id: quizId, title, exam, questionIds, createdAt } = quiz;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const askedAt = useRead(readLastAskedAt, quizId, classId).data;
   const facts = [
     t('quiz.questionCount', { count: questionIds.length }),
     exam && t('exam.facts', exam),
+    askedAt ? t('library.askedOn', { at: askedAt }) : t('common.date', { at: createdAt }),
   ];
 
   return (

@@ -5,7 +5,7 @@ import { inRollOrder } from '@clicker/core/roster/order';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
 import type { Session } from '@clicker/core/rows/session';
 import type { Sheet } from '@clicker/core/rows/sheet';
-import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, max, or } from 'drizzle-orm';
 import { readCorrections } from '../../store/activities';
 import { firstRow } from '../../store/first-row';
 import { unfinishedQuizzes } from '../../store/live-tables';
@@ -30,6 +30,22 @@ export function readSessions(db: Database, classId: string): Promise<ListedSessi
       ),
     )
     .orderBy(desc(startedAt));
+}
+
+/** Null if the class has not had the quiz, or if no class is given. */
+export async function readLastAskedAt(
+  db: Database,
+  quizId: string,
+  classId: string | undefined,
+): Promise<number | null> {
+  if (classId === undefined) return null;
+  const [last] = await db
+    .select({ at: max(sessions.startedAt) })
+    .from(sessions)
+    .where(
+      and(eq(sessions.classId, classId), eq(sessions.quizId, quizId), isNull(sessions.deletedAt)),
+    );
+  return last?.at ?? null;
 }
 
 export interface Summary extends SessionResults {
