@@ -1,6 +1,13 @@
 import { schoolEndpoints } from '@clicker/core/api/school';
 import { SEQUENCES } from '../support/homework';
-import { aClass, anAskedQuestion, anEnrollment, aSession, aSheet } from '../support/rows';
+import {
+  aClass,
+  anAskedQuestion,
+  anEnrollment,
+  aQuestion,
+  aSession,
+  aSheet,
+} from '../support/rows';
 import { server } from '../support/screens/app-phone';
 import { aPhoneSignedIn } from '../support/screens/teacher';
 import { spoken, tap, text, waitFor } from '../support/screens/user';
@@ -8,7 +15,7 @@ import { signUpParent, signUpWithSlip } from '../support/server-client';
 import { aStaff } from '../support/staff';
 
 /** Long ago, "Times tables" had the key A. Asha and Bala pressed B, and Chitra A. */
-async function openAClassThatDidBadly(questionDetails = [{}]) {
+async function openAClassThatDidBadly(questionDetails = [{}], { hasQuiz = false } = {}) {
   const { teacher, principal } = await aStaff(server);
   const taught = aClass(teacher.user);
   const enrollments = ['Asha', 'Bala', 'Chitra'].map((rosterName, index) =>
@@ -21,15 +28,22 @@ async function openAClassThatDidBadly(questionDetails = [{}]) {
   }));
   const session = aSession(taught, { quizId: taught.id, questions });
   const sheets = [1, 1, 0].map((choice, index) => aSheet(session, enrollments[index], choice));
-  await teacher.push({ classes: [taught], enrollments, sessions: [session], sheets });
+  const inLibrary = hasQuiz ? questions.map((asked) => aQuestion(teacher.user, asked)) : [];
+  await teacher.push({
+    classes: [taught],
+    enrollments,
+    questions: inLibrary,
+    sessions: [session],
+    sheets,
+  });
 
   const phone = await aPhoneSignedIn(teacher.credentials);
   await tap('6 A');
   return { teacher, principal, phone, asha: enrollments[0] };
 }
 
-async function openNextSteps(questionDetails) {
-  const school = await openAClassThatDidBadly(questionDetails);
+async function openNextSteps(questionDetails, library) {
+  const school = await openAClassThatDidBadly(questionDetails, library);
   await tap('Times tables');
   await tap('What to teach next');
   return school;
@@ -107,6 +121,18 @@ describe('when a key is corrected from A to B', () => {
 
     expect(answers.filter(({ correct }) => correct)).toHaveLength(2);
   });
+});
+
+test("a corrected key goes into the teacher's quiz too", async () => {
+  const { teacher } = await openNextSteps([{}], { hasQuiz: true });
+  await chooseCorrection('B');
+  await text('Fix the key in my quiz too');
+
+  await tap('Change every score');
+
+  await waitFor(async () =>
+    expect(await teacher.rows('questions')).toMatchObject([{ correctIndex: 1 }]),
+  );
 });
 
 test("a dropped question leaves the session's summary", async () => {

@@ -4,17 +4,18 @@ import type { AskedQuestion } from '@clicker/core/rows/question';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
-import { useWrite } from '../../store/hooks';
+import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
 import { Field } from '../../ui/form/Field';
 import { Column } from '../../ui/layout';
+import { SwitchRow } from '../../ui/ListRow';
 import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
 import { Text } from '../../ui/Text';
 import { accuracyText } from '../results/percent-text';
-import { correctionOf, type Review, saveCorrection } from './review';
+import { correctionOf, readOriginal, type Review, saveCorrection } from './review';
 
 interface Props {
   review: Review;
@@ -28,10 +29,13 @@ export function CorrectionForm({ review, asked, onClose }: Props): ReactNode {
   const { now } = useDevice();
   const presentKey = activity.questions.find(({ id }) => id === asked.id)?.correctIndex ?? null;
   const [key, setKey] = useState(presentKey);
+  const [fixesQuiz, setFixesQuiz] = useState(true);
+  const original = useRead(readOriginal, asked).data ?? null;
   const save = useWrite(saveCorrection, onClose);
 
   const correction = correctionOf(asAsked, asked, key, now());
   const { before, after, raised, lowered } = effectOf(correction, asAsked, corrections);
+  const canFixQuiz = original !== null && ![null, presentKey, original.correctIndex].includes(key);
   const letters = asked.options.map((_option, value) => ({ value, label: buttonOf(value) }));
   const isLastQuestion = presentKey !== null && activity.questions.length === 1;
   const options = isLastQuestion
@@ -64,11 +68,18 @@ export function CorrectionForm({ review, asked, onClose }: Props): ReactNode {
             <Text>{t('correction.scores', { raised, lowered })}</Text>
           </Card>
         )}
+      </Column>
+      {canFixQuiz && (
+        <SwitchRow title={t('correction.fixQuiz')} on={fixesQuiz} onChange={setFixesQuiz} />
+      )}
+      <Column padded>
         <Button
           label={t('correction.apply')}
           disabled={key === presentKey}
           busy={save.isPending}
-          onPress={() => save.mutate(correction)}
+          onPress={() =>
+            save.mutate({ correction, original: canFixQuiz && fixesQuiz ? original : null })
+          }
         />
         <Text variant="caption" color="quietText">
           {t('correction.note')}

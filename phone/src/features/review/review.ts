@@ -2,11 +2,12 @@ import type { Activity } from '@clicker/core/results/activity';
 import { correctedActivity } from '@clicker/core/results/corrections';
 import { type Correction, correctionId } from '@clicker/core/rows/correction';
 import type { Enrollment } from '@clicker/core/rows/enrollment';
-import type { AskedQuestion } from '@clicker/core/rows/question';
+import type { AskedQuestion, Question } from '@clicker/core/rows/question';
 import type { Unstamped } from '@clicker/core/rows/tables';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { readActivities, readCorrections } from '../../store/activities';
 import { firstRow } from '../../store/first-row';
+import { questions } from '../../store/library-tables';
 import { enrollments } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
 
@@ -51,6 +52,29 @@ export function correctionOf(
   };
 }
 
-export function saveCorrection(store: Store, correction: Unstamped<Correction>): Promise<void> {
-  return store.edit(({ save }) => save('corrections', [correction]));
+/** The teacher's own question, if it still says what was asked. */
+export async function readOriginal(db: Database, asked: AskedQuestion): Promise<Question | null> {
+  const [own] = await db
+    .select()
+    .from(questions)
+    .where(and(eq(questions.id, asked.id), isNull(questions.deletedAt)));
+  const textOf = ({ stem, options }: AskedQuestion): string => JSON.stringify([stem, options]);
+  return own && textOf(own) === textOf(asked) ? own : null;
+}
+
+interface Correcting {
+  correction: Unstamped<Correction>;
+  /** The question in the library that gets the new key too. */
+  original: Question | null;
+}
+
+export function saveCorrection(store: Store, { correction, original }: Correcting): Promise<void> {
+  const { correctIndex } = correction;
+  return store.edit(async ({ save }) => {
+    await save('corrections', [correction]);
+    if (!original || correctIndex === null) return;
+    // The bank's solution and mistakes argue for the old key.
+    const solution = original.bankId === null ? original.solution : [];
+    await save('questions', [{ ...original, correctIndex, solution, mistakes: [], bankId: null }]);
+  });
 }
