@@ -110,7 +110,6 @@ describe('an assignment', () => {
       return teacher.push({ assignmentItems, assignments: [assignment] });
     });
 
-    await tap('Print, change or withdraw');
     await tap('Print for pupils with no account');
 
     await waitFor(() =>
@@ -122,7 +121,7 @@ describe('an assignment', () => {
 
 describe('answers on paper', () => {
   async function enterBalasPaper(changes, beforeSaving = () => undefined) {
-    await openHomework(({ assign }) => assign(changes));
+    const opened = await openHomework(({ assign }) => assign(changes));
     await tap('Bala');
     await tap('Question 1: B', 'radio');
     await tap('Question 2: A', 'radio');
@@ -130,6 +129,7 @@ describe('answers on paper', () => {
     await tap('Save, then next pupil');
     await text('Chitra, roll 3');
     await tap('Back');
+    return opened;
   }
 
   test('are scored', async () => {
@@ -150,6 +150,16 @@ describe('answers on paper', () => {
     await enterBalasPaper({ dueAt: Date.now() - DAY }, () => tap(/handed in late/, 'switch'));
 
     expect(await text('Submitted late')).toBeOnTheScreen();
+  });
+
+  test("are exported as an exam's marks", async () => {
+    const { phone } = await enterBalasPaper({ marks: 25 });
+
+    await tap('Marks (CSV)');
+
+    await waitFor(() =>
+      expect(phone.shared[0]).toContain('2,Bala,Submitted,12.5,25\r\n3,Chitra,Assigned,,'),
+    );
   });
 
   test('can be corrected', async () => {

@@ -146,6 +146,18 @@ test("a dropped question leaves the session's summary", async () => {
   expect(await text(/3 of 3 answered/)).toBeOnTheScreen();
 });
 
+test("a session's marks can be exported", async () => {
+  const { phone } = await openAClassThatDidBadly();
+  await tap('Times tables');
+
+  await tap('By pupil', 'tab');
+  await tap('Marks (CSV)');
+
+  await waitFor(() =>
+    expect(phone.shared[0]).toContain('2,Bala,Present,0,1\r\n3,Chitra,Present,1,1'),
+  );
+});
+
 describe('next steps', () => {
   const onSequences = [{ topicId: SEQUENCES, topicName: 'Number sequences' }];
 

@@ -19,10 +19,12 @@ import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
 import { factsOf } from '../homework/facts';
 import { StatusMark } from '../homework/StatusMark';
+import { MarksRow } from '../reports/MarksRow';
 import { SyncLine } from '../sync/SyncLine';
 import { usePullToSync } from '../sync/useSync';
 import { readAssignmentProgress } from './assignments';
 import { ShareMessageButton } from './ShareMessageButton';
+import { WorksheetRows } from './WorksheetRows';
 
 export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'>): ReactNode {
   const { assignmentId } = route.params;
@@ -37,6 +39,7 @@ export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'
   const pupils = progress.data.pupils
     .filter(({ sheet }) => withdrawnAt === null || sheet)
     .map((work) => ({ ...work, status: statusOf(dueAt, work, now) }));
+  const hasResults = pupils.some(({ sheet }) => sheet);
   const countOf = (...statuses: Status[]): number =>
     pupils.filter(({ status }) => statuses.includes(status)).length;
 
@@ -76,14 +79,25 @@ export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'
                 ].filter(({ value }) => value > 0)}
               />
             </Column>
-            {pupils.some(({ sheet }) => sheet) && (
-              <IconRow
-                icon={Lightbulb}
-                title={t('review.open')}
-                detail={t('review.openDetail')}
-                onPress={() => navigation.navigate('Review', { activityId: assignmentId })}
-              />
+            {hasResults && (
+              <>
+                <IconRow
+                  icon={Lightbulb}
+                  title={t('review.open')}
+                  detail={t('review.openDetail')}
+                  onPress={() => navigation.navigate('Review', { activityId: assignmentId })}
+                />
+                <MarksRow
+                  activity={assignment}
+                  totalMarks={marks}
+                  pupils={pupils.map((each) => ({
+                    ...each,
+                    status: t(`homework.statuses.${each.status}`),
+                  }))}
+                />
+              </>
             )}
+            {!hasResults && withdrawnAt === null && <WorksheetRows {...progress.data} />}
             <ListNote>{t('assignment.tapPupil')}</ListNote>
           </>
         }

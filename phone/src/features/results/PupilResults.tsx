@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NumberBadge } from '../../ui/Badge';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
+import { MarksRow } from '../reports/MarksRow';
 import { PupilAnswers } from './PupilAnswers';
 import { Score } from './Score';
 import type { Summary } from './sessions';
@@ -20,7 +21,12 @@ export function PupilResults({ summary, header }: Props): ReactNode {
   return (
     <>
       <List
-        header={header}
+        header={
+          <>
+            {header}
+            {summary.session.quizId !== null && <SessionMarks summary={summary} />}
+          </>
+        }
         items={summary.roster}
         keyOf={(pupil) => pupil.id}
         renderItem={(pupil) => {
@@ -52,4 +58,16 @@ export function PupilResults({ summary, header }: Props): ReactNode {
       )}
     </>
   );
+}
+
+function SessionMarks({ summary: { session, roster, pupils } }: { summary: Summary }): ReactNode {
+  const { t } = useTranslation();
+
+  const marks = roster.map((pupil) => {
+    const result = pupils.get(pupil.id);
+    return result && !result.absent
+      ? { pupil, status: t('attendance.present'), tally: result.tally }
+      : { pupil, status: t('attendance.absent'), tally: null };
+  });
+  return <MarksRow activity={session} totalMarks={session.exam?.marks ?? null} pupils={marks} />;
 }
