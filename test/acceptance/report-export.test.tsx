@@ -33,10 +33,10 @@ test('the CSV has one row for each pupil, with accuracy by topic', async () => {
   const csv = await exportOffline('Spreadsheet (CSV)');
 
   expect(csv.trim().split('\r\n')).toEqual([
-    'Roll,Name,Accuracy %,Participation %,Attendance %,Answered,Asked,Angles %,Area %',
-    '1,Asha,50,100,100,2,2,0,100',
-    '2,Bala,50,100,100,2,2,100,0',
-    '3,Chitra,,,0,0,0,,',
+    'Roll,Name,Accuracy %,Participation %,Attendance %,Answered,Asked,Not handed in,Angles %,Area %',
+    '1,Asha,50,100,100,2,2,0,0,100',
+    '2,Bala,50,100,100,2,2,0,100,0',
+    '3,Chitra,,,0,0,0,0,,',
   ]);
 });
 

@@ -172,7 +172,7 @@ test.each(SEEDS)('every view agrees with a recount of the sheets, from seed %i',
     readClassInsights(db, schoolClass.id, null),
   );
   const csv = await phones.teacher.store.read((db) =>
-    classCsv(db, { classId: schoolClass.id, period: null }, i18n.t),
+    classCsv(db, { classId: schoolClass.id, period: null, now: Date.now() }, i18n.t),
   );
   const csvRows = Papa.parse(csv.content.trim(), { header: true, dynamicTyping: true }).data;
   const dashboard = await phones.principal.store.read((db) => readDashboard(db, NO_FILTER));

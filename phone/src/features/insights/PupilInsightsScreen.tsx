@@ -1,5 +1,7 @@
+import { scoreOf } from '@clicker/core/homework/status';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../../store/hooks';
 import { FileText } from '../../ui/icons';
@@ -8,6 +10,7 @@ import { ListHeading, ListRow } from '../../ui/ListRow';
 import { LoadingScreen } from '../../ui/Loading';
 import { Picker } from '../../ui/Picker';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
 import { pupilReports } from '../reports/class-reports';
 import { ReportRow } from '../reports/ReportRow';
@@ -18,17 +21,19 @@ import { readReview } from '../review/review';
 import { pupilName } from '../roster/pupil-name';
 import { AiSummaryRow } from '../summaries/AiSummaryRow';
 import { Headline, TopicRows } from './FigureViews';
+import { missingText } from './missing-work';
 import { periodText } from './period';
 import { type ActivityResult, readPupilInsights } from './pupil-insights';
 
 export function PupilInsightsScreen({ route }: ScreenProps<'PupilInsights'>): ReactNode {
   const { enrollmentId, period } = route.params;
   const { t } = useTranslation();
-  const insights = useRead(readPupilInsights, enrollmentId, period);
+  const [now] = useState(useDevice().now);
+  const insights = useRead(readPupilInsights, enrollmentId, period, now);
   const [opened, setOpened] = useState<ActivityResult | null>(null);
   if (!insights.data) return <LoadingScreen query={insights} />;
 
-  const { pupil, total, topics, trend, results } = insights.data;
+  const { pupil, total, topics, trend, results, missing } = insights.data;
   return (
     <Screen
       top={<BackBar title={pupilName(pupil, t)} detail={periodText(period, t)} />}
@@ -42,7 +47,9 @@ export function PupilInsightsScreen({ route }: ScreenProps<'PupilInsights'>): Re
               icon={FileText}
               title={t('reports.onePupil')}
               detail={t('reports.onePupilDetail')}
-              make={(db) => pupilReports(db, { classId: pupil.classId, period, enrollmentId }, t)}
+              make={(db) =>
+                pupilReports(db, { classId: pupil.classId, period, enrollmentId, now }, t)
+              }
             />
             {total.asked > 0 && (
               <AiSummaryRow
@@ -50,6 +57,13 @@ export function PupilInsightsScreen({ route }: ScreenProps<'PupilInsights'>): Re
                 enrollmentId={enrollmentId}
                 period={period}
                 name={pupil.rosterName}
+              />
+            )}
+            {missing.length > 0 && (
+              <ListRow
+                title={t('reports.notHandedIn')}
+                detail={missingText(missing)}
+                status={<Text variant="heading">{missing.length}</Text>}
               />
             )}
             <Trend points={trend} />
@@ -86,7 +100,15 @@ function ResultRow({
     <ListRow
       title={result.title}
       detail={`${when} · ${t('results.answered', { ...result })}`}
-      status={<Accuracy tally={result} />}
+      status={
+        result.totalMarks === null ? (
+          <Accuracy tally={result} />
+        ) : (
+          <Text variant="heading">
+            {t('exam.score', { ...scoreOf(result, result.totalMarks) })}
+          </Text>
+        )
+      }
       onPress={onPress}
     />
   );

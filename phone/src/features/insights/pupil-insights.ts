@@ -6,27 +6,34 @@ import type { Database } from '../../store/store';
 import { summedAttendance, summedTally, tallies } from '../../store/tally-tables';
 import { readPupil } from '../roster/roster';
 import { type Counts, type Figures, isCounted, readFigures } from './figures';
+import { type MissingWork, readMissingWork } from './missing-work';
 import type { Period } from './period';
 
 export interface ActivityResult extends Counts {
   activityId: string;
   title: string;
   heldAt: number;
+  /** Null unless it is an exam. */
+  totalMarks: number | null;
 }
 
 export interface PupilInsights extends Figures {
   pupil: Enrollment;
   results: ActivityResult[];
+  missing: MissingWork[];
 }
 
 export async function readPupilInsights(
   db: Database,
   enrollmentId: string,
   period: Period,
+  now: number,
 ): Promise<PupilInsights> {
+  const pupil = await readPupil(db, enrollmentId);
   return {
     ...(await readFigures(db, [enrollmentId], period)),
-    pupil: await readPupil(db, enrollmentId),
+    pupil,
+    missing: await readMissingWork(db, pupil, period, now),
     results: await readActivityResults(db, [enrollmentId], period),
   };
 }
@@ -40,8 +47,11 @@ export function readActivityResults(
 ): Promise<ActivityResult[]> {
   const { activityId, heldAt } = tallies;
   const title = sql<string>`coalesce(${sessions.title}, ${assignments.title}, '')`;
+  const totalMarks = sql<
+    number | null
+  >`coalesce(${sessions.exam} ->> 'marks', ${assignments.marks})`;
   return db
-    .select({ ...summedTally, ...summedAttendance, activityId, heldAt, title })
+    .select({ ...summedTally, ...summedAttendance, activityId, heldAt, title, totalMarks })
     .from(tallies)
     .leftJoin(sessions, eq(sessions.id, activityId))
     .leftJoin(assignments, eq(assignments.id, activityId))

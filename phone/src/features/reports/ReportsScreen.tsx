@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { ChartColumn, FileText, Table } from '../../ui/icons';
 import { Screen } from '../../ui/Screen';
@@ -16,6 +17,7 @@ const REPORTS = [
 
 export function ReportsScreen({ route: { params } }: ScreenProps<'Reports'>): ReactNode {
   const { t } = useTranslation();
+  const { now } = useDevice();
   return (
     <Screen top={<BackBar title={t('reports.title')} detail={periodText(params.period, t)} />}>
       {REPORTS.map(({ name, icon, make }) => (
@@ -24,7 +26,7 @@ export function ReportsScreen({ route: { params } }: ScreenProps<'Reports'>): Re
           icon={icon}
           title={t(`reports.${name}`)}
           detail={t(`reports.${name}Detail`)}
-          make={(db) => make(db, params, t)}
+          make={(db) => make(db, { ...params, now: now() }, t)}
         />
       ))}
     </Screen>

@@ -10,6 +10,7 @@ import { summedTally, tallies } from '../../store/tally-tables';
 import { readClass } from '../classes/classes';
 import { type PupilFigures, readClassInsights } from '../insights/class-insights';
 import { type Figures, isCounted, readFigures } from '../insights/figures';
+import { missingText, type MissingWork, readMissingWork } from '../insights/missing-work';
 import { type Period, periodText } from '../insights/period';
 import { headerOf } from '../printing/document';
 import { pupilName } from '../roster/pupil-name';
@@ -24,12 +25,13 @@ const TOPICS_PER_PUPIL = 14;
 interface Scope {
   classId: string;
   period: Period;
+  now: number;
 }
 
 /** A row for each pupil in roll order, with a column of accuracy for each topic. */
 export async function classCsv(
   db: Database,
-  { classId, period }: Scope,
+  { classId, period, now }: Scope,
   t: TFunction,
 ): Promise<Report> {
   const { taught, pupils, topics } = await readClassInsights(db, classId, period);
@@ -52,33 +54,36 @@ export async function classCsv(
     ...pupilHeadings(t),
     ...topics.map(({ name }) => t('reports.inPercent', { name })),
   ];
-  const rows = pupils.map((figures) => [
-    ...pupilCells(figures),
-    ...topics.map(({ id }) => accuracies.get([figures.pupil.id, id].join()) ?? null),
-  ]);
+  const rows: Cell[][] = [];
+  for (const figures of pupils) {
+    const byTopic = topics.map(({ id }) => accuracies.get([figures.pupil.id, id].join()) ?? null);
+    rows.push([...(await readPupilCells(db, figures, period, now)), ...byTopic]);
+  }
   return { title: titleOf(taught), format: 'csv', content: csvOf([headings, ...rows]) };
 }
 
 export async function classReport(
   db: Database,
-  { classId, period }: Scope,
+  { classId, period, now }: Scope,
   t: TFunction,
 ): Promise<Report> {
   const insights = await readClassInsights(db, classId, period);
   const title = titleOf(insights.taught);
+  const rows: Cell[][] = [];
+  for (const figures of insights.pupils) rows.push(await readPupilCells(db, figures, period, now));
   return pdfOf(title, [
     headerOf(title, [periodText(period, t)]),
     figuresHtml(insights, t),
     noteHtml(t('review.reteach'), namesOf(toReteach(insights.topics))),
     topicsHtml(t('insights.byTopic'), weakestFirst(insights.topics), t),
-    tableHtml(t('classes.pupils'), pupilHeadings(t), insights.pupils.map(pupilCells)),
+    tableHtml(t('classes.pupils'), pupilHeadings(t), rows),
   ]);
 }
 
 /** A page for each pupil of the class, or for one. It names no other pupil. */
 export async function pupilReports(
   db: Database,
-  { classId, period, enrollmentId }: Scope & { enrollmentId?: string },
+  { classId, period, now, enrollmentId }: Scope & { enrollmentId?: string },
   t: TFunction,
 ): Promise<Report> {
   const taught = await readClass(db, classId);
@@ -87,9 +92,9 @@ export async function pupilReports(
   const pages: string[] = [];
   for (const pupil of only ? [only] : await readPupils(db, classId)) {
     const header = headerOf(pupilName(pupil, t), [`${titleOf(taught)} · ${periodText(period, t)}`]);
-    pages.push(
-      `<section>${header}${pupilHtml(await readFigures(db, [pupil.id], period), t)}</section>`,
-    );
+    const figures = await readFigures(db, [pupil.id], period);
+    const missing = await readMissingWork(db, pupil, period, now);
+    pages.push(`<section>${header}${pupilHtml(figures, missing, t)}</section>`);
   }
   return pdfOf(
     [taught.name, only?.rollNumber, only?.rosterName ?? t('classes.pupils')].join(' '),
@@ -97,7 +102,7 @@ export async function pupilReports(
   );
 }
 
-function pupilHtml(figures: Figures, t: TFunction): string {
+function pupilHtml(figures: Figures, missing: MissingWork[], t: TFunction): string {
   const { topics } = figures;
   const sure = topics.filter((topic) => !restsOnFewAnswers(topic));
   const strongest = weakestFirst(sure, 'strong').slice(-3);
@@ -107,6 +112,7 @@ function pupilHtml(figures: Figures, t: TFunction): string {
     figuresHtml(figures, t),
     noteHtml(t('reports.doingWell'), namesOf(strongest)),
     noteHtml(t('reports.toPractise'), namesOf(toReteach(sure))),
+    noteHtml(`${t('reports.notHandedIn')}: ${missing.length}`, missingText(missing)),
     topicsHtml(title, topics.slice(-TOPICS_PER_PUPIL), t),
   ].join('');
 }
@@ -120,9 +126,15 @@ function namesOf(topics: Topic[]): string {
 }
 
 function pupilHeadings(t: TFunction): string[] {
-  return [t('reports.roll'), t('reports.name'), ...countHeadings(t)];
+  return [t('reports.roll'), t('reports.name'), ...countHeadings(t), t('reports.notHandedIn')];
 }
 
-function pupilCells({ pupil, counts }: PupilFigures): Cell[] {
-  return [pupil.rollNumber, pupil.rosterName, ...countCells(counts)];
+async function readPupilCells(
+  db: Database,
+  { pupil, counts }: PupilFigures,
+  period: Period,
+  now: number,
+): Promise<Cell[]> {
+  const missing = await readMissingWork(db, pupil, period, now);
+  return [pupil.rollNumber, pupil.rosterName, ...countCells(counts), missing.length];
 }
