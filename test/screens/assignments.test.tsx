@@ -1,10 +1,10 @@
 import { DAY } from '@clicker/core/durations';
 import { fireEvent } from '@testing-library/react-native';
 import { anAssignment, anItem } from '../support/homework';
-import { aQuestion, aQuiz } from '../support/rows';
+import { aClass, aQuestion, aQuiz } from '../support/rows';
 import { aFamilyInAClass } from '../support/screens/family';
 import { aPhoneSignedIn } from '../support/screens/teacher';
-import { spoken, tap, text, waitFor } from '../support/screens/user';
+import { screen, spoken, tap, text, waitFor } from '../support/screens/user';
 
 async function openAssignments(prepare = () => undefined) {
   const family = await aFamilyInAClass();
@@ -42,6 +42,34 @@ describe('assigning', () => {
     await tap('Assign');
 
     await expectStored({ title: 'Times tables', durationMin: 40, marks: 25 });
+  });
+
+  test('offline, the work is due in a week, to leave time for a sync', async () => {
+    const { phone } = await openAssignments();
+    phone.network.disconnect();
+    await text(/^Offline/);
+
+    await tap('Assign work');
+
+    expect(await screen.findByRole('radio', { name: '1 week', checked: true })).toBeOnTheScreen();
+  });
+
+  test('the next class on the same course is offered the same choices', async () => {
+    await openAssignments(({ teacher }) =>
+      teacher.push({ classes: [aClass(teacher.user, { name: '6 B' })] }),
+    );
+    await tap('Assign work');
+    await tap(/^Chapter/);
+    await tap('Patterns in Mathematics', 'radio');
+    await tap('Preview');
+    await tap('Assign');
+    await text('Share a message');
+
+    for (const step of ['Back', 'Back', '6 B']) await tap(step);
+    await tap('Assignments', 'tab');
+    await tap('Assign work');
+
+    expect(await spoken('Chapter: Patterns in Mathematics')).toBeOnTheScreen();
   });
 
   test('a due date in the past is refused', async () => {

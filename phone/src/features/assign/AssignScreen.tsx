@@ -5,17 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/useDevice';
 import { type Routes, type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
+import { CloudOff } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { BackBar } from '../../ui/TopBar';
+import { useKept } from '../accounts/useKept';
 import { readClass } from '../classes/classes';
 import { readSyllabuses, type Syllabus } from '../curriculum/syllabus';
-import { ChapterFields, useChapterOrder } from './ChapterFields';
+import { useSyncStatus } from '../sync/useSync';
+import { ChapterFields, type Chosen, useChapterOrder } from './ChapterFields';
 import { DueField, dueInDays } from './DueField';
 import { KindField } from './KindField';
 import { planFrom, type Terms } from './plan';
@@ -42,17 +46,35 @@ function WithSyllabuses({ taught, given }: Props): ReactNode {
   return <AssignForm taught={taught} given={given} syllabuses={syllabuses.data} />;
 }
 
+/** They are offered again for the teacher's next class on the same course. */
+interface Choices {
+  source: 'chapter' | 'quiz';
+  chosen: Chosen;
+  quizId: string | undefined;
+  terms: Terms;
+}
+
 function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabus[] }): ReactNode {
   const { t } = useTranslation();
   const { now } = useDevice();
   const navigation = useAppNavigation();
-  const [source, setSource] = useState<'chapter' | 'quiz'>(given.quizId ? 'quiz' : 'chapter');
-  const chapterForm = useChapterOrder(taught, syllabuses, { focus: given.focus, offersOwn: true });
-  const [quizId, setQuizId] = useState(given.quizId);
+  const isOffline = useSyncStatus().phase === 'offline';
+  const [last, keep] = useKept<Choices>(`assign ${taught.board} ${taught.grade} ${taught.subject}`);
+  const isFollowUp = given.quizId !== undefined || given.focus !== undefined;
+  const earlier = isFollowUp || last?.terms.classId === taught.id ? undefined : last;
+
+  const [source, setSource] = useState(earlier?.source ?? (given.quizId ? 'quiz' : 'chapter'));
+  const chapterForm = useChapterOrder(taught, syllabuses, {
+    focus: given.focus,
+    offersOwn: true,
+    earlier: earlier?.chosen,
+  });
+  const [quizId, setQuizId] = useState(earlier?.quizId ?? given.quizId);
   const [terms, setTerms] = useState<Terms>(() => ({
-    classId: taught.id,
     durationMin: null,
-    dueAt: dueInDays(1, now()),
+    dueAt: dueInDays(isOffline ? 7 : 1, now()),
+    ...earlier?.terms,
+    classId: taught.id,
   }));
   const [problem, setProblem] = useState<string>();
   const planning = useWrite(planFrom);
@@ -63,6 +85,7 @@ function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabu
   });
 
   function open(assignmentId: string): void {
+    if (!isFollowUp) keep({ source, chosen: chapterForm.chosen, quizId, terms });
     allowLeaving();
     navigation.replace('Assignment', { assignmentId });
   }
@@ -115,8 +138,9 @@ function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabu
           durationMin={terms.durationMin}
           onChange={(durationMin) => setTerms({ ...terms, durationMin })}
         />
-        <DueField value={terms.dueAt} onChange={(dueAt) => setTerms({ ...terms, dueAt })} />
+        <DueField value={terms.dueAt} onChange={(dueAt) => setTerms({ ...terms, dueAt })} />{' '}
       </Column>
+      {isOffline && <Banner icon={CloudOff} message={t('assign.offline')} />}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { type Syllabus, syllabusOfClass } from '../curriculum/syllabus';
 import { readOwnQuestions } from './own-questions';
 import type { ChapterOrder } from './plan';
 
-interface Chosen extends Omit<ChapterOrder, 'chapter' | 'language'> {
+export interface Chosen extends Omit<ChapterOrder, 'chapter' | 'language'> {
   subject?: string;
   chapterKey?: string;
   language?: string;
@@ -32,21 +32,24 @@ interface Options {
   focus?: ChapterOrder['chapter'];
   /** Whether the teacher's own questions can be drawn. */
   offersOwn: boolean;
+  earlier?: Chosen;
 }
 
 export function useChapterOrder(
   taught: Class,
   syllabuses: Syllabus[],
-  { focus, offersOwn }: Options,
+  { focus, offersOwn, earlier }: Options,
 ): ChapterForm {
-  const [typed, setTyped] = useState<Chosen>({
-    subject: syllabusOfClass(taught, syllabuses)?.course.subject,
-    topicId: null,
-    difficulty: null,
-    count: 10,
-    personalised: focus !== undefined,
-    withOwn: offersOwn,
-  });
+  const [typed, setTyped] = useState<Chosen>(
+    earlier ?? {
+      subject: syllabusOfClass(taught, syllabuses)?.course.subject,
+      topicId: null,
+      difficulty: null,
+      count: 10,
+      personalised: focus !== undefined,
+      withOwn: offersOwn,
+    },
+  );
   const chapter =
     focus ??
     syllabuses.flatMap(({ chapters }) => chapters).find(({ key }) => key === typed.chapterKey);

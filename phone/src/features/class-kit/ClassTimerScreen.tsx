@@ -11,10 +11,10 @@ import { Meter } from '../../ui/Meter';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
+import { useKept } from '../accounts/useKept';
 import { useTickingTime } from '../live/useLive';
 import { useVoice } from '../reading-aloud/useVoice';
 import { Stage } from './Stage';
-import { useKept } from './useKept';
 
 const MINUTES = [1, 2, 3, 5, 10, 15, 20, 30];
 

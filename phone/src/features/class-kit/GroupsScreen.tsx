@@ -19,9 +19,9 @@ import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { BackBar } from '../../ui/TopBar';
+import { useKept } from '../accounts/useKept';
 import { nameList } from '../roster/pupil-name';
 import { type RatedPupil, readRatedPupils } from './class-kit';
-import { useKept } from './useKept';
 
 const GROUP_COUNTS = Array.from({ length: 39 }, (_empty, index) => index + 2);
 const USUAL_SIZE = 5;

@@ -25,12 +25,12 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { BackBar } from '../../ui/TopBar';
+import { useKept } from '../accounts/useKept';
 import { useClassesWithPupils } from '../classes/useClassesWithPupils';
 import { readAbsentToday } from '../live/start-session';
 import { useProfile } from '../settings/useProfile';
 import { AbsenteesButton } from './AbsenteesButton';
 import type { Room } from './class-kit';
-import { useKept } from './useKept';
 
 const CLASS_TOOLS = [
   { screen: 'NamePicker', icon: Dices },

@@ -1,8 +1,8 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useToday } from '../../device/useToday';
-import { useAccount } from '../accounts/useAccounts';
+import { useAccount } from './useAccounts';
 
-/** State that outlasts its screen while the app runs that day, so that a teacher can switch tools. */
+/** State that outlasts its screen while the app runs that day. */
 export function useKept<Value>(name: string): [Value | undefined, (value: Value) => void] {
   const queries = useQueryClient();
   const queryKey = ['kept', useAccount().id, useToday(), name];
