@@ -110,7 +110,7 @@ test("two siblings' offline work on one phone uploads under their own names", as
     await tap(/^Switch/);
     await tap(name);
     await tap('Tables at home');
-    await tap('Start');
+    await tap(`Start as ${name}`);
     await choose(letter, 1);
     await handIn();
     await text('Submitted');

@@ -1,3 +1,4 @@
+import { aPracticeSheet } from '../support/homework';
 import { aSheet } from '../support/rows';
 import { aFamilyInAClass } from '../support/screens/family';
 import { answer } from '../support/screens/practice';
@@ -80,6 +81,17 @@ test("a parent sees their child's homework score", async () => {
   await tap('Asha Rao');
 
   expect(await text('2 / 2')).toBeOnTheScreen();
+});
+
+test("a parent sees their child's latest practice", async () => {
+  const { student, parent } = await aFamilyInAClass();
+  const sheet = { ...aPracticeSheet(student.user), title: 'Nouns', submittedAt: Date.now() };
+  await student.pushOne('practiceSheets', sheet);
+  await aPhoneSignedIn(parent.credentials);
+
+  await tap('Asha Rao');
+
+  expect(await text('Nouns')).toBeOnTheScreen();
 });
 
 describe('practising together', () => {

@@ -10,6 +10,7 @@ import { Grow, Row } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
+import { useNameIfShared } from '../accounts/useNameIfShared';
 import { handIn, readAttempt, saveChoice } from './attempts';
 import { QuestionCard } from './QuestionCard';
 import { QuestionNumbers } from './QuestionNumbers';
@@ -41,6 +42,7 @@ function Paper({ attempt }: { attempt: Attempt }): ReactNode {
   const { t } = useTranslation();
   const { display } = useDevice();
   const confirm = useConfirm();
+  const name = useNameIfShared();
   const choices = questions.map(
     ({ id }) => answers.find(({ questionId }) => questionId === id)?.choice ?? null,
   );
@@ -56,7 +58,7 @@ function Paper({ attempt }: { attempt: Attempt }): ReactNode {
 
   function confirmHandIn(): void {
     confirm({
-      title: t('attempt.handInTitle'),
+      title: name ? t('attempt.handInAs', { name }) : t('attempt.handInTitle'),
       message: t('attempt.unanswered', { count: questions.length - answers.length }),
       confirmLabel: t('attempt.handInConfirm'),
       onConfirm: () => submit.mutate(attemptId),

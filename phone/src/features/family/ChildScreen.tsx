@@ -13,6 +13,7 @@ import { StreakCard } from '../rewards/StreakCard';
 import { useRewards } from '../rewards/useRewards';
 import { readProfile } from '../settings/user';
 import { WorkList } from '../student/WorkList';
+import { RecentPractice } from './RecentPractice';
 
 export function ChildScreen({ route, navigation }: ScreenProps<'Child'>): ReactNode {
   const { studentId } = route.params;
@@ -44,6 +45,7 @@ export function ChildScreen({ route, navigation }: ScreenProps<'Child'>): ReactN
       >
         {rewards && <StreakCard {...rewards} />}
         <DueWork studentId={studentId} />
+        <RecentPractice studentId={studentId} />
       </WorkList>
     </Screen>
   );

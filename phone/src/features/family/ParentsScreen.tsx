@@ -7,6 +7,7 @@ import { HeartHandshake } from '../../ui/icons';
 import { IconRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
+import { useIsSharedPhone } from '../accounts/useAccounts';
 import { RequestError } from '../requests/RequestError';
 import { useRequest } from '../requests/useRequest';
 import { CodeCard } from '../school/CodeCard';
@@ -16,6 +17,7 @@ export function ParentsScreen(): ReactNode {
   const { t } = useTranslation();
   const issue = useRequest(schoolEndpoints.issueLinkCode);
   const issued = issue.data;
+  const isShared = useIsSharedPhone();
 
   return (
     <Screen
@@ -26,7 +28,9 @@ export function ParentsScreen(): ReactNode {
           {issued && (
             <CodeCard
               code={issued.code}
-              detail={t('family.codeDetail', { at: issued.expiresAt })}
+              detail={t(isShared ? 'family.codeOnSharedPhone' : 'family.codeDetail', {
+                at: issued.expiresAt,
+              })}
               message={t('family.share', issued)}
             />
           )}

@@ -16,6 +16,7 @@ import { Tabs } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
 import { useAccount } from '../accounts/useAccounts';
+import { useNameIfShared } from '../accounts/useNameIfShared';
 import { AnswerList } from '../results/PupilAnswers';
 import { beginWork, readWholeWork, type WholeWork } from './whole-work';
 import { factsOf } from './facts';
@@ -109,6 +110,8 @@ function BeginButton({ work }: { work: WholeWork }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useTime(SECOND);
+  const name = useNameIfShared();
+  const startLabel = name ? t('homework.startAs', { name }) : t('homework.start');
   const begin = useWrite(beginWork, (attemptId) =>
     navigation.navigate('Attempt', { attemptId, kind: 'assignment' }),
   );
@@ -118,7 +121,7 @@ function BeginButton({ work }: { work: WholeWork }): ReactNode {
   if (isBegunElsewhere && isOver) return null;
   return (
     <Button
-      label={startedAt === null ? t('homework.start') : t('common.continue')}
+      label={startedAt === null ? startLabel : t('common.continue')}
       busy={begin.isPending}
       onPress={() => begin.mutate(assignment.id)}
     />
