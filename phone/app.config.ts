@@ -6,7 +6,16 @@ const OPTIONAL_HARDWARE = ['bluetooth', 'camera', 'camera.autofocus', 'location'
 
 /** Adds to `app.json` what it has no field for. */
 export default function withStoreSettings({ config }: { config: ExpoConfig }): ExpoConfig {
+  checkServerAddress();
   return withoutPush(withOptionalHardware(config));
+}
+
+/** A release build may not use plain HTTP, and would only ever say that it is offline. */
+function checkServerAddress(): void {
+  const isRelease = ['preview', 'production'].includes(String(process.env.EAS_BUILD_PROFILE));
+  if (isRelease && !String(process.env.EXPO_PUBLIC_API_URL).startsWith('https://')) {
+    throw new Error('A release build needs an EXPO_PUBLIC_API_URL that starts with https://.');
+  }
 }
 
 function withOptionalHardware(config: ExpoConfig): ExpoConfig {

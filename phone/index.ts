@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
 import { runNowAndThen } from './src/device/background';
+import { FreshOnAndroid } from './src/device/FreshOnAndroid';
 import { createPhoneDevice } from './src/device/phone-device';
 import { syncInBackground } from './src/features/accounts/accounts-in-use';
 
@@ -15,4 +16,4 @@ if (typeof serverUrl !== 'string' || !/^https?:\/\/./.test(serverUrl)) {
 const device = createPhoneDevice(serverUrl);
 
 runNowAndThen(() => syncInBackground(device));
-registerRootComponent(() => createElement(App, { device }));
+registerRootComponent(() => createElement(FreshOnAndroid, null, createElement(App, { device })));

@@ -6,7 +6,7 @@ export const display: Display = {
   keepAwake() {
     // The screen stays on until every tag is released, so two screens can overlap.
     const tag = randomUUID();
-    // Android refuses while it is closing the app, when it no longer matters.
+    // Android refuses both while the app has no activity.
     activateKeepAwakeAsync(tag).catch(console.warn);
     return () => void deactivateKeepAwake(tag).catch(console.warn);
   },

@@ -22,8 +22,14 @@ import { space } from './theme';
 /** Room above an error for the field that it is about. */
 const FIELD_HEIGHT = 100;
 
-/** Takes an error that has appeared, and gives a function for when it goes. Null where nothing scrolls. */
-export const RevealContext = createContext<((error: View) => () => void) | null>(null);
+/** Each takes a view to bring into sight, and gives a function for when that is no longer wanted. */
+interface Reveal {
+  error: (view: View) => () => void;
+  focusedField: (view: View) => () => void;
+}
+
+/** Null where nothing scrolls. */
+export const RevealContext = createContext<Reveal | null>(null);
 
 export interface ScrollerHandle {
   revealFirstError: () => void;
@@ -50,6 +56,7 @@ export function Scroller(props: Props): ReactNode {
   const content = useRef<View>(null);
   const inSight = useRef({ top: 0, height: Infinity });
   const errors = useRef(new Set<View>());
+  const focusedField = useRef<View>(null);
 
   useImperativeHandle(ref, () => ({ revealFirstError: () => void revealFirstError() }));
   useLayoutEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [scrollKey]);
@@ -61,6 +68,8 @@ export function Scroller(props: Props): ReactNode {
   function layOut({ nativeEvent }: LayoutChangeEvent): void {
     inSight.current.height = nativeEvent.layout.height;
     followEnd();
+    // The keyboard may have covered it, and iOS uncovers only a field of one line.
+    void revealFocusedField();
   }
 
   async function revealFirstError(): Promise<void> {
@@ -68,18 +77,28 @@ export function Scroller(props: Props): ReactNode {
     if (!parent) return;
     const spans = await Promise.all([...errors.current].map((error) => spanOf(error, parent)));
     const [first] = spans.sort((a, b) => a.top - b.top);
-    if (!first) return;
+    if (first) show({ ...first, top: first.top - FIELD_HEIGHT });
+  }
 
+  async function revealFocusedField(): Promise<void> {
+    if (focusedField.current && content.current)
+      show(await spanOf(focusedField.current, content.current));
+  }
+
+  function show(span: Span): void {
     const { top, height } = inSight.current;
-    const y = Math.max(
-      0,
-      first.bottom + space.page - height,
-      Math.min(top, first.top - FIELD_HEIGHT),
-    );
+    const y = Math.max(0, span.bottom + space.page - height, Math.min(top, span.top));
     scroller.current?.scrollTo({ y, animated });
   }
 
-  function reveal(error: View): () => void {
+  function watchField(field: View): () => void {
+    focusedField.current = field;
+    return () => {
+      if (focusedField.current === field) focusedField.current = null;
+    };
+  }
+
+  function watchError(error: View): () => void {
     errors.current.add(error);
     // A further one must not pull the form away from the field that is being mended.
     if (errors.current.size === 1) void revealFirstError();
@@ -98,13 +117,20 @@ export function Scroller(props: Props): ReactNode {
       contentContainerStyle={styles.grow}
     >
       <View ref={content} collapsable={false} style={[styles.grow, style]}>
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <RevealContext value={{ error: watchError, focusedField: watchField }}>
+          {children}
+        </RevealContext>
       </View>
     </ScrollView>
   );
 }
 
-function spanOf(view: View, parent: View): Promise<{ top: number; bottom: number }> {
+interface Span {
+  top: number;
+  bottom: number;
+}
+
+function spanOf(view: View, parent: View): Promise<Span> {
   return new Promise((resolve) => {
     view.measureLayout(parent, (_left, top, _width, height) =>
       resolve({ top, bottom: top + height }),

@@ -33,5 +33,10 @@ export async function syncInBackground(device: AccountDevice): Promise<void> {
     await accounts.restore();
     inUse.set(device, accounts);
   });
-  await inUse.get(device)?.sync();
+  const borrowed = inUse.get(device);
+  await borrowed?.sync();
+
+  // iOS starts the screens for a background launch too, and their taking over cuts that sync short.
+  await handover.waitForUnlock();
+  if (inUse.get(device) !== borrowed) await inUse.get(device)?.sync();
 }

@@ -36,7 +36,7 @@ export function Field({ label, hint, error, children }: Props): ReactNode {
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
-  const onShown = useEffectEvent(() => (view.current ? reveal?.(view.current) : undefined));
+  const onShown = useEffectEvent(() => (view.current ? reveal?.error(view.current) : undefined));
   useEffect(() => onShown(), [message]);
 
   if (!message) return null;

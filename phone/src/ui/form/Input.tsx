@@ -1,8 +1,9 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Eye, EyeOff } from '../icons';
+import { RevealContext } from '../Scroller';
 import { radius, space, textVariants, touchHeight } from '../theme';
 import { useColors } from '../useColors';
 
@@ -64,9 +65,18 @@ export function Input(props: Props): ReactNode {
   const colors = useColors();
   const [secretShown, setSecretShown] = useState(false);
   const keyboard: TextInputProps = KINDS[kind];
+  const frame = useRef<View>(null);
+  const reveal = use(RevealContext);
+  const stopRevealing = useRef<() => void>(undefined);
+  useEffect(() => () => stopRevealing.current?.(), []);
+
+  function focus(): void {
+    if (frame.current) stopRevealing.current = reveal?.focusedField(frame.current);
+    onFocus?.();
+  }
 
   return (
-    <View style={styles.frame}>
+    <View ref={frame} collapsable={false} style={styles.frame}>
       <TextInput
         {...keyboard}
         ref={ref}
@@ -74,7 +84,8 @@ export function Input(props: Props): ReactNode {
         autoFocus={autoFocus}
         value={value}
         onChangeText={onChange}
-        onFocus={onFocus}
+        onFocus={focus}
+        onBlur={() => stopRevealing.current?.()}
         onSelectionChange={({ nativeEvent }) => onCursorMove?.(nativeEvent.selection.end)}
         onSubmitEditing={onSubmit}
         secureTextEntry={keyboard.secureTextEntry && !secretShown}
