@@ -138,7 +138,7 @@ function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabu
           durationMin={terms.durationMin}
           onChange={(durationMin) => setTerms({ ...terms, durationMin })}
         />
-        <DueField value={terms.dueAt} onChange={(dueAt) => setTerms({ ...terms, dueAt })} />{' '}
+        <DueField value={terms.dueAt} onChange={(dueAt) => setTerms({ ...terms, dueAt })} />
       </Column>
       {isOffline && <Banner icon={CloudOff} message={t('assign.offline')} />}
     </Screen>

@@ -96,7 +96,7 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
           kind="tonal"
           label={t('ready.start')}
           onPress={() => own.submit(({ options }) => startWith(options))}
-        />{' '}
+        />
       </Column>
       <ProjectorSwitch />
     </Screen>

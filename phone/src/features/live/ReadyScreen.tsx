@@ -130,7 +130,7 @@ function Ready({ classId, setup }: { classId: string; setup: QuizSetup }): React
               {t('results.attendance', { present, absent: roster.length - present })}
             </Text>
             <Text variant="caption" color="quietText">
-              {t('ready.attendanceHint')}{' '}
+              {t('ready.attendanceHint')}
             </Text>
             {withoutClickerIds.length > 0 && (
               <Text variant="caption" color="quietText">

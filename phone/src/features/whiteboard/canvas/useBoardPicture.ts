@@ -2,6 +2,7 @@ import { noteEndpoints } from '@clicker/core/api/notes';
 import { MINUTE } from '@clicker/core/durations';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import { hasProblem } from '../../../api/api-error';
 import { useRead } from '../../../store/hooks';
 import { pictureUriOf, readPicture } from '../../../store/pictures';
 import { useAccount } from '../../accounts/useAccounts';
@@ -19,8 +20,13 @@ export function useBoardPicture(pictureId: string): string | null | undefined {
     queryFn: () => server.call(noteEndpoints.picture, { code, pictureId }),
     enabled: code !== '' && stored === null,
     staleTime: Infinity,
-    // The connection may have dropped, or the teacher's phone not have uploaded it yet.
-    refetchInterval: ({ state }) => (state.data?.base64 ? false : MINUTE),
+    // Not after a refusal, since each would count as a wrong guess at the code.
+    refetchInterval: ({ state: { data, error } }) => {
+      const mayYetCome = error
+        ? hasProblem(error, 'offline') || hasProblem(error, 'timeout')
+        : !data?.base64;
+      return mayYetCome && MINUTE;
+    },
   });
   return fetched?.base64 ? pictureUriOf(fetched.base64) : stored;
 }
