@@ -49,6 +49,16 @@ test('every topic has questions', () => {
   );
 });
 
+test('no written option speaks of the others, since their order is shuffled', () => {
+  const others = /(all|none|both) of (the above|these)|both [A-D] and [A-D]|उपर्युक्त|उपरोक्त|इनमें से/i;
+  const options = TOPICS.flatMap(({ questions = [] }) => questions).flatMap(({ key, wrong }) => [
+    key,
+    ...wrong,
+  ]);
+
+  expect(options.filter((option) => others.test(option))).toEqual([]);
+});
+
 test('every template is on a topic', () => {
   expect(idsOf(TEMPLATES.filter(({ topicId }) => !builtInTopic(topicId)))).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { DAY } from '@clicker/core/durations';
 import { fireEvent } from '@testing-library/react-native';
 import { anAssignment, anItem } from '../support/homework';
-import { aClass, aQuestion, aQuiz } from '../support/rows';
+import { aClass, anEnrollment, aQuestion, aQuiz } from '../support/rows';
 import { aFamilyInAClass } from '../support/screens/family';
 import { aPhoneSignedIn } from '../support/screens/teacher';
 import { screen, spoken, tap, text, waitFor } from '../support/screens/user';
@@ -47,7 +47,9 @@ describe('assigning', () => {
   test('offline, the work is due in a week, to leave time for a sync', async () => {
     const { phone } = await openAssignments();
     phone.network.disconnect();
-    await text(/^Offline/);
+    phone.moveApp('active');
+
+    await screen.findByText(/^Offline/, { includeHiddenElements: true });
 
     await tap('Assign work');
 
@@ -55,9 +57,10 @@ describe('assigning', () => {
   });
 
   test('the next class on the same course is offered the same choices', async () => {
-    await openAssignments(({ teacher }) =>
-      teacher.push({ classes: [aClass(teacher.user, { name: '6 B' })] }),
-    );
+    await openAssignments(({ teacher }) => {
+      const other = aClass(teacher.user, { name: '6 B' });
+      return teacher.push({ classes: [other], enrollments: [anEnrollment(other)] });
+    });
     await tap('Assign work');
     await tap(/^Chapter/);
     await tap('Patterns in Mathematics', 'radio');
@@ -172,6 +175,22 @@ describe('answers on paper', () => {
     await tap('Submitted');
 
     expect(await text('Bala, roll 2')).toBeOnTheScreen();
+  });
+
+  test('outlast a kill before they are saved', async () => {
+    const { phone } = await openHomework();
+    await tap('Bala');
+    await tap('Question 1: B', 'radio');
+
+    await phone.killInBackground();
+    await tap('6 A');
+    await tap('Assignments', 'tab');
+    await tap('Tables at home');
+    await tap('Bala');
+
+    expect(
+      await screen.findByRole('radio', { name: 'Question 1: B', checked: true }),
+    ).toBeOnTheScreen();
   });
 
   test('can be marked as late', async () => {

@@ -101,7 +101,7 @@ describe('an exam', () => {
     await type('Duration in minutes', '10');
     await type('Total marks', '25');
     await tap('Save');
-    await text('2 questions · 25 marks · 10 min');
+    await text(/^2 questions · 25 marks · 10 min/);
     return teacher;
   }
 

@@ -45,6 +45,14 @@ test('a question is saved with the options that were filled in', async () => {
   ]);
 });
 
+test('signs in options are unchanged when the editor is opened again', async () => {
+  await save(await writeQuiz());
+
+  await tap(/^Signs/);
+
+  expect(await screen.findAllByDisplayValue(/^(3 < 5|A & B)$/)).toHaveLength(2);
+});
+
 test('signs in options are unchanged on the TV of a second device', async () => {
   const teacher = await writeQuiz(aTeacherWithAClass);
   await save(teacher);
