@@ -68,6 +68,7 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
           hint={t('poll.questionHint')}
         />
       </Column>
+      <ProjectorSwitch />
       <ListHeading title={t('poll.pickToStart')} />
       {kinds.map(({ title, options }) => (
         <ListRow
@@ -98,7 +99,6 @@ export function QuickPollScreen({ route }: ScreenProps<'QuickPoll'>): ReactNode 
           onPress={() => own.submit(({ options }) => startWith(options))}
         />
       </Column>
-      <ProjectorSwitch />
     </Screen>
   );
 }

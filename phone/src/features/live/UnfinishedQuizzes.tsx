@@ -12,12 +12,13 @@ import {
 } from './unfinished-quizzes';
 import { useGoLive } from './useGoLive';
 
-/** Offers the questions that sessions did not reach, for one class or for all. */
+/** Offers the questions that a class's sessions did not reach. With no class, only the latest offer. */
 export function UnfinishedQuizzes({ classId }: { classId?: string }): ReactNode {
   const quizzes = useRead(readUnfinishedQuizzes).data ?? [];
-  return quizzes
-    .filter((quiz) => classId === undefined || quiz.classId === classId)
-    .map((quiz) => <Offer key={quiz.id} quiz={quiz} />);
+  const offered = classId
+    ? quizzes.filter((quiz) => quiz.classId === classId)
+    : quizzes.slice(0, 1);
+  return offered.map((quiz) => <Offer key={quiz.id} quiz={quiz} />);
 }
 
 function Offer({ quiz }: { quiz: UnfinishedQuiz }): ReactNode {

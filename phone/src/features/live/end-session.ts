@@ -19,8 +19,9 @@ export async function saveEndedSession(edit: Edit, endedAt: number): Promise<voi
   const { plan, answers } = live;
   const { exam, questions, firstSessionId } = plan.session;
   const hasEarlierQuestions = questions.length > 1 || firstSessionId !== null;
-  // In an exam, only Next closes a question. The one that it opens must not cost marks on End.
-  const asked = exam && hasEarlierQuestions ? withoutUnansweredLast(plan, answers) : plan;
+  const isCutShort = exam !== null || plan.upcoming.length > 0;
+  // A question that Next opened just before the bell must cost no marks, and is offered again.
+  const asked = isCutShort && hasEarlierQuestions ? withoutUnansweredLast(plan, answers) : plan;
   if (asked.session.questions.length > 0) await saveSession(edit, asked, answers, endedAt);
 
   const isFalseStart = answers.length === 0 && firstSessionId === null;

@@ -69,6 +69,11 @@ export function startQuiz(
       exam: quiz.exam,
       questions,
     });
+    // Starting afresh gives up the rest of an earlier attempt.
+    const { classId, quizId } = unfinishedQuizzes;
+    await edit.db
+      .delete(unfinishedQuizzes)
+      .where(and(eq(classId, start.classId), eq(quizId, start.quizId)));
   });
 }
 
@@ -98,9 +103,11 @@ export function continueQuiz(store: Store, unfinishedId: string): Promise<void> 
       await db.delete(unfinishedQuizzes).where(eq(unfinishedQuizzes.id, unfinishedId)).returning(),
     );
     const isSameDay = dayjs(rest.interruptedAt).isSame(store.now(), 'day');
+    const absentToday = isSameDay ? [] : await readAbsentToday(db, rest.classId, store.now());
     await goLive(store, edit, {
       ...rest,
-      absentIds: isSameDay ? rest.absentIds : await readAbsentToday(db, rest.classId, store.now()),
+      // Until they press, those who missed the first part are absent, and not present with no marks.
+      absentIds: [...new Set([...rest.absentIds, ...absentToday])],
       spares: isSameDay ? rest.spares : [],
     });
   });

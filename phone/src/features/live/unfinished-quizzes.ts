@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { unfinishedQuizzes } from '../../store/live-tables';
 import { classes } from '../../store/school-tables';
 import type { Database, Store } from '../../store/store';
@@ -11,11 +11,13 @@ export interface UnfinishedQuiz {
   questionCount: number;
 }
 
+/** Newest first. */
 export async function readUnfinishedQuizzes(db: Database): Promise<UnfinishedQuiz[]> {
   const rows = await db
     .select({ quiz: unfinishedQuizzes, className: classes.name })
     .from(unfinishedQuizzes)
-    .innerJoin(classes, eq(classes.id, unfinishedQuizzes.classId));
+    .innerJoin(classes, eq(classes.id, unfinishedQuizzes.classId))
+    .orderBy(desc(unfinishedQuizzes.interruptedAt));
   return rows.map(({ quiz: { id, classId, title, questions }, className }) => ({
     id,
     classId,
