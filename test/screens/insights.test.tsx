@@ -9,7 +9,7 @@ import {
   aSheet,
 } from '../support/rows';
 import { server } from '../support/screens/app-phone';
-import { aPhoneSignedIn } from '../support/screens/teacher';
+import { aPhoneSignedIn, aTeacher } from '../support/screens/teacher';
 import { spoken, tap, text, waitFor } from '../support/screens/user';
 import { signUpParent, signUpWithSlip } from '../support/server-client';
 import { aStaff } from '../support/staff';
@@ -156,6 +156,24 @@ test("a session's marks can be exported", async () => {
   await waitFor(() =>
     expect(phone.shared[0]).toContain('2,Bala,Present,0,1\r\n3,Chitra,Present,1,1'),
   );
+});
+
+test("a pupil's insights give an exam's marks", async () => {
+  await aTeacher((user) => {
+    const taught = aClass(user);
+    const pupil = anEnrollment(taught);
+    const session = aSession(taught, { quizId: taught.id, exam: { durationMin: 10, marks: 20 } });
+    const sheet = aSheet(session, pupil);
+    const sheets = [{ ...sheet, answers: sheet.answers.slice(1) }];
+    return { classes: [taught], enrollments: [pupil], sessions: [session], sheets };
+  });
+  await tap('6 A');
+  await tap('Class insights');
+
+  await tap('Pupils', 'tab');
+  await tap(/Pooja Kumari/);
+
+  expect(await text('10 / 20')).toBeOnTheScreen();
 });
 
 describe('next steps', () => {

@@ -17,6 +17,8 @@ import { ReportRow } from '../reports/ReportRow';
 import { Trend } from '../progress/Trend';
 import { Accuracy } from '../results/Accuracy';
 import { AnswerList } from '../results/PupilAnswers';
+import { Score } from '../results/Score';
+import { readSummary } from '../results/sessions';
 import { readReview } from '../review/review';
 import { pupilName } from '../roster/pupil-name';
 import { AiSummaryRow } from '../summaries/AiSummaryRow';
@@ -74,7 +76,13 @@ export function PupilInsightsScreen({ route }: ScreenProps<'PupilInsights'>): Re
         }
         items={results}
         keyOf={({ activityId }) => activityId}
-        renderItem={(result) => <ResultRow result={result} onPress={() => setOpened(result)} />}
+        renderItem={(result) => (
+          <ResultRow
+            result={result}
+            enrollmentId={enrollmentId}
+            onPress={() => setOpened(result)}
+          />
+        )}
       />
       {opened && (
         <Picker title={opened.title} onClose={() => setOpened(null)}>
@@ -85,13 +93,16 @@ export function PupilInsightsScreen({ route }: ScreenProps<'PupilInsights'>): Re
   );
 }
 
+interface RowProps {
+  result: ActivityResult;
+  enrollmentId: string;
+}
+
 function ResultRow({
   result,
+  enrollmentId,
   onPress,
-}: {
-  result: ActivityResult;
-  onPress: () => void;
-}): ReactNode {
+}: RowProps & { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const when = t('common.date', { at: result.heldAt });
   if (result.absent > 0)
@@ -100,18 +111,28 @@ function ResultRow({
     <ListRow
       title={result.title}
       detail={`${when} · ${t('results.answered', { ...result })}`}
-      status={
-        result.totalMarks === null ? (
-          <Accuracy tally={result} />
-        ) : (
-          <Text variant="heading">
-            {t('exam.score', { ...scoreOf(result, result.totalMarks) })}
-          </Text>
-        )
-      }
+      status={<Outcome result={result} enrollmentId={enrollmentId} />}
       onPress={onPress}
     />
   );
+}
+
+/** Marks for an exam, and otherwise accuracy. */
+function Outcome({ result, enrollmentId }: RowProps): ReactNode {
+  const { t } = useTranslation();
+  if (result.totalMarks === null) return <Accuracy tally={result} />;
+  if (result.kind === 'session')
+    return <SessionMarks result={result} enrollmentId={enrollmentId} />;
+  return (
+    <Text variant="heading">{t('exam.score', { ...scoreOf(result, result.totalMarks) })}</Text>
+  );
+}
+
+/** Not from tallies: a pupil who sat one part of an exam is marked on the whole of it. */
+function SessionMarks({ result, enrollmentId }: RowProps): ReactNode {
+  const summary = useRead(readSummary, result.activityId).data;
+  const tally = summary?.pupils.get(enrollmentId)?.tally;
+  return summary && tally && <Score session={summary.session} tally={tally} />;
 }
 
 function Answers({

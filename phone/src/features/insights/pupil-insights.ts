@@ -12,6 +12,7 @@ import type { Period } from './period';
 export interface ActivityResult extends Counts {
   activityId: string;
   title: string;
+  kind: (typeof tallies.$inferSelect)['kind'];
   heldAt: number;
   /** Null unless it is an exam. */
   totalMarks: number | null;
@@ -45,13 +46,13 @@ export function readActivityResults(
   period: Period,
   topicId?: string,
 ): Promise<ActivityResult[]> {
-  const { activityId, heldAt } = tallies;
+  const { activityId, kind, heldAt } = tallies;
   const title = sql<string>`coalesce(${sessions.title}, ${assignments.title}, '')`;
   const totalMarks = sql<
     number | null
   >`coalesce(${sessions.exam} ->> 'marks', ${assignments.marks})`;
   return db
-    .select({ ...summedTally, ...summedAttendance, activityId, heldAt, title, totalMarks })
+    .select({ ...summedTally, ...summedAttendance, activityId, kind, heldAt, title, totalMarks })
     .from(tallies)
     .leftJoin(sessions, eq(sessions.id, activityId))
     .leftJoin(assignments, eq(assignments.id, activityId))

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { BackBar } from '../../ui/TopBar';
+import { readProjector } from '../live/projector';
 import { SyncLine } from '../sync/SyncLine';
 import { Accuracy } from './Accuracy';
 import { PupilResults } from './PupilResults';
@@ -20,15 +21,18 @@ import { QuestionResults } from './QuestionResults';
 import { deleteSession, readSummary, type Summary } from './sessions';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
-  const { sessionId, mirrored } = route.params;
+  const { sessionId } = route.params;
   const { t } = useTranslation();
   const confirm = useConfirm();
   const summary = useRead(readSummary, sessionId);
   const deletion = useWrite(deleteSession, () => navigation.goBack());
   const [chosenView, setView] = useState<'questions' | 'pupils' | null>(null);
+  const projector = useRead(readProjector);
   if (!summary.data) return <LoadingScreen query={summary} />;
+  if (!projector.data) return <LoadingScreen query={projector} />;
 
   const { session } = summary.data;
+  const mirrored = route.params.mirrored ?? projector.data.isOn;
   // The class may still be watching, and must not see each other's marks.
   const view = chosenView ?? (session.exam && !mirrored ? 'pupils' : 'questions');
 

@@ -70,7 +70,12 @@ export function CorrectionForm({ review, asked, onClose }: Props): ReactNode {
         )}
       </Column>
       {canFixQuiz && (
-        <SwitchRow title={t('correction.fixQuiz')} on={fixesQuiz} onChange={setFixesQuiz} />
+        <SwitchRow
+          title={t('correction.fixQuiz')}
+          detail={t('correction.fixQuizDetail')}
+          on={fixesQuiz}
+          onChange={setFixesQuiz}
+        />
       )}
       <Column padded>
         <Button

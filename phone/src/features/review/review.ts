@@ -73,7 +73,7 @@ export function saveCorrection(store: Store, { correction, original }: Correctin
   return store.edit(async ({ save }) => {
     await save('corrections', [correction]);
     if (!original || correctIndex === null) return;
-    // The bank's solution and mistakes argue for the old key.
+    // As in the editor, the bank's solution goes with its key, and the teacher's own words stay.
     const solution = original.bankId === null ? original.solution : [];
     await save('questions', [{ ...original, correctIndex, solution, mistakes: [], bankId: null }]);
   });
