@@ -10,14 +10,14 @@ let hasMountedBefore = false;
  * picture picker and keep-awake do not survive that, so the app starts again with new modules.
  */
 export function FreshOnAndroid({ children }: { children: ReactNode }): ReactNode {
-  const [mustReload] = useState(
-    // A reload would forget the alert that was tapped, and parents use none of the three.
+  const [mustReload, setMustReload] = useState(
+    // A reload would forget the alert that was tapped, which matters more.
     () => Platform.OS === 'android' && hasMountedBefore && !getLastNotificationResponse(),
   );
 
   useEffect(() => {
     hasMountedBefore = true;
-    if (mustReload) reloadAppAsync('The activity is new').catch(console.warn);
+    if (mustReload) reloadAppAsync('The activity is new').catch(() => setMustReload(false));
   }, [mustReload]);
 
   return mustReload ? null : children;

@@ -66,10 +66,11 @@ export function Scroller(props: Props): ReactNode {
   }
 
   function layOut({ nativeEvent }: LayoutChangeEvent): void {
+    const hasShrunk = nativeEvent.layout.height < inSight.current.height;
     inSight.current.height = nativeEvent.layout.height;
     followEnd();
     // The keyboard may have covered it, and iOS uncovers only a field of one line.
-    void revealFocusedField();
+    if (hasShrunk) void revealFocusedField();
   }
 
   async function revealFirstError(): Promise<void> {
@@ -88,7 +89,7 @@ export function Scroller(props: Props): ReactNode {
   function show(span: Span): void {
     const { top, height } = inSight.current;
     const y = Math.max(0, span.bottom + space.page - height, Math.min(top, span.top));
-    scroller.current?.scrollTo({ y, animated });
+    if (y !== top) scroller.current?.scrollTo({ y, animated });
   }
 
   function watchField(field: View): () => void {

@@ -98,8 +98,9 @@ export class Accounts {
     await saveTokens(this.device.secrets, user.id, tokens);
     // The password is the way back in for someone who has forgotten their PIN.
     if (current?.id !== user.id) {
-      await forgetPin(this.device.secrets, user.id);
       const isStudentWithPin = !needsPin(user.role) && idsWithPin.includes(user.id);
+      // A student's stays until it is replaced, since their account opens for anyone without one.
+      if (!isStudentWithPin) await forgetPin(this.device.secrets, user.id);
       this.state.setState({ idAwaitingPin: isStudentWithPin ? user.id : null });
     }
     await this.findPins();
@@ -182,6 +183,7 @@ export class Accounts {
     if (refreshToken) this.api.call(authEndpoints.signOut, { refreshToken }).catch(() => undefined);
     await forgetTokens(secrets, id);
     await forgetPin(secrets, id);
+    await this.findPins();
   }
 
   /** Shown before it is remembered, so that a full disk locks nobody in or out. */

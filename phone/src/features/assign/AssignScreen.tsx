@@ -79,7 +79,7 @@ function AssignForm({ taught, given, syllabuses }: Props & { syllabuses: Syllabu
   const [problem, setProblem] = useState<string>();
   const planning = useWrite(planFrom);
 
-  const hasChosen = chapterForm.chosen.chapterKey !== undefined;
+  const hasChosen = chapterForm.chosen.chapterKey !== earlier?.chosen.chapterKey;
   const { allowLeaving } = useDiscardGuard(hasChosen && !planning.isSuccess, {
     stepBack: planning.isSuccess ? planning.reset : undefined,
   });

@@ -73,9 +73,13 @@ export function useTalk(language: string, listeners: Listeners): Talk {
     }
 
     const signal = begin('listening');
-    const { typed, onWords } = latest.current;
+    const { typed } = latest.current;
     const withTyped = (words: string): string => `${typed} ${words}`.trim();
-    const heard = await listening.listen(language, (words) => onWords(withTyped(words)), signal);
+    const heard = await listening.listen(
+      language,
+      (words) => latest.current.onWords(withTyped(words)),
+      signal,
+    );
     if (signal.aborted) return;
     setPhase(heard.outcome === 'heard' ? 'waiting' : 'off');
     if (heard.outcome === 'heard') latest.current.onHeard(withTyped(heard.text));

@@ -19,7 +19,7 @@ export function useBoardPicture(pictureId: string): string | null | undefined {
     queryKey: ['shared picture', code, pictureId],
     queryFn: () => server.call(noteEndpoints.picture, { code, pictureId }),
     enabled: code !== '' && stored === null,
-    staleTime: Infinity,
+    staleTime: 'static',
     // Not after a refusal, since each would count as a wrong guess at the code.
     refetchInterval: ({ state: { data, error } }) => {
       const mayYetCome = error
