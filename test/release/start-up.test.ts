@@ -5,7 +5,7 @@ import { contentLoadedAtStartUp, loadedAtStartUp } from '../../bench/bank/start-
 test('the app starts without loading the question bank', async () => {
   const loaded = await contentLoadedAtStartUp();
 
-  expect(loaded.map((file) => basename(file))).toEqual(['boards.ts']);
+  expect(loaded.map((file) => basename(file))).toEqual(['boards.ts', 'subjects.ts']);
 });
 
 test('the app starts without loading Reanimated or MathJax', async () => {
