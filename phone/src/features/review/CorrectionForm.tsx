@@ -31,11 +31,14 @@ export function CorrectionForm({ review, asked, onClose }: Props): ReactNode {
   const [key, setKey] = useState(presentKey);
   const [fixesQuiz, setFixesQuiz] = useState(true);
   const original = useRead(readOriginal, asked).data ?? null;
-  const save = useWrite(saveCorrection, onClose);
 
   const correction = correctionOf(asAsked, asked, key, now());
   const { before, after, raised, lowered } = effectOf(correction, asAsked, corrections);
   const canFixQuiz = original !== null && ![null, presentKey, original.correctIndex].includes(key);
+  const save = useWrite(
+    (store) => saveCorrection(store, correction, canFixQuiz && fixesQuiz ? original : null),
+    onClose,
+  );
   const letters = asked.options.map((_option, value) => ({ value, label: buttonOf(value) }));
   const isLastQuestion = presentKey !== null && activity.questions.length === 1;
   const options = isLastQuestion
@@ -82,9 +85,7 @@ export function CorrectionForm({ review, asked, onClose }: Props): ReactNode {
           label={t('correction.apply')}
           disabled={key === presentKey}
           busy={save.isPending}
-          onPress={() =>
-            save.mutate({ correction, original: canFixQuiz && fixesQuiz ? original : null })
-          }
+          onPress={save.mutate}
         />
         <Text variant="caption" color="quietText">
           {t('correction.note')}

@@ -62,13 +62,12 @@ export async function readOriginal(db: Database, asked: AskedQuestion): Promise<
   return own && textOf(own) === textOf(asked) ? own : null;
 }
 
-interface Correcting {
-  correction: Unstamped<Correction>;
-  /** The question in the library that gets the new key too. */
-  original: Question | null;
-}
-
-export function saveCorrection(store: Store, { correction, original }: Correcting): Promise<void> {
+/** `original` is the question in the library, if that is to get the new key too. */
+export function saveCorrection(
+  store: Store,
+  correction: Unstamped<Correction>,
+  original: Question | null = null,
+): Promise<void> {
   const { correctIndex } = correction;
   return store.edit(async ({ save }) => {
     await save('corrections', [correction]);
