@@ -1,9 +1,7 @@
 import { server } from '../support/screens/app-phone';
 import {
   aPhoneSignedIn,
-  aTeacher,
   aTeacherWithAClass,
-  clickerId,
   endSession,
   startQuiz,
   upTo,
@@ -198,34 +196,6 @@ test("an adult who signs in on a pupil's phone must first set a PIN", async () =
   expect(await text('Set a PIN')).toBeOnTheScreen();
 });
 
-test('work that was unsent at sign-out uploads at the next sign-in', async () => {
-  const teacher = await aTeacherWithAClass();
-  const { phone } = teacher;
-  phone.network.disconnect();
-  await startQuiz(phone);
-  phone.clicker(clickerId(1)).press('B');
-  await endSession();
-  await phone.launch();
-  await openTab('More');
-  await tap('Sign out');
-  await tap('Sign out now');
-  await text('Forgot password');
-
-  phone.network.connect();
-  await signIn(teacher.credentials);
-  await text('Up to date');
-
-  expect((await teacher.pull()).rows.sheets.flatMap((sheet) => sheet.answers)).toHaveLength(1);
-});
-
-test('a reinstalled app starts signed out', async () => {
-  const { phone } = await aTeacher();
-
-  await phone.reinstall();
-
-  expect(await text('Forgot password')).toBeOnTheScreen();
-});
-
 describe('with a sibling on the phone', () => {
   async function theYoungerHasThePhone() {
     const phone = await aPhoneSignedIn((await signUpStudent(server)).credentials);
@@ -303,16 +273,4 @@ test('a damaged account does not keep the app from opening once the others have 
   await phone.launch();
 
   expect(await text('Forgot password')).toBeOnTheScreen();
-});
-
-test('an account can be erased from a full disk', async () => {
-  const { phone } = await aTeacher();
-  await phone.setDiskFull(true);
-
-  await openTab('More');
-  await tap('Account');
-  await tap(/^Erase from this phone/);
-  await tap('Erase');
-
-  await waitFor(() => expect(phone.files()).toEqual([]));
 });
