@@ -1,4 +1,5 @@
 import { schoolEndpoints } from '@clicker/core/api/school';
+import { recountEverySchool } from '@clicker/server/results/recount';
 import { lockScopes } from '@clicker/server/sync/locks';
 import { quizzes } from '@clicker/server/tables/quizzes';
 import { eq, sql } from 'drizzle-orm';
@@ -18,6 +19,9 @@ function countWaiting() {
 
 /** Holds a class's school until each request in turn is waiting on a lock, then lets them go. */
 async function overlap({ schoolClass }, ...requests) {
+  // The job that counts results runs every minute, and with work to do it would wait here too.
+  await recountEverySchool(server.services);
+
   const outcomes = [];
   await server.db.transaction(async (transaction) => {
     await lockScopes(transaction, [schoolClass.schoolId]);
