@@ -37,9 +37,16 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
+/** Not `WITH (FORCE)`, which fails for an ordinary role whenever autovacuum is in the database. */
 export function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = nameOf(databaseUrl);
   return administer(databaseUrl, async (client) => {
-    await client.query(`DROP DATABASE ${escapeIdentifier(nameOf(databaseUrl))} WITH (FORCE)`);
+    await client.query(`ALTER DATABASE ${escapeIdentifier(name)} ALLOW_CONNECTIONS false`);
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [name],
+    );
+    await client.query(`DROP DATABASE ${escapeIdentifier(name)}`);
   });
 }
 
