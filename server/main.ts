@@ -1,3 +1,4 @@
+import { hash } from '@node-rs/argon2';
 import { aiConfigSchema, configuredAi } from './src/ai/config';
 import { buildServer } from './src/build-server';
 import { configSchema, readEnvironment } from './src/config';
@@ -14,6 +15,7 @@ const server = buildServer({
   mailer: smtpMailer(config.SMTP_URL, config.MAIL_FROM),
   files: folderFiles(config.FILES_FOLDER),
   clock: Date.now,
+  hashPassword: hash,
   jwtSecret: config.JWT_SECRET,
   trustedProxies: config.TRUSTED_PROXIES,
   log: process.stdout,

@@ -4,6 +4,7 @@ import { buildServer } from '@clicker/server/build-server';
 import { connect } from '@clicker/server/database/connect';
 import { folderFiles } from '@clicker/server/files/folder-files';
 import cors from '@fastify/cors';
+import { hash } from '@node-rs/argon2';
 import { seedDemoSchool } from '../demo/seed';
 import { cannedAi } from './canned-ai';
 import { printingMailer } from './printing-mailer';
@@ -35,6 +36,7 @@ export async function startDevApi({ databaseUrl, host, port }: Options): Promise
     mailer: printingMailer,
     files,
     clock: Date.now,
+    hashPassword: hash,
     jwtSecret: randomBytes(32).toString('base64'),
   });
   server.register(cors, { origin: PREVIEW_ORIGIN });

@@ -12,6 +12,8 @@ export interface Services {
   ai?: Ai;
   /** The time in epoch milliseconds. */
   clock: () => number;
+  /** Argon2. A hash names its own cost, so checking one needs no setting. */
+  hashPassword: (password: string) => Promise<string>;
   /** Signs access tokens. Every process that serves one database needs the same. */
   jwtSecret: string;
 }

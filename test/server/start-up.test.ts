@@ -5,6 +5,7 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { authEndpoints } from '@clicker/core/api/auth';
 import { connect } from '@clicker/server/database/connect';
+import { accounts } from '@clicker/server/tables/accounts';
 import { syncEpoch } from '@clicker/server/tables/sync-epoch';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../support/database';
@@ -45,6 +46,17 @@ test('the production server sets up an empty database by itself', async () => {
   const teacher = await signUpTeacher(await listeningServer());
 
   expect(await teacher.rows('users')).toEqual([teacher.user]);
+});
+
+test('it stores a password as a hash that is slow to guess', async () => {
+  const databaseUrl = await emptyDatabase();
+  await signUpTeacher(await listeningServer(databaseUrl));
+
+  const { db, close } = await connect(databaseUrl);
+  onTestFinished(close);
+
+  const [{ passwordHash }] = await db.select().from(accounts);
+  expect(passwordHash).toContain('$argon2id$v=19$m=19456,t=2,p=1$');
 });
 
 test('it sends mail through the SMTP server that it was given', async () => {

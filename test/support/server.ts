@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { buildServer, type ServerOptions } from '@clicker/server/build-server';
 import { connect } from '@clicker/server/database/connect';
 import { folderFiles } from '@clicker/server/files/folder-files';
+import { hash } from '@node-rs/argon2';
 import { cannedAi } from '../../dev/server/canned-ai';
 import { createTestDatabase } from './database';
 import { TestClock } from './server-clock';
@@ -13,6 +14,9 @@ import { Mailbox } from './server-mailbox';
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
 type Options = Partial<Pick<ServerOptions, 'ai' | 'log' | 'mailer' | 'trustedProxies'>>;
+
+/** Argon2 is slow on purpose, and tests sign up thousands of people. */
+const hashPassword = (password: string) => hash(password, { memoryCost: 8, timeCost: 1 });
 
 /** The real server, on a free loopback port and a fresh database. */
 export async function startServer(options: Options = {}) {
@@ -23,7 +27,15 @@ export async function startServer(options: Options = {}) {
   const mailbox = new Mailbox(db);
   const filesFolder = await mkdtemp(join(tmpdir(), 'clicker-files-'));
   const files = folderFiles(filesFolder);
-  const services = { db, ai: cannedAi, mailer: mailbox, files, clock: clock.now, jwtSecret };
+  const services = {
+    db,
+    ai: cannedAi,
+    mailer: mailbox,
+    files,
+    clock: clock.now,
+    hashPassword,
+    jwtSecret,
+  };
   const server = buildServer({ ...services, ...options });
 
   /** Every route that is served, such as "POST /sync". */

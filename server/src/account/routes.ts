@@ -29,7 +29,7 @@ export function accountRoutes(server: FastifyInstance, services: Services): void
   serveSignedIn(server, services, accountEndpoints.changePassword, async (call) => {
     const { actor, body, address } = call;
     await confirmPassword(services, { userId: actor.id, password: body.password, address });
-    await setPassword(services.db, actor.id, body.newPassword);
+    await setPassword(services, actor.id, body.newPassword);
     return issueTokens(services, actor.id);
   });
 

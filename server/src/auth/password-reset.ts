@@ -37,7 +37,7 @@ export function resetPassword(
       const { user } = account;
       const now = services.clock();
       await redeemCode(transaction, now, 'passwordReset', code, user.id);
-      await setPassword(transaction, user.id, password);
+      await setPassword({ ...services, db: transaction }, user.id, password);
       // The code came by mail, which is all that a verification shows.
       await markEmailVerified(transaction, now, user.id);
       return withTokens({ ...services, db: transaction }, user);

@@ -1,7 +1,6 @@
-import { hash, verify } from '@node-rs/argon2';
+import { verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import { revokeCodes } from '../codes/codes';
-import type { Database } from '../database/connect';
 import { HttpError } from '../http/errors';
 import { limitGuessing } from '../limits/guessing';
 import type { Services } from '../services';
@@ -9,8 +8,12 @@ import { accounts } from '../tables/accounts';
 import { refreshTokens } from '../tables/refresh-tokens';
 
 /** Also closes every other way in: the user's sign-ins, and a reset code still in the mail. */
-export async function setPassword(db: Database, userId: string, password: string): Promise<void> {
-  const passwordHash = await hash(password);
+export async function setPassword(
+  { db, hashPassword }: Services,
+  userId: string,
+  password: string,
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
   await db.transaction(async (transaction) => {
     await revokeCodes(transaction, [userId], 'passwordReset');
     await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.userId, userId));

@@ -1,7 +1,6 @@
 import type { SignedIn, SignIn } from '@clicker/core/accounts/credentials';
-import { hash, verify } from '@node-rs/argon2';
+import { verify } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
-import type { Database } from '../database/connect';
 import { HttpError } from '../http/errors';
 import type { Call } from '../http/serve';
 import { limitGuessing } from '../limits/guessing';
@@ -18,7 +17,7 @@ export async function signIn(
   const { user, passwordHash } = await limitGuessing(
     services,
     { kind: 'password', address, subject: login },
-    () => checkCredentials(services.db, login, body.password),
+    () => checkCredentials(services, login, body.password),
   );
 
   return services.db.transaction(async (transaction) => {
@@ -34,14 +33,14 @@ export async function signIn(
 }
 
 async function checkCredentials(
-  db: Database,
+  { db, hashPassword }: Services,
   login: string,
   password: string,
 ): Promise<FoundAccount> {
   const account = await findAccount(db, login);
   if (!account) {
     // Hashing costs what verifying does, so the delay does not tell which of the two was wrong.
-    await hash(password);
+    await hashPassword(password);
     throw new HttpError('wrongCredentials');
   }
   if (!(await verify(account.passwordHash, password))) throw new HttpError('wrongCredentials');

@@ -1,6 +1,5 @@
 import type { SignedIn } from '@clicker/core/accounts/credentials';
 import type { authEndpoints } from '@clicker/core/api/auth';
-import { hash } from '@node-rs/argon2';
 import type { z } from 'zod';
 import type { Call } from '../http/serve';
 import { limitGuessing } from '../limits/guessing';
@@ -17,7 +16,7 @@ export async function signUpWithSlip(
   { body, address }: Call<SlipSignUp>,
 ): Promise<SignedIn> {
   await limitRate(services, { kind: 'signUp', address });
-  const passwordHash = await hash(body.password);
+  const passwordHash = await services.hashPassword(body.password);
 
   const user = await limitGuessing(services, { kind: 'slip', address }, () =>
     services.db.transaction(async (transaction) => {

@@ -2,7 +2,6 @@ import assert from 'node:assert';
 import type { CodeKind } from '@clicker/core/accounts/codes';
 import type { SignedIn, SignUp } from '@clicker/core/accounts/credentials';
 import type { User } from '@clicker/core/rows/user';
-import { hash } from '@node-rs/argon2';
 import { redeemCode } from '../codes/codes';
 import type { Transaction } from '../database/connect';
 import { linkChild } from '../families/links';
@@ -21,9 +20,9 @@ export async function signUp(
   services: Services,
   { body: form, address }: Call<SignUp>,
 ): Promise<SignedIn> {
-  const { db, clock } = services;
+  const { db, clock, hashPassword } = services;
   await limitRate(services, { kind: 'signUp', address });
-  const credentials = { email: form.email, passwordHash: await hash(form.password) };
+  const credentials = { email: form.email, passwordHash: await hashPassword(form.password) };
 
   function attempt(): Promise<User> {
     return db.transaction(async (transaction) => {

@@ -14,10 +14,11 @@ import { takesPupils } from './roster';
  * of a pupil who is still in the school and in this teacher's class. Gives its username.
  */
 export async function resetPupilPassword(
-  { db }: Services,
+  services: Services,
   teacher: Actor,
   { enrollmentId, password }: { enrollmentId: string; password: string },
 ): Promise<string> {
+  const { db } = services;
   const { enrollment, schoolClass } = await requireOwnEntry(db, teacher, enrollmentId);
   const { studentId } = enrollment;
   const isCurrent = isOnRoster(enrollment) && takesPupils(schoolClass);
@@ -36,6 +37,6 @@ export async function resetPupilPassword(
     );
   if (!account?.username) throw new HttpError('forbidden');
 
-  await setPassword(db, studentId, password);
+  await setPassword(services, studentId, password);
   return account.username;
 }
