@@ -123,14 +123,25 @@ test('everyone can be signed out', async () => {
   await expect(teacher.pull()).rejects.toMatchObject({ problem: 'signInNeeded' });
 });
 
+test.each([[[]], [['grant-pro']], [['after-restore', '--dry-run']]])(
+  '%j is no command',
+  (words) => {
+    expect(commandFor(words)).toBeNull();
+  },
+);
+
 test.each([
-  [[], /^Usage: /],
-  [['grant-pro'], /^Usage: /],
-  [['after-restore', '--dry-run'], /^Usage: /],
   [['grant-pro', 'nobody@example.org'], /^No account has the email/],
   [['find-school', 'Atlantis'], /^No school's name/],
   [['invite-principal', 'Hill View'], /^No school has the id/],
-])('%j fails with advice', async (words, advice) => {
+])('%j is refused with advice', async (words, advice) => {
+  await expect(admin(...words)).rejects.toThrow(advice);
+});
+
+test.each([
+  [['grant-pro'], /^Usage: /],
+  [['find-school', 'Atlantis'], /^No school's name/],
+])('%j fails on the command line with its advice', async (words, advice) => {
   await expect(throughNpm(...words)).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringMatching(advice),
