@@ -17,6 +17,9 @@ const UNCOMPILED = [
 /** React's own renderer, which is the largest file in React Native. */
 const ALREADY_COMPILED = '/Libraries/Renderer/implementations/';
 
+/** Jest's sandbox makes a global slow to reach, and React and drizzle use these at every step. */
+const BUSY_GLOBALS = ['Array', 'Error', 'Math', 'Object', 'String'];
+
 /** The screens are the same code on both systems, so iOS repeats only the lesson and the device tests. */
 const ON_IOS = [
   '**/acceptance/{offline-live-session,sync-on-reconnect,bluetooth-denied}.test.tsx',
@@ -36,6 +39,7 @@ function project(platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     testMatch,
+    sandboxInjectedGlobals: BUSY_GLOBALS,
     moduleNameMapper: {
       '^lucide-react-native/icons/': '<rootDir>/test/support/screens/blank-icon.ts',
     },

@@ -1,16 +1,18 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
+const isOn = (system) => (test) => test.context.config.displayName.name === system;
+const drawsScreens = (test) => !test.path.includes('/phone/src/');
+
 /**
- * With a cold cache, every worker that begins on one system compiles the same React Native. Starting
- * the two systems side by side leaves less of that to be done twice.
+ * With a cold cache, workers that begin together on one system all compile the same app. So one
+ * begins on each system, while the others take the device tests, which load little of it.
  */
 module.exports = class extends Sequencer {
   sort(tests) {
     const sorted = super.sort(tests);
-    const firstOnIos = sorted.find(
-      ({ path, context }) =>
-        context.config.displayName.name === 'iOS' && path.includes('acceptance'),
-    );
-    return firstOnIos ? [firstOnIos, ...sorted.filter((test) => test !== firstOnIos)] : sorted;
+    const ofScreens = sorted.filter(drawsScreens);
+    const ofDevice = sorted.filter((test) => !drawsScreens(test));
+    const firsts = ['iOS', 'Android'].flatMap((system) => ofScreens.find(isOn(system)) ?? []);
+    return [...new Set([...firsts, ...ofDevice, ...ofScreens])];
   }
 };
