@@ -1,4 +1,5 @@
-import { aPracticeSheet, SEQUENCES } from '../support/homework';
+import { SEQUENCES } from '../support/homework';
+import { aPracticeSheet } from '../support/practice';
 import { aFamilyInAClass } from '../support/screens/family';
 import { aPhoneSignedIn } from '../support/screens/teacher';
 import { tap, text, waitFor } from '../support/screens/user';

@@ -1,5 +1,5 @@
 import { DAY } from '@clicker/core/durations';
-import { aPracticeSheet } from '../support/homework';
+import { aPracticeSheet } from '../support/practice';
 import { server } from '../support/screens/app-phone';
 import { answer, goHomeFromRound, practiseWordClasses } from '../support/screens/practice';
 import { aPhoneSignedIn } from '../support/screens/teacher';

@@ -1,6 +1,6 @@
 import { buttonOf } from '@clicker/core/live/choice';
 import { plainText } from '@clicker/core/text/formulas';
-import { bankQuestions } from '../support/homework';
+import { bankQuestions } from '../support/practice';
 import { WORD_CLASSES } from '../support/screens/practice';
 import { aTeacherWithPro } from '../support/screens/pro';
 import { clickerId, listening, upTo } from '../support/screens/teacher';

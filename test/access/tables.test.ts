@@ -5,15 +5,9 @@ import { rulesByTable } from '@clicker/server/sync/rules-by-table';
 import { sql } from 'drizzle-orm';
 import { toCamelCase } from 'drizzle-orm/casing';
 import { afterAll, describe, expect, test } from 'vitest';
-import {
-  aCertificate,
-  aFlashcard,
-  anAssignment,
-  anItem,
-  aPracticeSheet,
-  aStart,
-} from '../support/homework';
+import { anAssignment, anItem, aStart } from '../support/homework';
 import { aNote, aStroke } from '../support/notes';
+import { aCertificate, aFlashcard, aPracticeSheet } from '../support/practice';
 import {
   aCurriculumEntry,
   aFolder,

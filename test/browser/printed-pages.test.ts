@@ -2,7 +2,7 @@ import { certificatePage } from '@clicker/phone/src/features/certificates/certif
 import { i18n } from '@clicker/phone/src/i18n/i18n';
 import { afterAll, expect, test } from 'vitest';
 import { launchChromium } from '../support/browser';
-import { aCertificate } from '../support/homework';
+import { aCertificate } from '../support/practice';
 
 const browser = await launchChromium();
 afterAll(() => browser.close());

@@ -1,4 +1,4 @@
-import { aPracticeSheet } from '../support/homework';
+import { aPracticeSheet } from '../support/practice';
 import { aSheet } from '../support/rows';
 import { aFamilyInAClass } from '../support/screens/family';
 import { answer } from '../support/screens/practice';

@@ -1,7 +1,7 @@
 import { NCERT_CHAPTERS } from '@clicker/content/curriculum';
 import { DAY } from '@clicker/core/durations';
 import { fireEvent } from '@testing-library/react-native';
-import { aPracticeSheet } from '../support/homework';
+import { aPracticeSheet } from '../support/practice';
 import { anAskedQuestion, aSheet } from '../support/rows';
 import { server } from '../support/screens/app-phone';
 import { aFamilyInAClass, choose, handIn } from '../support/screens/family';

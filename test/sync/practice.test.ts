@@ -1,8 +1,8 @@
 import { DAY } from '@clicker/core/durations';
 import { planFrom } from '@clicker/phone/src/features/assign/plan';
 import { afterAll, expect, test } from 'vitest';
-import { aCertificate, aFlashcard, aPracticeSheet } from '../support/homework';
 import { syncedPhoneOf } from '../support/phone';
+import { aCertificate, aFlashcard, aPracticeSheet } from '../support/practice';
 import { edited } from '../support/rows';
 import { erase, openClass } from '../support/school';
 import { startServer } from '../support/server';

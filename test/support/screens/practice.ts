@@ -1,6 +1,6 @@
 import { buttonOf } from '@clicker/core/live/choice';
 import { plainText } from '@clicker/core/text/formulas';
-import { bankQuestions } from '../homework';
+import { bankQuestions } from '../practice';
 import { openTab, screen, tap, text } from './user';
 
 /** A topic of written questions, so that a test can tell from a stem what its key is. */
