@@ -1,21 +1,20 @@
 import { randomBytes } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 import { buildServer } from '@clicker/server/build-server';
 import { connect } from '@clicker/server/database/connect';
 import { folderFiles } from '@clicker/server/files/folder-files';
+import type { Mailer } from '@clicker/server/mail/mailer';
 import cors from '@fastify/cors';
 import { hash } from '@node-rs/argon2';
 import { seedDemoSchool } from '../demo/seed';
 import { cannedAi } from './canned-ai';
-import { printingMailer } from './printing-mailer';
 
 /** The browser preview calls the API from another port, which a phone never does. */
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
-const FILES_FOLDER = fileURLToPath(new URL('../files', import.meta.url));
-
 interface Options {
   databaseUrl: string;
+  filesFolder: string;
+  mailer: Mailer;
   host: string;
   port: number;
 }
@@ -26,14 +25,15 @@ export interface DevApi {
 }
 
 /** The real server, with the demo school in it. */
-export async function startDevApi({ databaseUrl, host, port }: Options): Promise<DevApi> {
+export async function startDevApi(options: Options): Promise<DevApi> {
+  const { databaseUrl, filesFolder, mailer, host, port } = options;
   const { db, close } = await connect(databaseUrl);
-  const files = folderFiles(FILES_FOLDER);
+  const files = folderFiles(filesFolder);
   // A new secret at each start only makes signed-in apps refresh their tokens.
   const server = buildServer({
     db,
     ai: cannedAi,
-    mailer: printingMailer,
+    mailer,
     files,
     clock: Date.now,
     hashPassword: hash,

@@ -1,13 +1,16 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
+import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/seed';
 import { startDevApi } from './api';
 import { createDatabaseIfMissing, developmentDatabaseUrl, NoDatabaseError } from './database';
 import { runExpo } from './expo';
+import { printingMailer } from './printing-mailer';
 
 const API_PORT = 3000;
 const APP_PORT = 8081;
+const FILES_FOLDER = fileURLToPath(new URL('../files', import.meta.url));
 
 const { lan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
 const address = lan ? lanAddress() : '127.0.0.1';
@@ -22,7 +25,13 @@ try {
   process.exit(1);
 }
 
-const api = await startDevApi({ databaseUrl, host: lan ? '0.0.0.0' : address, port: API_PORT });
+const api = await startDevApi({
+  databaseUrl,
+  filesFolder: FILES_FOLDER,
+  mailer: printingMailer,
+  host: lan ? '0.0.0.0' : address,
+  port: API_PORT,
+});
 
 console.log(`
   The app         http://localhost:${APP_PORT}

@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { onTestFinished, vi } from 'vitest';
 import { startDevApi } from '../../dev/server/api';
@@ -31,7 +34,14 @@ export function launchChromium() {
 export async function startDevApp() {
   const browser = await launchChromium();
   const database = await createTestDatabase();
-  const api = await startDevApi({ databaseUrl: database.url, host: '127.0.0.1', port: 0 });
+  const filesFolder = await mkdtemp(join(tmpdir(), 'clicker-files-'));
+  const api = await startDevApi({
+    databaseUrl: database.url,
+    filesFolder,
+    mailer: { send: async () => undefined },
+    host: '127.0.0.1',
+    port: 0,
+  });
   const port = await freePort();
   const expo = runExpo(['start', '--port', String(port), '--host', 'localhost'], api.url, 'ignore');
   const appUrl = `http://localhost:${port}`;
@@ -54,6 +64,7 @@ export async function startDevApp() {
       expo.kill();
       await api.stop();
       await database.drop();
+      await rm(filesFolder, { recursive: true });
     },
   };
 }
