@@ -1,3 +1,4 @@
+import '../support/screens/quiet-reanimated';
 import { aTeacherWithAClass, clickerId, listening } from '../support/screens/teacher';
 import { openTab, screen, spoken, tap, text, type, waitFor } from '../support/screens/user';
 

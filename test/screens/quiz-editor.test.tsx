@@ -1,4 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
+import '../support/screens/quiet-reanimated';
 import {
   aPhoneSignedIn,
   aTeacher,
