@@ -35,6 +35,16 @@ test('unfinished homework keeps the streak going, without giving the key away', 
   expect(await spoken('0 coins')).toBeOnTheScreen();
 });
 
+test('an answer given just before Hand in is not called missing', async () => {
+  await beginWork();
+  await tap('Next');
+
+  await tap(/^B:/, 'radio');
+  await tap('Hand in');
+
+  expect(await text(/^You have answered every question/)).toBeOnTheScreen();
+});
+
 test('handing in on a full disk keeps the answers', async () => {
   const { phone } = await beginWork();
   await phone.setDiskFull(true);

@@ -11,7 +11,7 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { useNameIfShared } from '../accounts/useNameIfShared';
-import { handIn, readAttempt, saveChoice } from './attempts';
+import { countUnanswered, handIn, readAttempt, saveChoice } from './attempts';
 import { QuestionCard } from './QuestionCard';
 import { QuestionNumbers } from './QuestionNumbers';
 import { TimeLeft } from './TimeLeft';
@@ -48,6 +48,7 @@ function Paper({ attempt }: { attempt: Attempt }): ReactNode {
   );
   const [index, setIndex] = useState(Math.max(choices.indexOf(null), 0));
   const choose = useWrite(saveChoice);
+  const askToHandIn = useWrite(countUnanswered, confirmHandIn);
   const submit = useWrite(handIn);
   const question = questions[index];
   const isLast = index === questions.length - 1;
@@ -56,10 +57,10 @@ function Paper({ attempt }: { attempt: Attempt }): ReactNode {
   // The working is done on paper, and the clock should stay in sight meanwhile.
   useEffect(() => (isTimed ? display.keepAwake() : undefined), [display, isTimed]);
 
-  function confirmHandIn(): void {
+  function confirmHandIn(unanswered: number): void {
     confirm({
       title: name ? t('attempt.handInAs', { name }) : t('attempt.handInTitle'),
-      message: t('attempt.unanswered', { count: questions.length - answers.length }),
+      message: t('attempt.unanswered', { count: unanswered }),
       confirmLabel: t('attempt.handInConfirm'),
       onConfirm: () => submit.mutate(attemptId),
     });
@@ -86,7 +87,7 @@ function Paper({ attempt }: { attempt: Attempt }): ReactNode {
               kind={isLast ? 'main' : 'plain'}
               label={t('attempt.handIn')}
               busy={submit.isPending}
-              onPress={confirmHandIn}
+              onPress={() => askToHandIn.mutate(attemptId)}
             />
           </Grow>
           {!isLast && (
