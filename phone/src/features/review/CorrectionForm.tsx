@@ -8,8 +8,9 @@ import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
+import { ChoiceMark } from '../../ui/ChoiceMark';
 import { Field } from '../../ui/form/Field';
-import { Column } from '../../ui/layout';
+import { Column, Fill, Row } from '../../ui/layout';
 import { SwitchRow } from '../../ui/ListRow';
 import { Picker } from '../../ui/Picker';
 import { RichText } from '../../ui/RichText';
@@ -59,7 +60,14 @@ export function CorrectionForm({ review, asked, onClose }: Props): ReactNode {
             onChange={setKey}
           />
         </Field>
-        {key !== null && <RichText variant="strong">{asked.options[key] ?? ''}</RichText>}
+        {key !== null && (
+          <Row>
+            <ChoiceMark button={buttonOf(key)} />
+            <Fill>
+              <RichText variant="strong">{asked.options[key] ?? ''}</RichText>
+            </Fill>
+          </Row>
+        )}
         {key !== presentKey && (
           <Card title={t('assign.preview')}>
             <Text>
