@@ -23,9 +23,9 @@ export function WrittenText({ shape, camera }: { shape: TextShape; camera: Camer
         <RichText variant="heading" color={INK_COLORS[shape.ink]}>
           {shape.text}
         </RichText>
+        <FigureView figure={shape.figure} />
+        {shape.pictureId ? <QuestionPicture id={shape.pictureId} /> : null}
       </TextScaleContext>
-      <FigureView figure={shape.figure} />
-      {shape.pictureId ? <QuestionPicture id={shape.pictureId} /> : null}
     </View>
   );
 }
