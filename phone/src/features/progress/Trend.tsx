@@ -1,6 +1,7 @@
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListHeading, ListNote } from '../../ui/ListRow';
+import { Spinner } from '../../ui/Loading';
 import type { TrendPoint } from '../../ui/TrendChart';
 
 const TrendChart = lazy(() => import('../../ui/TrendChart'));
@@ -13,7 +14,7 @@ export function Trend({ points }: { points: TrendPoint[] }): ReactNode {
       {points.length < 2 ? (
         <ListNote>{t('chart.tooFew')}</ListNote>
       ) : (
-        <Suspense>
+        <Suspense fallback={<Spinner />}>
           <TrendChart points={points} />
         </Suspense>
       )}
