@@ -10,6 +10,13 @@ export async function tap(name: Name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+/** Both taps arrive before the screen is drawn again, as on a busy phone. */
+export async function doubleTap(name: Name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  fireEvent.press(button);
+  fireEvent.press(button);
+}
+
 /** The bottom tabs are buttons on iOS, and tabs on Android. */
 export async function openTab(title: string) {
   await tap(new RegExp(`^${title}(, tab|$)`), /button|tab/);

@@ -48,6 +48,7 @@ function Paper({ attempt }: { attempt: Attempt }): ReactNode {
   );
   const [index, setIndex] = useState(Math.max(choices.indexOf(null), 0));
   const choose = useWrite(saveChoice);
+  // It waits its turn as a write does, so it counts a choice that is still being saved.
   const askToHandIn = useWrite(countUnanswered, confirmHandIn);
   const submit = useWrite(handIn);
   const question = questions[index];

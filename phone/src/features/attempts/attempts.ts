@@ -36,7 +36,6 @@ export function saveChoice(
   });
 }
 
-/** From the store, since a choice made a moment ago may not have reached the screen. */
 export async function countUnanswered(store: Store, attemptId: string): Promise<number> {
   const attempt = await store.read((db) => readAttempt(db, attemptId));
   return attempt ? attempt.questions.length - attempt.answers.length : 0;
