@@ -1,5 +1,6 @@
+import { edited } from '../support/rows';
 import { aTeacher, aTeacherWithAClass } from '../support/screens/teacher';
-import { screen, tap, text, type } from '../support/screens/user';
+import { doubleTap, screen, tap, text, type, waitFor } from '../support/screens/user';
 
 async function fillInClass() {
   await tap('New class');
@@ -43,6 +44,16 @@ test('a usual subject needs no typing', async () => {
   expect(await text('Grade 7 · Mathematics · CBSE')).toBeOnTheScreen();
 });
 
+test('a double tap creates one class', async () => {
+  const { phone, user } = await aTeacher();
+  await fillInClass();
+
+  await doubleTap('Create class');
+
+  await text('Add pupils');
+  expect(await phone.storedRows(user, 'classes')).toHaveLength(1);
+});
+
 test('an empty form names what is missing', async () => {
   await aTeacher();
 
@@ -72,6 +83,23 @@ test('a class made offline gets its code at the next sync', async () => {
   phone.network.connect();
 
   expect(await text(/^[A-Z0-9]{3} [A-Z0-9]{3}$/)).toBeOnTheScreen();
+});
+
+test('renaming a class keeps a change that arrived while the form was open', async () => {
+  const { phone, user, rows, pushOne } = await aTeacherWithAClass();
+  await tap('6 A');
+  await tap('Edit class');
+  await type('Class name', '6 C');
+  await pushOne('classes', edited((await rows('classes'))[0], { subject: 'Science' }));
+  phone.network.connect();
+  await waitFor(async () =>
+    expect(await phone.storedRows(user, 'classes')).toMatchObject([{ subject: 'Science' }]),
+  );
+
+  await tap('Save');
+
+  await text('6 C');
+  expect(await text(/^Grade 6 · Science/)).toBeOnTheScreen();
 });
 
 test('an archived class is listed apart', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useRead, useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
+import { changedFields } from '../../ui/form/changed-fields';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Archive } from '../../ui/icons';
 import { IconRow } from '../../ui/ListRow';
@@ -23,10 +24,13 @@ function EditClass({ taught }: { taught: Class }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useClassForm(taught);
-  const { close } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, dirtyFields } = form.formState;
+  const { close } = useDiscardGuard(isDirty);
   const archive = useWrite(archiveClass, () => navigation.popToTop());
   const edit = useWrite(editClass, close);
-  const submit = form.handleSubmit((details) => edit.mutate({ ...details, id: taught.id }));
+  const submit = form.handleSubmit((details) =>
+    edit.mutate({ ...changedFields(details, dirtyFields), id: taught.id }),
+  );
 
   return (
     <Screen

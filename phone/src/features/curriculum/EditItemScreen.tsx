@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
+import { changedFields } from '../../ui/form/changed-fields';
 import { TextField } from '../../ui/form/TextField';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
@@ -29,10 +30,13 @@ export function EditItemScreen({ route }: ScreenProps<'EditItem'>): ReactNode {
     hidden: item.hidden,
   });
   const hidden = useController({ control, name: 'hidden' }).field;
-  const { close } = useDiscardGuard(formState.isDirty);
+  const { isDirty, dirtyFields } = formState;
+  const { close } = useDiscardGuard(isDirty);
   const change = useWrite(changeItem, close);
   const remove = useWrite(removeItem, close);
-  const submit = handleSubmit((values) => change.mutate({ ...values, path }));
+  const submit = handleSubmit((values) =>
+    change.mutate({ ...changedFields(values, dirtyFields), path }),
+  );
 
   function confirmRemoval(): void {
     confirm({

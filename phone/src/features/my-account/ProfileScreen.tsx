@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../store/hooks';
 import { Button } from '../../ui/Button';
+import { changedFields } from '../../ui/form/changed-fields';
 import { TextField } from '../../ui/form/TextField';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
@@ -26,9 +27,10 @@ export function ProfileScreen(): ReactNode {
 function EditProfile({ user: { role, name, grade, board } }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useSchemaForm(profileSchema, { name, grade, board });
-  const { close } = useDiscardGuard(formState.isDirty);
+  const { isDirty, dirtyFields } = formState;
+  const { close } = useDiscardGuard(isDirty);
   const save = useWrite(editUser, close);
-  const submit = handleSubmit((changes) => save.mutate(changes));
+  const submit = handleSubmit((values) => save.mutate(changedFields(values, dirtyFields)));
 
   return (
     <Screen

@@ -6,6 +6,7 @@ import { IconBadge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/Confirm';
+import { changedFields } from '../../ui/form/changed-fields';
 import { TextField } from '../../ui/form/TextField';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
@@ -35,12 +36,15 @@ function EditPupil({ pupil, classmates }: PupilInClass): ReactNode {
     rosterName: pupil.rosterName,
     rollNumber: String(pupil.rollNumber ?? ''),
   });
-  const { close } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, dirtyFields } = form.formState;
+  const { close } = useDiscardGuard(isDirty);
 
   const edit = useWrite(editPupil, close);
   const remove = useWrite(removePupil, close);
   const unpair = useWrite(editPupil);
-  const submit = form.handleSubmit((entry) => edit.mutate({ ...entry, id: pupil.id }));
+  const submit = form.handleSubmit((entry) =>
+    edit.mutate({ ...changedFields(entry, dirtyFields), id: pupil.id }),
+  );
 
   function confirmRemoval(): void {
     confirm({
