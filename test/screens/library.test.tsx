@@ -1,6 +1,15 @@
 import '../support/screens/quiet-reanimated';
 import { aTeacherWithAClass, clickerId, listening } from '../support/screens/teacher';
-import { openTab, screen, spoken, tap, text, type, waitFor } from '../support/screens/user';
+import {
+  doubleTap,
+  openTab,
+  screen,
+  spoken,
+  tap,
+  text,
+  type,
+  waitFor,
+} from '../support/screens/user';
 
 async function inLibraryOffline(sizes) {
   const teacher = await aTeacherWithAClass(sizes);
@@ -56,6 +65,17 @@ describe('folders', () => {
     await tap('Save');
 
     expect(await spoken('Move Term 2 up')).toBeOnTheScreen();
+  });
+
+  test('move two places at two quick taps', async () => {
+    await inLibraryOffline();
+    await tap('Folders');
+    for (const name of ['Term 1', 'Term 2', 'Term 3']) await createFolder(name);
+
+    await doubleTap('Move Term 3 up');
+    await tap('Back');
+
+    await waitFor(() => expect(textsOf(/^Term/)).toEqual(['Term 3', 'Term 1', 'Term 2']));
   });
 
   test('can be moved without dragging', async () => {

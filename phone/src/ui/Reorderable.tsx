@@ -1,4 +1,3 @@
-import { moved } from '@clicker/core/moved';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,12 +17,15 @@ interface Props<Item> {
   /** For the labels of its arrows. */
   nameOf: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
+  /** After a drag. */
   onReorder: (items: Item[]) => void;
+  /** After a tap on an arrow: a place up (-1) or down (1). */
+  onMove: (item: Item, by: -1 | 1) => void;
 }
 
 /** A list that fills its screen. Rows are dragged by their handle, or moved with their arrows. */
 export function Reorderable<Item>(props: Props<Item>): ReactNode {
-  const { items, keyOf, nameOf, renderItem, onReorder } = props;
+  const { items, keyOf, nameOf, renderItem, onReorder, onMove } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const scroller = useAnimatedRef<Animated.ScrollView>();
@@ -50,12 +52,12 @@ export function Reorderable<Item>(props: Props<Item>): ReactNode {
               <IconButton
                 icon={ArrowUp}
                 label={t('common.moveUp', { name: nameOf(item) })}
-                onPress={() => onReorder(moved(items, item, -1))}
+                onPress={() => onMove(item, -1)}
               />
               <IconButton
                 icon={ArrowDown}
                 label={t('common.moveDown', { name: nameOf(item) })}
-                onPress={() => onReorder(moved(items, item, 1))}
+                onPress={() => onMove(item, 1)}
               />
             </View>
           )}

@@ -1,3 +1,4 @@
+import { moved } from '@clicker/core/moved';
 import { plainText } from '@clicker/core/text/formulas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ export default function ReorderQuestions({ questions, onReorder }: Props): React
         </Column>
       )}
       onReorder={onReorder}
+      onMove={(question, by) => onReorder(moved(questions, question, by))}
     />
   );
 }

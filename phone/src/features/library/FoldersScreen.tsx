@@ -11,12 +11,13 @@ import { LoadingScreen } from '../../ui/Loading';
 import { Reorderable } from '../../ui/Reorderable';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
-import { readFolders, reorderFolders } from './folders';
+import { moveFolder, readFolders, reorderFolders } from './folders';
 
 export default function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode {
   const { t } = useTranslation();
   const folders = useRead(readFolders);
   const reorder = useWrite(reorderFolders);
+  const move = useWrite(moveFolder);
   if (!folders.data) return <LoadingScreen query={folders} />;
 
   return (
@@ -45,6 +46,7 @@ export default function FoldersScreen({ navigation }: ScreenProps<'Folders'>): R
             <ListRow title={name} onPress={() => navigation.navigate('EditFolder', { id, name })} />
           )}
           onReorder={(ordered) => reorder.mutate(ordered)}
+          onMove={({ id }, by) => move.mutate({ id, by })}
         />
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { moved } from '@clicker/core/moved';
 import type { Folder } from '@clicker/core/rows/folder';
 import type { Quiz } from '@clicker/core/rows/quiz';
 import { eq, getTableColumns, isNull } from 'drizzle-orm';
@@ -65,13 +66,21 @@ export function reorderFolders(store: Store, ordered: Folder[]): Promise<void> {
   return store.edit((edit) => writeOrder(edit, ordered));
 }
 
+export function moveFolder(store: Store, { id, by }: { id: string; by: -1 | 1 }): Promise<void> {
+  return store.edit(async (edit) => {
+    const all = await readFolders(edit.db);
+    const folder = all.find((each) => each.id === id);
+    if (folder) await writeOrder(edit, moved(all, folder, by));
+  });
+}
+
 async function writeOrder(
   { db, save }: Edit,
   ordered: Pick<Folder, 'id' | 'ownerId'>[],
 ): Promise<void> {
   const placed = await db.select().from(placements);
   const positionOf = new Map(placed.map(({ id, position }) => [id, position]));
-  const moved = ordered
+  const changed = ordered
     .map(({ id, ownerId }, position) => ({
       id,
       ownerId,
@@ -80,5 +89,5 @@ async function writeOrder(
       deletedAt: null,
     }))
     .filter(({ id, position }) => positionOf.get(id) !== position);
-  await save('placements', moved);
+  await save('placements', changed);
 }
