@@ -10,7 +10,16 @@ import {
 } from '../support/rows';
 import { aClassWithResults } from '../support/screens/school';
 import { aPhoneSignedIn, aTeacher } from '../support/screens/teacher';
-import { openTab, screen, spoken, tap, text, type, waitFor } from '../support/screens/user';
+import {
+  doubleTap,
+  openTab,
+  screen,
+  spoken,
+  tap,
+  text,
+  type,
+  waitFor,
+} from '../support/screens/user';
 
 async function order(topic = 'Fractions') {
   await type('Topic', topic);
@@ -229,6 +238,19 @@ describe('summaries', () => {
     await text('Sit with Bala for five minutes.');
     expect(sent).toMatchObject({ about: 'class', accuracy: 50 });
     expect(JSON.stringify(sent)).not.toMatch(/Asha|Bala|6 A/);
+  });
+
+  test('one is kept when a double tap asks for another that never comes', async () => {
+    const phone = await aTeacherInInsights();
+    await tap(/^AI summary/);
+    await tap('Write a summary');
+    await text('Sit with Bala for five minutes.');
+    phone.network.disconnect();
+
+    await doubleTap('Write it again');
+
+    await text('Try again');
+    expect(screen.getByText('Sit with Bala for five minutes.')).toBeOnTheScreen();
   });
 
   test("a pupil's rests on that pupil's figures", async () => {

@@ -50,9 +50,14 @@ export async function deleteJob(db: Database, slot: string): Promise<void> {
   await db.delete(aiJobs).where(eq(aiJobs.slot, slot));
 }
 
-/** Moves a slot's job to another, in place of the one that is there. */
-export function moveJob(store: Store, { from, to }: { from: string; to: string }): Promise<void> {
+/** Moves a slot's job to another, in place of the one that is there, if it has its result. */
+export function moveFinishedJob(
+  store: Store,
+  { from, to }: { from: string; to: string },
+): Promise<void> {
   return store.editLocally(async (db) => {
+    const job = await readJob(db, from);
+    if (!job?.result) return;
     await deleteJob(db, to);
     await db.update(aiJobs).set({ slot: to }).where(eq(aiJobs.slot, from));
   });

@@ -14,7 +14,7 @@ import { RichText } from '../../ui/RichText';
 import { Screen } from '../../ui/Screen';
 import { BackBar } from '../../ui/TopBar';
 import { AiButton } from '../ai/AiButton';
-import { moveJob, readJob } from '../ai/jobs';
+import { moveFinishedJob, readJob } from '../ai/jobs';
 import { NoAiBanner } from '../ai/NoAiBanner';
 import { useAiJob } from '../ai/useAiJob';
 import { periodText } from '../insights/period';
@@ -28,7 +28,7 @@ export function AiSummaryScreen({ route }: ScreenProps<'AiSummary'>): ReactNode 
   const earlierSlot = `earlier ${slot}`;
   const ai = useAiJob('insightSummary', slot);
   const earlier = useRead(readJob<'insightSummary'>, earlierSlot).data;
-  const setAside = useWrite(moveJob);
+  const setAside = useWrite(moveFinishedJob);
   const current = useRead(readSummaryFigures, route.params, i18n.language);
   if (!current.data) return <LoadingScreen query={current} />;
 
