@@ -42,6 +42,27 @@ test('a story chapter is labelled as language practice', async () => {
   expect(await screen.findAllByText(/Language practice/)).not.toEqual([]);
 });
 
+test('going back from a lesson and on again makes no second quiz', async () => {
+  const { phone, user } = await aTeacherWithAClass({ questions: 1 });
+  for (const step of [
+    '6 A',
+    'Start a quiz',
+    /^Question bank/,
+    'Mathematics',
+    'Fractions',
+    'Make quiz',
+  ])
+    await tap(step);
+  await text('Seconds for each question');
+
+  await tap('Back');
+  await tap('Make quiz');
+
+  await text('Seconds for each question');
+  const quizzes = await phone.storedRows(user, 'quizzes');
+  expect(quizzes.filter(({ title }) => title === 'Fractions')).toHaveLength(1);
+});
+
 describe('from a chapter, with no network', () => {
   async function inFractions() {
     const teacher = await offlineInBank();

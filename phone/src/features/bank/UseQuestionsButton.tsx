@@ -34,28 +34,33 @@ export function UseQuestionsButton({
   const navigation = useAppNavigation();
 
   /** The teacher gets copies, to edit as their own. */
-  function copies(): OwnQuestion[] {
-    return drawn.map((question) => {
+  function copiesOf(questions: BankQuestion[]): OwnQuestion[] {
+    return questions.map((question) => {
       const topicName = topics.find(({ key }) => key === question.topicId)?.name ?? null;
       return { ...NO_DETAILS, ...question, id: newId(), chapterName, topicName };
     });
   }
 
-  async function makeQuiz(store: Store): Promise<string> {
+  async function makeQuiz(store: Store, questions: BankQuestion[]): Promise<string> {
     const id = newId();
     await saveQuiz(store, {
       id,
       title: chapterName,
       language,
       exam: null,
-      questions: copies(),
+      questions: copiesOf(questions),
     });
     return id;
   }
 
-  const make = useWrite(makeQuiz, (quizId) =>
-    classId ? navigation.navigate('Ready', { classId, quizId }) : navigation.popToTop(),
-  );
+  function open(quizId: string): void {
+    if (classId) navigation.navigate('Ready', { classId, quizId });
+    else navigation.popToTop();
+  }
+
+  const make = useWrite(makeQuiz, open);
+  // Going back and tapping again must leave no second quiz of the same questions.
+  const madeId = make.variables === drawn ? make.data : undefined;
 
   if (!editing) {
     return (
@@ -63,14 +68,14 @@ export function UseQuestionsButton({
         label={t('bank.makeQuiz')}
         disabled={drawn.length === 0}
         busy={make.isPending}
-        onPress={make.mutate}
+        onPress={() => (madeId ? open(madeId) : make.mutate(drawn))}
       />
     );
   }
 
   const { quizId, room } = editing;
   function add(): void {
-    const fromBank = copies().map((question) => questionFormOf(question.id, question));
+    const fromBank = copiesOf(drawn).map((question) => questionFormOf(question.id, question));
     navigation.popTo('EditQuiz', { quizId, fromBank }, { merge: true });
   }
   return (
