@@ -1,4 +1,5 @@
 const { availableParallelism } = require('node:os');
+const { zoneAtNoon } = require('./test/support/time-zone.cjs');
 
 /** Packages that ship JSX, Flow or ES modules, which Jest runs only once Babel has seen them. */
 const UNCOMPILED = [
@@ -48,6 +49,8 @@ function project(platform, testMatch) {
     transformIgnorePatterns: [ALREADY_COMPILED, `/node_modules/(?!${UNCOMPILED.join('|')})`],
   };
 }
+
+process.env.TZ ??= zoneAtNoon();
 
 // Leaves Node's fetch in place of Expo's native one, so that the app reaches the real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';

@@ -1,5 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { zoneAtNoon } from './test/support/time-zone.cjs';
+
+process.env.TZ ??= zoneAtNoon();
 
 const IN_BROWSER = 'test/browser/*.test.ts';
 
