@@ -1,3 +1,4 @@
+import '../support/screens/quiet-reanimated';
 import { aTeacher } from '../support/screens/teacher';
 import { openTab, screen, tap, text, type } from '../support/screens/user';
 

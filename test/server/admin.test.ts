@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { AdminError } from '@clicker/server/admin/admin-error';
 import { commandFor } from '@clicker/server/admin/commands';
 import { readRow } from '@clicker/server/sync/read-rows';
 import { classRules } from '@clicker/server/tables/classes';
@@ -135,7 +136,10 @@ test.each([
   [['find-school', 'Atlantis'], /^No school's name/],
   [['invite-principal', 'Hill View'], /^No school has the id/],
 ])('%j is refused with advice', async (words, advice) => {
-  await expect(admin(...words)).rejects.toThrow(advice);
+  const refusal = admin(...words);
+
+  await expect(refusal).rejects.toThrow(AdminError);
+  await expect(refusal).rejects.toThrow(advice);
 });
 
 test.each([

@@ -12,7 +12,8 @@ module.exports = class extends Sequencer {
     const sorted = super.sort(tests);
     const ofScreens = sorted.filter(drawsScreens);
     const ofDevice = sorted.filter((test) => !drawsScreens(test));
-    const firsts = ['iOS', 'Android'].flatMap((system) => ofScreens.find(isOn(system)) ?? []);
-    return [...new Set([...firsts, ...ofDevice, ...ofScreens])];
+    const firsts = [ofScreens.find(isOn('iOS')), ofScreens.find(isOn('Android'))].filter(Boolean);
+    const others = ofScreens.filter((test) => !firsts.includes(test));
+    return [...firsts, ...ofDevice, ...others];
   }
 };
