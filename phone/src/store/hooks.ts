@@ -3,7 +3,6 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createContext, use, useId } from 'react';
@@ -51,10 +50,7 @@ function useReadWhile<Arguments extends unknown[], Result>(
   });
 }
 
-/**
- * Runs one of a feature's writes. If it fails, the user is told and the screen stays as it is.
- * A write with `onSaved` ends a step, so it is not begun again while it is under way.
- */
+/** Runs one of a feature's writes. If it fails, the user is told and the screen stays as it is. */
 export function useWrite<Result, Input = void>(
   write: (store: Store, input: Input) => Promise<Result>,
   onSaved?: (result: Result) => void,
@@ -62,21 +58,9 @@ export function useWrite<Result, Input = void>(
   const { t } = useTranslation();
   const { toasts } = useDevice();
   const store = useAccountStore();
-  const queries = useQueryClient();
-  const mutationKey = [useId()];
-  const mutation = useMutation({
-    mutationKey,
-    mutationFn: (input: Input) => write(store, input),
+  return useMutation({
+    mutationFn: (input) => write(store, input),
     onSuccess: useWhileMounted(onSaved),
     onError: () => toasts.error(t('errors.cannotSave')),
   });
-  if (!onSaved) return mutation;
-
-  return {
-    ...mutation,
-    // On a busy phone both halves of a double tap arrive before `isPending` has been drawn.
-    mutate: (...args) => {
-      if (queries.isMutating({ mutationKey }) === 0) mutation.mutate(...args);
-    },
-  };
 }

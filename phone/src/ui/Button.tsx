@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import type { IconShape } from './icons';
@@ -37,8 +37,14 @@ export function Button(props: Props): ReactNode {
   } = props;
   const colors = useColors();
   const { ground, text, minHeight } = KINDS[kind];
+  const wasJustPressed = useRef(false);
 
   function press(): void {
+    // On a busy phone both halves of a double tap arrive together, before `busy` can be drawn.
+    if (wasJustPressed.current) return;
+    wasJustPressed.current = true;
+    setTimeout(() => (wasJustPressed.current = false));
+
     // Whatever comes of a screen's main action needs the room that the keyboard takes.
     if (kind === 'main') Keyboard.dismiss();
     onPress();

@@ -48,6 +48,7 @@ function Round({ id, course, title, questions, onAnother }: Props): ReactNode {
   }
 
   const answer = (choice: number): void => {
+    if (save.isPending) return;
     const given = [...answers.slice(0, index), answerAt(now(), question.id, choice)];
     save.mutate({ id, course, title, questions, answers: given });
   };
