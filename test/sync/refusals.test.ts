@@ -67,6 +67,18 @@ test('a retry uploads a child whose parent has since arrived from elsewhere', as
   expect(await teacher.rows('enrollments')).toHaveLength(1);
 });
 
+test('a row uploads in the same sync that brings its missing parent', async () => {
+  const { teacher, user, phone } = await teacherWithTwoDevices(server);
+  const schoolClass = aClass(user);
+  await phone.save({ enrollments: [anEnrollment(schoolClass)] });
+  await phone.sync();
+  await teacher.pushOne('classes', schoolClass);
+
+  await phone.sync();
+
+  expect(await teacher.rows('enrollments')).toHaveLength(1);
+});
+
 test('discarding a row that the server never had removes it', async () => {
   const { user, phone } = await teacherWithTwoDevices(server);
   await phone.save({ quizzes: [aQuiz(user, { title: '' })] });

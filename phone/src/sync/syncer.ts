@@ -142,8 +142,15 @@ export class Syncer {
     const { now, epoch } = await api.health(signal);
     const clocks = { serverNow: now, phoneNow: store.now() };
     await store.write((db) => adoptEpoch(db, store.userId, epoch));
-    await upload({ ...transfer, size: this.uploadSize }, clocks);
-    await download({ ...transfer, size: this.downloadSize }, epoch);
+
+    // A pull puts rows that lacked their parent back in the queue, and they need another round.
+    let refusedRows: number;
+    do {
+      await upload({ ...transfer, size: this.uploadSize }, clocks);
+      refusedRows = this.status.getState().refusedRows;
+      await download({ ...transfer, size: this.downloadSize }, epoch);
+    } while (this.status.getState().refusedRows < refusedRows);
+
     await afterPull?.(transfer.server);
   }
 
