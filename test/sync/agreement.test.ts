@@ -103,6 +103,17 @@ const MOVES = {
   sync: ({ dice, phones }) => dice.pick(Object.values(phones)).sync(),
 };
 
+async function pullEveryPage(client) {
+  const rows = {};
+  let page;
+  do {
+    page = await client.pull({ since: page?.cursor });
+    for (const [table, more] of Object.entries(page.rows))
+      rows[table] = [...(rows[table] ?? []), ...more];
+  } while (page.hasMore);
+  return rows;
+}
+
 /** One tally for each question put to each pupil, from the server's rows and with none of the app's rules. */
 async function recount({ teacher }) {
   const {
@@ -112,7 +123,7 @@ async function recount({ teacher }) {
     assignments = [],
     assignmentItems = [],
     corrections = [],
-  } = (await teacher.pull()).rows;
+  } = await pullEveryPage(teacher);
   const papers = [...sessions, ...assignments, ...assignmentItems];
   const pupilOf = (sheet) =>
     enrollments.find(({ id }) => id === sheet.enrollmentId).mergedIntoId ?? sheet.enrollmentId;
